@@ -1,0 +1,52 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+const typescriptEslint = require("typescript-eslint");
+
+const TEST_FILES = ["**/*.test.ts", "**/*.test.tsx", "e2e/**"];
+
+const TOOLING = { group: ["**/dev/**", "**/server/**", "node:*"], message: "src/ ships to the phone without them." };
+const REACT = {
+  group: ["react", "react-native", "react-native-*", "expo", "expo-*", "@expo/*"],
+  message: "The agent also runs in Node; reach the platform through AgentServices.",
+};
+
+function restrictImports(files, forbiddenLayers, extraPatterns = []) {
+  const layerPatterns = forbiddenLayers.map((layer) => ({
+    group: [`**/${layer}/**`],
+    message: "Imports point one way: Screens → Components, Api, Agent → Model and the Services interfaces.",
+  }));
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { "no-restricted-imports": ["error", { patterns: [TOOLING, ...layerPatterns, ...extraPatterns] }] },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(["server", "**/dist", "**/.expo", "android", ".local", "src/Api/schema.ts"]),
+  expoConfig,
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    rules: {
+      ...typescriptEslint.configs.strict.at(-1).rules,
+      // tsc resolves and checks imports.
+      "import/named": "off",
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    ignores: TEST_FILES,
+    rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
+  },
+  { files: TEST_FILES, rules: { "@typescript-eslint/no-non-null-assertion": "off" } },
+  restrictImports(["index.ts", "src/**"], []),
+  restrictImports(["src/App.tsx", "src/Screens/**", "src/Navigation/**"], ["Android"]),
+  restrictImports(["src/Components/**", "src/Api/**"], ["Screens", "Navigation", "Agent", "Android"]),
+  restrictImports(["src/Agent/**"], ["Screens", "Navigation", "Components", "Android"], [REACT]),
+  restrictImports(["src/Model/**"], ["Screens", "Navigation", "Components", "Android"]),
+  restrictImports(["src/Services/**"], ["Screens", "Navigation"]),
+]);

@@ -1,0 +1,20 @@
+import type { Clock } from "./Clock.ts";
+import type { Cryptography } from "./Cryptography.ts";
+import type { DeviceControl } from "./DeviceControl.ts";
+import type { KeyValueStorage } from "./KeyValueStorage.ts";
+import type { Network } from "./Network.ts";
+import type { Notifications } from "./Notifications.ts";
+import type { PushChannel } from "./PushChannel.ts";
+
+/** Everything platform-specific that the agent uses. */
+export type AgentServices = {
+  clock: Clock;
+  cryptography: Cryptography;
+  deviceControl: DeviceControl;
+  network: Network;
+  notifications: Notifications;
+  pushChannel: PushChannel;
+  /** For credentials. Keys hold only letters, digits, ".", "-" and "_". */
+  secureStorage: KeyValueStorage;
+  storage: KeyValueStorage;
+};

@@ -1,0 +1,6 @@
+export type Network = {
+  /** Streams response bodies, which server-sent events require. */
+  fetch: typeof fetch;
+  /** Calls `listener` when the device gains or loses connectivity and returns a function that unsubscribes. */
+  onConnectivityChange(listener: (isConnected: boolean) => void): () => void;
+};

@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import type { IconName } from "../Model/iconName.ts";
+import { radii, spacing, TOUCH_TARGET_SIZE, type ColorName } from "../Model/theme.ts";
+import { AppText } from "./AppText.tsx";
+import { Icon } from "./Icon.tsx";
+import { Spinner } from "./Spinner.tsx";
+import { Touchable } from "./Touchable.tsx";
+import { useTheme } from "./useTheme.ts";
+
+type Variant = "filled" | "tonal" | "text" | "destructive" | "destructiveText";
+
+const VARIANT_COLORS: Record<Variant, { foreground: ColorName; background?: ColorName }> = {
+  filled: { foreground: "onPrimary", background: "primary" },
+  tonal: { foreground: "primary", background: "primaryContainer" },
+  text: { foreground: "primary" },
+  destructive: { foreground: "onError", background: "error" },
+  destructiveText: { foreground: "error" },
+};
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  variant?: Variant;
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  pending?: boolean;
+  disabled?: boolean;
+  /** For screen readers, when `label` alone is ambiguous. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = "filled",
+  icon,
+  pending,
+  disabled,
+  accessibilityLabel,
+  style,
+}: Props): ReactNode {
+  const theme = useTheme();
+  const colors = VARIANT_COLORS[variant];
+  const isDimmed = disabled && !pending;
+  const foreground = isDimmed ? "disabled" : colors.foreground;
+  const containerStyle = colors.background
+    ? { backgroundColor: theme[isDimmed ? "outlineVariant" : colors.background] }
+    : styles.textButton;
+  return (
+    <Touchable
+      label={accessibilityLabel ?? label}
+      onPress={onPress}
+      disabled={disabled || pending}
+      aria-busy={pending}
+      style={[styles.button, containerStyle, style]}
+    >
+      {pending && <Spinner size={18} color={foreground} />}
+      {!pending && icon && <Icon name={icon} size={19} color={foreground} />}
+      <AppText variant="button" color={foreground} centered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  textButton: { paddingHorizontal: spacing.md },
+  label: { flexShrink: 1 },
+});

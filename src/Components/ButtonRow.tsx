@@ -1,0 +1,17 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../Model/theme.ts";
+
+/** Lays out buttons side by side in equal widths. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  cell: { flex: 1 },
+});

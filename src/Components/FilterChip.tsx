@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { radii, spacing, TOUCH_TARGET_SIZE, type Theme } from "../Model/theme.ts";
+import { AppText } from "./AppText.tsx";
+import { Icon } from "./Icon.tsx";
+import { Touchable } from "./Touchable.tsx";
+import { useStyles } from "./useTheme.ts";
+
+type Props = {
+  label: string;
+  /** The chosen value, which replaces `label` and highlights the chip. */
+  valueLabel?: string;
+  onPress: () => void;
+};
+
+/** Opens the options of one filter. */
+export function FilterChip({ label, valueLabel, onPress }: Props): ReactNode {
+  const styles = useStyles(createStyles);
+  const color = valueLabel ? "primary" : "onSurfaceVariant";
+  return (
+    <Touchable label={valueLabel ? `${label}: ${valueLabel}` : label} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, valueLabel ? styles.active : null]}>
+        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {valueLabel ?? label}
+        </AppText>
+        <Icon name="menu-down" size={18} color={color} />
+      </View>
+    </Touchable>
+  );
+}
+
+/** A line of filter chips that scrolls sideways. It extends over the page margins of its parent. */
+export function FilterChipRow({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles(createStyles);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center", borderRadius: radii.chip },
+    chip: {
+      minHeight: 34,
+      maxWidth: 220,
+      flexDirection: "row",
+      alignItems: "center",
+      paddingLeft: spacing.md,
+      paddingRight: 6,
+      borderRadius: radii.chip,
+      borderWidth: 1,
+      borderColor: theme.outlineVariant,
+      backgroundColor: theme.surface,
+    },
+    active: { borderColor: theme.primaryContainer, backgroundColor: theme.primaryContainer },
+    label: { flexShrink: 1 },
+    row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
+    rowContent: { alignItems: "center", gap: spacing.sm, paddingHorizontal: spacing.md },
+  });

@@ -1,0 +1,83 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { IconName } from "../Model/iconName.ts";
+import { getContainerColor, radii, spacing, TOUCH_TARGET_SIZE, type Tone } from "../Model/theme.ts";
+import { AppText } from "./AppText.tsx";
+import { Icon } from "./Icon.tsx";
+import { Spinner } from "./Spinner.tsx";
+import { Touchable } from "./Touchable.tsx";
+import { useTheme } from "./useTheme.ts";
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  primary: "information-outline",
+  neutral: "information-outline",
+  success: "check-circle-outline",
+  warning: "alert-outline",
+  error: "alert-circle-outline",
+};
+
+type Props = {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  /** Replaces the icon with a spinner. */
+  pending?: boolean;
+  action?: { label: string; onPress: () => void; pending?: boolean; disabled?: boolean; accessibilityLabel?: string };
+};
+
+/** A tinted banner within the content. */
+export function Notice({ tone = "primary", icon, title, message, pending, action }: Props): ReactNode {
+  const theme = useTheme();
+  return (
+    <View
+      role={tone === "error" ? "alert" : undefined}
+      style={[styles.notice, { backgroundColor: getContainerColor(theme, tone) }]}
+    >
+      {pending ? <Spinner color={tone} /> : <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />}
+      <View style={[styles.texts, !action && styles.textsWithoutAction]}>
+        {title ? <AppText variant="rowTitle">{title}</AppText> : null}
+        {message ? (
+          <AppText
+            variant="secondary"
+            color={title ? "onSurfaceVariant" : "onSurface"}
+            style={!title && styles.soleMessage}
+          >
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {action && (
+        <Touchable
+          label={action.accessibilityLabel ?? action.label}
+          onPress={action.onPress}
+          disabled={action.disabled || action.pending}
+          aria-busy={action.pending}
+          style={styles.action}
+        >
+          {action.pending ? (
+            <Spinner color={tone} />
+          ) : (
+            <AppText variant="label" color={action.disabled ? "disabled" : tone}>
+              {action.label}
+            </AppText>
+          )}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: "row", alignItems: "center", paddingLeft: 14, borderRadius: radii.card },
+  texts: { flex: 1, gap: 1, paddingLeft: spacing.md, paddingVertical: 11 },
+  textsWithoutAction: { paddingRight: 14 },
+  soleMessage: { fontSize: 14, lineHeight: 19 },
+  action: {
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+    justifyContent: "center",
+    paddingHorizontal: 14,
+    borderRadius: radii.card,
+  },
+});

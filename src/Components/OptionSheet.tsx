@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import type { IconName } from "../Model/iconName.ts";
+import { Icon } from "./Icon.tsx";
+import { ListRow } from "./ListRow.tsx";
+import { Sheet } from "./Sheet.tsx";
+
+export type Option<Value> = {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+  disabledReason?: string | null;
+};
+
+type Props<Value> = {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  /** Called after `onClose`. */
+  onSelect: (value: Value) => void;
+  /** Shown below the options. */
+  children?: ReactNode;
+};
+
+/** Picks one of `options`. */
+export function OptionSheet<Value>({ options, value, onSelect, children, ...sheetProps }: Props<Value>): ReactNode {
+  return (
+    <Sheet {...sheetProps} flush>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <ListRow
+            key={String(option.value)}
+            role="radio"
+            checked={isSelected}
+            icon={option.icon}
+            title={option.label}
+            description={option.description}
+            disabledReason={option.disabledReason}
+            trailing={
+              <Icon
+                name={isSelected ? "radiobox-marked" : "radiobox-blank"}
+                color={isSelected ? "primary" : "outline"}
+              />
+            }
+            onPress={() => {
+              sheetProps.onClose();
+              onSelect(option.value);
+            }}
+          />
+        );
+      })}
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { spacing, type Theme } from "../Model/theme.ts";
+import { AppText } from "./AppText.tsx";
+import { IconButton, IconButtonColorContext } from "./IconButton.tsx";
+import { useStyles } from "./useTheme.ts";
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Replaces the back arrow with a cross that has this label, as in a selection mode. */
+  closeLabel?: string;
+  actions?: ReactNode;
+  /** Blue in the light theme and neutral in the dark one. Its children use `onHeader` and `onHeaderVariant`. */
+  colored?: boolean;
+  children?: ReactNode;
+};
+
+export function ScreenHeader({ title, subtitle, onBack, closeLabel, actions, colored, children }: Props): ReactNode {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const color = colored ? "onHeader" : "onSurface";
+  return (
+    <View style={[{ paddingTop: insets.top }, colored && styles.colored]}>
+      {colored && <StatusBar style="light" />}
+      <IconButtonColorContext value={color}>
+        <View style={styles.bar}>
+          {onBack && (
+            <IconButton icon={closeLabel ? "close" : "arrow-left"} label={closeLabel ?? "Back"} onPress={onBack} />
+          )}
+          <View style={[styles.titles, !onBack && styles.titlesWithoutBack]}>
+            <AppText variant="screenTitle" color={color} role="heading" numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="secondary" color={colored ? "onHeaderVariant" : "onSurfaceVariant"} numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {actions}
+        </View>
+      </IconButtonColorContext>
+      {children}
+    </View>
+  );
+}
+
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    colored: { backgroundColor: theme.header },
+    bar: {
+      minHeight: 68,
+      flexDirection: "row",
+      alignItems: "center",
+      paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.sm,
+    },
+    titles: { flex: 1, marginHorizontal: 6 },
+    titlesWithoutBack: { marginLeft: spacing.md },
+  });

@@ -1,0 +1,109 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { Animated, Easing, Modal, PanResponder, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { radii, spacing, type Theme } from "../Model/theme.ts";
+import { AppText } from "./AppText.tsx";
+import { useStyles } from "./useTheme.ts";
+
+const ENTRY_OFFSET = 96;
+const SLIDE_DURATION_MS = 200;
+/** A shorter drag of the handle is taken as accidental. */
+const DISMISS_DISTANCE = 80;
+
+type Props = {
+  visible: boolean;
+  /** Called on Android Back, a tap outside and a downward drag of the handle. */
+  onClose: () => void;
+  title?: string;
+  subtitle?: string;
+  /** Removes the side padding and the gaps, for `ListRow` children. */
+  flush?: boolean;
+  children: ReactNode;
+};
+
+/** A modal bottom sheet that scrolls and stays above the keyboard. Its children unmount when it closes. */
+export function Sheet({ visible, ...props }: Props): ReactNode {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ onClose, title, subtitle, flush, children }: Omit<Props, "visible">): ReactNode {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  useEffect(() => {
+    slideToRest(offset);
+    return () => offset.stopAnimation();
+  }, [offset]);
+
+  const dragResponder = PanResponder.create({
+    onStartShouldSetPanResponder: () => true,
+    onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+    onPanResponderRelease: (_, { dy }) => {
+      slideToRest(offset);
+      if (dy > DISMISS_DISTANCE) onClose();
+    },
+    onPanResponderTerminate: () => slideToRest(offset),
+  });
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <Pressable
+          role="button"
+          aria-label="Close sheet"
+          onPress={onClose}
+          style={[styles.scrim, { minHeight: insets.top + spacing.xl }]}
+        />
+        <Animated.View style={[styles.sheet, { transform: [{ translateY: offset }] }]}>
+          <View {...dragResponder.panHandlers} style={styles.handleArea}>
+            <View style={styles.handle} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+          >
+            {title ? (
+              <View style={styles.titles}>
+                <AppText variant="screenTitle" role="heading">
+                  {title}
+                </AppText>
+                {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+              </View>
+            ) : null}
+            <View style={flush ? styles.rows : styles.content}>{children}</View>
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function slideToRest(offset: Animated.Value): void {
+  Animated.timing(offset, {
+    toValue: 0,
+    duration: SLIDE_DURATION_MS,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: true,
+  }).start();
+}
+
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    overlay: { flex: 1, backgroundColor: theme.scrim },
+    scrim: { flexGrow: 1 },
+    sheet: {
+      flexShrink: 1,
+      width: "100%",
+      maxWidth: 640,
+      alignSelf: "center",
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: theme.surface,
+    },
+    handleArea: { height: 32, alignItems: "center", paddingTop: 10 },
+    handle: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: theme.outlineVariant },
+    titles: { paddingHorizontal: 20, paddingBottom: spacing.md },
+    content: { gap: spacing.md, paddingHorizontal: 20 },
+    rows: { paddingHorizontal: 6 },
+  });

@@ -4,9 +4,20 @@ import { useColorScheme } from "react-native";
 import { AlertNotificationRoot } from "react-native-alert-notification";
 import { PaperProvider } from "react-native-paper";
 import { useSettingsStore } from "../Model/settingsStore.ts";
-import { darkTheme, lightTheme, typeScale, type Theme } from "../Model/theme.ts";
+import { darkTheme, lightTheme } from "../Model/theme.ts";
 import { createPaperTheme } from "./libraryThemes.ts";
 import { ThemeContext } from "./useTheme.ts";
+
+// `useToast` styles the text as the whole toast, so the library's square frame around it stays invisible.
+const TOAST_FRAME_COLORS = {
+  label: "transparent",
+  card: "transparent",
+  overlay: "transparent",
+  success: "transparent",
+  danger: "transparent",
+  warning: "transparent",
+  info: "transparent",
+};
 
 /** Provides the theme that the settings select to the app, Paper, the toasts and the status bar. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
@@ -16,11 +27,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={createPaperTheme(theme)}>
-        <AlertNotificationRoot
-          theme={theme.isDark ? "dark" : "light"}
-          colors={[createToastColors(lightTheme), createToastColors(darkTheme)]}
-          toastConfig={{ textBodyStyle: typeScale.body }}
-        >
+        <AlertNotificationRoot colors={[TOAST_FRAME_COLORS, TOAST_FRAME_COLORS]}>
           <>
             <StatusBar style={theme.isDark ? "light" : "dark"} />
             {children}
@@ -29,17 +36,4 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
       </PaperProvider>
     </ThemeContext>
   );
-}
-
-// A toast is dark in both themes. Its icon has a white glyph, which needs the light theme's saturated tones.
-function createToastColors(theme: Theme) {
-  return {
-    label: theme.onInverseSurface,
-    card: theme.inverseSurface,
-    overlay: theme.scrim,
-    success: lightTheme.success,
-    danger: lightTheme.error,
-    warning: lightTheme.warning,
-    info: lightTheme.primary,
-  };
 }

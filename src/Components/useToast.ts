@@ -1,6 +1,8 @@
-import { AccessibilityInfo } from "react-native";
-import { ALERT_TYPE, Toast } from "react-native-alert-notification";
+import { AccessibilityInfo, StyleSheet, type StyleProp, type TextStyle } from "react-native";
+import { Toast } from "react-native-alert-notification";
+import { radii, spacing, typeScale, type Theme } from "../Model/theme.ts";
 import { useServices } from "../Services/ServicesContext.ts";
+import { useStyles } from "./useTheme.ts";
 
 const CONFIRMATION_DURATION_MS = 2500;
 /** Longer, because the text is unexpected and has to be read. */
@@ -16,17 +18,32 @@ type Toaster = {
 
 export function useToast(): Toaster {
   const { haptics } = useServices();
+  const styles = useStyles(createStyles);
   return {
     showSuccess: (message) => {
       haptics.signalSuccess();
-      showToast(ALERT_TYPE.SUCCESS, message, CONFIRMATION_DURATION_MS);
+      showToast(message, styles.toast, CONFIRMATION_DURATION_MS);
     },
-    showWarning: (message) => showToast(ALERT_TYPE.WARNING, message, ALERT_DURATION_MS),
-    showError: (message) => showToast(ALERT_TYPE.DANGER, message, ALERT_DURATION_MS),
+    showWarning: (message) => showToast(message, [styles.toast, styles.warning], ALERT_DURATION_MS),
+    showError: (message) => showToast(message, [styles.toast, styles.error], ALERT_DURATION_MS),
   };
 }
 
-function showToast(type: ALERT_TYPE, message: string, durationMs: number): void {
-  Toast.show({ type, textBody: message, autoClose: durationMs, onPress: Toast.hide });
+function showToast(message: string, style: StyleProp<TextStyle>, durationMs: number): void {
+  Toast.show({ textBody: message, textBodyStyle: style, autoClose: durationMs, onPress: Toast.hide });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    toast: {
+      ...typeScale.body,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: 14,
+      borderRadius: radii.card,
+      color: theme.onInverseSurface,
+      backgroundColor: theme.inverseSurface,
+    },
+    warning: { color: theme.surface, backgroundColor: theme.warning },
+    error: { color: theme.onError, backgroundColor: theme.error },
+  });

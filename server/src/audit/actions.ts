@@ -1,0 +1,43 @@
+import { z } from "zod";
+
+/** Each comment says what the entry's `detail` holds. */
+export const auditActionSchema = z
+  .enum([
+    "organization.created", // the name
+
+    "token.created", // the policy's name
+    "token.revoked", // empty
+
+    "device.enrolled", // the model
+    "device.renamed", // the previous name
+    "device.groupChanged", // the group's name, or empty for no group
+    "device.policyChanged", // the policy's name
+    "device.superseded", // empty
+    "device.returned", // empty
+    "device.retired", // empty
+    "device.released", // empty
+    "device.purged", // empty
+
+    "compliance.met", // empty
+    "compliance.violated", // the violations, separated by commas
+
+    // For every command action: the command's subject, or empty. The entry also has `commandType`.
+    "command.requested",
+    "command.started",
+    "command.succeeded",
+    "command.failed",
+    "command.cancelled",
+    "command.cancelRefused",
+    "command.expired",
+
+    "policy.created", // the name
+    "policy.updated", // the name and the new version
+    "policy.deleted", // the name
+
+    "group.created", // the name
+    "group.renamed", // the previous and the new name
+    "group.deleted", // the name
+  ])
+  .meta({ id: "AuditAction" });
+
+export type AuditAction = z.output<typeof auditActionSchema>;

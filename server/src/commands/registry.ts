@@ -1,0 +1,12 @@
+import { applyPolicyCommand } from "../policies/command.ts";
+import type { CommandDefinition } from "./definition.ts";
+import { deviceActionCommands } from "./deviceActions.ts";
+import type { CommandType } from "./types.ts";
+
+export const commandDefinitions: CommandDefinition[] = [...deviceActionCommands, applyPolicyCommand];
+
+export function getCommandDefinition(type: CommandType): CommandDefinition {
+  const definition = commandDefinitions.find((candidate) => candidate.type === type);
+  if (!definition) throw new Error(`Command type "${type}" has no definition.`);
+  return definition;
+}

@@ -1,0 +1,27 @@
+import type { Transporter } from "nodemailer";
+import type { Logger } from "pino";
+import type { RateLimits } from "./auth/rateLimits.ts";
+import type { Config } from "./config.ts";
+import type { Database } from "./database/connection.ts";
+import type { AgentStreams } from "./events/agentStreams.ts";
+import type { ConsoleStreams } from "./events/consoleStreams.ts";
+import type { EventBus } from "./events/eventBus.ts";
+import type { EventStreams } from "./events/eventStreams.ts";
+
+export type Clock = { now(): Date };
+
+/** What one server process shares between its requests and jobs. */
+export type Context = {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  /** Two pools, so that a fleet checking in at once cannot make an administrator wait for a connection. */
+  adminDatabase: Database;
+  agentDatabase: Database;
+  mailer: Transporter;
+  rateLimits: RateLimits;
+  eventBus: EventBus;
+  eventStreams: EventStreams;
+  agentStreams: AgentStreams;
+  consoleStreams: ConsoleStreams;
+};

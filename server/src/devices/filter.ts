@@ -1,0 +1,27 @@
+import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely";
+import type { DB } from "../database/generatedTypes.ts";
+import type { DeviceFilter } from "./schemas.ts";
+import { buildStatusExpression, compliantExpression } from "./status.ts";
+
+function buildSearchCondition(word: string): Expression<SqlBool> {
+  // Wildcards are escaped after folding, which turns the full-width "％" into "%".
+  const literal = sql`regexp_replace(fold_text(${word}), '([\\\\%_])', '\\\\\\1', 'g')`;
+  return sql`devices.search_text LIKE '%' || ${literal} || '%'`;
+}
+
+/** Matches the devices of `orgId` that the list shows for `filter`. Superseded records never match. */
+export function buildDeviceCondition(orgId: string, filter: DeviceFilter, now: Date): Expression<SqlBool> {
+  const { search, status, groupId, compliance, policyId } = filter;
+  const where = expressionBuilder<DB, "devices">();
+  const conditions: Expression<SqlBool>[] = [
+    where("devices.orgId", "=", orgId),
+    where("devices.supersededAt", "is", null),
+  ];
+  if (search) conditions.push(...search.split(" ").map(buildSearchCondition));
+  if (status) conditions.push(where(buildStatusExpression(now), "=", status));
+  if (groupId === "none") conditions.push(where("devices.groupId", "is", null));
+  else if (groupId) conditions.push(where("devices.groupId", "=", groupId));
+  if (compliance) conditions.push(where(compliantExpression, "=", compliance === "compliant"));
+  if (policyId) conditions.push(where("devices.policyId", "=", policyId));
+  return where.and(conditions);
+}

@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { createValidationProblem } from "./problem.ts";
+
+/** Keeps the answer to a large invalid array small. */
+const MAX_REPORTED_ERRORS = 10;
+
+export const idParamsSchema = z.object({ id: z.uuid() });
+
+export const emailSchema = z
+  .string()
+  .normalize("NFKC")
+  .trim()
+  .toLowerCase()
+  .max(254, { abort: true })
+  .regex(/^[^\s@"(),:;<>[\\\]]+@(?:[^\s@"(),.:;<>[\\\]]+\.)+[^\s@"(),.:;<>[\\\]]{2,}$/, "must be an e-mail address")
+  .refine(isPlainText, "must not contain control characters");
+
+function isPlainText(text: string): boolean {
+  return text.isWellFormed() && !/\p{Cc}/u.test(text);
+}
+
+/** One line of text in any script. Surrounding and repeated white space is removed before the length is checked. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  const error = `must have ${minLength} to ${maxLength} characters`;
+  return z
+    .string()
+    .overwrite((text) => text.normalize("NFC").replace(/\s+/g, " ").trim())
+    .min(minLength, error)
+    .max(maxLength, error)
+    .refine(isPlainText, "must not contain control characters");
+}
+
+export function createIntegerSchema(minimum: number, maximum: number): z.ZodInt {
+  const error = `must be a whole number from ${minimum} to ${maximum}`;
+  return z.int({ error }).min(minimum, error).max(maximum, error);
+}
+
+/** Throws a problem that names each invalid field. `inputName` stands for the input as a whole. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+  inputName: string,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const issues = result.error.issues.slice(0, MAX_REPORTED_ERRORS);
+  throw createValidationProblem(issues.map(({ path, message }) => ({ field: path.join(".") || inputName, message })));
+}

@@ -1,0 +1,22 @@
+import { purgeAuthTokens } from "../auth/authTokens.ts";
+import { purgeSignInCodes } from "../auth/signInCodes.ts";
+import { expireCommands, purgeCommands } from "../commands/closing.ts";
+import type { Context } from "../context.ts";
+import type { Scope } from "../database/scope.ts";
+import { purgeRetiredDevices } from "../devices/retirement.ts";
+import { purgeEnrollmentTokens } from "../enrollment/tokens.ts";
+
+const MINUTE_MS = 60_000;
+const PURGE_INTERVAL_MS = 10 * MINUTE_MS;
+
+/** A job is a function of `scope.now`. Every process runs every job, so each must tolerate running concurrently. */
+export type Job = { intervalMs: number; run(scope: Scope, context: Context): Promise<void> };
+
+export const jobs: Job[] = [
+  { intervalMs: MINUTE_MS, run: expireCommands },
+  { intervalMs: PURGE_INTERVAL_MS, run: purgeCommands },
+  { intervalMs: PURGE_INTERVAL_MS, run: purgeRetiredDevices },
+  { intervalMs: PURGE_INTERVAL_MS, run: purgeEnrollmentTokens },
+  { intervalMs: PURGE_INTERVAL_MS, run: purgeSignInCodes },
+  { intervalMs: PURGE_INTERVAL_MS, run: purgeAuthTokens },
+];

@@ -1,0 +1,30 @@
+import { defineRoute } from "../http/route.ts";
+import { createOrganization, getOrganization } from "./organizations.ts";
+import { accountSchema, organizationInputSchema, organizationSchema } from "./schemas.ts";
+
+const getAccount = defineRoute({
+  method: "get",
+  path: "/account",
+  operationId: "getAccount",
+  summary: "Returns the signed-in user and their organization",
+  access: "user",
+  result: accountSchema,
+  async handle({ scope, user: { email, membership } }) {
+    if (!membership) return { email, membership: null };
+    const organization = await getOrganization(scope, membership.orgId);
+    return { email, membership: { adminId: membership.id, role: membership.role, organization } };
+  },
+});
+
+const postOrganization = defineRoute({
+  method: "post",
+  path: "/organizations",
+  operationId: "createOrganization",
+  summary: "Creates an organization that the user owns",
+  access: "user",
+  body: organizationInputSchema,
+  result: organizationSchema,
+  handle: ({ scope, user, body }) => createOrganization(scope, user, body.name),
+});
+
+export const organizationRoutes = [getAccount, postOrganization];

@@ -1,0 +1,22 @@
+import { z } from "zod";
+import { defineCommand, emptySchema } from "../commands/definition.ts";
+import { getPolicy } from "./queries.ts";
+import { describePolicyVersion, supersedePolicyCommands } from "./rollout.ts";
+import { agentPolicySchema } from "./schemas.ts";
+
+/** The stored payload only names the version. The settings, with the PIN hash, are attached on delivery. */
+export const applyPolicyCommand = defineCommand({
+  type: "applyPolicy",
+  requestSchema: emptySchema,
+  payloadSchema: z.object({ policyId: z.uuid(), version: z.int() }),
+  agentPayloadSchema: z.object({ policy: agentPolicySchema }),
+  resultSchema: emptySchema,
+  async prepare(transaction, { device }) {
+    const policy = await getPolicy(transaction, device.orgId, device.policyId);
+    await supersedePolicyCommands(transaction, [device.id]);
+    return { subject: describePolicyVersion(policy), payload: { policyId: policy.id, version: policy.version } };
+  },
+  async createAgentPayload(scope, device) {
+    return { policy: await getPolicy(scope, device.orgId, device.policyId) };
+  },
+});

@@ -1,0 +1,53 @@
+import { z } from "zod";
+import { createIntegerSchema, createTextSchema } from "../http/validation.ts";
+
+export const packageNameSchema = z
+  .string()
+  .trim()
+  .max(255)
+  .regex(/^[A-Za-z]\w*(\.[A-Za-z]\w*)+$/, "must be an Android package name such as com.example.app");
+
+const locationIntervalError = "must be 0 (off) or a whole number from 5 to 240";
+
+/** Everything about a policy that an administrator edits, except the kiosk PIN. */
+export const policySettingsSchema = z
+  .object({
+    name: createTextSchema(1, 60),
+    passcodeMinLength: createIntegerSchema(0, 16),
+    cameraAllowed: z.boolean(),
+    usbTransferAllowed: z.boolean(),
+    lockTimeoutSec: createIntegerSchema(15, 1800),
+    maxPatchAgeDays: createIntegerSchema(0, 3650).meta({ description: "0 sets no limit" }),
+    kioskMode: z.enum(["off", "single", "multi"]).meta({ id: "KioskMode" }),
+    kioskPackages: z.array(packageNameSchema).max(50),
+    locationIntervalMin: z
+      .int({ error: locationIntervalError })
+      .min(0, locationIntervalError)
+      .max(240, locationIntervalError)
+      .refine((minutes) => minutes < 1 || minutes >= 5, locationIntervalError)
+      .meta({ description: "0 (off) or 5 to 240" }),
+    remoteControl: z.boolean(),
+    geofenceIds: z.array(z.uuid()).max(20),
+  })
+  .meta({ id: "PolicySettings" });
+
+/** A policy as a console sees it. The PIN hash never leaves the server in this direction. */
+export const policySchema = z
+  .object({
+    id: z.uuid(),
+    version: z.int(),
+    ...policySettingsSchema.shape,
+    hasKioskExitPin: z.boolean(),
+    createdAt: z.date(),
+    updatedAt: z.date(),
+  })
+  .meta({ id: "Policy" });
+
+/** A policy as the agent enforces it. */
+export const agentPolicySchema = z
+  .object({ id: z.uuid(), version: z.int(), ...policySettingsSchema.shape, kioskExitPinHash: z.string().nullable() })
+  .meta({ id: "AgentPolicy" });
+
+export type AgentPolicy = z.output<typeof agentPolicySchema>;
+export type Policy = z.output<typeof policySchema>;
+export type PolicySettings = z.output<typeof policySettingsSchema>;

@@ -1,0 +1,27 @@
+import { agentRoutes } from "./agent/routes.ts";
+import { auditRoutes } from "./audit/routes.ts";
+import { authRoutes } from "./auth/routes.ts";
+import { commandRoutes } from "./commands/routes.ts";
+import { deviceRoutes } from "./devices/routes.ts";
+import { enrollmentRoutes } from "./enrollment/routes.ts";
+import { eventRoutes } from "./events/routes.ts";
+import { groupRoutes } from "./groups/routes.ts";
+import { healthRoutes } from "./http/health.ts";
+import type { Route } from "./http/route.ts";
+import { organizationRoutes } from "./organizations/routes.ts";
+import { policyRoutes } from "./policies/routes.ts";
+
+/** Express tries routes in order, so the fleet's frequent requests come first. */
+export const routes: Route[] = [
+  ...agentRoutes,
+  ...eventRoutes,
+  ...healthRoutes,
+  ...authRoutes,
+  ...organizationRoutes,
+  ...enrollmentRoutes,
+  ...deviceRoutes,
+  ...commandRoutes,
+  ...policyRoutes,
+  ...groupRoutes,
+  ...auditRoutes,
+];

@@ -1,0 +1,152 @@
+// Generated from server/openapi.json by `npm run generate`. Do not edit.
+
+export const constraints = {
+  "AgentPolicy": {
+    "name": {
+      "minLength": 1,
+      "maxLength": 60
+    },
+    "passcodeMinLength": {
+      "minimum": 0,
+      "maximum": 16
+    },
+    "lockTimeoutSec": {
+      "minimum": 15,
+      "maximum": 1800
+    },
+    "maxPatchAgeDays": {
+      "minimum": 0,
+      "maximum": 3650
+    },
+    "kioskPackages": {
+      "maxItems": 50,
+      "itemPattern": "^[A-Za-z]\\w*(\\.[A-Za-z]\\w*)+$"
+    },
+    "locationIntervalMin": {
+      "minimum": 0,
+      "maximum": 240
+    },
+    "geofenceIds": {
+      "maxItems": 20
+    }
+  },
+  "CheckInRequest": {
+    "batteryPct": {
+      "minimum": 0,
+      "maximum": 100
+    },
+    "osVersion": {
+      "minLength": 1,
+      "maxLength": 40
+    },
+    "capabilities": {
+      "maxItems": 20
+    },
+    "appliedPolicyVersion": {
+      "minimum": 0
+    },
+    "pushToken": {
+      "minLength": 1,
+      "maxLength": 200
+    }
+  },
+  "CommandProgress": {
+    "transferredBytes": {
+      "minimum": 0
+    },
+    "totalBytes": {
+      "minimum": 0
+    }
+  },
+  "DeviceUpdate": {
+    "name": {
+      "minLength": 1,
+      "maxLength": 60
+    }
+  },
+  "EnrollmentRequest": {
+    "code": {
+      "maxLength": 100
+    },
+    "deviceSecret": {
+      "pattern": "^[\\w+/=-]{43,128}$"
+    },
+    "hardwareId": {
+      "minLength": 1,
+      "maxLength": 200
+    },
+    "name": {
+      "minLength": 1,
+      "maxLength": 200
+    },
+    "model": {
+      "minLength": 1,
+      "maxLength": 200
+    },
+    "osVersion": {
+      "minLength": 1,
+      "maxLength": 40
+    }
+  },
+  "EnrollmentTokenRequest": {
+    "serverUrl": {
+      "maxLength": 200
+    }
+  },
+  "GroupInput": {
+    "name": {
+      "minLength": 1,
+      "maxLength": 60
+    }
+  },
+  "OrganizationInput": {
+    "name": {
+      "minLength": 2,
+      "maxLength": 60
+    }
+  },
+  "Policy": {
+    "name": {
+      "minLength": 1,
+      "maxLength": 60
+    },
+    "passcodeMinLength": {
+      "minimum": 0,
+      "maximum": 16
+    },
+    "lockTimeoutSec": {
+      "minimum": 15,
+      "maximum": 1800
+    },
+    "maxPatchAgeDays": {
+      "minimum": 0,
+      "maximum": 3650
+    },
+    "kioskPackages": {
+      "maxItems": 50,
+      "itemPattern": "^[A-Za-z]\\w*(\\.[A-Za-z]\\w*)+$"
+    },
+    "locationIntervalMin": {
+      "minimum": 0,
+      "maximum": 240
+    },
+    "geofenceIds": {
+      "maxItems": 20
+    }
+  },
+  "SignInCodeRequest": {
+    "email": {
+      "maxLength": 254,
+      "pattern": "^[^\\s@\"(),:;<>[\\\\\\]]+@(?:[^\\s@\"(),.:;<>[\\\\\\]]+\\.)+[^\\s@\"(),.:;<>[\\\\\\]]{2,}$"
+    }
+  },
+  "SignInVerification": {
+    "email": {
+      "maxLength": 254,
+      "pattern": "^[^\\s@\"(),:;<>[\\\\\\]]+@(?:[^\\s@\"(),.:;<>[\\\\\\]]+\\.)+[^\\s@\"(),.:;<>[\\\\\\]]{2,}$"
+    },
+    "code": {
+      "pattern": "^\\d{6}$"
+    }
+  }
+} as const;

@@ -1,0 +1,2074 @@
+// Generated from server/openapi.json by `npm run generate`. Do not edit.
+
+export interface paths {
+    "/agent/checkin": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Stores the device's state, evaluates compliance and returns its open commands */
+        post: operations["checkIn"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/agent/commands/{id}/state": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reports a command's start, progress or outcome */
+        post: operations["reportCommandState"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/agent/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Sends a "sync" event whenever the agent should check in */
+        get: operations["streamAgentEvents"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Sends "change" (ChangeEvent) and "command" (CommandEvent) events to a console */
+        get: operations["streamConsoleEvents"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Answers when the database does */
+        get: operations["getHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sends a one-time sign-in code by e-mail */
+        post: operations["requestSignInCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchanges a sign-in code for a bearer token */
+        post: operations["verifySignInCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Revokes the bearer token of this request */
+        post: operations["signOut"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns the signed-in user and their organization */
+        get: operations["getAccount"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/organizations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Creates an organization that the user owns */
+        post: operations["createOrganization"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/enroll": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Enrolls a device; a retry with the same deviceSecret returns the same device */
+        post: operations["enrollDevice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/enrollment-tokens": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the open tokens, newest first */
+        get: operations["listEnrollmentTokens"];
+        put?: never;
+        /** Creates a single-use token that is valid for 24 hours */
+        post: operations["createEnrollmentToken"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/enrollment-tokens/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns a token and the device that used it */
+        get: operations["getEnrollmentToken"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/enrollment-tokens/{id}/revoke": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Revokes an unused token */
+        post: operations["revokeEnrollmentToken"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/devices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the devices that match a filter, by name */
+        get: operations["listDevices"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/devices/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Counts the devices that match a filter */
+        get: operations["countDevices"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/devices/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns a device with its policy and the commands that it cannot take */
+        get: operations["getDevice"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Changes a device's name, group or policy */
+        patch: operations["updateDevice"];
+        trace?: never;
+    };
+    "/devices/{id}/retire": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Ends the management of a device */
+        post: operations["retireDevice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/devices/{id}/commands": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists a device's commands, newest first, without directory listings */
+        get: operations["listCommands"];
+        put?: never;
+        /** Queues a command for a device */
+        post: operations["sendCommand"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/commands/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns a command */
+        get: operations["getCommand"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/commands/{id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancels a command that has not started, or asks the agent to stop a transfer */
+        post: operations["cancelCommand"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/policies": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the policies by name */
+        get: operations["listPolicies"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/groups": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the groups by name */
+        get: operations["listGroups"];
+        put?: never;
+        /** Creates a group */
+        post: operations["createGroup"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/groups/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Deletes a group; its devices and open enrollment tokens are left without one */
+        delete: operations["deleteGroup"];
+        options?: never;
+        head?: never;
+        /** Renames a group */
+        patch: operations["renameGroup"];
+        trace?: never;
+    };
+    "/agent/audit": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the actions taken on the calling device, newest first */
+        get: operations["listDeviceAudit"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        Account: {
+            email: string;
+            membership: {
+                /** Format: uuid */
+                adminId: string;
+                role: components["schemas"]["AdminRole"];
+                organization: components["schemas"]["Organization"];
+            } | null;
+        };
+        /** @enum {string} */
+        AdminRole: "owner" | "admin";
+        AgentCommand: {
+            /** @enum {string} */
+            type: "lock";
+            /** Format: uuid */
+            id: string;
+            payload: Record<string, never>;
+            state: components["schemas"]["CommandState"];
+            cancelRequested: boolean;
+        } | {
+            /** @enum {string} */
+            type: "ring";
+            /** Format: uuid */
+            id: string;
+            payload: Record<string, never>;
+            state: components["schemas"]["CommandState"];
+            cancelRequested: boolean;
+        } | {
+            /** @enum {string} */
+            type: "reboot";
+            /** Format: uuid */
+            id: string;
+            payload: Record<string, never>;
+            state: components["schemas"]["CommandState"];
+            cancelRequested: boolean;
+        } | {
+            /** @enum {string} */
+            type: "wipe";
+            /** Format: uuid */
+            id: string;
+            payload: Record<string, never>;
+            state: components["schemas"]["CommandState"];
+            cancelRequested: boolean;
+        } | {
+            /** @enum {string} */
+            type: "applyPolicy";
+            /** Format: uuid */
+            id: string;
+            payload: {
+                policy: components["schemas"]["AgentPolicy"];
+            };
+            state: components["schemas"]["CommandState"];
+            cancelRequested: boolean;
+        };
+        AgentPolicy: {
+            /** Format: uuid */
+            id: string;
+            version: number;
+            name: string;
+            passcodeMinLength: number;
+            cameraAllowed: boolean;
+            usbTransferAllowed: boolean;
+            lockTimeoutSec: number;
+            /** @description 0 sets no limit */
+            maxPatchAgeDays: number;
+            kioskMode: components["schemas"]["KioskMode"];
+            kioskPackages: string[];
+            /** @description 0 (off) or 5 to 240 */
+            locationIntervalMin: number;
+            remoteControl: boolean;
+            geofenceIds: string[];
+            kioskExitPinHash: string | null;
+        };
+        /** @enum {string} */
+        AuditAction: "organization.created" | "token.created" | "token.revoked" | "device.enrolled" | "device.renamed" | "device.groupChanged" | "device.policyChanged" | "device.superseded" | "device.returned" | "device.retired" | "device.released" | "device.purged" | "compliance.met" | "compliance.violated" | "command.requested" | "command.started" | "command.succeeded" | "command.failed" | "command.cancelled" | "command.cancelRefused" | "command.expired" | "policy.created" | "policy.updated" | "policy.deleted" | "group.created" | "group.renamed" | "group.deleted";
+        AuditEntry: {
+            id: number;
+            /** Format: uuid */
+            deviceId: string | null;
+            deviceName: string | null;
+            /** @enum {string} */
+            actorType: "admin" | "device" | "system";
+            /** Format: uuid */
+            actorId: string | null;
+            /** @description The administrator's e-mail address at the time */
+            actorName: string | null;
+            action: components["schemas"]["AuditAction"];
+            commandType: components["schemas"]["CommandType"] & (string | null);
+            detail: string;
+            /** Format: date-time */
+            at: string;
+        };
+        /** @enum {string} */
+        Capability: "notifications" | "location" | "allFiles" | "accessibility" | "deviceAdmin" | "deviceOwner";
+        Change: {
+            topic: components["schemas"]["Topic"];
+            /**
+             * Format: uuid
+             * @description Absent when anything in the topic may have changed
+             */
+            deviceId?: string;
+        };
+        /** @description Data of the console stream's coalesced "change" event */
+        ChangeEvent: {
+            changes: components["schemas"]["Change"][];
+        };
+        CheckInRequest: {
+            batteryPct: number;
+            /** @default false */
+            isCharging?: boolean;
+            osVersion: string;
+            /** Format: date */
+            patchDate: string | null;
+            capabilities: components["schemas"]["Capability"][];
+            passcodeStatus: components["schemas"]["PasscodeStatus"];
+            /** Format: uuid */
+            appliedPolicyId: string | null;
+            appliedPolicyVersion: number | null;
+            kioskActive: boolean;
+            pushToken?: string;
+        };
+        CheckInResponse: {
+            commands: components["schemas"]["AgentCommand"][];
+            deviceName: string;
+            organizationName: string;
+            assignedPolicy: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+                version: number;
+            };
+            violations: components["schemas"]["Violation"][];
+        };
+        Command: {
+            /** @enum {string} */
+            type: "lock";
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            deviceId: string;
+            /** Format: uuid */
+            adminId: string | null;
+            adminEmail: string | null;
+            subject: string | null;
+            payload: Record<string, never>;
+            state: components["schemas"]["CommandState"];
+            progress: components["schemas"]["CommandProgress"] & (Record<string, never> | null);
+            result: {
+                /** @description False means that anyone can unlock the device */
+                hasPasscode?: boolean;
+            } | null;
+            error: string | null;
+            errorCode: components["schemas"]["CommandErrorCode"] & (string | null);
+            cancelRequested: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /** Format: date-time */
+            deliveredAt: string | null;
+            /** Format: date-time */
+            startedAt: string | null;
+            /** Format: date-time */
+            finishedAt: string | null;
+            /** Format: date-time */
+            expiresAt: string;
+        } | {
+            /** @enum {string} */
+            type: "ring";
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            deviceId: string;
+            /** Format: uuid */
+            adminId: string | null;
+            adminEmail: string | null;
+            subject: string | null;
+            payload: Record<string, never>;
+            state: components["schemas"]["CommandState"];
+            progress: components["schemas"]["CommandProgress"] & (Record<string, never> | null);
+            result: Record<string, never> | null;
+            error: string | null;
+            errorCode: components["schemas"]["CommandErrorCode"] & (string | null);
+            cancelRequested: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /** Format: date-time */
+            deliveredAt: string | null;
+            /** Format: date-time */
+            startedAt: string | null;
+            /** Format: date-time */
+            finishedAt: string | null;
+            /** Format: date-time */
+            expiresAt: string;
+        } | {
+            /** @enum {string} */
+            type: "reboot";
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            deviceId: string;
+            /** Format: uuid */
+            adminId: string | null;
+            adminEmail: string | null;
+            subject: string | null;
+            payload: Record<string, never>;
+            state: components["schemas"]["CommandState"];
+            progress: components["schemas"]["CommandProgress"] & (Record<string, never> | null);
+            result: Record<string, never> | null;
+            error: string | null;
+            errorCode: components["schemas"]["CommandErrorCode"] & (string | null);
+            cancelRequested: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /** Format: date-time */
+            deliveredAt: string | null;
+            /** Format: date-time */
+            startedAt: string | null;
+            /** Format: date-time */
+            finishedAt: string | null;
+            /** Format: date-time */
+            expiresAt: string;
+        } | {
+            /** @enum {string} */
+            type: "wipe";
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            deviceId: string;
+            /** Format: uuid */
+            adminId: string | null;
+            adminEmail: string | null;
+            subject: string | null;
+            payload: Record<string, never>;
+            state: components["schemas"]["CommandState"];
+            progress: components["schemas"]["CommandProgress"] & (Record<string, never> | null);
+            result: Record<string, never> | null;
+            error: string | null;
+            errorCode: components["schemas"]["CommandErrorCode"] & (string | null);
+            cancelRequested: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /** Format: date-time */
+            deliveredAt: string | null;
+            /** Format: date-time */
+            startedAt: string | null;
+            /** Format: date-time */
+            finishedAt: string | null;
+            /** Format: date-time */
+            expiresAt: string;
+        } | {
+            /** @enum {string} */
+            type: "applyPolicy";
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            deviceId: string;
+            /** Format: uuid */
+            adminId: string | null;
+            adminEmail: string | null;
+            subject: string | null;
+            payload: {
+                /** Format: uuid */
+                policyId: string;
+                version: number;
+            };
+            state: components["schemas"]["CommandState"];
+            progress: components["schemas"]["CommandProgress"] & (Record<string, never> | null);
+            result: Record<string, never> | null;
+            error: string | null;
+            errorCode: components["schemas"]["CommandErrorCode"] & (string | null);
+            cancelRequested: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /** Format: date-time */
+            deliveredAt: string | null;
+            /** Format: date-time */
+            startedAt: string | null;
+            /** Format: date-time */
+            finishedAt: string | null;
+            /** Format: date-time */
+            expiresAt: string;
+        };
+        /** @description The stored state, which may differ from the reported one */
+        CommandAcknowledgement: {
+            state: components["schemas"]["CommandState"];
+            cancelRequested: boolean;
+        };
+        /** @enum {string} */
+        CommandBlocker: "device_retired" | "device_wiped" | "device_superseded" | "device_pending" | "wipe_in_progress" | "needs_device_admin" | "needs_device_owner" | "needs_all_files" | "needs_location" | "needs_accessibility" | "location_reporting_off" | "remote_control_off_for_organization" | "remote_control_off_in_policy";
+        /** @enum {string} */
+        CommandErrorCode: "unsupported_command" | "interrupted" | "timeout" | "network_error" | "platform_error" | "needs_device_admin" | "needs_device_owner" | "needs_all_files" | "needs_location" | "needs_accessibility" | "call_in_progress";
+        /** @description Data of the console stream's "command" event, sent at once to the administrator who is waiting */
+        CommandEvent: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            deviceId: string;
+            type: components["schemas"]["CommandType"];
+            state: components["schemas"]["CommandState"];
+        };
+        CommandProgress: {
+            /** @enum {string} */
+            phase: "transferring" | "installing" | "waitingForUser";
+            transferredBytes?: number;
+            totalBytes?: number;
+        };
+        CommandReport: {
+            /** @enum {string} */
+            state: "running" | "succeeded" | "failed" | "cancelled";
+            progress?: components["schemas"]["CommandProgress"];
+            /** @description As in the Command schema of the command's type */
+            result?: {
+                [key: string]: unknown;
+            };
+            error?: string;
+            errorCode?: components["schemas"]["CommandErrorCode"];
+        };
+        CommandRequest: {
+            /** @enum {string} */
+            type: "lock";
+            /**
+             * Format: uuid
+             * @description Generated by the client; the idempotency key
+             */
+            id: string;
+            payload: Record<string, never>;
+        } | {
+            /** @enum {string} */
+            type: "ring";
+            /**
+             * Format: uuid
+             * @description Generated by the client; the idempotency key
+             */
+            id: string;
+            payload: Record<string, never>;
+        } | {
+            /** @enum {string} */
+            type: "reboot";
+            /**
+             * Format: uuid
+             * @description Generated by the client; the idempotency key
+             */
+            id: string;
+            payload: Record<string, never>;
+        } | {
+            /** @enum {string} */
+            type: "wipe";
+            /**
+             * Format: uuid
+             * @description Generated by the client; the idempotency key
+             */
+            id: string;
+            payload: Record<string, never>;
+        } | {
+            /** @enum {string} */
+            type: "applyPolicy";
+            /**
+             * Format: uuid
+             * @description Generated by the client; the idempotency key
+             */
+            id: string;
+            payload: Record<string, never>;
+        };
+        /** @enum {string} */
+        CommandState: "queued" | "delivered" | "running" | "succeeded" | "failed" | "expired" | "cancelled";
+        /** @enum {string} */
+        CommandType: "lock" | "ring" | "reboot" | "wipe" | "applyPolicy" | "listDir" | "mkdir" | "upload" | "download" | "delete" | "rename" | "installApp" | "uninstallApp" | "setAppConfig" | "locate" | "startSession";
+        Device: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            model: string;
+            formFactor: components["schemas"]["FormFactor"];
+            osVersion: string;
+            patchDate: string | null;
+            status: components["schemas"]["DeviceStatus"];
+            /** Format: uuid */
+            groupId: string | null;
+            /** Format: uuid */
+            policyId: string;
+            /** Format: uuid */
+            appliedPolicyId: string | null;
+            appliedPolicyVersion: number | null;
+            /** @description Null unless the status is active or offline */
+            compliant: boolean | null;
+            violations: components["schemas"]["Violation"][];
+            batteryPct: number | null;
+            isCharging: boolean;
+            capabilities: components["schemas"]["Capability"][];
+            passcodeStatus: components["schemas"]["PasscodeStatus"] & (string | null);
+            kioskActive: boolean;
+            /** Format: date-time */
+            lastSeenAt: string | null;
+            /** Format: date-time */
+            enrolledAt: string;
+            /**
+             * Format: date-time
+             * @description Set while a newer record has the same hardware ID
+             */
+            supersededAt: string | null;
+            /** Format: date-time */
+            retiredAt: string | null;
+            /** Format: date-time */
+            retirementDeliveredAt: string | null;
+        };
+        DeviceCounts: {
+            total: number;
+            active: number;
+            offline: number;
+            nonCompliant: number;
+        };
+        DeviceDetail: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            model: string;
+            formFactor: components["schemas"]["FormFactor"];
+            osVersion: string;
+            patchDate: string | null;
+            status: components["schemas"]["DeviceStatus"];
+            /** Format: uuid */
+            groupId: string | null;
+            /** Format: uuid */
+            policyId: string;
+            /** Format: uuid */
+            appliedPolicyId: string | null;
+            appliedPolicyVersion: number | null;
+            /** @description Null unless the status is active or offline */
+            compliant: boolean | null;
+            violations: components["schemas"]["Violation"][];
+            batteryPct: number | null;
+            isCharging: boolean;
+            capabilities: components["schemas"]["Capability"][];
+            passcodeStatus: components["schemas"]["PasscodeStatus"] & (string | null);
+            kioskActive: boolean;
+            /** Format: date-time */
+            lastSeenAt: string | null;
+            /** Format: date-time */
+            enrolledAt: string;
+            /**
+             * Format: date-time
+             * @description Set while a newer record has the same hardware ID
+             */
+            supersededAt: string | null;
+            /** Format: date-time */
+            retiredAt: string | null;
+            /** Format: date-time */
+            retirementDeliveredAt: string | null;
+            groupName: string | null;
+            policy: components["schemas"]["Policy"];
+            /** @description The commands that the server would refuse now */
+            blockedCommands: {
+                type: components["schemas"]["CommandType"];
+                reason: components["schemas"]["CommandBlocker"];
+            }[];
+            latestWipe: {
+                /** Format: uuid */
+                id: string;
+                state: components["schemas"]["CommandState"];
+                /** Format: date-time */
+                startedAt: string | null;
+                /** Format: date-time */
+                expiresAt: string;
+            } | null;
+        };
+        /** @enum {string} */
+        DeviceStatus: "pending" | "active" | "offline" | "retired" | "wiped";
+        DeviceUpdate: {
+            name?: string;
+            /** Format: uuid */
+            groupId?: string | null;
+            /** Format: uuid */
+            policyId?: string;
+        };
+        Enrollment: {
+            /** Format: uuid */
+            deviceId: string;
+            deviceName: string;
+            organizationName: string;
+        };
+        EnrollmentRequest: {
+            code: string;
+            deviceSecret: string;
+            hardwareId: string;
+            name: string;
+            model: string;
+            osVersion: string;
+            formFactor?: components["schemas"]["FormFactor"];
+        };
+        EnrollmentToken: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            state: "open" | "used" | "revoked" | "expired";
+            /** Format: uuid */
+            policyId: string;
+            policyName: string;
+            policyVersion: number;
+            /** Format: uuid */
+            groupId: string | null;
+            groupName: string | null;
+            creatorEmail: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            expiresAt: string;
+            /** Format: date-time */
+            usedAt: string | null;
+            /** Format: uuid */
+            deviceId: string | null;
+            deviceName: string | null;
+        };
+        EnrollmentTokenRequest: {
+            /** Format: uuid */
+            policyId: string;
+            /** Format: uuid */
+            groupId?: string | null;
+            /**
+             * Format: uri
+             * @description The address at which devices reach the server, for provisioningQrPayload
+             */
+            serverUrl?: string;
+        };
+        FieldError: {
+            field: string;
+            message: string;
+        };
+        /** @enum {string} */
+        FormFactor: "phone" | "tablet";
+        Group: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+        };
+        GroupInput: {
+            name: string;
+        };
+        GroupSummary: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            deviceCount: number;
+        };
+        IssuedEnrollmentToken: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            state: "open" | "used" | "revoked" | "expired";
+            /** Format: uuid */
+            policyId: string;
+            policyName: string;
+            policyVersion: number;
+            /** Format: uuid */
+            groupId: string | null;
+            groupName: string | null;
+            creatorEmail: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            expiresAt: string;
+            /** Format: date-time */
+            usedAt: string | null;
+            /** Format: uuid */
+            deviceId: string | null;
+            deviceName: string | null;
+            /** @description Returned only here; the server keeps its hash */
+            code: string;
+            /** @description The QR code for a factory-reset device; null without serverUrl or the AGENT_APK_URL setting */
+            provisioningQrPayload: string | null;
+            /** @description The argument of adb shell dpm set-device-owner */
+            deviceAdminComponent: string;
+        };
+        /** @enum {string} */
+        KioskMode: "off" | "single" | "multi";
+        Organization: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** Format: uuid */
+            ownerId: string;
+            remoteControlAllowed: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        OrganizationInput: {
+            name: string;
+        };
+        /** @enum {string} */
+        PasscodeStatus: "sufficient" | "insufficient" | "unverifiable";
+        Policy: {
+            /** Format: uuid */
+            id: string;
+            version: number;
+            name: string;
+            passcodeMinLength: number;
+            cameraAllowed: boolean;
+            usbTransferAllowed: boolean;
+            lockTimeoutSec: number;
+            /** @description 0 sets no limit */
+            maxPatchAgeDays: number;
+            kioskMode: components["schemas"]["KioskMode"];
+            kioskPackages: string[];
+            /** @description 0 (off) or 5 to 240 */
+            locationIntervalMin: number;
+            remoteControl: boolean;
+            geofenceIds: string[];
+            hasKioskExitPin: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        /** @description RFC 9457 problem details */
+        Problem: {
+            status: number;
+            code: components["schemas"]["ProblemCode"];
+            title: string;
+            detail?: string;
+            errors?: components["schemas"]["FieldError"][];
+            retryAfterSec?: number;
+        };
+        /** @enum {string} */
+        ProblemCode: "invalid_request" | "malformed_json" | "unauthorized" | "organization_required" | "owner_required" | "not_found" | "conflict" | "name_taken" | "payload_too_large" | "rate_limited" | "internal_error" | "service_unavailable" | "code_incorrect" | "code_expired" | "code_attempts_exceeded" | "mail_unavailable" | "already_member" | "token_invalid" | "token_already_used" | "device_secret_in_use" | "device_retired" | "device_wiped" | "device_superseded" | "device_pending" | "wipe_in_progress" | "needs_device_admin" | "needs_device_owner" | "needs_all_files" | "needs_location" | "needs_accessibility" | "location_reporting_off" | "remote_control_off_for_organization" | "remote_control_off_in_policy" | "command_id_in_use" | "command_started" | "command_finished" | "policy_version_conflict" | "policy_in_use";
+        SignInCodeRequest: {
+            email: string;
+        };
+        SignInVerification: {
+            email: string;
+            code: string;
+        };
+        /** @enum {string} */
+        Topic: "admins" | "audit" | "catalog" | "commands" | "deviceApps" | "devices" | "enrollmentTokens" | "geofences" | "groups" | "locations" | "organization" | "policies" | "sessions";
+        /** @enum {string} */
+        Violation: "passcode" | "patch" | "policy" | "capability:notifications" | "capability:location" | "capability:allFiles" | "capability:accessibility" | "capability:deviceAdmin" | "capability:deviceOwner";
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    checkIn: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CheckInRequest"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CheckInResponse"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    reportCommandState: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CommandReport"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CommandAcknowledgement"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    streamAgentEvents: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/event-stream": string;
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    streamConsoleEvents: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/event-stream": string;
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    getHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        status: "ok";
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    requestSignInCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInCodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    verifySignInCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInVerification"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        token: string;
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    signOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    getAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Account"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    createOrganization: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OrganizationInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Organization"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    enrollDevice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EnrollmentRequest"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Enrollment"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    listEnrollmentTokens: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["EnrollmentToken"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    createEnrollmentToken: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EnrollmentTokenRequest"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IssuedEnrollmentToken"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    getEnrollmentToken: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EnrollmentToken"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    revokeEnrollmentToken: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    listDevices: {
+        parameters: {
+            query?: {
+                /** @description Every word must occur in the name or the model */
+                search?: string;
+                status?: components["schemas"]["DeviceStatus"];
+                groupId?: string | "none";
+                compliance?: "compliant" | "nonCompliant";
+                policyId?: string;
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Device"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    countDevices: {
+        parameters: {
+            query?: {
+                /** @description Every word must occur in the name or the model */
+                search?: string;
+                status?: components["schemas"]["DeviceStatus"];
+                groupId?: string | "none";
+                compliance?: "compliant" | "nonCompliant";
+                policyId?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeviceCounts"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    getDevice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeviceDetail"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    updateDevice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeviceUpdate"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeviceDetail"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    retireDevice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeviceDetail"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    listCommands: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Command"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    sendCommand: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CommandRequest"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Command"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    getCommand: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Command"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    cancelCommand: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Command"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    listPolicies: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Policy"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    listGroups: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["GroupSummary"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    createGroup: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["GroupInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Group"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    deleteGroup: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    renameGroup: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["GroupInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Group"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    listDeviceAudit: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["AuditEntry"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/problem+json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+}

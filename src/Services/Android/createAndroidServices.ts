@@ -1,0 +1,66 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as Clipboard from "expo-clipboard";
+import Constants from "expo-constants";
+import * as Device from "expo-device";
+import { AndroidHaptics, performAndroidHapticsAsync } from "expo-haptics";
+import * as SecureStore from "expo-secure-store";
+import { PermissionsAndroid, Share } from "react-native";
+import { deviceControlModule } from "../../../modules/device-agent/src/DeviceControlModule.ts";
+import { pushChannelModule } from "../../../modules/device-agent/src/PushChannelModule.ts";
+import { systemScreensModule } from "../../../modules/device-agent/src/SystemScreensModule.ts";
+import { timerModule } from "../../../modules/device-agent/src/TimerModule.ts";
+import type { Services } from "../Services.ts";
+import { createAndroidClock } from "./androidClock.ts";
+import { androidCryptography } from "./androidCryptography.ts";
+import { createAndroidDeviceControl } from "./androidDeviceControl.ts";
+import { androidNetwork } from "./androidNetwork.ts";
+import { androidNotifications } from "./androidNotifications.ts";
+import { createAndroidPermissions } from "./androidPermissions.ts";
+import { type AndroidPushChannel, createAndroidPushChannel } from "./androidPushChannel.ts";
+import { androidScanner } from "./androidScanner.tsx";
+
+export type AndroidServices = Services & { pushChannel: AndroidPushChannel };
+
+/** Starts nothing and asks for no permission, so it is safe on a phone that only runs the console. */
+export function createAndroidServices(): AndroidServices {
+  const deviceControl = createAndroidDeviceControl(deviceControlModule, {
+    deviceName: Device.deviceName,
+    manufacturer: Device.manufacturer,
+    modelName: Device.modelName,
+    isTablet: Device.deviceType === Device.DeviceType.TABLET,
+  });
+
+  return {
+    appVersion: Constants.expoConfig?.version ?? "",
+    clipboard: {
+      readText: () => Clipboard.getStringAsync(),
+      async writeText(text) {
+        await Clipboard.setStringAsync(text);
+      },
+    },
+    clock: createAndroidClock(timerModule),
+    cryptography: androidCryptography,
+    defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? "",
+    deviceControl,
+    haptics: {
+      signalSuccess: () => void performAndroidHapticsAsync(AndroidHaptics.Confirm),
+      signalSelection: () => void performAndroidHapticsAsync(AndroidHaptics.Clock_Tick),
+    },
+    network: androidNetwork,
+    notifications: androidNotifications,
+    permissions: createAndroidPermissions(systemScreensModule, PermissionsAndroid, deviceControl),
+    pushChannel: createAndroidPushChannel(pushChannelModule),
+    scanner: androidScanner,
+    secureStorage: {
+      getItem: (key) => SecureStore.getItemAsync(key),
+      setItem: (key, value) => SecureStore.setItemAsync(key, value),
+      removeItem: (key) => SecureStore.deleteItemAsync(key),
+    },
+    storage: AsyncStorage,
+    textSharing: {
+      async shareText(text) {
+        await Share.share({ message: text });
+      },
+    },
+  };
+}

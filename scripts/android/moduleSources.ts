@@ -1,0 +1,68 @@
+import { globSync, readFileSync } from "node:fs";
+import ts from "typescript";
+
+export const MODULE_DIRECTORY = "modules/device-agent";
+export const KOTLIN_PACKAGE = "expo.modules.deviceagent";
+
+/** What JavaScript can see of a module. A function reads `async name/parameterCount` or `sync name/parameterCount`. */
+export type ModuleInterface = { className: string; moduleName: string; functions: string[]; events: string[] };
+
+export function readFiles(pattern: string): string[] {
+  return globSync(pattern).map((path) => readFileSync(path, "utf8"));
+}
+
+export function readKotlinSources(): string[] {
+  return readFiles(`${MODULE_DIRECTORY}/android/src/main/**/*.kt`);
+}
+
+/** Returns the first capture group of every match of the global `pattern` in `text`. */
+export function findCaptures(text: string, pattern: RegExp): string[] {
+  return [...text.matchAll(pattern)].flatMap((match) => match[1] ?? []);
+}
+
+export function readKotlinModules(): ModuleInterface[] {
+  return readKotlinSources().flatMap((source) =>
+    findCaptures(source, /^class (\w+) : Module\(\)/gm).map((className) => ({
+      className,
+      moduleName: findCaptures(source, /\bName\("(\w+)"\)/g).join(),
+      functions: parseKotlinFunctions(source).sort(),
+      events: findCaptures(findCaptures(source, /\bEvents\(([^)]*)\)/g).join(), /"(\w+)"/g).sort(),
+    })),
+  );
+}
+
+function parseKotlinFunctions(source: string): string[] {
+  // For example: AsyncFunction<Unit>("name") Coroutine { path: String, promise: Promise ->
+  const definitions = source.matchAll(
+    /\b(Async)?Function(?:<[^(]*>)?\("(\w+)"\)\s*(?:Coroutine\s*)?\{(?:([\w\s:<>,.?]*)->)?/g,
+  );
+  return [...definitions].map(([, asyncPrefix, name = "", parameters = ""]) => {
+    // Expo supplies a trailing Promise itself.
+    const parameterTypes = findCaptures(parameters, /:\s*(\w+)/g).filter((type) => type !== "Promise");
+    return formatFunction(name, asyncPrefix !== undefined, parameterTypes.length);
+  });
+}
+
+export function readTypeScriptModules(): ModuleInterface[] {
+  return readFiles(`${MODULE_DIRECTORY}/src/*.ts`).flatMap((source) => {
+    const { statements } = ts.createSourceFile("module.ts", source, ts.ScriptTarget.Latest, true);
+    const eventMembers = statements
+      .filter(ts.isTypeAliasDeclaration)
+      .flatMap(({ name, type }) => (name.text.endsWith("Events") && ts.isTypeLiteralNode(type) ? type.members : []));
+
+    return statements.filter(ts.isClassDeclaration).map((declaration) => ({
+      className: declaration.name?.text ?? "",
+      moduleName: findCaptures(source, /requireNativeModule<\w+>\("(\w+)"\)/g).join(),
+      functions: declaration.members.filter(ts.isMethodDeclaration).map(formatMethod).sort(),
+      events: eventMembers.map((member) => member.name?.getText() ?? "").sort(),
+    }));
+  });
+}
+
+function formatMethod({ name, type, parameters }: ts.MethodDeclaration): string {
+  return formatFunction(name.getText(), type?.getText().startsWith("Promise<") ?? false, parameters.length);
+}
+
+function formatFunction(name: string, isAsync: boolean, parameterCount: number): string {
+  return `${isAsync ? "async" : "sync"} ${name}/${parameterCount}`;
+}

@@ -36,7 +36,8 @@ export const commandSchema = createCommandUnion(commandDefinitions, ({ payloadSc
   subject: z.string().nullable(),
   payload: payloadSchema,
   state: commandStateSchema,
-  progress: commandProgressSchema.nullable(),
+  // `nullable()` on a named schema generates an intersection type that excludes null.
+  progress: z.union([commandProgressSchema, z.null()]),
   result: resultSchema.nullable(),
   error: z.string().nullable(),
   errorCode: commandErrorCodeSchema.nullable(),

@@ -1,0 +1,20 @@
+import type { Command, CommandErrorCode } from "../Api/types.ts";
+
+const COMMAND_ERRORS: Record<CommandErrorCode, string> = {
+  unsupported_command: "Tetherline on the device is too old for this. Update it there.",
+  interrupted: "The device stopped or restarted before it finished.",
+  timeout: "The device took too long.",
+  network_error: "The device lost its connection.",
+  platform_error: "Android refused the request.",
+  needs_device_admin: "Device administration is turned off on the device.",
+  needs_device_owner: "This needs a fully managed device.",
+  needs_all_files: "All-files access is turned off on the device.",
+  needs_location: "Location access is turned off on the device.",
+  needs_accessibility: "The accessibility service is turned off on the device.",
+  call_in_progress: "The device is on a call. Try again when it ends.",
+};
+
+/** Says why a command failed. A newer server may send a code that this app does not know. */
+export function describeCommandError(command: Pick<Command, "errorCode">): string {
+  return (command.errorCode && COMMAND_ERRORS[command.errorCode]) ?? "The device could not do this.";
+}

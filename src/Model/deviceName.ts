@@ -1,0 +1,17 @@
+import { constraints } from "../Api/constraints.ts";
+
+/** Returns the message for an invalid trimmed `name`, or null. */
+export function validateDeviceName(name: string): string | null {
+  const { minLength, maxLength } = constraints.DeviceUpdate.name;
+  if (name.length < minLength) return "Enter a name.";
+  return name.length > maxLength ? `Use at most ${maxLength} characters.` : null;
+}
+
+function normalizeName(name: string): string {
+  return name.normalize("NFKC").replace(/[‘’]/g, "'").replace(/\s+/g, " ").trim().toLowerCase();
+}
+
+/** Ignores what a phone keyboard changes by itself: letter case, spacing and the shape of apostrophes. */
+export function matchesDeviceName(typedName: string, deviceName: string): boolean {
+  return normalizeName(typedName) === normalizeName(deviceName);
+}

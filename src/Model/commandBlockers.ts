@@ -20,10 +20,10 @@ const BLOCKER_TEXTS: Record<Schemas["CommandBlocker"], (action: string) => strin
 
 /** Returns why the control named `action`, which sends a command of `type`, is unavailable, or null. */
 export function findUnavailableReason(
-  device: Pick<DeviceDetail, "blockedCommands">,
+  device: Partial<Pick<DeviceDetail, "blockedCommands">>,
   type: CommandType,
   action: string,
 ): string | null {
-  const blocker = device.blockedCommands.find((blocked) => blocked.type === type);
+  const blocker = device.blockedCommands?.find((blocked) => blocked.type === type);
   return blocker ? BLOCKER_TEXTS[blocker.reason](action) : null;
 }

@@ -1,4 +1,4 @@
-import type { DeviceDetail } from "../Api/types.ts";
+import type { Device, DeviceDetail } from "../Api/types.ts";
 import { isWipeUnconfirmed, UNCONFIRMED_WIPE_TEXT } from "./commandState.ts";
 import { DAY_MS, formatDate, formatRelativeTime, formatTimeLeft, toEpochMs } from "./formatTime.ts";
 import type { IconName } from "./iconName.ts";
@@ -76,7 +76,7 @@ function describeWipe(wipe: NonNullable<DeviceDetail["latestWipe"]>, now: number
 }
 
 /** Returns the most important fact about the device's life cycle or reachability, or null for an ordinary active one. */
-export function findDeviceAlert(device: DeviceDetail, now: number): DeviceAlert | null {
+export function findDeviceAlert(device: Device & Partial<DeviceDetail>, now: number): DeviceAlert | null {
   if (device.retiredAt) return describeRetirement(device.retiredAt, device.retirementDeliveredAt, now);
   if (device.status === "wiped") {
     return {

@@ -1,0 +1,70 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand";
+import type { Services } from "../Services/Services.ts";
+import { createApiClient, type ApiClient } from "./client.ts";
+import { hasProblemCode, NetworkError } from "./errors.ts";
+import { ISSUED_TOKENS_KEY } from "./issuedTokenStorage.ts";
+import { createQueryClient } from "./queryClient.ts";
+import { QUERY_CACHE_KEY } from "./queryPersistence.ts";
+import { isCurrentSession, useSessionStore, type Session } from "./sessionStore.ts";
+import type { Schemas } from "./types.ts";
+
+export type ConsoleEvent =
+  ({ name: "change" } & Schemas["ChangeEvent"]) | ({ name: "command" } & Schemas["CommandEvent"]);
+
+export type OnlineState = {
+  /** The phone has a network. */
+  isConnected: boolean;
+  /** The server answered the latest request. */
+  isReachable: boolean;
+};
+
+/** Everything that lives as long as one console session. */
+export type Connection = {
+  session: Session;
+  services: Services;
+  api: ApiClient;
+  queryClient: QueryClient;
+  onlineStore: StoreApi<OnlineState>;
+  eventListeners: Set<(event: ConsoleEvent) => void>;
+};
+
+export function isOffline({ isConnected, isReachable }: OnlineState): boolean {
+  return !isConnected || !isReachable;
+}
+
+/** Forgets the session and everything stored for it. A late failure of an earlier session changes nothing. */
+export async function endSession({ session, services }: Connection, reason: "signedOut" | "rejected"): Promise<void> {
+  if (!isCurrentSession(session)) return;
+  useSessionStore.setState({ session: null, wasRejected: reason === "rejected" });
+  await Promise.all([
+    services.storage.removeItem(QUERY_CACHE_KEY),
+    services.secureStorage.removeItem(ISSUED_TOKENS_KEY),
+  ]);
+}
+
+export function createConnection(session: Session, services: Services): Connection {
+  const connection: Connection = {
+    session,
+    services,
+    api: createApiClient({ serverUrl: session.serverUrl, token: session.token, services }),
+    queryClient: createQueryClient(),
+    onlineStore: createStore<OnlineState>(() => ({ isConnected: true, isReachable: true })),
+    eventListeners: new Set(),
+  };
+  connection.api.use({
+    onResponse() {
+      connection.onlineStore.setState({ isReachable: true });
+    },
+    async onError({ error }) {
+      connection.onlineStore.setState({ isReachable: !(error instanceof NetworkError) });
+      if (hasProblemCode(error, "unauthorized")) await endSession(connection, "rejected");
+    },
+  });
+  return connection;
+}
+
+/** Sends a request only for its effect on the online state and the session. */
+export async function probeServer({ api }: Connection): Promise<void> {
+  await Promise.allSettled([api.GET("/account")]);
+}

@@ -1,0 +1,19 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { readData } from "./client.ts";
+import type { TopicKey } from "./invalidation.ts";
+import { fetchAllPages } from "./pagination.ts";
+import type { Schemas } from "./types.ts";
+import { useApi } from "./useApi.ts";
+
+export type GroupSummary = Schemas["GroupSummary"];
+
+const GROUP_LIST_KEY = ["groups", "list"] satisfies TopicKey;
+
+/** Every group, by name. */
+export function useGroups(): UseQueryResult<GroupSummary[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: GROUP_LIST_KEY,
+    queryFn: () => fetchAllPages((query) => readData(api.GET("/groups", { params: { query } }))),
+  });
+}

@@ -1,0 +1,49 @@
+import type { KeyValueStorage } from "../Services/KeyValueStorage.ts";
+import type { Schemas } from "./types.ts";
+
+export const ISSUED_TOKENS_KEY = "console.issuedTokens";
+
+/** The part of an enrollment token that the server returns only once. */
+export type TokenSecret = Pick<
+  Schemas["IssuedEnrollmentToken"],
+  "code" | "provisioningQrPayload" | "deviceAdminComponent"
+>;
+
+/** By token ID. */
+export type TokenSecrets = Record<string, TokenSecret>;
+
+export async function readTokenSecrets(secureStorage: KeyValueStorage): Promise<TokenSecrets> {
+  return JSON.parse((await secureStorage.getItem(ISSUED_TOKENS_KEY)) ?? "{}") as TokenSecrets;
+}
+
+/** Updates run one after another, because each reads the value that it replaces. */
+let lastUpdate: Promise<unknown> = Promise.resolve();
+
+function updateTokenSecrets(
+  secureStorage: KeyValueStorage,
+  update: (secrets: TokenSecrets) => TokenSecrets,
+): Promise<TokenSecrets> {
+  const result = Promise.allSettled([lastUpdate]).then(async () => {
+    const secrets = update(await readTokenSecrets(secureStorage));
+    await secureStorage.setItem(ISSUED_TOKENS_KEY, JSON.stringify(secrets));
+    return secrets;
+  });
+  lastUpdate = result;
+  return result;
+}
+
+export function addTokenSecret(
+  secureStorage: KeyValueStorage,
+  { id, code, provisioningQrPayload, deviceAdminComponent }: Schemas["IssuedEnrollmentToken"],
+): Promise<TokenSecrets> {
+  return updateTokenSecrets(secureStorage, (secrets) => ({
+    ...secrets,
+    [id]: { code, provisioningQrPayload, deviceAdminComponent },
+  }));
+}
+
+export function removeTokenSecrets(secureStorage: KeyValueStorage, tokenIds: string[]): Promise<TokenSecrets> {
+  return updateTokenSecrets(secureStorage, (secrets) =>
+    Object.fromEntries(Object.entries(secrets).filter(([id]) => !tokenIds.includes(id))),
+  );
+}

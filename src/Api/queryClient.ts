@@ -1,0 +1,26 @@
+import { QueryClient } from "@tanstack/react-query";
+import { DAY_MS, SECOND_MS } from "../Model/formatTime.ts";
+
+declare module "@tanstack/react-query" {
+  // Module augmentation requires an interface.
+  interface Register {
+    /** `persist: false` keeps a query out of the stored cache. */
+    queryMeta: { persist?: boolean };
+  }
+}
+
+/** Events invalidate what changes, so this only limits how often reopening a screen refetches it. */
+const STALE_TIME_MS = 30 * SECOND_MS;
+
+/** How long data that no screen shows stays available for offline use. */
+export const CACHE_LIFETIME_MS = 7 * DAY_MS;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // "always" fails at once while offline. The default would pause, and a paused Wipe would be sent hours later.
+      mutations: { networkMode: "always" },
+      queries: { networkMode: "always", retry: false, staleTime: STALE_TIME_MS, gcTime: CACHE_LIFETIME_MS },
+    },
+  });
+}

@@ -1,0 +1,38 @@
+import { createContext, use, useEffect, useEffectEvent } from "react";
+import { useStore } from "zustand";
+import type { ApiClient } from "./client.ts";
+import { isOffline, type Connection, type ConsoleEvent } from "./connection.ts";
+import type { Session } from "./sessionStore.ts";
+
+export const ConnectionContext = createContext<Connection | null>(null);
+
+export function useConnection(): Connection {
+  const connection = use(ConnectionContext);
+  if (connection === null) throw new Error("useConnection requires a ConnectionProvider.");
+  return connection;
+}
+
+/** The client of the signed-in administrator. */
+export function useApi(): ApiClient {
+  return useConnection().api;
+}
+
+export function useSession(): Session {
+  return useConnection().session;
+}
+
+/** True while the phone has no network or the server does not answer. It recovers by itself. */
+export function useIsOffline(): boolean {
+  return useStore(useConnection().onlineStore, isOffline);
+}
+
+/** Calls `listener` for each console event. Queries need no listener: events already invalidate them. */
+export function useConsoleEvents(listener: (event: ConsoleEvent) => void): void {
+  const { eventListeners } = useConnection();
+  const handleEvent = useEffectEvent(listener);
+  useEffect(() => {
+    const forwardEvent = (event: ConsoleEvent) => handleEvent(event);
+    eventListeners.add(forwardEvent);
+    return () => void eventListeners.delete(forwardEvent);
+  }, [eventListeners]);
+}

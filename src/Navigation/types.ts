@@ -1,0 +1,39 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { SignInTarget } from "../Api/signIn.ts";
+
+export type RootStackParams = {
+  ModeChoice: undefined;
+  SignIn: undefined;
+  SignInCode: SignInTarget;
+  Console: undefined;
+  Agent: undefined;
+};
+
+export type ConsoleTabParams = {
+  Devices: undefined;
+  Settings: undefined;
+};
+
+export type ConsoleStackParams = {
+  Tabs: NavigatorScreenParams<ConsoleTabParams> | undefined;
+  DeviceDetail: { deviceId: string };
+  EnrollDevice: undefined;
+  EnrollmentToken: { tokenId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+export type ConsoleScreenProps<Name extends keyof ConsoleStackParams> = NativeStackScreenProps<
+  ConsoleStackParams,
+  Name
+>;
+
+export type ConsoleTabProps<Name extends keyof ConsoleTabParams> = CompositeScreenProps<
+  BottomTabScreenProps<ConsoleTabParams, Name>,
+  ConsoleScreenProps<"Tabs">
+>;
+
+/** The type argument of `useNavigation` in a component below a console screen. */
+export type ConsoleNavigation = NativeStackNavigationProp<ConsoleStackParams>;

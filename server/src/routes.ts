@@ -5,6 +5,8 @@ import { commandRoutes } from "./commands/routes.ts";
 import { deviceRoutes } from "./devices/routes.ts";
 import { enrollmentRoutes } from "./enrollment/routes.ts";
 import { eventRoutes } from "./events/routes.ts";
+import { fileBrowserRoutes } from "./files/browserRoutes.ts";
+import { fileStoreRoutes } from "./files/storeRoutes.ts";
 import { groupRoutes } from "./groups/routes.ts";
 import { healthRoutes } from "./http/health.ts";
 import type { Route } from "./http/route.ts";
@@ -21,6 +23,8 @@ export const routes: Route[] = [
   ...enrollmentRoutes,
   ...deviceRoutes,
   ...commandRoutes,
+  ...fileBrowserRoutes,
+  ...fileStoreRoutes,
   ...policyRoutes,
   ...groupRoutes,
   ...auditRoutes,

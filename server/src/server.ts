@@ -20,6 +20,8 @@ import { routes } from "./routes.ts";
 
 /** Longer than the 60 s after which common proxies drop an idle connection, so the proxy always closes first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Lets a 100 MB upload finish at 250 kbit/s; the default of 5 minutes would need 2.7 Mbit/s. */
+const REQUEST_TIMEOUT_MS = 60 * 60_000;
 /** Below the 10 s that container runtimes allow between SIGTERM and SIGKILL. */
 const DRAIN_TIMEOUT_MS = 8_000;
 /** Short enough that a sign-in request fails with a message before the app stops waiting. */
@@ -58,7 +60,7 @@ async function createContext(config: Config, clock: Clock, logger: Logger): Prom
 }
 
 async function createHttpServer({ TLS_CERT_FILE, TLS_KEY_FILE }: Config): Promise<http.Server> {
-  const options = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
+  const options = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS };
   if (!TLS_CERT_FILE || !TLS_KEY_FILE) return http.createServer(options);
   return https.createServer({ ...options, cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) });
 }

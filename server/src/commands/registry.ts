@@ -1,9 +1,10 @@
+import { fileCommands } from "../files/commands.ts";
 import { applyPolicyCommand } from "../policies/command.ts";
 import type { CommandDefinition } from "./definition.ts";
 import { deviceActionCommands } from "./deviceActions.ts";
 import type { CommandType } from "./types.ts";
 
-export const commandDefinitions: CommandDefinition[] = [...deviceActionCommands, applyPolicyCommand];
+export const commandDefinitions: CommandDefinition[] = [...deviceActionCommands, ...fileCommands, applyPolicyCommand];
 
 export function getCommandDefinition(type: CommandType): CommandDefinition {
   const definition = commandDefinitions.find((candidate) => candidate.type === type);

@@ -39,6 +39,15 @@ export const commandErrorCodeSchema = z
     "needs_location",
     "needs_accessibility",
     "call_in_progress",
+    "path_not_accessible",
+    "path_not_found",
+    "storage_root_protected",
+    "name_conflict",
+    "name_invalid",
+    "name_too_long",
+    "storage_full",
+    "file_too_large",
+    "checksum_mismatch",
   ])
   .meta({ id: "CommandErrorCode" });
 

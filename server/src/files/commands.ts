@@ -98,4 +98,11 @@ const downloadCommand = defineCommand({
   },
 });
 
-export const fileCommands = [listDirCommand, mkdirCommand, renameCommand, deleteCommand, uploadCommand, downloadCommand];
+export const fileCommands = [
+  listDirCommand,
+  mkdirCommand,
+  renameCommand,
+  deleteCommand,
+  uploadCommand,
+  downloadCommand,
+];

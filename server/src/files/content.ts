@@ -70,7 +70,11 @@ export async function writeContent(
   }
 }
 
-export async function sendContent(config: Config, file: FileDigest & { id: string }, response: Response): Promise<void> {
+export async function sendContent(
+  config: Config,
+  file: FileDigest & { id: string },
+  response: Response,
+): Promise<void> {
   // Opened before the headers are set, so that a missing file is still answered with problem details.
   const handle = await open(getContentPath(config, file.id)).catch((error: unknown) => {
     throw hasErrorCode(error, "ENOENT") ? new Problem("file_expired") : error;

@@ -43,7 +43,14 @@ export async function storeFile(
   assertFileSize(Math.max(sizeBytes, Number(request.headers["content-length"] ?? 0)));
   const { id } = await database
     .insertInto("storedFiles")
-    .values({ orgId, commandId, sizeBytes, sha256, createdAt: now, expiresAt: addHours(now, UNUSED_FILE_RETENTION_HOURS) })
+    .values({
+      orgId,
+      commandId,
+      sizeBytes,
+      sha256,
+      createdAt: now,
+      expiresAt: addHours(now, UNUSED_FILE_RETENTION_HOURS),
+    })
     .onConflict((conflict) => conflict.column("commandId").doNothing())
     .returning("id")
     .executeTakeFirstOrThrow(() => new Problem("conflict", { detail: `Command ${commandId} already has a file.` }));

@@ -43,6 +43,11 @@ export const PROBLEM_TYPES = {
   command_started: [409, "The device has started the command"],
   command_finished: [409, "The command has finished"],
 
+  file_too_large: [413, "The file exceeds the size limit"],
+  checksum_mismatch: [400, "The received bytes do not match sizeBytes and sha256"],
+  file_expired: [404, "The stored file has expired or does not exist"],
+  file_store_full: [507, "The file store has no space left"],
+
   policy_version_conflict: [409, "The policy has a newer version than the one edited"],
   policy_in_use: [409, "The policy is in use"],
 } as const satisfies Record<string, [number, string]>;

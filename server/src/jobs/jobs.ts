@@ -5,6 +5,7 @@ import type { Context } from "../context.ts";
 import type { Scope } from "../database/scope.ts";
 import { purgeRetiredDevices } from "../devices/retirement.ts";
 import { purgeEnrollmentTokens } from "../enrollment/tokens.ts";
+import { purgeFiles } from "../files/store.ts";
 
 const MINUTE_MS = 60_000;
 const PURGE_INTERVAL_MS = 10 * MINUTE_MS;
@@ -14,6 +15,7 @@ export type Job = { intervalMs: number; run(scope: Scope, context: Context): Pro
 
 export const jobs: Job[] = [
   { intervalMs: MINUTE_MS, run: expireCommands },
+  { intervalMs: MINUTE_MS, run: purgeFiles },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeCommands },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeRetiredDevices },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeEnrollmentTokens },

@@ -53,6 +53,11 @@ const PROBLEM_MESSAGES: Record<ProblemCode, string> = {
   command_started: "The device has already started this command.",
   command_finished: "This command has already finished.",
 
+  file_too_large: "The file is larger than the 100 MB limit.",
+  checksum_mismatch: "The file was damaged on its way and was discarded.",
+  file_expired: "The server’s copy of this file has expired.",
+  file_store_full: "The server has no space left for files. Ask whoever runs it.",
+
   policy_version_conflict: "Someone else saved this policy while you were editing it.",
   policy_in_use: "This policy is still in use.",
 };

@@ -12,6 +12,15 @@ const COMMAND_ERRORS: Record<CommandErrorCode, string> = {
   needs_location: "Location access is turned off on the device.",
   needs_accessibility: "The accessibility service is turned off on the device.",
   call_in_progress: "The device is on a call. Try again when it ends.",
+  path_not_accessible: "Path not accessible",
+  path_not_found: "It is no longer on the device. Someone moved or deleted it.",
+  storage_root_protected: "The storage itself can’t be deleted or renamed.",
+  name_conflict: "That name is already in use on the device.",
+  name_invalid: "The name has a character that Android doesn’t allow.",
+  name_too_long: "The name is too long for Android.",
+  storage_full: "Not enough storage on the device.",
+  file_too_large: "The file is larger than the 100 MB limit.",
+  checksum_mismatch: "The file was damaged on its way and was discarded.",
 };
 
 /** Says why a command failed. A newer server may send a code that this app does not know. */

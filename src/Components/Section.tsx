@@ -29,9 +29,10 @@ export function Section({ title, footnote, padded, children }: Props): ReactNode
   );
 }
 
-export function SectionTitle({ title }: { title: string }): ReactNode {
+/** `spaced` adds the gap above, for a parent that sets none, such as a list. */
+export function SectionTitle({ title, spaced }: { title: string; spaced?: boolean }): ReactNode {
   return (
-    <AppText variant="label" color="primary" role="heading" style={styles.title}>
+    <AppText variant="label" color="primary" role="heading" style={[styles.title, spaced && styles.spaced]}>
       {title}
     </AppText>
   );
@@ -39,5 +40,6 @@ export function SectionTitle({ title }: { title: string }): ReactNode {
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: 6 },
+  spaced: { marginTop: spacing.sm },
   footnote: { paddingHorizontal: spacing.xs, paddingTop: 6 },
 });

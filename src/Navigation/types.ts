@@ -19,6 +19,7 @@ export type ConsoleTabParams = {
 export type ConsoleStackParams = {
   Tabs: NavigatorScreenParams<ConsoleTabParams> | undefined;
   DeviceDetail: { deviceId: string };
+  CommandHistory: { deviceId: string };
   EnrollDevice: undefined;
   EnrollmentToken: { tokenId: string };
 };

@@ -1,0 +1,46 @@
+import { useEffect, useRef } from "react";
+import { useCommandHistory, useSendCommand } from "../../../../Api/commands.ts";
+import { describeError } from "../../../../Api/describeError.ts";
+import type { Device } from "../../../../Api/types.ts";
+import { useToast } from "../../../../Components/useToast.ts";
+import { describeCommandOutcome } from "../../../../Model/commandOutcome.ts";
+import { isCommandOpen } from "../../../../Model/commandState.ts";
+import { COMMAND_TYPES } from "../../../../Model/commandText.ts";
+
+type DeviceAction = { send: () => void; isPending: boolean };
+
+/** Sends a command without a payload, at most one at a time, and reports its outcome in a toast. */
+export function useDeviceAction(device: Device, type: "lock" | "ring" | "reboot"): DeviceAction {
+  const toast = useToast();
+  const sendCommand = useSendCommand(device.id);
+  const commands = useCommandHistory(device.id).data ?? [];
+  const openCommand = commands.find((command) => command.type === type && isCommandOpen(command));
+  const sentCommand = commands.find((command) => command.id === sendCommand.data?.id);
+  const waitingMessage = `${COMMAND_TYPES[type].label} is waiting for ${device.name}`;
+
+  const reportedCommandId = useRef<string | null>(null);
+  useEffect(() => {
+    if (!sentCommand || sentCommand.id === reportedCommandId.current) return;
+    const outcome = describeCommandOutcome(sentCommand, device.name);
+    if (outcome === null) return;
+    reportedCommandId.current = sentCommand.id;
+    if (outcome.tone === "success") toast.showSuccess(outcome.message);
+    else if (outcome.tone === "warning") toast.showWarning(outcome.message);
+    else toast.showError(outcome.message);
+  }, [sentCommand, device.name, toast]);
+
+  const send = () => {
+    if (openCommand) return toast.showSuccess(waitingMessage);
+    sendCommand.mutate(
+      { type, payload: {} },
+      {
+        onSuccess: () => {
+          if (device.status !== "active") toast.showSuccess(waitingMessage);
+        },
+        onError: (error) => toast.showError(describeError(error)),
+      },
+    );
+  };
+  const isUnderway = openCommand !== undefined && openCommand.state !== "queued" && device.status === "active";
+  return { send, isPending: sendCommand.isPending || isUnderway };
+}

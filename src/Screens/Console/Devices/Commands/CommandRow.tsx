@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import type { Command } from "../../../../Api/types.ts";
+import { ListRow } from "../../../../Components/ListRow.tsx";
+import { StatusChip } from "../../../../Components/StatusChip.tsx";
+import { describeCommandSituation, getStateAppearance } from "../../../../Model/commandState.ts";
+import { COMMAND_TYPES, getCommandSender, getCommandTitle } from "../../../../Model/commandText.ts";
+import { joinDetails } from "../../../../Model/formatText.ts";
+import { formatRelativeTime } from "../../../../Model/formatTime.ts";
+
+type Props = { command: Command; ownEmail: string | undefined; now: number; onOpen: (commandId: string) => void };
+
+export function CommandRow({ command, ownEmail, now, onOpen }: Props): ReactNode {
+  const title = getCommandTitle(command);
+  const state = getStateAppearance(command);
+  const description =
+    describeCommandSituation(command, now) ??
+    joinDetails(getCommandSender(command, ownEmail), formatRelativeTime(command.createdAt, now));
+  return (
+    <ListRow
+      icon={COMMAND_TYPES[command.type].icon}
+      title={title}
+      description={description}
+      trailing={<StatusChip {...state} />}
+      accessibilityLabel={`${title}, ${state.label}, ${description}`}
+      onPress={() => onOpen(command.id)}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from "react";
+import { useCancelCommand, useSendCommand } from "../../../../Api/commands.ts";
+import { useIsOffline } from "../../../../Api/useApi.ts";
+import type { KnownDevice } from "../../../../Api/devices.ts";
+import { describeError } from "../../../../Api/describeError.ts";
+import type { Command } from "../../../../Api/types.ts";
+import { AppText } from "../../../../Components/AppText.tsx";
+import { Button } from "../../../../Components/Button.tsx";
+import { Notice } from "../../../../Components/Notice.tsx";
+import { Sheet } from "../../../../Components/Sheet.tsx";
+import { useNow } from "../../../../Components/useNow.ts";
+import { useToast } from "../../../../Components/useToast.ts";
+import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
+import {
+  canCancelCommand,
+  describeCommandSituation,
+  getStateAppearance,
+  isCommandOpen,
+} from "../../../../Model/commandState.ts";
+import { COMMAND_TYPES, getCommandSender, getCommandTitle } from "../../../../Model/commandText.ts";
+import { createRepeatRequest } from "../../../../Model/commandRepeat.ts";
+import { joinDetails } from "../../../../Model/formatText.ts";
+import { useUnavailableReason } from "../Actions/useUnavailableReason.ts";
+import { WipeSheet } from "../Actions/WipeSheet.tsx";
+import { CommandTimeline } from "./CommandTimeline.tsx";
+
+type Props = { device: KnownDevice; command: Command; ownEmail: string | undefined; onClose: () => void };
+
+/** One command's timeline, with Cancel while it is open and Send again after it came to nothing. */
+export function CommandSheet({ device, command, ownEmail, onClose }: Props): ReactNode {
+  const now = useNow();
+  const toast = useToast();
+  const cancelCommand = useCancelCommand();
+  const sendCommand = useSendCommand(device.id);
+  const offlineReason = useIsOffline() ? OFFLINE_REASON : null;
+  const repeatReason = useUnavailableReason(device, command.type, COMMAND_TYPES[command.type].label);
+  const [isConfirmingWipe, setIsConfirmingWipe] = useState(false);
+  if (isConfirmingWipe) return <WipeSheet device={device} onClose={onClose} />;
+
+  const title = getCommandTitle(command);
+  const state = getStateAppearance(command);
+  const situation = describeCommandSituation(command, now);
+  const repeatRequest = isCommandOpen(command) || command.state === "succeeded" ? null : createRepeatRequest(command);
+  const error = sendCommand.error ?? cancelCommand.error;
+
+  const sendAgain = () => {
+    if (command.type === "wipe") return setIsConfirmingWipe(true);
+    if (repeatRequest === null) return;
+    sendCommand.mutate(repeatRequest, {
+      onSuccess: () => {
+        onClose();
+        toast.showSuccess(`${title} sent again`);
+      },
+    });
+  };
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={title}
+      subtitle={joinDetails(device.name, getCommandSender(command, ownEmail))}
+    >
+      {situation !== null && (
+        <Notice
+          tone={command.state === "succeeded" ? "warning" : state.tone}
+          icon={command.state === "queued" ? state.icon : undefined}
+          message={situation}
+        />
+      )}
+      <CommandTimeline command={command} now={now} />
+      {command.errorCode === "platform_error" && command.error ? (
+        <AppText variant="secondary" selectable>{`The device reported: ${command.error}`}</AppText>
+      ) : null}
+      {error && <Notice tone="error" message={describeError(error)} />}
+      {canCancelCommand(command) && (
+        <SheetAction
+          label="Cancel command"
+          disabledReason={offlineReason}
+          pending={cancelCommand.isPending}
+          onPress={() => cancelCommand.mutate(command.id)}
+        />
+      )}
+      {repeatRequest && (
+        <SheetAction
+          label="Send again"
+          disabledReason={repeatReason}
+          pending={sendCommand.isPending}
+          onPress={sendAgain}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+type SheetActionProps = { label: string; disabledReason: string | null; pending: boolean; onPress: () => void };
+
+function SheetAction({ disabledReason, ...buttonProps }: SheetActionProps): ReactNode {
+  return (
+    <>
+      <Button {...buttonProps} variant="tonal" disabled={disabledReason !== null} />
+      {disabledReason !== null && (
+        <AppText variant="secondary" centered>
+          {disabledReason}
+        </AppText>
+      )}
+    </>
+  );
+}

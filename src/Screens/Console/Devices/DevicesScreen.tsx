@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from "react";
+import { useMembership } from "../../../Api/account.ts";
+import { useDeviceCounts, useDevices, type DeviceFilter } from "../../../Api/devices.ts";
+import { useIsOffline } from "../../../Api/useApi.ts";
+import { Fab } from "../../../Components/Fab.tsx";
+import { Screen } from "../../../Components/Screen.tsx";
+import { TabHeader } from "../../../Components/TabHeader.tsx";
+import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
+import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
+import { formatCount, joinDetails } from "../../../Model/formatText.ts";
+import type { ConsoleTabProps } from "../../../Navigation/types.ts";
+import { DeviceFilters } from "./List/DeviceFilters.tsx";
+import { DeviceList } from "./List/DeviceList.tsx";
+import { DeviceListPlaceholder } from "./List/DeviceListPlaceholder.tsx";
+
+export function DevicesScreen({ navigation }: ConsoleTabProps<"Devices">): ReactNode {
+  const { organization } = useMembership();
+  const isOffline = useIsOffline();
+  const [filter, setFilter] = useState<DeviceFilter>({});
+  const search = useDebouncedValue(filter.search?.trim() || undefined);
+  const appliedFilter = { ...filter, search };
+  const devices = useDevices(appliedFilter);
+  const counts = useDeviceCounts();
+
+  const totalCount = counts.data?.total;
+  const isFiltered = Object.values(appliedFilter).some((value) => value !== undefined);
+  // Placeholder data belongs to the previous filter, so it says nothing about the whole organization.
+  const isFleetEmpty = !isFiltered && !devices.isPlaceholderData && devices.data?.length === 0;
+  const isUnavailable = !isFiltered && devices.data === undefined && devices.isError;
+  const hasControls = !isFleetEmpty && !isUnavailable;
+  const refreshAll = () => Promise.all([devices.refetch(), counts.refetch()]);
+  const openEnrollment = () => navigation.navigate("EnrollDevice");
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title="Devices"
+          subtitle={joinDetails(organization.name, totalCount ? formatCount(totalCount, "device") : null)}
+        />
+      }
+      fab={
+        hasControls && (
+          <Fab
+            icon="plus"
+            label={isOffline ? OFFLINE_REASON : "Enroll"}
+            onPress={openEnrollment}
+            disabled={isOffline}
+          />
+        )
+      }
+    >
+      <DeviceList
+        devices={devices}
+        onRefresh={refreshAll}
+        onOpenDevice={(deviceId) => navigation.navigate("DeviceDetail", { deviceId })}
+        controls={hasControls && <DeviceFilters filter={filter} onChange={setFilter} counts={counts.data} />}
+        placeholder={
+          <DeviceListPlaceholder
+            devices={devices}
+            isFiltered={isFiltered}
+            onRetry={refreshAll}
+            onClearFilters={() => setFilter({})}
+            onEnroll={openEnrollment}
+          />
+        }
+      />
+    </Screen>
+  );
+}

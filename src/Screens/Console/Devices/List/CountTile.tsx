@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../../Components/AppText.tsx";
+import { Icon } from "../../../../Components/Icon.tsx";
+import { Touchable } from "../../../../Components/Touchable.tsx";
+import { useTheme } from "../../../../Components/useTheme.ts";
+import { formatNumber } from "../../../../Model/formatText.ts";
+import { getContainerColor, radii, spacing, type Tone } from "../../../../Model/theme.ts";
+
+type Props = {
+  label: string;
+  /** Undefined until it is loaded. */
+  count: number | undefined;
+  tone: Tone;
+  selected: boolean;
+  onPress: () => void;
+};
+
+export function CountTile({ label, count, tone, selected, onPress }: Props): ReactNode {
+  const theme = useTheme();
+  const countText = count === undefined ? "–" : formatNumber(count);
+  const backgroundColor = selected ? getContainerColor(theme, tone) : theme.surface;
+  return (
+    <Touchable
+      label={`${countText} ${label}`}
+      role="checkbox"
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor }]}
+    >
+      <View style={[styles.strip, { backgroundColor: theme[tone] }]} />
+      <View style={styles.content}>
+        <View style={styles.countLine}>
+          <AppText variant="numeral" color={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
+            {countText}
+          </AppText>
+          {selected && <Icon name="check-circle" size={18} color={tone} />}
+        </View>
+        <AppText variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, borderRadius: radii.tile },
+  strip: { height: 4 },
+  content: { paddingLeft: spacing.md, paddingRight: 6, paddingVertical: 10 },
+  countLine: { flexDirection: "row", alignItems: "center" },
+  count: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { describeError } from "../../../Api/describeError.ts";
+import { useIsOffline } from "../../../Api/useApi.ts";
+import { ErrorState } from "../../../Components/ErrorState.tsx";
+import { NextPageFooter } from "../../../Components/NextPageFooter.tsx";
+import { Notice } from "../../../Components/Notice.tsx";
+import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
+import { spacing } from "../../../Model/theme.ts";
+
+type QueryProps = {
+  query: Pick<UseQueryResult, "error" | "isFetching" | "dataUpdatedAt"> & { refetch: () => Promise<unknown> };
+  /** Defaults to refetching `query`. */
+  onRetry?: () => Promise<unknown>;
+};
+
+/** Replaces content that could not be loaded. */
+export function QueryErrorState({ query, onRetry, compact }: QueryProps & { compact?: boolean }): ReactNode {
+  const isOffline = useIsOffline();
+  return (
+    <ErrorState
+      isOffline={isOffline}
+      message={
+        isOffline
+          ? "This hasn’t been saved on your phone. Connect to the server to load it."
+          : describeError(query.error)
+      }
+      onRetry={() => void (onRetry ?? query.refetch)()}
+      isRetrying={query.isFetching}
+      compact={compact}
+    />
+  );
+}
+
+type StaleDataNoticeProps = QueryProps & {
+  /** Defaults to the fetch time of `query`. */
+  updatedAt?: number;
+  /** Adds a gap below, for a parent that sets none. */
+  spaced?: boolean;
+};
+
+/** Precedes cached content while the console is offline or after a refresh failed. */
+export function StaleDataNotice({ query, onRetry, updatedAt, spaced }: StaleDataNoticeProps): ReactNode {
+  const isOffline = useIsOffline();
+  if (!isOffline && query.error === null) return null;
+  const retryQuery = () => void (onRetry ?? query.refetch)();
+  return (
+    <View style={spaced && styles.spaced}>
+      {isOffline ? (
+        <OfflineBanner
+          updatedAt={updatedAt ?? query.dataUpdatedAt}
+          onRetry={retryQuery}
+          isRetrying={query.isFetching}
+        />
+      ) : (
+        <Notice
+          tone="error"
+          title="This may be out of date"
+          message={describeError(query.error)}
+          action={{ label: "Retry", onPress: retryQuery, pending: query.isFetching }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Does nothing while a page loads, because a list reports its end repeatedly. */
+export function loadNextPage(query: UseInfiniteQueryResult): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+}
+
+export function PagingFooter({ query }: { query: UseInfiniteQueryResult }): ReactNode {
+  return (
+    <NextPageFooter
+      hasNextPage={query.hasNextPage}
+      isLoading={query.isFetchingNextPage}
+      onLoad={() => loadNextPage(query)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { marginBottom: spacing.sm } });

@@ -18,6 +18,7 @@ try {
     typeMapping: { int8: "number" },
     customImports: {
       AuditAction: "../audit/actions.ts",
+      BulkOutcome: "../bulk/schemas.ts",
       Capability: "../devices/capabilities.ts",
       CommandErrorCode: "../commands/types.ts",
       CommandProgress: "../commands/types.ts",
@@ -29,6 +30,7 @@ try {
       columns: {
         "audit_entries.action": "AuditAction",
         "audit_entries.command_type": "CommandType | null",
+        "bulk_actions.outcome": "BulkOutcome | null",
         "commands.error_code": "CommandErrorCode | null",
         "commands.payload": "object",
         "commands.progress": "CommandProgress | null",

@@ -1,6 +1,7 @@
 import { agentRoutes } from "./agent/routes.ts";
 import { auditRoutes } from "./audit/routes.ts";
 import { authRoutes } from "./auth/routes.ts";
+import { bulkRoutes } from "./bulk/routes.ts";
 import { commandRoutes } from "./commands/routes.ts";
 import { deviceRoutes } from "./devices/routes.ts";
 import { enrollmentRoutes } from "./enrollment/routes.ts";
@@ -22,6 +23,7 @@ export const routes: Route[] = [
   ...organizationRoutes,
   ...enrollmentRoutes,
   ...deviceRoutes,
+  ...bulkRoutes,
   ...commandRoutes,
   ...fileBrowserRoutes,
   ...fileStoreRoutes,

@@ -49,6 +49,8 @@ async function storeState(scope: Scope, device: DeviceRow, state: DeviceState): 
   const wasActive = device.lastSeenAt !== null && device.lastSeenAt >= getOfflineThreshold(scope.now);
   if (!wasActive || ANNOUNCED_FIELDS.some((field) => !isDeepStrictEqual(device[field], state[field]))) {
     scope.publish({ kind: "change", orgId, topic: "devices", deviceId });
+    // Rollout counts derive from the same fields.
+    scope.publish({ kind: "change", orgId, topic: "policies" });
   }
 }
 

@@ -1,9 +1,9 @@
-import { sql } from "kysely";
+import { sql, type Expression, type SqlBool } from "kysely";
 import { z } from "zod";
 import type { Scope } from "../database/scope.ts";
 import type { Capability } from "../devices/capabilities.ts";
 import type { DeviceRow } from "../devices/queries.ts";
-import type { ProblemCode } from "../http/problem.ts";
+import { Problem, type ProblemCode } from "../http/problem.ts";
 import type { CommandType } from "./types.ts";
 
 /** From this Android version on, only a device owner can wipe. */
@@ -32,7 +32,7 @@ export type CommandBlocker = z.output<typeof commandBlockerSchema>;
 type ManagementFields = Pick<DeviceRow, "managementState" | "supersededAt">;
 
 export type DeviceCircumstances = ManagementFields &
-  Pick<DeviceRow, "capabilities" | "osVersion" | "lastSeenAt"> & {
+  Pick<DeviceRow, "id" | "name" | "capabilities" | "osVersion" | "lastSeenAt"> & {
     hasOpenWipe: boolean;
     locationIntervalMin: number;
     remoteControl: boolean;
@@ -100,13 +100,30 @@ export function findCommandBlocker(type: CommandType, device: DeviceCircumstance
   return device.lastSeenAt ? MISSING_CAPABILITY_BLOCKERS[capability] : "device_pending";
 }
 
-export async function loadDeviceCircumstances({ database }: Scope, device: DeviceRow): Promise<DeviceCircumstances> {
-  const circumstances = await database
+export function listDeviceCircumstances(
+  { database }: Scope,
+  condition: Expression<SqlBool>,
+): Promise<DeviceCircumstances[]> {
+  return database
     .selectFrom("devices")
     .innerJoin("policies", "policies.id", "devices.policyId")
     .innerJoin("organizations", "organizations.id", "devices.orgId")
+    .select([
+      "devices.id",
+      "devices.name",
+      "managementState",
+      "supersededAt",
+      "capabilities",
+      "osVersion",
+      "lastSeenAt",
+    ])
     .select(["locationIntervalMin", "remoteControl", "remoteControlAllowed", hasOpenWipeExpression.as("hasOpenWipe")])
-    .where("devices.id", "=", device.id)
-    .executeTakeFirstOrThrow();
-  return { ...device, ...circumstances };
+    .where(condition)
+    .execute();
+}
+
+export async function loadDeviceCircumstances(scope: Scope, device: DeviceRow): Promise<DeviceCircumstances> {
+  const [circumstances] = await listDeviceCircumstances(scope, sql`devices.id = ${device.id}`);
+  if (!circumstances) throw new Problem("not_found");
+  return circumstances;
 }

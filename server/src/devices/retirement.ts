@@ -28,6 +28,7 @@ export function retireDevice(scope: Scope, admin: Admin, deviceId: string): Prom
     await closeCommands(transaction, "cancelled", admin, (where) => where("deviceId", "=", deviceId));
     await recordAudit(transaction, { orgId, actor: admin, action: "device.retired", deviceId });
     transaction.publish({ kind: "change", orgId, topic: "devices", deviceId });
+    transaction.publish({ kind: "change", orgId, topic: "policies" });
     transaction.publish({ kind: "wakeDevice", deviceId });
     transaction.publish({ kind: "disconnectDevice", deviceId });
   });

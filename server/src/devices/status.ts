@@ -24,3 +24,6 @@ export function buildStatusExpression(now: Date): RawBuilder<DeviceStatus> {
 export const compliantExpression = sql<boolean | null>`CASE
   WHEN devices.management_state = 'enrolled' AND devices.last_seen_at IS NOT NULL THEN devices.violations = '{}'
 END`;
+
+/** True for a record that still takes commands and policies. */
+export const isManagedExpression = sql<boolean>`(devices.management_state = 'enrolled' AND devices.superseded_at IS NULL)`;

@@ -1,5 +1,6 @@
 import { purgeAuthTokens } from "../auth/authTokens.ts";
 import { purgeSignInCodes } from "../auth/signInCodes.ts";
+import { purgeBulkActions } from "../bulk/bulkActions.ts";
 import { expireCommands, purgeCommands } from "../commands/closing.ts";
 import type { Context } from "../context.ts";
 import type { Scope } from "../database/scope.ts";
@@ -19,6 +20,7 @@ export const jobs: Job[] = [
   { intervalMs: PURGE_INTERVAL_MS, run: purgeCommands },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeRetiredDevices },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeEnrollmentTokens },
+  { intervalMs: PURGE_INTERVAL_MS, run: purgeBulkActions },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeSignInCodes },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeAuthTokens },
 ];

@@ -19,4 +19,7 @@ export const applyPolicyCommand = defineCommand({
   async createAgentPayload(scope, device) {
     return { policy: await getPolicy(scope, device.orgId, device.policyId) };
   },
+  async onStateReported(transaction, { orgId, state }) {
+    if (state === "failed") transaction.publish({ kind: "change", orgId, topic: "policies" });
+  },
 });

@@ -38,6 +38,7 @@ export async function queuePolicy(
     subject: describePolicyVersion(policy),
     payload: { policyId: policy.id, version: policy.version },
   });
+  transaction.publish({ kind: "change", orgId: policy.orgId, topic: "policies" });
 }
 
 /** Whether an out-of-date device should get `policy` again. The delay doubles with each attempt at this version. */

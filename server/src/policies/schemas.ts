@@ -48,6 +48,34 @@ export const agentPolicySchema = z
   .object({ id: z.uuid(), version: z.int(), ...policySettingsSchema.shape, kioskExitPinHash: z.string().nullable() })
   .meta({ id: "AgentPolicy" });
 
+const kioskExitPinHashSchema = z
+  .string()
+  .regex(/^[0-9a-f]{32}:[0-9a-f]{64}$/, "must be a salt and a SHA-256 digest in hexadecimal, joined by a colon")
+  .nullable()
+  .optional()
+  .meta({ description: "Absent or null keeps the current PIN" });
+
+export const policyInputSchema = z
+  .object({ ...policySettingsSchema.shape, kioskExitPinHash: kioskExitPinHashSchema })
+  .meta({ id: "PolicyInput" });
+
+export const policyUpdateSchema = z
+  .object({ ...policyInputSchema.shape, version: z.int32().meta({ description: "The version that was edited" }) })
+  .meta({ id: "PolicyUpdate" });
+
+export const policyVersionSchema = z
+  .object({
+    version: z.int(),
+    settings: policySettingsSchema,
+    isPinChanged: z.boolean(),
+    authorEmail: z.string(),
+    createdAt: z.date(),
+  })
+  .meta({ id: "PolicyVersion" });
+
+export type PolicyInput = z.output<typeof policyInputSchema>;
+export type PolicyUpdate = z.output<typeof policyUpdateSchema>;
+export type PolicyVersion = z.output<typeof policyVersionSchema>;
 export type AgentPolicy = z.output<typeof agentPolicySchema>;
 export type Policy = z.output<typeof policySchema>;
 export type PolicySettings = z.output<typeof policySettingsSchema>;

@@ -1,6 +1,8 @@
+import { z } from "zod";
 import type { Scope } from "../database/scope.ts";
+import { createPage, decodeCursor, type Page, type PageQuery } from "../http/pagination.ts";
 import type { PolicyRow } from "./queries.ts";
-import { policySettingsSchema, type PolicySettings } from "./schemas.ts";
+import { policySettingsSchema, type PolicySettings, type PolicyVersion } from "./schemas.ts";
 
 type Author = { orgId: string; email: string };
 
@@ -53,4 +55,19 @@ export async function insertPolicy(
     .executeTakeFirstOrThrow();
   await recordPolicyVersion(transaction, author, policy, kioskExitPinHash !== null);
   return policy;
+}
+
+/** Newest first. */
+export async function listPolicyVersions(
+  { database }: Scope,
+  policy: PolicyRow,
+  { cursor, limit }: PageQuery,
+): Promise<Page<PolicyVersion>> {
+  let selection = database.selectFrom("policyVersions").selectAll().where("policyId", "=", policy.id);
+  if (cursor) selection = selection.where("version", "<", decodeCursor(cursor, z.int32()));
+  const rows = await selection
+    .orderBy("version", "desc")
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, (row) => row.version);
 }

@@ -1,0 +1,69 @@
+import { z } from "zod";
+import { recordAudit } from "../audit/record.ts";
+import type { Admin } from "../auth/principals.ts";
+import { runTransaction, type Scope } from "../database/scope.ts";
+import { isManagedExpression } from "../devices/status.ts";
+import { Problem } from "../http/problem.ts";
+import { getPolicy, type PolicyRow } from "./queries.ts";
+
+export const deletionBlockerSchema = z
+  .enum(["assigned_devices", "open_tokens", "last_policy"])
+  .meta({ id: "PolicyDeletionBlocker" });
+
+type DeletionBlocker = z.output<typeof deletionBlockerSchema>;
+
+async function findOldestOtherPolicyId({ database }: Scope, policy: PolicyRow): Promise<string | undefined> {
+  const other = await database
+    .selectFrom("policies")
+    .select("id")
+    .where("orgId", "=", policy.orgId)
+    .where("id", "<>", policy.id)
+    .orderBy("createdAt")
+    .limit(1)
+    .executeTakeFirst();
+  return other?.id;
+}
+
+export async function findDeletionBlocker(scope: Scope, policy: PolicyRow): Promise<DeletionBlocker | null> {
+  const { hasDevices, hasOpenTokens } = await scope.database
+    .selectNoFrom(({ exists, selectFrom }) => [
+      exists(selectFrom("devices").select("id").where("policyId", "=", policy.id).where(isManagedExpression)).as(
+        "hasDevices",
+      ),
+      exists(
+        selectFrom("enrollmentTokens")
+          .select("id")
+          .where("orgId", "=", policy.orgId)
+          .where("policyId", "=", policy.id)
+          .where("usedAt", "is", null)
+          .where("revoked", "=", false)
+          .where("expiresAt", ">", scope.now),
+      ).as("hasOpenTokens"),
+    ])
+    .executeTakeFirstOrThrow();
+  if (hasDevices) return "assigned_devices";
+  if (hasOpenTokens) return "open_tokens";
+  return (await findOldestOtherPolicyId(scope, policy)) ? null : "last_policy";
+}
+
+export function deletePolicy(scope: Scope, admin: Admin, policyId: string): Promise<void> {
+  const { orgId } = admin;
+  return runTransaction(scope, async (transaction) => {
+    const { database } = transaction;
+    // Locking all of the organization's policies holds off new assignments and the deletion of the only other one.
+    await database.selectFrom("policies").select("id").where("orgId", "=", orgId).orderBy("id").forUpdate().execute();
+    const policy = await getPolicy(transaction, orgId, policyId);
+    const blocker = await findDeletionBlocker(transaction, policy);
+    if (blocker) throw new Problem("policy_in_use", { detail: `The policy cannot be deleted: ${blocker}.` });
+
+    // Only retired, wiped and superseded records still refer to the policy, and every record needs one.
+    await database
+      .updateTable("devices")
+      .set({ policyId: await findOldestOtherPolicyId(transaction, policy) })
+      .where("policyId", "=", policyId)
+      .execute();
+    await database.deleteFrom("policies").where("id", "=", policyId).execute();
+    await recordAudit(transaction, { orgId, actor: admin, action: "policy.deleted", detail: policy.name });
+    transaction.publish({ kind: "change", orgId, topic: "policies" });
+  });
+}

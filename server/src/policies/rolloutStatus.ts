@@ -1,0 +1,115 @@
+import { sql, type RawBuilder } from "kysely";
+import { z } from "zod";
+import { commandErrorCodeSchema, type CommandErrorCode } from "../commands/types.ts";
+import type { Scope } from "../database/scope.ts";
+import type { Capability } from "../devices/capabilities.ts";
+import { deviceSchema } from "../devices/schemas.ts";
+import { buildStatusExpression, isManagedExpression } from "../devices/status.ts";
+import {
+  createPage,
+  decodeCursor,
+  getNameSortKey,
+  nameSortKeySchema,
+  type Page,
+  type PageQuery,
+} from "../http/pagination.ts";
+import type { PolicyRow } from "./queries.ts";
+
+export const rolloutStateSchema = z.enum(["applied", "waiting", "failed"]).meta({ id: "RolloutState" });
+
+export const rolloutSchema = z
+  .object({ deviceCount: z.int(), applied: z.int(), waiting: z.int(), failed: z.int() })
+  .meta({ id: "Rollout" });
+
+export const missingCapabilityCountsSchema = z
+  .object({ deviceAdmin: z.int(), deviceOwner: z.int(), location: z.int(), accessibility: z.int() })
+  .meta({ id: "MissingCapabilityCounts", description: "How many assigned devices report each capability as missing" });
+
+export const rolloutDeviceSchema = z
+  .object({
+    ...deviceSchema.pick({ id: true, name: true, model: true, formFactor: true, status: true, lastSeenAt: true }).shape,
+    error: z.string().nullable(),
+    errorCode: commandErrorCodeSchema.nullable(),
+  })
+  .meta({ id: "RolloutDevice" });
+
+type RolloutState = z.output<typeof rolloutStateSchema>;
+
+/** Selects `column` of the device's latest `applyPolicy` command. */
+function buildLatestAttemptExpression<Value>(column: "state" | "error" | "error_code"): RawBuilder<Value> {
+  return sql`(
+    SELECT ${sql.ref(column)} FROM commands WHERE device_id = devices.id AND type = 'applyPolicy'
+    ORDER BY sequence DESC LIMIT 1
+  )`;
+}
+
+/** Only a check-in makes a device "applied"; an expired command leaves it waiting, since it is sent again. */
+function buildRolloutStateExpression(policy: PolicyRow): RawBuilder<RolloutState> {
+  return sql`CASE
+    WHEN applied_policy_id = ${policy.id} AND applied_policy_version = ${policy.version} THEN 'applied'
+    WHEN ${buildLatestAttemptExpression("state")} = 'failed' THEN 'failed'
+    ELSE 'waiting'
+  END`;
+}
+
+export async function countRollout({ database }: Scope, policy: PolicyRow): Promise<z.output<typeof rolloutSchema>> {
+  const rows = await database
+    .selectFrom("devices")
+    .select(({ fn }) => [buildRolloutStateExpression(policy).as("rolloutState"), fn.countAll<number>().as("count")])
+    .where("policyId", "=", policy.id)
+    .where(isManagedExpression)
+    .groupBy("rolloutState")
+    .execute();
+  const rollout = { deviceCount: 0, applied: 0, waiting: 0, failed: 0 };
+  for (const { rolloutState, count } of rows) {
+    rollout[rolloutState] = count;
+    rollout.deviceCount += count;
+  }
+  return rollout;
+}
+
+export function countMissingCapabilities(
+  { database }: Scope,
+  policy: PolicyRow,
+): Promise<z.output<typeof missingCapabilityCountsSchema>> {
+  const countMissing = (capability: Capability): RawBuilder<number> =>
+    sql`count(*) FILTER (WHERE ${capability} <> ALL(capabilities))`;
+  return database
+    .selectFrom("devices")
+    .select([
+      countMissing("deviceAdmin").as("deviceAdmin"),
+      countMissing("deviceOwner").as("deviceOwner"),
+      countMissing("location").as("location"),
+      countMissing("accessibility").as("accessibility"),
+    ])
+    .where("policyId", "=", policy.id)
+    .where(isManagedExpression)
+    .where("lastSeenAt", "is not", null)
+    .executeTakeFirstOrThrow();
+}
+
+export async function listRolloutDevices(
+  { database, now }: Scope,
+  policy: PolicyRow,
+  { state, cursor, limit }: PageQuery & { state: RolloutState },
+): Promise<Page<z.output<typeof rolloutDeviceSchema>>> {
+  let selection = database
+    .selectFrom("devices")
+    .select(["id", "name", "model", "formFactor", "lastSeenAt", buildStatusExpression(now).as("status")])
+    .select(buildLatestAttemptExpression<string | null>("error").as("error"))
+    .select(buildLatestAttemptExpression<CommandErrorCode | null>("error_code").as("errorCode"))
+    .where("orgId", "=", policy.orgId)
+    .where("policyId", "=", policy.id)
+    .where(isManagedExpression)
+    .where(buildRolloutStateExpression(policy), "=", state);
+  if (cursor) {
+    const [name, id] = decodeCursor(cursor, nameSortKeySchema);
+    selection = selection.where(sql<boolean>`(name, id) > (${name}, ${id})`);
+  }
+  const rows = await selection
+    .orderBy("name")
+    .orderBy("id")
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, getNameSortKey);
+}

@@ -1,0 +1,114 @@
+import type { AuditEntry, CommandType, Violation } from "../Api/types.ts";
+import { COMMAND_TYPES, getCommandTitle } from "./commandText.ts";
+import { formatList } from "./formatText.ts";
+import type { IconName } from "./iconName.ts";
+import type { Tone } from "./theme.ts";
+import { VIOLATION_NAMES } from "./violations.ts";
+
+type AuditAction = AuditEntry["action"];
+type CommandAction = Extract<AuditAction, `command.${string}`>;
+
+/** The sentence names neither the actor nor the device, so it suits the console and the device user alike. */
+export type AuditText = { sentence: string; icon: IconName; tone: Tone };
+
+type ActionText = { icon: IconName; tone?: Tone; describe(detail: string): string };
+
+const ACTIONS: Record<Exclude<AuditAction, CommandAction>, ActionText> = {
+  "organization.created": { icon: "domain", describe: (name) => `${name} was created` },
+
+  "token.created": { icon: "qrcode-plus", describe: (policy) => `Enrollment token was created for ${policy}` },
+  "token.revoked": { icon: "qrcode-remove", describe: () => "Enrollment token was revoked" },
+
+  "device.enrolled": { icon: "cellphone-check", describe: () => "Device was enrolled" },
+  "device.renamed": { icon: "pencil-outline", describe: (name) => `Device was renamed from ${name}` },
+  "device.groupChanged": {
+    icon: "folder-account-outline",
+    describe: (group) => (group ? `Device was moved to ${group}` : "Device was removed from its group"),
+  },
+  "device.policyChanged": { icon: "shield-edit-outline", describe: (policy) => `${policy} was assigned` },
+  "device.superseded": { icon: "swap-horizontal", describe: () => "Device was replaced by a new enrollment" },
+  "device.returned": { icon: "cellphone-arrow-down", describe: () => "Replaced device connected again" },
+  "device.retired": { icon: "cellphone-remove", describe: () => "Device was retired" },
+  "device.released": { icon: "link-variant-off", describe: () => "Device was told to end its management" },
+  "device.purged": { icon: "database-remove-outline", describe: () => "Device record was deleted" },
+
+  "compliance.met": { icon: "shield-check-outline", tone: "success", describe: () => "Device became compliant" },
+  "compliance.violated": {
+    icon: "shield-alert-outline",
+    tone: "error",
+    describe: (violations) => `Non-compliant: ${formatViolations(violations)}`,
+  },
+
+  "policy.created": { icon: "shield-plus-outline", describe: (name) => `${name} was created` },
+  "policy.updated": { icon: "shield-edit-outline", describe: (nameAndVersion) => `${nameAndVersion} was saved` },
+  "policy.deleted": { icon: "shield-remove-outline", describe: (name) => `${name} was deleted` },
+
+  "group.created": { icon: "folder-plus-outline", describe: (name) => `Group ${name} was created` },
+  "group.renamed": { icon: "folder-edit-outline", describe: (names) => `Group was renamed: ${names}` },
+  "group.deleted": { icon: "folder-remove-outline", describe: (name) => `Group ${name} was deleted` },
+};
+
+/** The outcome of a command that succeeded. `subject` is empty for a type that has none. */
+const COMMAND_OUTCOMES: Record<CommandType, (subject: string) => string> = {
+  lock: () => "Screen was locked",
+  ring: () => "Device was made to ring",
+  reboot: () => "Device was restarted",
+  wipe: () => "Device was wiped",
+  applyPolicy: (policy) => `${policy || "Policy"} was applied`,
+  listDir: (name) => `${name || "A folder"} was opened`,
+  mkdir: (name) => (name ? `Folder ${name} was created` : "A folder was created"),
+  upload: (name) => `${name || "A file"} was added`,
+  download: (name) => `${name || "A file"} was copied from the device`,
+  delete: (name) => `${name || "A file"} was deleted`,
+  rename: (name) => `${name || "A file"} was renamed`,
+  installApp: (label) => `${label || "An app"} was installed`,
+  uninstallApp: (label) => `${label || "An app"} was uninstalled`,
+  setAppConfig: (label) => `${label || "An app"} was configured`,
+  locate: () => "Device was located",
+  startSession: () => "Remote session was requested",
+};
+
+/** Follows the command's title. */
+const COMMAND_STEPS: Record<Exclude<CommandAction, "command.succeeded">, { predicate: string; tone: Tone }> = {
+  "command.requested": { predicate: "was requested", tone: "neutral" },
+  "command.started": { predicate: "started", tone: "neutral" },
+  "command.failed": { predicate: "failed", tone: "error" },
+  "command.cancelled": { predicate: "was cancelled", tone: "neutral" },
+  "command.cancelRefused": { predicate: "could no longer be cancelled", tone: "warning" },
+  "command.expired": { predicate: "expired", tone: "warning" },
+};
+
+function formatViolations(detail: string): string {
+  return formatList(detail.split(",").map((violation) => VIOLATION_NAMES[violation.trim() as Violation]));
+}
+
+function isCommandAction(action: AuditAction): action is CommandAction {
+  return action.startsWith("command.");
+}
+
+function describeCommandAction(action: CommandAction, type: CommandType, subject: string): AuditText {
+  const { icon } = COMMAND_TYPES[type];
+  if (action === "command.succeeded") return { icon, tone: "neutral", sentence: COMMAND_OUTCOMES[type](subject) };
+  const { predicate, tone } = COMMAND_STEPS[action];
+  return { icon, tone, sentence: `“${getCommandTitle({ type, subject })}” ${predicate}` };
+}
+
+/** For an entry written by a newer server, since managed devices are often updated later than their server. */
+const UNKNOWN_ACTION: AuditText = { icon: "history", tone: "neutral", sentence: "A management action was recorded" };
+
+export function describeAuditEntry(entry: Pick<AuditEntry, "action" | "commandType" | "detail">): AuditText {
+  const { action, commandType, detail } = entry;
+  if (isCommandAction(action)) {
+    const isKnownType = commandType !== null && commandType in COMMAND_OUTCOMES;
+    return isKnownType ? describeCommandAction(action, commandType, detail) : UNKNOWN_ACTION;
+  }
+  if (!(action in ACTIONS)) return UNKNOWN_ACTION;
+  const { icon, tone = "neutral", describe } = ACTIONS[action];
+  return { icon, tone, sentence: describe(detail) };
+}
+
+/** `deviceLabel` names the entry's own device as the actor, such as "This device". */
+export function getAuditActorName(entry: Pick<AuditEntry, "actorType" | "actorName">, deviceLabel: string): string {
+  if (entry.actorType === "device") return deviceLabel;
+  return entry.actorName ?? "Automatic";
+}

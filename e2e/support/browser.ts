@@ -8,7 +8,7 @@ export const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const directories = String(process.env.PATH).split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
   const executablePath = candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");

@@ -83,7 +83,7 @@ const createStyles = (theme: Theme) =>
       flexGrow: 1,
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
-      paddingTop: spacing.xs,
+      paddingTop: spacing.sm,
       paddingBottom: spacing.xl,
     },
     contentAboveFab: { paddingBottom: FAB_CLEARANCE },

@@ -51,7 +51,7 @@ export function ScreenHeader({ title, subtitle, onBack, closeLabel, actions, col
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
-    colored: { marginBottom: spacing.sm, backgroundColor: theme.header },
+    colored: { backgroundColor: theme.header },
     bar: {
       minHeight: 68,
       flexDirection: "row",

@@ -52,6 +52,11 @@ test("time left is rounded down to minutes", () => {
   assert.deepEqual(texts, ["23 h 59 min", "1 min", "less than a minute"]);
 });
 
+test("time left of a day or more is in hours up to 72, then in days", () => {
+  const texts = [DAY_MS, 3 * DAY_MS - 1, 7 * DAY_MS].map((duration) => formatTimeLeft(NOW + duration, NOW));
+  assert.deepEqual(texts, ["24 h", "71 h", "7 days"]);
+});
+
 test("a countdown reaches zero only when the time is over", () => {
   assert.deepEqual([65_000, 1, 0, -5000].map(formatCountdown), ["1:05", "0:01", "0:00", "0:00"]);
 });

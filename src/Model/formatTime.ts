@@ -14,6 +14,8 @@ export const DAY_MS = 24 * HOUR_MS;
 
 /** Beyond this age a date is easier to place than a count of days. */
 const RELATIVE_TIME_LIMIT_MS = 7 * DAY_MS;
+/** The longest lifetime of a command, which users are told in hours. */
+const TIME_LEFT_HOUR_LIMIT = 72;
 
 /** A date without a time is local midnight, so it names the same day in every time zone. */
 export function toEpochMs(timestamp: Timestamp): number {
@@ -109,10 +111,13 @@ export function formatShortDuration(durationMs: number): string {
     .join(" ");
 }
 
-/** "23 h 59 min", "12 min" or "less than a minute" until `deadline`. */
+/** "6 days", "71 h", "23 h 59 min" or "less than a minute" until `deadline`. */
 export function formatTimeLeft(deadline: Timestamp, now: number): string {
   const minuteCount = Math.floor((toEpochMs(deadline) - now) / MINUTE_MS);
-  return minuteCount < 1 ? "less than a minute" : formatShortDuration(minuteCount * MINUTE_MS);
+  const hourCount = Math.floor(minuteCount / 60);
+  if (minuteCount < 1) return "less than a minute";
+  if (hourCount < 24) return formatShortDuration(minuteCount * MINUTE_MS);
+  return hourCount <= TIME_LEFT_HOUR_LIMIT ? `${hourCount} h` : formatCount(Math.floor(hourCount / 24), "day");
 }
 
 /** "29:05", rounded up so that "0:00" means that the time is over. */

@@ -15,6 +15,7 @@ export function InformationSection({ device }: { device: Device }): ReactNode {
   const now = useNow();
   return (
     <Section title="Information">
+      <Fact label="Name" value={device.name} />
       <Fact label="Status" value={DEVICE_STATUSES[device.status].label} />
       {device.compliant !== null && (
         <Fact label="Compliance" value={device.compliant ? "Compliant" : "Non-compliant"} />

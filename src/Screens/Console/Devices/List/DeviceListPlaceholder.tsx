@@ -34,7 +34,7 @@ export function DeviceListPlaceholder({ devices, isFiltered, onRetry, onClearFil
   }
   return (
     <EmptyState
-      icon="devices"
+      icon="cellphone-link"
       title="No devices yet"
       message="Enroll a phone or tablet to set its policy, send it files and help the person using it."
       action={{ label: isOffline ? OFFLINE_REASON : "Enroll", icon: "plus", onPress: onEnroll, disabled: isOffline }}

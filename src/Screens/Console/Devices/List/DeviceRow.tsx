@@ -49,7 +49,7 @@ export const DeviceRow = memo(function DeviceRow({ device, now, onOpen }: Props)
           <AppText variant="secondary" numberOfLines={1} style={styles.model}>
             {device.model}
           </AppText>
-          <AppText variant="secondary">{`\u00A0· ${lastSeen}`}</AppText>
+          <AppText variant="secondary" style={styles.lastSeen}>{`\u00A0· ${lastSeen}`}</AppText>
         </View>
         <View style={styles.chips}>
           <StatusChip label={status.label} tone={status.tone} />
@@ -90,6 +90,7 @@ const createStyles = (theme: Theme) =>
     content: { flex: 1 },
     line: { flexDirection: "row", alignItems: "flex-start" },
     name: { flex: 1 },
+    lastSeen: { flexShrink: 0 },
     model: { flexShrink: 1 },
     battery: { flexDirection: "row", alignItems: "center", marginLeft: spacing.sm, marginTop: 1 },
     chips: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },

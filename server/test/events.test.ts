@@ -1,0 +1,111 @@
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { COALESCING_INTERVAL_MS, createChangeCoalescer } from "../src/events/changeCoalescer.ts";
+import { openEventStream } from "./support/eventStream.ts";
+import { createDevice, createGroup, createOwner, sendCommand } from "./support/factories.ts";
+import { useTestServer } from "./support/testServer.ts";
+
+const server = useTestServer();
+let owner, device;
+
+beforeEach(async () => {
+  owner = await createOwner(server);
+  device = await createDevice(owner);
+});
+
+describe("agent stream", () => {
+  test("wakes the device for a command, without any data", async () => {
+    const stream = await openEventStream(device, "/agent/events");
+
+    await sendCommand(owner, device, "lock");
+
+    expect(await stream.readEvent("sync")).toEqual({});
+  });
+
+  test("does not wake another device", async () => {
+    const stream = await openEventStream(device, "/agent/events");
+
+    await sendCommand(owner, await createDevice(owner), "lock");
+    await openEventStream(device, "/agent/events");
+
+    expect(await stream.readEvent("sync")).toBeNull();
+  });
+
+  test("closes when the device is retired", async () => {
+    const stream = await openEventStream(device, "/agent/events");
+
+    await owner.post(`/devices/${device.id}/retire`).expect(200);
+
+    expect(await stream.isClosedByServer()).toBe(true);
+  });
+});
+
+describe("console stream", () => {
+  test("tells the sender of each state of a command", async () => {
+    const stream = await openEventStream(owner, "/events");
+    const command = await sendCommand(owner, device, "lock");
+    await device.checkIn();
+    await device.report(command, "running");
+    await device.report(command, "succeeded");
+
+    const states = [];
+    while (states.length < 4) states.push((await stream.readEvent("command")).state);
+
+    expect(states).toEqual(["queued", "delivered", "running", "succeeded"]);
+  });
+
+  test("names a device whose compliance changed", async () => {
+    const stream = await openEventStream(owner, "/events");
+
+    await device.checkIn({ capabilities: [] });
+
+    const event = await stream.readEvent("change", ({ changes }) => changes.some(({ topic }) => topic === "devices"));
+    expect(event.changes).toContainEqual({ topic: "devices", deviceId: device.id });
+  });
+
+  test("carries nothing from another organization", async () => {
+    const stranger = await createOwner(server);
+    const stream = await openEventStream(stranger, "/events");
+
+    await sendCommand(owner, device, "lock");
+    await createGroup(stranger);
+
+    expect(await stream.readEvent("change")).toEqual({ changes: [{ topic: "audit" }, { topic: "groups" }] });
+  });
+
+  test("closes on sign-out", async () => {
+    const stream = await openEventStream(owner, "/events");
+
+    await owner.post("/auth/sign-out").expect(204);
+
+    expect(await stream.isClosedByServer()).toBe(true);
+  });
+});
+
+describe("coalescing", () => {
+  let events, addChange;
+
+  beforeEach(() => {
+    vi.useFakeTimers({ toFake: ["setTimeout"] });
+    events = [];
+    addChange = createChangeCoalescer((changes) => events.push(changes));
+  });
+
+  afterEach(() => vi.useRealTimers());
+
+  test("emits the first change without delay", async () => {
+    addChange({ topic: "devices", deviceId: "first" });
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(events).toEqual([[{ topic: "devices", deviceId: "first" }]]);
+  });
+
+  test("turns changes to a whole fleet into one topic-wide event per interval", async () => {
+    addChange({ topic: "audit" });
+    await vi.advanceTimersByTimeAsync(0);
+
+    for (let index = 0; index < 10_000; index++) addChange({ topic: "devices", deviceId: String(index) });
+    await vi.advanceTimersByTimeAsync(10 * COALESCING_INTERVAL_MS);
+
+    expect(events).toEqual([[{ topic: "audit" }], [{ topic: "devices" }]]);
+  });
+});

@@ -1,0 +1,41 @@
+import { beforeEach, expect, test } from "vitest";
+import { createDevice, createGroup, createOwner, getDevice } from "./support/factories.ts";
+import { useTestServer } from "./support/testServer.ts";
+
+const server = useTestServer();
+let owner;
+
+beforeEach(async () => {
+  owner = await createOwner(server);
+});
+
+test("lists a group with its device count", async () => {
+  const group = await createGroup(owner, "Warehouse");
+  await createDevice(owner, { groupId: group.id });
+
+  expect((await owner.get("/groups")).body.items).toEqual([{ ...group, deviceCount: 1 }]);
+});
+
+test("refuses a name that exists in another letter case", async () => {
+  await createGroup(owner, "Warehouse");
+
+  expect((await owner.post("/groups", { name: " WAREHOUSE " })).body.code).toBe("name_taken");
+});
+
+test("shows a renamed group on its devices", async () => {
+  const group = await createGroup(owner);
+  const device = await createDevice(owner, { groupId: group.id });
+
+  await owner.patch(`/groups/${group.id}`, { name: "Yard" }).expect(200);
+
+  expect((await getDevice(owner, device)).groupName).toBe("Yard");
+});
+
+test("keeps the devices of a deleted group", async () => {
+  const group = await createGroup(owner);
+  const device = await createDevice(owner, { groupId: group.id });
+
+  await owner.delete(`/groups/${group.id}`).expect(204);
+
+  expect(await getDevice(owner, device)).toMatchObject({ status: "active", groupId: null });
+});

@@ -44,3 +44,15 @@ CREATE TABLE rate_limits (
   points integer NOT NULL DEFAULT 0,
   expire bigint
 );
+
+CREATE TABLE invites (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  org_id uuid NOT NULL REFERENCES organizations,
+  email text NOT NULL,
+  inviter_email text NOT NULL,
+  sent_at timestamptz NOT NULL,
+  expires_at timestamptz NOT NULL,
+  accepted_at timestamptz
+);
+CREATE UNIQUE INDEX invites_pending_key ON invites (email, org_id) WHERE accepted_at IS NULL;
+CREATE INDEX invites_organization_index ON invites (org_id);

@@ -45,9 +45,13 @@ CREATE TABLE audit_entries (
   actor_id uuid,
   actor_name text,
   action text NOT NULL,
+  category text NOT NULL,
   command_type text,
   detail text NOT NULL,
   at timestamptz NOT NULL
 );
 CREATE INDEX audit_entries_organization_index ON audit_entries (org_id, id);
 CREATE INDEX audit_entries_device_index ON audit_entries (device_id, id) WHERE device_id IS NOT NULL;
+CREATE INDEX audit_entries_category_index ON audit_entries (org_id, category, id);
+CREATE INDEX audit_entries_admin_index ON audit_entries (actor_id, id) WHERE actor_type = 'admin';
+CREATE INDEX audit_entries_admin_category_index ON audit_entries (actor_id, category, id) WHERE actor_type = 'admin';

@@ -1,3 +1,4 @@
+import { adminRoutes } from "./admins/routes.ts";
 import { agentRoutes } from "./agent/routes.ts";
 import { auditRoutes } from "./audit/routes.ts";
 import { authRoutes } from "./auth/routes.ts";
@@ -21,6 +22,7 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...organizationRoutes,
+  ...adminRoutes,
   ...enrollmentRoutes,
   ...deviceRoutes,
   ...bulkRoutes,

@@ -29,6 +29,8 @@ const PROBLEM_MESSAGES: Record<ProblemCode, string> = {
   code_expired: "That code has expired. Send a new one.",
   code_attempts_exceeded: "Too many wrong codes. Send a new one.",
   mail_unavailable: "The server couldn’t send the e-mail. Try again, or ask whoever runs it.",
+  already_administrator: "This person is already an administrator.",
+  owner_not_removable: "The owner can’t be removed.",
   already_member: "This e-mail address already belongs to an organization.",
 
   token_invalid: "Token invalid or expired",

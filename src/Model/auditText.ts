@@ -16,6 +16,13 @@ type ActionText = { icon: IconName; tone?: Tone; describe(detail: string): strin
 const ACTIONS: Record<Exclude<AuditAction, CommandAction>, ActionText> = {
   "organization.created": { icon: "domain", describe: (name) => `${name} was created` },
 
+  "organization.renamed": { icon: "domain", describe: (name) => `Organization was renamed to ${name}` },
+  "organization.remoteControlAllowed": { icon: "monitor-cellphone", describe: () => "Remote control was turned on" },
+  "organization.remoteControlBlocked": { icon: "monitor-off", describe: () => "Remote control was turned off" },
+  "admin.invited": { icon: "email-outline", describe: (email) => `${email} was invited` },
+  "admin.inviteRevoked": { icon: "email-remove-outline", describe: (email) => `Invitation for ${email} was revoked` },
+  "admin.joined": { icon: "account-plus-outline", describe: () => "A new administrator joined" },
+  "admin.removed": { icon: "account-remove-outline", describe: (email) => `${email} was removed as an administrator` },
   "token.created": { icon: "qrcode-plus", describe: (policy) => `Enrollment token was created for ${policy}` },
   "token.revoked": { icon: "qrcode-remove", describe: () => "Enrollment token was revoked" },
 

@@ -4,6 +4,14 @@ import { z } from "zod";
 export const auditActionSchema = z
   .enum([
     "organization.created", // the name
+    "organization.renamed", // the new name
+    "organization.remoteControlAllowed", // empty
+    "organization.remoteControlBlocked", // empty
+
+    "admin.invited", // the invited address
+    "admin.inviteRevoked", // the invited address
+    "admin.joined", // empty
+    "admin.removed", // the removed address
 
     "token.created", // the policy's name
     "token.revoked", // empty

@@ -13,7 +13,7 @@ type RateLimit = {
 };
 
 export type RateLimits = Record<
-  "codesPerEmail" | "dailyCodesPerEmail" | "codesPerAddress" | "failedEnrollmentsPerAddress",
+  "codesPerEmail" | "dailyCodesPerEmail" | "codesPerAddress" | "invitesPerOrganization" | "failedEnrollmentsPerAddress",
   RateLimit
 >;
 
@@ -52,6 +52,8 @@ export function createRateLimits(adminPool: pg.Pool, agentPool: pg.Pool): RateLi
     dailyCodesPerEmail: createRateLimit(adminPool, "code-email-daily", 20, DAY_SEC),
     // Generous, because one office shares one network address.
     codesPerAddress: createRateLimit(adminPool, "code-address", 100, 15 * MINUTE_SEC),
+    // Keeps the server from being used to send unsolicited mail.
+    invitesPerOrganization: createRateLimit(adminPool, "invite-organization", 50, DAY_SEC),
     failedEnrollmentsPerAddress: createRateLimit(agentPool, "enrollment-address", 30, 10 * MINUTE_SEC),
   };
 }

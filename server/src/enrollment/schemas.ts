@@ -1,15 +1,13 @@
 import { z } from "zod";
 import { formFactorSchema } from "../devices/schemas.ts";
-import { createTextSchema } from "../http/validation.ts";
+import { createTextSchema, serverUrlSchema } from "../http/validation.ts";
 import { normalizeEnrollmentCode } from "./codes.ts";
 
 export const enrollmentTokenRequestSchema = z
   .object({
     policyId: z.uuid(),
     groupId: z.uuid().nullable().optional(),
-    serverUrl: z
-      .url({ protocol: /^https?$/ })
-      .max(200)
+    serverUrl: serverUrlSchema
       .optional()
       .meta({ description: "The address at which devices reach the server, for provisioningQrPayload" }),
   })

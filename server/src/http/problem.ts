@@ -19,6 +19,8 @@ export const PROBLEM_TYPES = {
   code_expired: [400, "The sign-in code has expired"],
   code_attempts_exceeded: [429, "The sign-in code was tried too many times"],
   mail_unavailable: [503, "The e-mail could not be sent"],
+  already_administrator: [409, "The address belongs to an administrator of this organization"],
+  owner_not_removable: [409, "The owner cannot be removed"],
   already_member: [409, "The user already belongs to an organization"],
 
   token_invalid: [400, "Token invalid or expired"],

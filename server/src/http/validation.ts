@@ -6,6 +6,9 @@ const MAX_REPORTED_ERRORS = 10;
 
 export const idParamsSchema = z.object({ id: z.uuid() });
 
+/** The server does not know its public address, so the console passes the one that it uses. */
+export const serverUrlSchema = z.url({ protocol: /^https?$/ }).max(200);
+
 export const emailSchema = z
   .string()
   .normalize("NFKC")

@@ -1,3 +1,4 @@
+import { purgeInvites } from "../admins/invites.ts";
 import { purgeAuthTokens } from "../auth/authTokens.ts";
 import { purgeSignInCodes } from "../auth/signInCodes.ts";
 import { purgeBulkActions } from "../bulk/bulkActions.ts";
@@ -21,6 +22,7 @@ export const jobs: Job[] = [
   { intervalMs: PURGE_INTERVAL_MS, run: purgeRetiredDevices },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeEnrollmentTokens },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeBulkActions },
+  { intervalMs: PURGE_INTERVAL_MS, run: purgeInvites },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeSignInCodes },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeAuthTokens },
 ];

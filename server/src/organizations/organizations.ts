@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { recordAudit } from "../audit/record.ts";
 import type { User } from "../auth/authTokens.ts";
+import type { Admin } from "../auth/principals.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { Problem } from "../http/problem.ts";
 import { DEFAULT_POLICY_SETTINGS, insertPolicy } from "../policies/versions.ts";
-import type { Organization } from "./schemas.ts";
+import type { Organization, OrganizationUpdate } from "./schemas.ts";
 
 export function getOrganization({ database }: Scope, orgId: string): Promise<Organization> {
   return database.selectFrom("organizations").selectAll().where("id", "=", orgId).executeTakeFirstOrThrow();
@@ -33,5 +34,32 @@ export function createOrganization(scope: Scope, user: User, name: string): Prom
       detail: name,
     });
     return organization;
+  });
+}
+
+export function updateOrganization(scope: Scope, owner: Admin, update: OrganizationUpdate): Promise<Organization> {
+  const { orgId } = owner;
+  return runTransaction(scope, async (transaction) => {
+    const { database } = transaction;
+    const previous = await database
+      .selectFrom("organizations")
+      .selectAll()
+      .where("id", "=", orgId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    const { name = previous.name, remoteControlAllowed = previous.remoteControlAllowed } = update;
+    await database.updateTable("organizations").set({ name, remoteControlAllowed }).where("id", "=", orgId).execute();
+
+    if (name !== previous.name) {
+      await recordAudit(transaction, { orgId, actor: owner, action: "organization.renamed", detail: name });
+    }
+    if (remoteControlAllowed !== previous.remoteControlAllowed) {
+      const action = remoteControlAllowed ? "organization.remoteControlAllowed" : "organization.remoteControlBlocked";
+      await recordAudit(transaction, { orgId, actor: owner, action });
+      // The switch decides which commands each device can take.
+      transaction.publish({ kind: "change", orgId, topic: "devices" });
+    }
+    transaction.publish({ kind: "change", orgId, topic: "organization" });
+    return { ...previous, name, remoteControlAllowed };
   });
 }

@@ -1,6 +1,6 @@
 import { defineRoute } from "../http/route.ts";
-import { createOrganization, getOrganization } from "./organizations.ts";
-import { accountSchema, organizationInputSchema, organizationSchema } from "./schemas.ts";
+import { createOrganization, getOrganization, updateOrganization } from "./organizations.ts";
+import { accountSchema, organizationInputSchema, organizationSchema, organizationUpdateSchema } from "./schemas.ts";
 
 const getAccount = defineRoute({
   method: "get",
@@ -27,4 +27,15 @@ const postOrganization = defineRoute({
   handle: ({ scope, user, body }) => createOrganization(scope, user, body.name),
 });
 
-export const organizationRoutes = [getAccount, postOrganization];
+const patchOrganization = defineRoute({
+  method: "patch",
+  path: "/organization",
+  operationId: "updateOrganization",
+  summary: "Renames the organization or sets its remote-control switch",
+  access: "owner",
+  body: organizationUpdateSchema,
+  result: organizationSchema,
+  handle: ({ scope, admin, body }) => updateOrganization(scope, admin, body),
+});
+
+export const organizationRoutes = [getAccount, postOrganization, patchOrganization];

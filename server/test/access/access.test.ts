@@ -54,7 +54,7 @@ describe("isolation", () => {
     const isAgentRoute = route.access === "device";
 
     const foreignResponse = await callRoute(isAgentRoute ? await createDevice(owner) : stranger, route, request);
-    const ownResponse = await callRoute(isAgentRoute ? device : owner, route, request);
+    const ownResponse = await callRoute(request.caller ?? (isAgentRoute ? device : owner), route, request);
 
     expect(ownResponse.status, ownResponse.text).toBeLessThan(300);
     if (request.privateText) {

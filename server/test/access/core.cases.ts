@@ -7,10 +7,16 @@ import {
   sendCommand,
 } from "../support/factories.ts";
 
-export const unscopedOperations = ["signOut", "createOrganization", "createGroup", "createPolicy"];
-
-// The stream tests check that events stay within one organization and one device.
-unscopedOperations.push("streamAgentEvents", "streamConsoleEvents");
+export const unscopedOperations = [
+  "signOut",
+  "createOrganization",
+  "updateOrganization",
+  "createGroup",
+  "createPolicy",
+  // events.test.ts checks that events stay within one organization and one device.
+  "streamAgentEvents",
+  "streamConsoleEvents",
+];
 
 export const cases = {
   getAccount: ({ owner }) => ({ privateText: owner.orgId }),
@@ -55,5 +61,6 @@ export const cases = {
     params: await sendCommand(owner, device, "lock"),
     body: { state: "running" },
   }),
+  listAudit: ({ device }) => ({ query: { deviceId: device.id }, privateText: device.id }),
   listDeviceAudit: ({ device }) => ({ privateText: device.id }),
 };

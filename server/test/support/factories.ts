@@ -130,3 +130,7 @@ export async function getDevice(admin, device) {
 export function listAuditEntries({ server, orgId }) {
   return server.database.selectFrom("auditEntries").selectAll().where("orgId", "=", orgId).orderBy("id").execute();
 }
+
+export async function createInvite(owner, email = createEmail()) {
+  return (await owner.post("/invites", { email, serverUrl: "https://mdm.fieldops.example" }).expect(200)).body;
+}

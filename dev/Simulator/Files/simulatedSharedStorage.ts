@@ -1,0 +1,73 @@
+import type { Schemas } from "../../../src/Api/types.ts";
+import { getParentPath } from "../../../src/Model/storagePath.ts";
+import { DeviceError } from "../../../src/Services/DeviceError.ts";
+import type { SharedStorage } from "../../../src/Services/SharedStorage.ts";
+import type { FileTree, TreeNode } from "./fileTree.ts";
+import type { LocalFiles } from "./localFiles.ts";
+
+/** `assertAccess` throws when the device lacks all-files access. */
+export function createSimulatedSharedStorage(
+  tree: FileTree,
+  localFiles: LocalFiles,
+  assertAccess: () => void,
+): SharedStorage {
+  async function access<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
+    assertAccess();
+    return operation();
+  }
+
+  function describeNode(node: TreeNode): Schemas["FileEntry"] {
+    const { name, modifiedAt } = node;
+    if (node.type === "file") return { name, modifiedAt, kind: "file", sizeBytes: node.sizeBytes };
+    return { name, modifiedAt, kind: "directory", sizeBytes: 0 };
+  }
+
+  function assertVacant(path: string): void {
+    if (tree.findNode(path)) throw new DeviceError("name_conflict", `"${path}" exists.`);
+  }
+
+  function createDirectory(path: string): void {
+    tree.getDirectory(getParentPath(path));
+    assertVacant(path);
+    tree.addDirectory(path);
+  }
+
+  function move(sourcePath: string, targetPath: string, shouldReplace: boolean): void {
+    const node = tree.findNode(sourcePath);
+    if (!node) throw new DeviceError("path_not_found", `"${sourcePath}" does not exist.`);
+    // Like Android, it takes names that differ only in letter case for the same file and does nothing.
+    if (tree.findNode(targetPath) === node) return;
+    if (!shouldReplace) assertVacant(targetPath);
+    tree.setNode(targetPath, node);
+    tree.removeNode(sourcePath);
+  }
+
+  async function importFile(fileUri: string, path: string): Promise<void> {
+    const content = await localFiles.read(fileUri);
+    tree.getDirectory(getParentPath(path));
+    const freeBytes = tree.getFreeBytes();
+    // A full disk keeps the bytes that fitted.
+    tree.addFile(path, content.subarray(0, freeBytes));
+    if (content.length > freeBytes) throw new DeviceError("storage_full", "No space left on device.");
+  }
+
+  return {
+    resolvePath: (path) => access(() => tree.resolvePath(path)),
+    readEntry: (path) =>
+      access(() => {
+        const node = tree.findNode(path);
+        return node ? describeNode(node) : null;
+      }),
+    listDirectory: (path, limit) =>
+      access(() => {
+        const nodes = [...tree.getDirectory(path).children.values()];
+        return { entries: nodes.slice(0, limit).map(describeNode), totalCount: nodes.length };
+      }),
+    readSpace: () => access(() => ({ freeBytes: tree.getFreeBytes(), totalBytes: tree.capacityBytes })),
+    createDirectory: (path) => access(() => createDirectory(path)),
+    move: (sourcePath, targetPath, shouldReplace) => access(() => move(sourcePath, targetPath, shouldReplace)),
+    remove: (path) => access(() => tree.removeNode(path)),
+    importFile: (fileUri, path) => access(() => importFile(fileUri, path)),
+    exportFile: (path, fileUri) => access(() => localFiles.write(fileUri, tree.getFile(path).readContent())),
+  };
+}

@@ -42,7 +42,8 @@ export class FileTree {
   /** Follows no link. */
   findNode(path: string): TreeNode | undefined {
     let node: TreeNode | undefined = this.#root;
-    for (const name of splitPath(path)) node = node?.type === "directory" ? node.children.get(foldName(name)) : undefined;
+    for (const name of splitPath(path))
+      node = node?.type === "directory" ? node.children.get(foldName(name)) : undefined;
     return node;
   }
 

@@ -42,7 +42,11 @@ export function createSimulatedFileTransfer(localFiles: LocalFiles, network: Net
       const headers = { Authorization: `Bearer ${token}`, "Content-Type": "application/octet-stream" };
       const response = await network.fetch(url, { method: "POST", headers, body, signal });
       onProgress(body.length);
-      return { status: response.status, contentType: response.headers.get("Content-Type"), body: await response.text() };
+      return {
+        status: response.status,
+        contentType: response.headers.get("Content-Type"),
+        body: await response.text(),
+      };
     },
 
     async download({ url, token, fileUri, signal, onProgress }) {

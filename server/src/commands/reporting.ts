@@ -22,8 +22,9 @@ function createUpdate(
   const finished = { state, ...timestamps, finishedAt: now, progress: null, result: null };
   if (state === "failed") return { ...finished, error: report.error, errorCode: report.errorCode };
   if (state !== "succeeded") return finished;
-  const { resultSchema } = getCommandDefinition(command.type);
-  return { ...finished, result: parseInput(resultSchema, report.result ?? {}, "result") };
+  const definition = getCommandDefinition(command.type);
+  const result = parseInput(definition.resultSchema, report.result ?? {}, "result");
+  return { ...finished, result, subject: definition.describeOutcome?.(command.payload, result) };
 }
 
 async function auditNewState(transaction: Scope, command: CommandRow): Promise<void> {

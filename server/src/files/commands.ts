@@ -17,7 +17,7 @@ const targetSchema = z.object({ path: pathSchema });
 const newEntrySchema = z.object({ directoryPath: pathSchema, name: pathSchema, onConflict });
 const entryResultSchema = z.object({ entry: fileEntrySchema });
 
-function describeNewEntry({ directoryPath, name }: z.output<typeof newEntrySchema>): string {
+function joinPath(directoryPath: string, name: string): string {
   return directoryPath === "" ? name : `${directoryPath}/${name}`;
 }
 
@@ -40,7 +40,11 @@ const mkdirCommand = defineCommand({
   requestSchema: newEntrySchema,
   payloadSchema: newEntrySchema,
   resultSchema: entryResultSchema,
-  prepare: async (_transaction, { request }) => ({ subject: describeNewEntry(request), payload: request }),
+  prepare: async (_transaction, { request }) => ({
+    subject: joinPath(request.directoryPath, request.name),
+    payload: request,
+  }),
+  describeOutcome: ({ directoryPath }, { entry }) => joinPath(directoryPath, entry.name),
 });
 
 const renameSchema = targetSchema.extend({ newName: pathSchema, onConflict });
@@ -51,6 +55,7 @@ const renameCommand = defineCommand({
   payloadSchema: renameSchema,
   resultSchema: entryResultSchema,
   prepare: async (_transaction, { request }) => ({ subject: `${request.path} → ${request.newName}`, payload: request }),
+  describeOutcome: ({ path }, { entry }) => `${path} → ${entry.name}`,
 });
 
 const deleteSchema = targetSchema.extend({
@@ -78,8 +83,12 @@ const uploadCommand = defineCommand({
   async prepare(transaction, { device, request }) {
     const expiresAt = addHours(transaction.now, UNUSED_FILE_RETENTION_HOURS);
     const { id: fileId, sizeBytes, sha256 } = await retainFile(transaction, device.orgId, request.fileId, expiresAt);
-    return { subject: describeNewEntry(request), payload: { ...request, fileId, sizeBytes, sha256 } };
+    return {
+      subject: joinPath(request.directoryPath, request.name),
+      payload: { ...request, fileId, sizeBytes, sha256 },
+    };
   },
+  describeOutcome: ({ directoryPath }, { entry }) => joinPath(directoryPath, entry.name),
   // After a failure the copy stays until it expires, so that Retry need not send it again.
   async onStateReported(transaction, { state, payload }) {
     if (state === "succeeded" || state === "cancelled") await expireTransferCopy(transaction, "id", payload.fileId);

@@ -1,4 +1,11 @@
-import { BINARY_HEADERS, computeDigest, finishDownload, startDownload, startUpload, storeFile } from "../support/files.ts";
+import {
+  BINARY_HEADERS,
+  computeDigest,
+  finishDownload,
+  startDownload,
+  startUpload,
+  storeFile,
+} from "../support/files.ts";
 
 const content = Buffer.from("price list");
 

@@ -1,5 +1,12 @@
 import { beforeEach, describe, expect, test } from "vitest";
-import { createAdmin, createDevice, createOwner, getCommand, requestCommand, sendCommand } from "../support/factories.ts";
+import {
+  createAdmin,
+  createDevice,
+  createOwner,
+  getCommand,
+  requestCommand,
+  sendCommand,
+} from "../support/factories.ts";
 import { computeDigest, createEntry, finishDownload, startUpload, storeFile } from "../support/files.ts";
 import { useTestServer } from "../support/testServer.ts";
 

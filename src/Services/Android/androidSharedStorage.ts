@@ -9,7 +9,8 @@ export function createAndroidSharedStorage(native: SharedStorageModule): SharedS
     listDirectory: (path, limit) => callNative(() => native.listDirectory(path, limit)),
     readSpace: () => callNative(() => native.readSpace()),
     createDirectory: (path) => callNative(() => native.createDirectory(path)),
-    move: (sourcePath, targetPath, shouldReplace) => callNative(() => native.move(sourcePath, targetPath, shouldReplace)),
+    move: (sourcePath, targetPath, shouldReplace) =>
+      callNative(() => native.move(sourcePath, targetPath, shouldReplace)),
     remove: (path) => callNative(() => native.remove(path)),
     importFile: (fileUri, path) => callNative(() => native.importFile(fileUri, path)),
     exportFile: (path, fileUri) => callNative(() => native.exportFile(path, fileUri)),

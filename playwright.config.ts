@@ -3,6 +3,8 @@ import { getLaunchOptions, PHONE_VIEWPORT } from "./e2e/support/browser.ts";
 
 export default defineConfig({
   globalSetup: "./e2e/support/exportPreview.ts",
+  // Node loads the server itself: Playwright would compile its ES modules to CommonJS, which has no `import.meta`.
+  build: { external: ["**/server/src/**", "**/server/scripts/**"] },
   outputDir: ".local/playwright",
   reporter: [["list"], ["./e2e/support/ContactSheetReporter.ts"]],
   fullyParallel: true,

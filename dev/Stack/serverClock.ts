@@ -2,6 +2,7 @@ import type { Clock } from "../../server/src/context.ts";
 
 export type ServerClock = Clock & {
   advance(durationMs: number): void;
+  isAdvanced(): boolean;
   /** Undoes every `advance`. */
   reset(): void;
 };
@@ -14,6 +15,7 @@ export function createOffsetClock(getBaseTimeMs: () => number = Date.now): Serve
     advance(durationMs) {
       offsetMs += durationMs;
     },
+    isAdvanced: () => offsetMs !== 0,
     reset() {
       offsetMs = 0;
     },

@@ -43,6 +43,8 @@ module.exports = defineConfig([
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
   },
   { files: TEST_FILES, rules: { "@typescript-eslint/no-non-null-assertion": "off" } },
+  // Playwright reads a fixture's dependencies from its parameter pattern, which may be empty.
+  { files: ["e2e/**"], rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] } },
   restrictImports(["index.ts", "src/**"], []),
   restrictImports(["src/App.tsx", "src/Screens/**", "src/Navigation/**"], ["Android"]),
   restrictImports(["src/Components/**", "src/Api/**"], ["Screens", "Navigation", "Agent", "Android"]),

@@ -33,7 +33,6 @@ function presetStorage(storage: Record<string, string>): void {
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   workerServer: [
-    // Playwright reads a fixture's dependencies from this pattern, so it cannot be left out.
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);

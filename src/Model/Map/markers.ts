@@ -1,0 +1,68 @@
+import Supercluster from "supercluster";
+import type { Coordinate } from "../geodesy.ts";
+import type { IconName } from "../iconName.ts";
+import type { Tone } from "../theme.ts";
+import { getVisibleCorners, MAX_ZOOM, type Viewport } from "./camera.ts";
+
+export type Pin = Coordinate & {
+  id: string;
+  accuracyM: number;
+  name: string;
+  /** For screen readers: what the colour says. */
+  statusText: string;
+  tone: Tone;
+  icon: IconName;
+};
+
+export type Cluster = Coordinate & { clusterId: number; pinCount: number; errorCount: number };
+
+export type Marker = (Pin & { kind: "pin" }) | (Cluster & { kind: "cluster" });
+
+export type MarkerIndex = {
+  listMarkers(viewport: Viewport): Marker[];
+  listPins(cluster: Cluster): Pin[];
+  /** The zoom at which the cluster splits, or null if its pins are too close to separate at any zoom. */
+  findExpansionZoom(cluster: Cluster): number | null;
+};
+
+/** Wider than a touch target, so that markers neither overlap nor exceed about a hundred per screen. */
+const CLUSTER_RADIUS = 60;
+
+export function createMarkerIndex(pins: readonly Pin[]): MarkerIndex {
+  const index = new Supercluster<Pin, { errorCount: number }>({
+    radius: CLUSTER_RADIUS,
+    extent: 256,
+    maxZoom: MAX_ZOOM,
+    map: (pin) => ({ errorCount: pin.tone === "error" ? 1 : 0 }),
+    reduce: (total, part) => {
+      total.errorCount += part.errorCount;
+    },
+  }).load(
+    pins.map((pin) => ({
+      type: "Feature",
+      properties: pin,
+      geometry: { type: "Point", coordinates: [pin.lng, pin.lat] },
+    })),
+  );
+
+  return {
+    listMarkers(viewport) {
+      const { northWest, southEast } = getVisibleCorners(viewport);
+      const features = index.getClusters(
+        [northWest.lng, southEast.lat, southEast.lng, northWest.lat],
+        viewport.camera.zoom,
+      );
+      return features.map(({ properties, geometry }): Marker => {
+        if (!("cluster" in properties)) return { ...properties, kind: "pin" };
+        const [lng = 0, lat = 0] = geometry.coordinates;
+        const { cluster_id: clusterId, point_count: pinCount, errorCount } = properties;
+        return { kind: "cluster", lat, lng, clusterId, pinCount, errorCount };
+      });
+    },
+    listPins: ({ clusterId }) => index.getLeaves(clusterId, Infinity).map((feature) => feature.properties),
+    findExpansionZoom({ clusterId }) {
+      const zoom = index.getClusterExpansionZoom(clusterId);
+      return zoom > MAX_ZOOM ? null : zoom;
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { clipPolygon, clipPolyline, type BoundingBox, type Point as Vertex } from "lineclip";
+import { offsetCoordinate, type Coordinate, type GeoCircle } from "../geodesy.ts";
+import { getMetresPerDp, locateOnScreen, type Point, type Size, type Viewport } from "./camera.ts";
+import type { DeltaPath, LineLayer, PolygonLayer, PositionedTile } from "./tiles.ts";
+
+// Close in, a tile is millions of dp wide. Android draws paths with 32-bit floats and drops oversized ones, so every
+// path is clipped to the canvas here.
+
+/** Keeps the stroke along a clipped edge outside the canvas. */
+const CLIP_MARGIN = 8;
+const CIRCLE_SEGMENT_COUNTS = { minimum: 16, maximum: 720 };
+
+function getClipBox({ width, height }: Size): BoundingBox {
+  return [-CLIP_MARGIN, -CLIP_MARGIN, width + CLIP_MARGIN, height + CLIP_MARGIN];
+}
+
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+function formatVertices(vertices: Vertex[]): string {
+  return `M${vertices.map(([x, y]) => `${roundToTenth(x)} ${roundToTenth(y)}`).join("L")}`;
+}
+
+function createRingPath(vertices: Vertex[], size: Size): string {
+  const clippedVertices = clipPolygon(vertices, getClipBox(size));
+  return clippedVertices.length < 3 ? "" : `${formatVertices(clippedVertices)}Z`;
+}
+
+function createLinePath(vertices: Vertex[], size: Size): string {
+  return vertices.length < 2 ? "" : clipPolyline(vertices, getClipBox(size)).map(formatVertices).join("");
+}
+
+function decodeVertices(path: DeltaPath, { origin, scale }: PositionedTile): Vertex[] {
+  const vertices: Vertex[] = [];
+  let { x, y } = origin;
+  for (let index = 0; index < path.length; index += 2) {
+    x += (path[index] ?? 0) * scale;
+    y += (path[index + 1] ?? 0) * scale;
+    vertices.push([x, y]);
+  }
+  return vertices;
+}
+
+function decodeLayer(tiles: PositionedTile[], layer: PolygonLayer | LineLayer): Vertex[][] {
+  return tiles.flatMap((tile) => (tile.tile.layers[layer] ?? []).map((path) => decodeVertices(path, tile)));
+}
+
+/** One path for the layer in all tiles. Tiles overlap slightly and are wound alike, so their seams do not show. */
+export function createPolygonLayerPath(tiles: PositionedTile[], layer: PolygonLayer, size: Size): string {
+  return decodeLayer(tiles, layer)
+    .map((vertices) => createRingPath(vertices, size))
+    .join("");
+}
+
+export function createLineLayerPath(tiles: PositionedTile[], layer: LineLayer, size: Size): string {
+  return decodeLayer(tiles, layer)
+    .map((vertices) => createLinePath(vertices, size))
+    .join("");
+}
+
+function toVertex(coordinate: Coordinate, viewport: Viewport): Vertex {
+  const { x, y } = locateOnScreen(coordinate, viewport);
+  return [x, y];
+}
+
+export function getScreenRadius(circle: GeoCircle, zoom: number): number {
+  return circle.radiusM / getMetresPerDp(circle.lat, zoom);
+}
+
+/** The circle's true outline on the sphere. Empty if it lies outside the view. */
+export function createCirclePath(circle: GeoCircle, viewport: Viewport): string {
+  // 8 √r segments keep each chord within 0.1 dp of the arc.
+  const idealCount = Math.ceil(8 * Math.sqrt(getScreenRadius(circle, viewport.camera.zoom)));
+  const segmentCount = Math.min(Math.max(idealCount, CIRCLE_SEGMENT_COUNTS.minimum), CIRCLE_SEGMENT_COUNTS.maximum);
+  const vertices = Array.from({ length: segmentCount }, (_, index) =>
+    toVertex(offsetCoordinate(circle, circle.radiusM, (360 * index) / segmentCount), viewport),
+  );
+  return createRingPath(vertices, viewport.size);
+}
+
+export function createTrackPath(coordinates: readonly Coordinate[], viewport: Viewport): string {
+  const vertices = coordinates.map((coordinate) => toVertex(coordinate, viewport));
+  return createLinePath(vertices, viewport.size);
+}
+
+export function isOnCanvas({ x, y }: Point, { width, height }: Size): boolean {
+  return x >= 0 && x <= width && y >= 0 && y <= height;
+}
+
+/** Any number of dots as one path of two arcs each. */
+export function createDotsPath(points: Point[], radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 0 `;
+  return points
+    .map(({ x, y }) => `M${roundToTenth(x - radius)} ${roundToTenth(y)}${arc}${2 * radius} 0${arc}${-2 * radius} 0Z`)
+    .join("");
+}

@@ -1,0 +1,5 @@
+import { createPage, defineRoute } from "../route.ts";
+
+export const policyRoutes = [
+  defineRoute("get", "/policies", ({ standIn, query }) => createPage(standIn.state.policies, query)),
+];

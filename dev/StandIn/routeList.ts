@@ -1,0 +1,17 @@
+import type { Route } from "./route.ts";
+import { accountRoutes } from "./Routes/account.ts";
+import { commandRoutes } from "./Routes/commands.ts";
+import { deviceRoutes } from "./Routes/devices.ts";
+import { enrollmentTokenRoutes } from "./Routes/enrollmentTokens.ts";
+import { groupRoutes } from "./Routes/groups.ts";
+import { policyRoutes } from "./Routes/policies.ts";
+
+/** The first route that matches a request answers it. */
+export const routes: Route[] = [
+  ...accountRoutes,
+  ...commandRoutes,
+  ...deviceRoutes,
+  ...enrollmentTokenRoutes,
+  ...groupRoutes,
+  ...policyRoutes,
+];

@@ -1,0 +1,15 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { SettingsScreen } from "../Screens/Console/Settings/SettingsScreen.tsx";
+import { createTabOptions, TabBar } from "./TabBar.tsx";
+import type { ConsoleTabParams } from "./types.ts";
+
+const Tabs = createBottomTabNavigator<ConsoleTabParams>();
+
+export function ConsoleTabs(): ReactNode {
+  return (
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Settings" component={SettingsScreen} options={createTabOptions("cog-outline")} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { useSessionStore } from "../Api/sessionStore.ts";
+import { createNavigationTheme } from "../Components/libraryThemes.ts";
+import { useTheme } from "../Components/useTheme.ts";
+import { useSettingsStore } from "../Model/settingsStore.ts";
+import { SignInCodeScreen } from "../Screens/Console/SignIn/SignInCodeScreen.tsx";
+import { SignInScreen } from "../Screens/Console/SignIn/SignInScreen.tsx";
+import { ModeChoiceScreen } from "../Screens/Welcome/ModeChoiceScreen.tsx";
+import { ConsoleRoot } from "./ConsoleRoot.tsx";
+import type { RootStackParams } from "./types.ts";
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+/** The state decides which screens exist, so Back never returns to a step that is finished. */
+export function RootNavigator(): ReactNode {
+  const theme = useTheme();
+  const mode = useSettingsStore((settings) => settings.mode);
+  const isSignedIn = useSessionStore((state) => state.session !== null);
+  return (
+    <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {mode !== "console" && <Stack.Screen name="ModeChoice" component={ModeChoiceScreen} />}
+        {mode === "console" && isSignedIn && <Stack.Screen name="Console" component={ConsoleRoot} />}
+        {mode === "console" && !isSignedIn && (
+          <>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,70 @@
+import type { BottomTabBarProps, BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../Components/AppText.tsx";
+import { Icon } from "../Components/Icon.tsx";
+import { Touchable } from "../Components/Touchable.tsx";
+import { useStyles } from "../Components/useTheme.ts";
+import type { IconName } from "../Model/iconName.ts";
+import { radii, spacing, type Theme } from "../Model/theme.ts";
+
+export function createTabOptions(icon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused, size }) => <Icon name={icon} size={size} color={focused ? "primary" : undefined} />,
+  };
+}
+
+/** Material 3's navigation bar. A tab's label is its route name. */
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const isFocused = index === state.index;
+        const selectTab = () => {
+          // A list scrolls to its top on this event.
+          navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+          if (!isFocused) navigation.navigate(route.name);
+        };
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={route.name}
+            aria-selected={isFocused}
+            onPress={selectTab}
+            style={styles.tab}
+          >
+            <View style={[styles.indicator, isFocused && styles.activeIndicator]}>
+              {descriptors[route.key]?.options.tabBarIcon?.({ focused: isFocused, size: 22, color: "" })}
+            </View>
+            <AppText variant="caption" color={isFocused ? "primary" : "onSurfaceVariant"} numberOfLines={1}>
+              {route.name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: "row",
+      borderTopWidth: 1,
+      borderTopColor: theme.outlineVariant,
+      backgroundColor: theme.surface,
+    },
+    tab: { flex: 1, alignItems: "center", gap: 3, paddingTop: 10, paddingBottom: spacing.sm },
+    indicator: {
+      width: 58,
+      height: 30,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: radii.pill,
+      // Android drops the corner radius of a view that gains a background later, unless it clips.
+      overflow: "hidden",
+    },
+    activeIndicator: { backgroundColor: theme.primaryContainer },
+  });

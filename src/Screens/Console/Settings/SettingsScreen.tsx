@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { useAccount } from "../../../Api/account.ts";
+import { useIsOffline } from "../../../Api/useApi.ts";
+import { ListRow } from "../../../Components/ListRow.tsx";
+import { Logo } from "../../../Components/Logo.tsx";
+import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
+import { Screen } from "../../../Components/Screen.tsx";
+import { Section } from "../../../Components/Section.tsx";
+import { SegmentedControl } from "../../../Components/SegmentedControl.tsx";
+import { TabHeader } from "../../../Components/TabHeader.tsx";
+import { useSettingsStore, type ThemePreference } from "../../../Model/settingsStore.ts";
+import { useServices } from "../../../Services/ServicesContext.ts";
+import { AccountSection } from "./AccountSection.tsx";
+import { OrganizationCard } from "./OrganizationCard.tsx";
+
+const THEME_OPTIONS: { value: ThemePreference; label: string }[] = [
+  { value: "system", label: "System" },
+  { value: "light", label: "Light" },
+  { value: "dark", label: "Dark" },
+];
+
+export function SettingsScreen(): ReactNode {
+  const { appVersion } = useServices();
+  const { themePreference, setThemePreference } = useSettingsStore();
+  const account = useAccount();
+  const isOffline = useIsOffline();
+  return (
+    <Screen scroll header={<TabHeader title="Settings" />} onRefresh={account.refetch}>
+      {isOffline && (
+        <OfflineBanner updatedAt={account.dataUpdatedAt} onRetry={account.refetch} isRetrying={account.isFetching} />
+      )}
+      <OrganizationCard />
+      <Section title="Theme" padded>
+        <SegmentedControl label="Theme" options={THEME_OPTIONS} value={themePreference} onChange={setThemePreference} />
+      </Section>
+      <AccountSection />
+      <Section title="About">
+        <ListRow leading={<Logo size={24} />} title="Tetherline" description={`Version ${appVersion}`} />
+      </Section>
+    </Screen>
+  );
+}

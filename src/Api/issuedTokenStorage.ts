@@ -10,7 +10,7 @@ export type TokenSecret = Pick<
 >;
 
 /** By token ID. */
-export type TokenSecrets = Record<string, TokenSecret>;
+type TokenSecrets = Record<string, TokenSecret>;
 
 export async function readTokenSecrets(secureStorage: KeyValueStorage): Promise<TokenSecrets> {
   return JSON.parse((await secureStorage.getItem(ISSUED_TOKENS_KEY)) ?? "{}") as TokenSecrets;
@@ -22,27 +22,20 @@ let lastUpdate: Promise<unknown> = Promise.resolve();
 function updateTokenSecrets(
   secureStorage: KeyValueStorage,
   update: (secrets: TokenSecrets) => TokenSecrets,
-): Promise<TokenSecrets> {
+): Promise<void> {
   const result = Promise.allSettled([lastUpdate]).then(async () => {
     const secrets = update(await readTokenSecrets(secureStorage));
     await secureStorage.setItem(ISSUED_TOKENS_KEY, JSON.stringify(secrets));
-    return secrets;
   });
   lastUpdate = result;
   return result;
 }
 
-export function addTokenSecret(
-  secureStorage: KeyValueStorage,
-  { id, code, provisioningQrPayload, deviceAdminComponent }: Schemas["IssuedEnrollmentToken"],
-): Promise<TokenSecrets> {
-  return updateTokenSecrets(secureStorage, (secrets) => ({
-    ...secrets,
-    [id]: { code, provisioningQrPayload, deviceAdminComponent },
-  }));
+export function addTokenSecret(secureStorage: KeyValueStorage, tokenId: string, secret: TokenSecret): Promise<void> {
+  return updateTokenSecrets(secureStorage, (secrets) => ({ ...secrets, [tokenId]: secret }));
 }
 
-export function removeTokenSecrets(secureStorage: KeyValueStorage, tokenIds: string[]): Promise<TokenSecrets> {
+export function removeTokenSecrets(secureStorage: KeyValueStorage, tokenIds: string[]): Promise<void> {
   return updateTokenSecrets(secureStorage, (secrets) =>
     Object.fromEntries(Object.entries(secrets).filter(([id]) => !tokenIds.includes(id))),
   );

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useLiveUpdates } from "../Api/useLiveUpdates.ts";
+import { EnrollDeviceScreen } from "../Screens/Console/Enrollment/EnrollDeviceScreen.tsx";
+import { EnrollmentTokenScreen } from "../Screens/Console/Enrollment/EnrollmentTokenScreen.tsx";
 import { ConsoleTabs } from "./ConsoleTabs.tsx";
 import type { ConsoleStackParams } from "./types.ts";
 
@@ -11,6 +13,8 @@ export function ConsoleStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={ConsoleTabs} />
+      <Stack.Screen name="EnrollDevice" component={EnrollDeviceScreen} />
+      <Stack.Screen name="EnrollmentToken" component={EnrollmentTokenScreen} />
     </Stack.Navigator>
   );
 }

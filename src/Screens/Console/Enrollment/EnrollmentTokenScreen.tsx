@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { describeError } from "../../../Api/describeError.ts";
+import { useCreateEnrollmentToken, useEnrollmentToken, useTokenSecret } from "../../../Api/enrollmentTokens.ts";
+import { useIsOffline } from "../../../Api/useApi.ts";
+import { Button } from "../../../Components/Button.tsx";
+import { ErrorState } from "../../../Components/ErrorState.tsx";
+import { Notice } from "../../../Components/Notice.tsx";
+import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
+import { Screen } from "../../../Components/Screen.tsx";
+import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
+import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
+import { ClosedToken } from "./ClosedToken.tsx";
+import { OpenToken } from "./OpenToken.tsx";
+import { TokenCardSkeleton } from "./TokenCard.tsx";
+
+export function EnrollmentTokenScreen({ navigation, route }: ConsoleScreenProps<"EnrollmentToken">): ReactNode {
+  const { tokenId } = route.params;
+  const isOffline = useIsOffline();
+  const { data: token, error, dataUpdatedAt, isFetching, refetch } = useEnrollmentToken(tokenId);
+  const secret = useTokenSecret(tokenId);
+  const createToken = useCreateEnrollmentToken();
+  const header = <ScreenHeader title="Enroll device" onBack={navigation.goBack} />;
+
+  if (!token || secret.isPending) {
+    return (
+      <Screen scroll header={header}>
+        {error && !token ? (
+          <ErrorState message={describeError(error)} isOffline={isOffline} onRetry={refetch} />
+        ) : (
+          <TokenCardSkeleton />
+        )}
+      </Screen>
+    );
+  }
+
+  const { deviceId, state } = token;
+  const createNextToken = () =>
+    createToken.mutate(token, { onSuccess: ({ id }) => navigation.setParams({ tokenId: id }) });
+  const openDevice = (id: string) => {
+    // The enrollment is finished, so Back from the device leads to the device list.
+    navigation.popToTop();
+    navigation.navigate("DeviceDetail", { deviceId: id });
+  };
+  const closedFooter = (
+    <>
+      {createToken.error && !isOffline && <Notice tone="error" message={describeError(createToken.error)} />}
+      {deviceId && <Button label="Open device" onPress={() => openDevice(deviceId)} />}
+      <Button
+        variant={deviceId ? "tonal" : "filled"}
+        label={state === "used" ? "Enroll another" : "Create a new token"}
+        onPress={createNextToken}
+        pending={createToken.isPending}
+        disabled={isOffline}
+      />
+    </>
+  );
+  return (
+    <Screen scroll header={header} onRefresh={refetch} footer={state === "open" ? null : closedFooter} plainFooter>
+      {isOffline && <OfflineBanner updatedAt={dataUpdatedAt} onRetry={refetch} isRetrying={isFetching} />}
+      {state === "open" ? (
+        <OpenToken token={token} secret={secret.data ?? null} onExpiryDue={refetch} />
+      ) : (
+        <ClosedToken token={token} />
+      )}
+    </Screen>
+  );
+}

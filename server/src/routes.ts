@@ -9,9 +9,11 @@ import { enrollmentRoutes } from "./enrollment/routes.ts";
 import { eventRoutes } from "./events/routes.ts";
 import { fileBrowserRoutes } from "./files/browserRoutes.ts";
 import { fileStoreRoutes } from "./files/storeRoutes.ts";
+import { geofenceRoutes } from "./geofences/routes.ts";
 import { groupRoutes } from "./groups/routes.ts";
 import { healthRoutes } from "./http/health.ts";
 import type { Route } from "./http/route.ts";
+import { locationRoutes } from "./locations/routes.ts";
 import { organizationRoutes } from "./organizations/routes.ts";
 import { policyRoutes } from "./policies/routes.ts";
 
@@ -19,6 +21,7 @@ import { policyRoutes } from "./policies/routes.ts";
 export const routes: Route[] = [
   ...agentRoutes,
   ...eventRoutes,
+  ...locationRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...organizationRoutes,
@@ -30,6 +33,7 @@ export const routes: Route[] = [
   ...fileBrowserRoutes,
   ...fileStoreRoutes,
   ...policyRoutes,
+  ...geofenceRoutes,
   ...groupRoutes,
   ...auditRoutes,
 ];

@@ -50,6 +50,39 @@ const ACTIONS: Record<Exclude<AuditAction, CommandAction>, ActionText> = {
   "policy.updated": { icon: "shield-edit-outline", describe: (nameAndVersion) => `${nameAndVersion} was saved` },
   "policy.deleted": { icon: "shield-remove-outline", describe: (name) => `${name} was deleted` },
 
+  "geofence.created": { icon: "map-marker-plus-outline", describe: (name) => `Geofence ${name} was created` },
+  "geofence.updated": { icon: "map-marker-radius-outline", describe: (name) => `Geofence ${name} was changed` },
+  "geofence.deleted": { icon: "map-marker-remove-outline", describe: (name) => `Geofence ${name} was deleted` },
+  "geofence.alertDismissed": { icon: "map-marker-check-outline", describe: () => "Geofence alert was dismissed" },
+  "geofence.alerted": {
+    icon: "map-marker-alert-outline",
+    tone: "warning",
+    describe: (movement) => `Device ${movement}`,
+  },
+  "geofence.locked": {
+    icon: "lock-outline",
+    tone: "warning",
+    describe: (movement) => `Device ${movement} and was locked`,
+  },
+  "geofence.lockFailed": {
+    icon: "lock-alert-outline",
+    tone: "error",
+    describe: (movement) => `Device ${movement}, but could not be locked`,
+  },
+  "geofence.policyApplied": {
+    icon: "shield-sync-outline",
+    describe: (movement) => `Device ${movement} and switched to the alternate policy`,
+  },
+  "geofence.policyFailed": {
+    icon: "shield-alert-outline",
+    tone: "error",
+    describe: (movement) => `Device ${movement}, but could not switch its policy`,
+  },
+  "geofence.policyLifted": {
+    icon: "shield-sync-outline",
+    describe: (movement) => `Device ${movement}, which lifted the alternate policy`,
+  },
+
   "group.created": { icon: "folder-plus-outline", describe: (name) => `Group ${name} was created` },
   "group.renamed": { icon: "folder-edit-outline", describe: (names) => `Group was renamed: ${names}` },
   "group.deleted": { icon: "folder-remove-outline", describe: (name) => `Group ${name} was deleted` },

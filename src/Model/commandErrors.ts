@@ -11,6 +11,8 @@ const COMMAND_ERRORS: Record<CommandErrorCode, string> = {
   needs_all_files: "All-files access is turned off on the device.",
   needs_location: "Location access is turned off on the device.",
   needs_accessibility: "The accessibility service is turned off on the device.",
+  location_reporting_off: "Location reporting is off in the policy that the device has.",
+  location_unavailable: "The device could not find its position. It may be indoors, or have Location turned off.",
   call_in_progress: "The device is on a call. Try again when it ends.",
   path_not_accessible: "Path not accessible",
   path_not_found: "It is no longer on the device. Someone moved or deleted it.",

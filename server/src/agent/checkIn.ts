@@ -19,6 +19,7 @@ const ANNOUNCED_FIELDS = [
   "appliedPolicyVersion",
   "passcodeStatus",
   "kioskActive",
+  "activeGeofenceId",
   "osVersion",
   "patchDate",
 ] as const;

@@ -18,6 +18,11 @@ export const checkInRequestSchema = z
     appliedPolicyId: z.uuid().nullable(),
     appliedPolicyVersion: z.int32().min(0).nullable(),
     kioskActive: z.boolean(),
+    activeGeofenceId: z
+      .uuid()
+      .nullable()
+      .default(null)
+      .meta({ description: "Set while its alternate policy is enforced" }),
     pushToken: createTextSchema(1, 200).optional(),
   })
   .meta({ id: "CheckInRequest" });

@@ -42,6 +42,19 @@ export const auditActionSchema = z
     "policy.updated", // the name and the new version
     "policy.deleted", // the name
 
+    "geofence.created", // the name
+    "geofence.updated", // the name
+    "geofence.deleted", // the name
+    "geofence.alertDismissed", // empty
+
+    // For every outcome of a crossing: the movement, as in "left Depot" or "entered Depot 3 hours earlier".
+    "geofence.alerted",
+    "geofence.locked",
+    "geofence.lockFailed",
+    "geofence.policyApplied",
+    "geofence.policyFailed",
+    "geofence.policyLifted",
+
     "group.created", // the name
     "group.renamed", // the previous and the new name
     "group.deleted", // the name

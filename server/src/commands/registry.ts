@@ -1,10 +1,16 @@
 import { fileCommands } from "../files/commands.ts";
+import { locateCommand } from "../locations/command.ts";
 import { applyPolicyCommand } from "../policies/command.ts";
 import type { CommandDefinition } from "./definition.ts";
 import { deviceActionCommands } from "./deviceActions.ts";
 import type { CommandType } from "./types.ts";
 
-export const commandDefinitions: CommandDefinition[] = [...deviceActionCommands, ...fileCommands, applyPolicyCommand];
+export const commandDefinitions: CommandDefinition[] = [
+  ...deviceActionCommands,
+  ...fileCommands,
+  locateCommand,
+  applyPolicyCommand,
+];
 
 export function getCommandDefinition(type: CommandType): CommandDefinition {
   const definition = commandDefinitions.find((candidate) => candidate.type === type);

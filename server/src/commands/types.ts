@@ -39,6 +39,8 @@ export const commandErrorCodeSchema = z
     "needs_location",
     "needs_accessibility",
     "call_in_progress",
+    "location_reporting_off",
+    "location_unavailable",
     "path_not_accessible",
     "path_not_found",
     "storage_root_protected",

@@ -11,6 +11,7 @@ export type ConsoleStreams = { add(admin: Admin, stream: EventStream): void };
 function forwardMessage(message: BusMessage, { admin, stream, addChange }: Subscriber): void {
   if (message.kind === "change" && message.orgId === admin.orgId) addChange(message);
   if (message.kind === "command" && message.adminId === admin.id) stream.send("command", message.event);
+  if (message.kind === "geofenceAlert" && message.orgId === admin.orgId) stream.send("geofenceAlert", message.event);
   if (message.kind === "disconnectToken" && message.tokenHash === admin.tokenHash) stream.close();
 }
 

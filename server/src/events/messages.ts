@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { commandStateSchema, commandTypeSchema } from "../commands/types.ts";
+import { geofenceAlertEventSchema, type GeofenceAlertEvent } from "../geofences/schemas.ts";
 
 const topicSchema = z
   .enum([
@@ -38,7 +39,7 @@ const commandEventSchema = z
   });
 
 /** Event data is part of the API, though no operation's schema refers to it. */
-export const eventSchemas: z.ZodType[] = [changeEventSchema, commandEventSchema];
+export const eventSchemas: z.ZodType[] = [changeEventSchema, commandEventSchema, geofenceAlertEventSchema];
 
 export type Topic = z.output<typeof topicSchema>;
 export type Change = z.output<typeof changeSchema>;
@@ -47,6 +48,7 @@ export type Change = z.output<typeof changeSchema>;
 export type BusMessage =
   | ({ kind: "change"; orgId: string } & Change)
   | { kind: "command"; orgId: string; adminId: string; event: z.output<typeof commandEventSchema> }
+  | { kind: "geofenceAlert"; orgId: string; event: GeofenceAlertEvent }
   | { kind: "wakeDevice"; deviceId: string }
   | { kind: "disconnectDevice"; deviceId: string }
   | { kind: "disconnectToken"; tokenHash: string };

@@ -8,6 +8,7 @@ import type { Scope } from "../database/scope.ts";
 import { purgeRetiredDevices } from "../devices/retirement.ts";
 import { purgeEnrollmentTokens } from "../enrollment/tokens.ts";
 import { purgeFiles } from "../files/store.ts";
+import { purgeLocations } from "../locations/retention.ts";
 
 const MINUTE_MS = 60_000;
 const PURGE_INTERVAL_MS = 10 * MINUTE_MS;
@@ -20,6 +21,7 @@ export const jobs: Job[] = [
   { intervalMs: MINUTE_MS, run: purgeFiles },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeCommands },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeRetiredDevices },
+  { intervalMs: PURGE_INTERVAL_MS, run: purgeLocations },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeEnrollmentTokens },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeBulkActions },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeInvites },

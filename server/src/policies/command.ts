@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineCommand, emptySchema } from "../commands/definition.ts";
+import { listAgentGeofences } from "../geofences/policyLinks.ts";
 import { getPolicy } from "./queries.ts";
 import { describePolicyVersion, supersedePolicyCommands } from "./rollout.ts";
 import { agentPolicySchema } from "./schemas.ts";
@@ -17,7 +18,8 @@ export const applyPolicyCommand = defineCommand({
     return { subject: describePolicyVersion(policy), payload: { policyId: policy.id, version: policy.version } };
   },
   async createAgentPayload(scope, device) {
-    return { policy: await getPolicy(scope, device.orgId, device.policyId) };
+    const policy = await getPolicy(scope, device.orgId, device.policyId);
+    return { policy: { ...policy, geofences: await listAgentGeofences(scope, policy) } };
   },
   async onStateReported(transaction, { orgId, state }) {
     if (state === "failed") transaction.publish({ kind: "change", orgId, topic: "policies" });

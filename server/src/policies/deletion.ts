@@ -3,11 +3,12 @@ import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { isManagedExpression } from "../devices/status.ts";
+import { listGeofenceIdsWithAlternate } from "../geofences/policyLinks.ts";
 import { Problem } from "../http/problem.ts";
 import { getPolicy, type PolicyRow } from "./queries.ts";
 
 export const deletionBlockerSchema = z
-  .enum(["assigned_devices", "open_tokens", "last_policy"])
+  .enum(["assigned_devices", "open_tokens", "alternate_of_geofence", "last_policy"])
   .meta({ id: "PolicyDeletionBlocker" });
 
 type DeletionBlocker = z.output<typeof deletionBlockerSchema>;
@@ -43,6 +44,7 @@ export async function findDeletionBlocker(scope: Scope, policy: PolicyRow): Prom
     .executeTakeFirstOrThrow();
   if (hasDevices) return "assigned_devices";
   if (hasOpenTokens) return "open_tokens";
+  if ((await listGeofenceIdsWithAlternate(scope, policy.id)).length > 0) return "alternate_of_geofence";
   return (await findOldestOtherPolicyId(scope, policy)) ? null : "last_policy";
 }
 

@@ -3,6 +3,11 @@ import type { Admin } from "../auth/principals.ts";
 import { hasOpenWipeExpression } from "../commands/availability.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { isManagedExpression } from "../devices/status.ts";
+import {
+  assertGeofencesAttachable,
+  listGeofenceIdsWithAlternate,
+  lockPoliciesWithGeofences,
+} from "../geofences/policyLinks.ts";
 import { Problem } from "../http/problem.ts";
 import { getPolicy, lockPolicy, type PolicyRow } from "./queries.ts";
 import { describePolicyVersion, queuePolicy } from "./rollout.ts";
@@ -15,6 +20,7 @@ export function createPolicy(scope: Scope, admin: Admin, input: PolicyInput): Pr
   const { kioskExitPinHash = null, ...settings } = input;
   return runTransaction(scope, async (transaction) => {
     assertConsistentSettings(settings, kioskExitPinHash);
+    await assertGeofencesAttachable(transaction, { ...settings, orgId });
     const policy = await insertPolicy(transaction, admin, settings, kioskExitPinHash);
     await recordAudit(transaction, { orgId, actor: admin, action: "policy.created", detail: policy.name });
     transaction.publish({ kind: "change", orgId, topic: "policies" });
@@ -40,6 +46,7 @@ export async function savePolicyVersion(
   const { id, orgId } = current;
   const kioskExitPinHash = changes.kioskExitPinHash ?? current.kioskExitPinHash;
   assertConsistentSettings({ ...current, ...changes }, kioskExitPinHash);
+  await assertGeofencesAttachable(transaction, { ...current, ...changes });
   const policy = await database
     .updateTable("policies")
     .set({ ...changes, kioskExitPinHash, version: current.version + 1, updatedAt: now })
@@ -81,6 +88,12 @@ export function updatePolicy(scope: Scope, admin: Admin, policyId: string, updat
         detail: `version is ${version}; the policy has ${current.version}.`,
       });
     }
-    return savePolicyVersion(transaction, admin, current, changes);
+    const policy = await savePolicyVersion(transaction, admin, current, changes);
+    // Devices hold an alternate policy inside the policy whose geofence switches to it.
+    const geofenceIds = await listGeofenceIdsWithAlternate(transaction, policyId);
+    for (const dependent of await lockPoliciesWithGeofences(transaction, admin.orgId, geofenceIds)) {
+      await savePolicyVersion(transaction, admin, dependent, {});
+    }
+    return policy;
   });
 }

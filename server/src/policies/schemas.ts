@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { geofenceSchema } from "../geofences/schemas.ts";
 import { createIntegerSchema, createTextSchema } from "../http/validation.ts";
 
 export const packageNameSchema = z
@@ -43,9 +44,20 @@ export const policySchema = z
   })
   .meta({ id: "Policy" });
 
-/** A policy as the agent enforces it. */
+const enforcedPolicySchema = z.object({
+  id: z.uuid(),
+  version: z.int(),
+  ...policySettingsSchema.shape,
+  kioskExitPinHash: z.string().nullable(),
+});
+
+const agentGeofenceSchema = z
+  .object({ ...geofenceSchema.shape, altPolicy: enforcedPolicySchema.nullable() })
+  .meta({ id: "AgentGeofence" });
+
+/** A policy as the agent enforces it. An alternate policy has the same fields without `geofences`. */
 export const agentPolicySchema = z
-  .object({ id: z.uuid(), version: z.int(), ...policySettingsSchema.shape, kioskExitPinHash: z.string().nullable() })
+  .object({ ...enforcedPolicySchema.shape, geofences: z.array(agentGeofenceSchema).optional() })
   .meta({ id: "AgentPolicy" });
 
 const kioskExitPinHashSchema = z

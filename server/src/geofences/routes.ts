@@ -1,0 +1,96 @@
+import { z } from "zod";
+import {
+  createPage,
+  createPageSchema,
+  decodeCursor,
+  getNameSortKey,
+  nameSortKeySchema,
+  pageQuerySchema,
+} from "../http/pagination.ts";
+import { defineRoute } from "../http/route.ts";
+import { idParamsSchema } from "../http/validation.ts";
+import { dismissAlerts, getGeofenceStatus } from "./crossings.ts";
+import { createGeofence, deleteGeofence, updateGeofence } from "./saving.ts";
+import { geofenceInputSchema, geofenceSchema, geofenceStatusSchema } from "./schemas.ts";
+
+const getGeofences = defineRoute({
+  method: "get",
+  path: "/geofences",
+  operationId: "listGeofences",
+  summary: "Lists the geofences by name",
+  access: "admin",
+  query: pageQuerySchema,
+  result: createPageSchema(geofenceSchema),
+  async handle({ scope, admin, query: { cursor, limit } }) {
+    let selection = scope.database.selectFrom("geofences").selectAll().where("orgId", "=", admin.orgId);
+    if (cursor) selection = selection.where("name", ">", decodeCursor(cursor, nameSortKeySchema)[0]);
+    const rows = await selection
+      .orderBy("name")
+      .limit(limit + 1)
+      .execute();
+    return createPage(rows, limit, getNameSortKey);
+  },
+});
+
+const postGeofence = defineRoute({
+  method: "post",
+  path: "/geofences",
+  operationId: "createGeofence",
+  summary: "Creates a geofence",
+  access: "admin",
+  body: geofenceInputSchema,
+  result: geofenceSchema,
+  handle: ({ scope, admin, body }) => createGeofence(scope, admin, body),
+});
+
+const putGeofence = defineRoute({
+  method: "put",
+  path: "/geofences/:id",
+  operationId: "updateGeofence",
+  summary: "Changes a geofence and sends a new version of each policy that uses it",
+  access: "admin",
+  params: idParamsSchema,
+  body: geofenceInputSchema,
+  result: geofenceSchema,
+  handle: ({ scope, admin, params, body }) => updateGeofence(scope, admin, params.id, body),
+});
+
+const removeGeofence = defineRoute({
+  method: "delete",
+  path: "/geofences/:id",
+  operationId: "deleteGeofence",
+  summary: "Deletes a geofence and sends a new version of each policy that used it",
+  access: "admin",
+  params: idParamsSchema,
+  handle: ({ scope, admin, params }) => deleteGeofence(scope, admin, params.id),
+});
+
+const getDeviceGeofenceStatus = defineRoute({
+  method: "get",
+  path: "/devices/:id/geofence-status",
+  operationId: "getGeofenceStatus",
+  summary: "Returns a device's open geofence alerts and the alternate policy that it enforces",
+  access: "admin",
+  params: idParamsSchema,
+  result: geofenceStatusSchema,
+  handle: ({ scope, admin, params }) => getGeofenceStatus(scope, admin.orgId, params.id),
+});
+
+const postAlertDismissal = defineRoute({
+  method: "post",
+  path: "/devices/:id/geofence-alerts/:alertId/dismiss",
+  operationId: "dismissGeofenceAlerts",
+  summary: "Dismisses a device's geofence alert and all earlier ones",
+  access: "admin",
+  params: idParamsSchema.extend({ alertId: z.uuid() }),
+  handle: ({ scope, admin, params }) => dismissAlerts(scope, admin, params.id, params.alertId),
+});
+
+export const geofenceRoutes = [
+  getGeofences,
+  postGeofence,
+  putGeofence,
+  removeGeofence,
+  getDeviceGeofenceStatus,
+  postAlertDismissal,
+];

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useLiveUpdates } from "../Api/useLiveUpdates.ts";
+import { CommandHistoryScreen } from "../Screens/Console/Devices/CommandHistoryScreen.tsx";
+import { DeviceDetailScreen } from "../Screens/Console/Devices/DeviceDetailScreen.tsx";
 import { EnrollDeviceScreen } from "../Screens/Console/Enrollment/EnrollDeviceScreen.tsx";
 import { EnrollmentTokenScreen } from "../Screens/Console/Enrollment/EnrollmentTokenScreen.tsx";
 import { ConsoleTabs } from "./ConsoleTabs.tsx";
@@ -13,6 +15,8 @@ export function ConsoleStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={ConsoleTabs} />
+      <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+      <Stack.Screen name="CommandHistory" component={CommandHistoryScreen} />
       <Stack.Screen name="EnrollDevice" component={EnrollDeviceScreen} />
       <Stack.Screen name="EnrollmentToken" component={EnrollmentTokenScreen} />
     </Stack.Navigator>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { DevicesScreen } from "../Screens/Console/Devices/DevicesScreen.tsx";
 import { SettingsScreen } from "../Screens/Console/Settings/SettingsScreen.tsx";
 import { createTabOptions, TabBar } from "./TabBar.tsx";
 import type { ConsoleTabParams } from "./types.ts";
@@ -9,6 +10,7 @@ const Tabs = createBottomTabNavigator<ConsoleTabParams>();
 export function ConsoleTabs(): ReactNode {
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Devices" component={DevicesScreen} options={createTabOptions("cellphone")} />
       <Tabs.Screen name="Settings" component={SettingsScreen} options={createTabOptions("cog-outline")} />
     </Tabs.Navigator>
   );

@@ -1,0 +1,101 @@
+import { createStore } from "zustand/vanilla";
+import { createSerialExecutor } from "../../src/Agent/serialExecutor.ts";
+import type { AgentServices } from "../../src/Services/AgentServices.ts";
+import { systemClock, type Clock } from "../../src/Services/Clock.ts";
+import type { KeyValueStorage } from "../../src/Services/KeyValueStorage.ts";
+import type { Permissions } from "../../src/Services/Permissions.ts";
+import type { PushChannel } from "../../src/Services/PushChannel.ts";
+import { createDefaultState, FACTORY_STATE, type DeviceStore, type SimulatedDeviceState } from "./deviceState.ts";
+import { createErasableStorage } from "./erasableStorage.ts";
+import { createMemoryStorage } from "./memoryStorage.ts";
+import { simulatedCryptography } from "./simulatedCryptography.ts";
+import { createSimulatedDeviceControl } from "./simulatedDeviceControl.ts";
+import {
+  createSimulatedNetwork,
+  createSimulatedNotifications,
+  createSimulatedPermissions,
+} from "./simulatedServices.ts";
+import { createStreamPushChannel } from "./streamPushChannel.ts";
+
+const STATE_KEY = "simulator.device";
+
+export type SimulatedDeviceOptions = {
+  /** Overrides the defaults, which describe a phone that has granted nothing. A stored state overrides both. */
+  state?: Partial<SimulatedDeviceState>;
+  /** Keeps the device and the app's data between runs; see `load`. By default they last as long as the process. */
+  storage?: KeyValueStorage;
+  clock?: Clock;
+  fetch?: typeof fetch;
+  /** By default the server's event stream and the 15-minute poll. */
+  pushChannel?: PushChannel;
+};
+
+export type SimulatedDevice = {
+  /** A control panel or a test changes the device with `store.setState`. */
+  store: DeviceStore;
+  services: AgentServices & { permissions: Permissions };
+  /** Reads the state from `options.storage` and stores every later change there. Idempotent. */
+  load(): Promise<void>;
+  reboot(): void;
+  /** Performs a factory reset. The hardware ID stays. */
+  wipe(): Promise<void>;
+  /** Erases the app's storage and restarts it, as "Clear storage" in Android's settings does. */
+  clearAppData(): Promise<void>;
+};
+
+async function persistState(store: DeviceStore, storage: KeyValueStorage): Promise<void> {
+  const runSerially = createSerialExecutor();
+  const saveState = (): Promise<void> =>
+    runSerially(() => storage.setItem(STATE_KEY, JSON.stringify(store.getState())));
+  const storedState = JSON.parse((await storage.getItem(STATE_KEY)) ?? "{}") as Partial<SimulatedDeviceState>;
+  store.setState({ ...storedState, isPoweredOn: true, isRinging: false });
+  store.subscribe(saveState);
+  await saveState();
+}
+
+export function createSimulatedDevice(options: SimulatedDeviceOptions = {}): SimulatedDevice {
+  const { clock = systemClock, storage: backingStorage = createMemoryStorage() } = options;
+  const store = createStore<SimulatedDeviceState>(() => ({ ...createDefaultState(clock.now()), ...options.state }));
+  const storage = createErasableStorage(backingStorage, "simulator.storage");
+  const secureStorage = createErasableStorage(backingStorage, "simulator.secureStorage");
+  const network = createSimulatedNetwork(store, options.fetch ?? ((input, init) => fetch(input, init)));
+  let loading: Promise<void> | undefined;
+
+  function reboot(): void {
+    store.setState({ isPoweredOn: false, isRinging: false });
+    store.setState(({ rebootCount, passcode }) => ({
+      isPoweredOn: true,
+      isLocked: passcode !== null,
+      rebootCount: rebootCount + 1,
+    }));
+  }
+
+  async function restartWithoutAppData(change: Partial<SimulatedDeviceState>): Promise<void> {
+    store.setState({ isPoweredOn: false });
+    await Promise.all([storage.erase(), secureStorage.erase()]);
+    store.setState({ ...change, isPoweredOn: true });
+  }
+
+  const wipe = (): Promise<void> => restartWithoutAppData({ ...FACTORY_STATE, isWiped: true });
+
+  return {
+    store,
+    services: {
+      clock,
+      cryptography: simulatedCryptography,
+      deviceControl: createSimulatedDeviceControl(store, clock, { reboot, wipe }),
+      network,
+      notifications: createSimulatedNotifications(store),
+      permissions: createSimulatedPermissions(store),
+      pushChannel: options.pushChannel ?? createStreamPushChannel({ clock, network }),
+      secureStorage,
+      storage,
+    },
+    async load() {
+      if (options.storage) await (loading ??= persistState(store, options.storage));
+    },
+    reboot,
+    wipe,
+    clearAppData: () => restartWithoutAppData({ notices: [] }),
+  };
+}

@@ -1,0 +1,16 @@
+import type { AgentFeature, FeatureContext } from "./AgentFeature.ts";
+import { createDeviceActions } from "./Commands/deviceActions.ts";
+import { createRestrictions } from "./Policies/restrictions.ts";
+
+/** Policies are enforced in this order and lifted in reverse. A feature may return more members for its screens. */
+const FEATURE_FACTORIES = {
+  deviceActions: createDeviceActions,
+  restrictions: createRestrictions,
+} satisfies Record<string, (context: FeatureContext) => AgentFeature>;
+
+export type AgentFeatures = { [Name in keyof typeof FEATURE_FACTORIES]: ReturnType<(typeof FEATURE_FACTORIES)[Name]> };
+
+export function createFeatures(context: FeatureContext): AgentFeatures {
+  const entries = Object.entries(FEATURE_FACTORIES).map(([name, createFeature]) => [name, createFeature(context)]);
+  return Object.fromEntries(entries) as AgentFeatures;
+}

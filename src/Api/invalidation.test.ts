@@ -1,0 +1,56 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import { setImmediate } from "node:timers/promises";
+import { QueryClient, QueryObserver } from "@tanstack/react-query";
+import { invalidateTopic } from "./invalidation.ts";
+
+const [FIRST_ID, SECOND_ID] = [randomUUID(), randomUUID()];
+const KEYS = [["devices", "list"], ["devices", FIRST_ID], ["devices", SECOND_ID], ["commands", FIRST_ID]];
+
+async function listInvalidatedKeys(topic, deviceId?) {
+  const queryClient = new QueryClient();
+  for (const key of KEYS) queryClient.setQueryData(key, "data");
+  await invalidateTopic(queryClient, topic, deviceId);
+  return KEYS.filter((key) => queryClient.getQueryState(key)!.isInvalidated);
+}
+
+/** An observed query with its first fetch in flight. The test resolves each fetch. */
+function observeQuery() {
+  const queryClient = new QueryClient();
+  const resolvers = [];
+  const queryFn = () => new Promise((resolve) => resolvers.push(resolve));
+  const observer = new QueryObserver(queryClient, { queryKey: ["devices", "list"], queryFn });
+  observer.subscribe(() => undefined);
+  return { queryClient, observer, resolvers };
+}
+
+test("a change of one device invalidates its queries and the lists of the topic", async () => {
+  assert.deepEqual(await listInvalidatedKeys("devices", FIRST_ID), KEYS.slice(0, 2));
+});
+
+test("a change without a device invalidates the whole topic", async () => {
+  assert.deepEqual(await listInvalidatedKeys("devices"), KEYS.slice(0, 3));
+});
+
+test("a fetch in flight delivers its data although events keep arriving", async () => {
+  const { queryClient, observer, resolvers } = observeQuery();
+  for (let count = 0; count < 5; count += 1) void invalidateTopic(queryClient, "devices");
+
+  resolvers[0]("first");
+  await setImmediate();
+
+  assert.equal(observer.getCurrentResult().data, "first");
+});
+
+test("any number of events during a fetch causes exactly one more fetch", async () => {
+  const { queryClient, observer, resolvers } = observeQuery();
+  for (let count = 0; count < 100; count += 1) void invalidateTopic(queryClient, "devices");
+
+  resolvers[0]("outdated");
+  await setImmediate();
+  resolvers[1]("current");
+  await setImmediate();
+
+  assert.deepEqual([observer.getCurrentResult().data, resolvers.length], ["current", 2]);
+});

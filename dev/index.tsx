@@ -1,11 +1,13 @@
 import { registerRootComponent } from "expo";
 import * as Clipboard from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
+import { createAgent } from "../src/Agent/agent.ts";
 import { App } from "../src/App.tsx";
 import { systemClock } from "../src/Services/Clock.ts";
 import type { Services } from "../src/Services/Services.ts";
 import { createHostStorage, host } from "./Preview/host.ts";
 import { simulatedScanner } from "./Preview/scanner.tsx";
+import { createSimulatedDevice } from "./Simulator/simulatedDevice.ts";
 
 const listeners = new Set<(isConnected: boolean) => void>();
 host.watchConnectivity((isConnected) => listeners.forEach((listener) => listener(isConnected)));
@@ -33,4 +35,7 @@ const consoleServices: Partial<Services> = {
   textSharing: { shareText: async (text) => void (await host.shareText(text)) },
 };
 
-registerRootComponent(() => <App services={consoleServices as Services} />);
+const services = { ...createSimulatedDevice().services, ...consoleServices } as Services;
+const agent = createAgent(services);
+
+registerRootComponent(() => <App services={services} agent={agent} />);

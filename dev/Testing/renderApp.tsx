@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { act, render, screen } from "@testing-library/react-native";
+import { createAgent, type Agent } from "../../src/Agent/agent.ts";
 import { loadSession, startSession } from "../../src/Api/sessionStore.ts";
 import { App } from "../../src/App.tsx";
 import { loadSettings, useSettingsStore, type AppMode } from "../../src/Model/settingsStore.ts";
@@ -19,6 +20,8 @@ type Options = {
 };
 
 export type RenderedApp = TestPhone & {
+  /** Returns the current instance; `restart` replaces it. */
+  getAgent(): Agent;
   advanceClock(durationMs: number): Promise<void>;
   /** False is airplane mode. */
   setConnected(isConnected: boolean): Promise<void>;
@@ -36,14 +39,18 @@ export async function renderApp(options: Options = {}): Promise<RenderedApp> {
   if (isSignedIn) startSession({ id: randomUUID(), serverUrl: SERVER_URL, email: ADMIN_EMAIL, token: randomUUID() });
   await prepare?.(phone);
 
-  await render(<App services={services} />);
+  let agent = createAgent(services);
+  await render(<App services={services} agent={agent} />);
   return {
     ...phone,
+    getAgent: () => agent,
     advanceClock: (durationMs) => act(async () => phone.clock.advance(durationMs)),
-    setConnected: (isConnected) => act(async () => phone.setConnected(isConnected)),
+    setConnected: (isOnline) => act(async () => phone.simulator.store.setState({ isOnline })),
     async restart() {
       await screen.unmount();
-      await render(<App services={services} />);
+      await agent.stop();
+      agent = createAgent(services);
+      await render(<App services={services} agent={agent} />);
     },
   };
 }

@@ -1,71 +1,35 @@
-import { randomUUID } from "node:crypto";
 import { jest } from "@jest/globals";
-import type { Clock } from "../../src/Services/Clock.ts";
-import type { KeyValueStorage } from "../../src/Services/KeyValueStorage.ts";
 import type { Services } from "../../src/Services/Services.ts";
+import { simulatedScanner } from "../Preview/scanner.tsx";
+import { createFakePushChannel } from "../Simulator/fakePushChannel.ts";
+import { createManualClock, type ManualClock } from "../Simulator/manualClock.ts";
+import { createSimulatedDevice, type SimulatedDevice } from "../Simulator/simulatedDevice.ts";
 import { START_TIME } from "../StandIn/fixtures.ts";
 import { createStandIn, type StandIn } from "../StandIn/standIn.ts";
 import type { StandInState } from "../StandIn/state.ts";
 
 export type TestPhone = {
   standIn: StandIn;
+  /** The phone that the app runs on. */
+  simulator: SimulatedDevice;
   services: Services;
-  clock: Clock & { advance(durationMs: number): void };
-  setConnected(isConnected: boolean): void;
+  clock: ManualClock;
 };
 
-function createStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-  };
-}
-
-function createClock(): TestPhone["clock"] {
-  let now = START_TIME;
-  const timers = new Set<{ dueAt: number; callback: () => void }>();
-  return {
-    now: () => now,
-    schedule(delayMs, callback) {
-      const timer = { dueAt: now + delayMs, callback };
-      timers.add(timer);
-      return () => void timers.delete(timer);
-    },
-    advance(durationMs) {
-      now += durationMs;
-      for (const timer of [...timers]) if (timer.dueAt <= now && timers.delete(timer)) timer.callback();
-    },
-  };
-}
-
+/** A simulated phone on a manual clock, whose network leads to a new stand-in server. */
 export function createTestPhone(state?: Partial<StandInState>): TestPhone {
-  const clock = createClock();
+  const clock = createManualClock(START_TIME);
   const standIn = createStandIn(clock, state);
-  const listeners = new Set<(isConnected: boolean) => void>();
+  const simulator = createSimulatedDevice({ clock, fetch: standIn.fetch, pushChannel: createFakePushChannel() });
   let clipboardText = "";
-  const services = {
+  const services: Services = {
+    ...simulator.services,
     appVersion: "1.2.3",
     clipboard: { readText: async () => clipboardText, writeText: async (text) => void (clipboardText = text) },
-    clock,
-    cryptography: { createUuid: randomUUID } as unknown as Services["cryptography"],
     defaultServerUrl: "",
     haptics: { signalSuccess: jest.fn(), signalSelection: jest.fn() },
-    network: {
-      fetch: standIn.fetch,
-      onConnectivityChange(listener) {
-        listeners.add(listener);
-        return () => void listeners.delete(listener);
-      },
-    },
-    secureStorage: createStorage(),
-    storage: createStorage(),
+    scanner: simulatedScanner,
     textSharing: { shareText: jest.fn(async () => undefined) },
-  } satisfies Partial<Services> as unknown as Services;
-  function setConnected(isConnected: boolean): void {
-    standIn.setReachable(isConnected);
-    for (const listener of listeners) listener(isConnected);
-  }
-  return { standIn, services, clock, setConnected };
+  };
+  return { standIn, simulator, services, clock };
 }

@@ -6,7 +6,12 @@ import { QueryClient, QueryObserver } from "@tanstack/react-query";
 import { invalidateTopic } from "./invalidation.ts";
 
 const [FIRST_ID, SECOND_ID] = [randomUUID(), randomUUID()];
-const KEYS = [["devices", "list"], ["devices", FIRST_ID], ["devices", SECOND_ID], ["commands", FIRST_ID]];
+const KEYS = [
+  ["devices", "list"],
+  ["devices", FIRST_ID],
+  ["devices", SECOND_ID],
+  ["commands", FIRST_ID],
+];
 
 async function listInvalidatedKeys(topic, deviceId?) {
   const queryClient = new QueryClient();

@@ -29,7 +29,10 @@ test("limits the stored cache by bytes", () => {
 test("keeps the account and then the most recent data", () => {
   const keys = readStoredQueries(createOversizedClient()).map((query) => query.queryKey);
 
-  assert.deepEqual(keys.slice(0, 2), [["organization", "account"], ["devices", 39]]);
+  assert.deepEqual(keys.slice(0, 2), [
+    ["organization", "account"],
+    ["devices", 39],
+  ]);
 });
 
 test("stores only the first pages of a long list", () => {
@@ -43,7 +46,10 @@ test("stores only the first pages of a long list", () => {
 test("stores the last response and its time after a failed refetch", async () => {
   const queryClient = new QueryClient();
   queryClient.setQueryData(["devices", "list"], "cached", { updatedAt: 5 });
-  await queryClient.prefetchQuery({ queryKey: ["devices", "list"], queryFn: () => Promise.reject(new Error("Offline")) });
+  await queryClient.prefetchQuery({
+    queryKey: ["devices", "list"],
+    queryFn: () => Promise.reject(new Error("Offline")),
+  });
 
   const { status, data, dataUpdatedAt } = readStoredQueries(queryClient)[0].state;
 

@@ -5,6 +5,7 @@ import { useSessionStore } from "../Api/sessionStore.ts";
 import { createNavigationTheme } from "../Components/libraryThemes.ts";
 import { useTheme } from "../Components/useTheme.ts";
 import { useSettingsStore } from "../Model/settingsStore.ts";
+import { useIsAgentModeLocked } from "../Screens/Agent/AgentContext.ts";
 import { SignInCodeScreen } from "../Screens/Console/SignIn/SignInCodeScreen.tsx";
 import { SignInScreen } from "../Screens/Console/SignIn/SignInScreen.tsx";
 import { ModeChoiceScreen } from "../Screens/Welcome/ModeChoiceScreen.tsx";
@@ -16,7 +17,8 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 /** The state decides which screens exist, so Back never returns to a step that is finished. */
 export function RootNavigator(): ReactNode {
   const theme = useTheme();
-  const mode = useSettingsStore((settings) => settings.mode);
+  const chosenMode = useSettingsStore((settings) => settings.mode);
+  const mode = useIsAgentModeLocked() ? "agent" : chosenMode;
   const isSignedIn = useSessionStore((state) => state.session !== null);
   return (
     <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>

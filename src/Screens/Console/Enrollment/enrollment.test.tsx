@@ -128,7 +128,9 @@ test("removes the stored code once the token is used", async () => {
 });
 
 test("explains why the code of another phone's token is not shown", async () => {
-  await openEnrollScreen({ state: { enrollmentTokens: [createEnrollmentToken({ creatorEmail: "ops@fieldops.example" })] } });
+  await openEnrollScreen({
+    state: { enrollmentTokens: [createEnrollmentToken({ creatorEmail: "ops@fieldops.example" })] },
+  });
 
   await pressButton(/^Created by ops@fieldops.example/);
 

@@ -55,7 +55,7 @@ test("a device that is not fully managed", async ({ openDevice }) => {
   const page = await openDevice(LONG_DEVICE_NAME);
   await captureWithText(page, "Reboot needs a fully managed device.", "long-name");
 
-  await page.getByText(/^This device is not fully managed/).scrollIntoViewIfNeeded();
+  await page.getByText(/^This device is not fully managed/).evaluate((footnote) => footnote.scrollIntoView());
   await capture(page, "capabilities");
 
   await page.getByRole("button", { name: "More actions" }).click();

@@ -32,7 +32,12 @@ export function Notice({ tone = "primary", icon, title, message, pending, action
   return (
     <View
       role={tone === "error" ? "alert" : undefined}
-      style={[styles.notice, { backgroundColor: getContainerColor(theme, tone) }]}
+      style={[
+        styles.notice,
+        { backgroundColor: getContainerColor(theme, tone) },
+        // The neutral tint alone barely differs from the page.
+        tone === "neutral" && { borderWidth: 1, borderColor: theme.outlineVariant },
+      ]}
     >
       {pending ? <Spinner color={tone} /> : <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />}
       <View style={[styles.texts, !action && styles.textsWithoutAction]}>

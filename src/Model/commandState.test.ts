@@ -20,7 +20,7 @@ function createCommand(fields) {
 }
 
 test("a waiting command says when it expires", () => {
-  assert.equal(describeCommandSituation(createCommand({}), NOW), "Waiting for the device. Expires in 23 h 59 min.");
+  assert.equal(describeCommandSituation(createCommand({}), NOW), "Waiting for the device.\nExpires in 23 h 59 min.");
 });
 
 test("a wipe that expired after it started is unconfirmed", () => {

@@ -55,7 +55,7 @@ export function describeCommandSituation(command: Command, now: number): string 
   switch (command.state) {
     case "queued":
     case "delivered":
-      return `Waiting for the device. Expires in ${formatTimeLeft(command.expiresAt, now)}.`;
+      return `Waiting for the device.\nExpires in ${formatTimeLeft(command.expiresAt, now)}.`;
     case "running":
       if (command.cancelRequested) return "Stopping";
       return command.progress && describeProgress(command.progress);

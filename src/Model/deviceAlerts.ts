@@ -101,7 +101,7 @@ export function findDeviceAlert(device: Device & Partial<DeviceDetail>, now: num
       tone: "primary",
       icon: "timer-sand",
       title: "Waiting for the first check-in",
-      message: "Open Tetherline on the device to finish setting it up.",
+      message: "Open Tetherline on the device to finish setup.",
     };
   }
   if (device.status === "offline") {

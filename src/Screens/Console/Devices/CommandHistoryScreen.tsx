@@ -15,7 +15,7 @@ import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import { formatDay } from "../../../Model/formatTime.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
-import { loadNextPage, PagingFooter, QueryErrorState, StaleDataNotice } from "./QueryStates.tsx";
+import { loadNextPage, PagingFooter, QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { CommandRow } from "./Commands/CommandRow.tsx";
 import { CommandSheet } from "./Commands/CommandSheet.tsx";
 

@@ -8,7 +8,7 @@ import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { isManaged } from "../../../Model/deviceStatus.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
-import { QueryErrorState, StaleDataNotice } from "./QueryStates.tsx";
+import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { DeviceActions } from "./Actions/DeviceActions.tsx";
 import { DeviceMenu } from "./Actions/DeviceMenu.tsx";
 import { RecentCommands } from "./Commands/RecentCommands.tsx";

@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import type { DeviceFilter } from "../../../../Api/devices.ts";
 import { useGroups } from "../../../../Api/groups.ts";
 import type { Schemas } from "../../../../Api/types.ts";
-import { Button } from "../../../../Components/Button.tsx";
 import { FilterChipRow } from "../../../../Components/FilterChip.tsx";
 import { OptionFilter } from "../../../../Components/OptionFilter.tsx";
 import type { Option } from "../../../../Components/OptionSheet.tsx";
@@ -103,9 +102,6 @@ export function DeviceFilters({ filter, onChange, counts }: Props): ReactNode {
           value={filter.compliance}
           onChange={(compliance) => onChange({ ...filter, compliance })}
         />
-        {(filter.status ?? filter.groupId ?? filter.compliance) !== undefined && (
-          <Button variant="text" label="Clear" onPress={() => onChange({})} />
-        )}
       </FilterChipRow>
     </View>
   );

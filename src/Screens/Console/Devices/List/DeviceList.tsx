@@ -7,7 +7,7 @@ import { FAB_CLEARANCE } from "../../../../Components/Fab.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../../Components/useRefreshControl.tsx";
 import { spacing } from "../../../../Model/theme.ts";
-import { loadNextPage, PagingFooter, StaleDataNotice } from "../QueryStates.tsx";
+import { loadNextPage, PagingFooter, StaleDataNotice } from "../../QueryStates.tsx";
 import { DeviceRow } from "./DeviceRow.tsx";
 
 type Props = {
@@ -36,9 +36,7 @@ export function DeviceList({ devices, controls, placeholder, onRefresh, onOpenDe
         keyExtractor={(device) => device.id}
         renderItem={({ item }) => <DeviceRow device={item} now={now} onOpen={onOpenDevice} />}
         ListHeaderComponent={<>{controls}</>}
-        ListEmptyComponent={
-          <View style={!controls && { minHeight: listHeight - 2 * FAB_CLEARANCE }}>{placeholder}</View>
-        }
+        ListEmptyComponent={<View style={!controls && { minHeight: listHeight - FAB_CLEARANCE }}>{placeholder}</View>}
         ListFooterComponent={<PagingFooter query={devices} />}
         onEndReached={() => loadNextPage(devices)}
         onEndReachedThreshold={1}

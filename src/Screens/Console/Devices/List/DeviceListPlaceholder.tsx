@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useIsOffline } from "../../../../Api/useApi.ts";
 import { EmptyState } from "../../../../Components/EmptyState.tsx";
 import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
-import { QueryErrorState } from "../QueryStates.tsx";
+import { QueryErrorState } from "../../QueryStates.tsx";
 import { DeviceListSkeleton } from "./DeviceListSkeleton.tsx";
 
 type Props = {

@@ -1,13 +1,13 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { describeError } from "../../../Api/describeError.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
-import { ErrorState } from "../../../Components/ErrorState.tsx";
-import { NextPageFooter } from "../../../Components/NextPageFooter.tsx";
-import { Notice } from "../../../Components/Notice.tsx";
-import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
-import { spacing } from "../../../Model/theme.ts";
+import { describeError } from "../../Api/describeError.ts";
+import { useIsOffline } from "../../Api/useApi.ts";
+import { ErrorState } from "../../Components/ErrorState.tsx";
+import { NextPageFooter } from "../../Components/NextPageFooter.tsx";
+import { Notice } from "../../Components/Notice.tsx";
+import { OfflineBanner } from "../../Components/OfflineBanner.tsx";
+import { spacing } from "../../Model/theme.ts";
 
 type QueryProps = {
   query: Pick<UseQueryResult, "error" | "isFetching" | "dataUpdatedAt"> & { refetch: () => Promise<unknown> };

@@ -1,5 +1,13 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
 import { signUpOwner, type AdminClient } from "../../dev/Stack/adminClient.ts";
+import type { SimulatedDeviceState } from "../../dev/Simulator/deviceState.ts";
+import {
+  enrollRunningDevice,
+  startDevice,
+  type Assignment,
+  type ManagedDevice,
+  type RunningDevice,
+} from "../../dev/Stack/managedDevice.ts";
 import { startTestServer, type TestServer } from "../../dev/Stack/testServer.ts";
 import { createBrowserLog, type BrowserLog } from "./browserLog.ts";
 import { startPreviewServer, type PreviewServer } from "./previewServer.ts";
@@ -21,6 +29,8 @@ type TestFixtures = {
   /** Opens a phone that is signed in as `signedInAdmin`, by default `admin`. */
   openConsole(signedInAdmin?: AdminClient): Promise<Page>;
   consolePage: Page;
+  /** Enrolls a simulated device, fully managed by default, whose real agent runs in the test's process. */
+  enrollDevice(options?: Partial<SimulatedDeviceState> & Assignment): Promise<ManagedDevice>;
   /** Advances the clocks of the server and the open phones, and runs the server's periodic jobs. */
   advanceTime(durationMs: number): Promise<void>;
 };
@@ -85,6 +95,16 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   async consolePage({ openConsole }, provide) {
     await provide(await openConsole());
+  },
+
+  async enrollDevice({ admin }, provide) {
+    const devices: RunningDevice[] = [];
+    await provide(async ({ groupId, policyId, ...state } = {}) => {
+      const device = await startDevice({ state });
+      devices.push(device);
+      return { ...device, id: await enrollRunningDevice(admin, device, { groupId, policyId }) };
+    });
+    await Promise.all(devices.map(({ runner }) => runner.stop()));
   },
 
   async advanceTime({ browser, server }, provide) {

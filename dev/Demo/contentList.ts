@@ -1,0 +1,5 @@
+import type { DemoContent } from "./demoContent.ts";
+import { offlineDevice } from "./offlineDevice.ts";
+
+/** In the order of execution. Content that needs every device online comes before `offlineDevice`. */
+export const DEMO_CONTENT: DemoContent[] = [offlineDevice];

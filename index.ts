@@ -10,7 +10,6 @@ import { createAndroidServices } from "./src/Services/Android/createAndroidServi
 // The screens and the headless task run in one JavaScript runtime, so they share this agent and its journal.
 const services = createAndroidServices();
 const agent = createAgent(services);
-const appProps = { services, agent };
 
 /** Android keeps the device awake until this resolves. After a boot it is the only code that starts the agent. */
 async function runSyncTask(): Promise<void> {
@@ -19,4 +18,4 @@ async function runSyncTask(): Promise<void> {
 }
 
 AppRegistry.registerHeadlessTask(SYNC_TASK_NAME, () => runSyncTask);
-registerRootComponent(() => createElement(App, appProps));
+registerRootComponent(() => createElement(App, { services, agent }));

@@ -44,23 +44,31 @@ function parseKotlinFunctions(source: string): string[] {
 }
 
 export function readTypeScriptModules(): ModuleInterface[] {
-  return readFiles(`${MODULE_DIRECTORY}/src/*.ts`).flatMap((source) => {
-    const { statements } = ts.createSourceFile("module.ts", source, ts.ScriptTarget.Latest, true);
+  const paths = globSync(`${MODULE_DIRECTORY}/src/*.ts`);
+  const program = ts.createProgram(paths, { module: ts.ModuleKind.Preserve, types: [] });
+  const checker = program.getTypeChecker();
+  const sourceFiles = paths.flatMap((path) => program.getSourceFile(path) ?? []);
+
+  return sourceFiles.flatMap(({ statements, text }) => {
     const eventMembers = statements
       .filter(ts.isTypeAliasDeclaration)
       .flatMap(({ name, type }) => (name.text.endsWith("Events") && ts.isTypeLiteralNode(type) ? type.members : []));
 
-    return statements.filter(ts.isClassDeclaration).map((declaration) => ({
-      className: declaration.name?.text ?? "",
-      moduleName: findCaptures(source, /requireNativeModule<\w+>\("(\w+)"\)/g).join(),
-      functions: declaration.members.filter(ts.isMethodDeclaration).map(formatMethod).sort(),
+    return statements.filter(ts.isClassDeclaration).map(({ name, members }) => ({
+      className: name?.text ?? "",
+      moduleName: findCaptures(text, /requireNativeModule<\w+>\("(\w+)"\)/g).join(),
+      functions: members
+        .filter(ts.isMethodDeclaration)
+        .map((method) => formatMethod(method, checker))
+        .sort(),
       events: eventMembers.map((member) => member.name?.getText() ?? "").sort(),
     }));
   });
 }
 
-function formatMethod({ name, type, parameters }: ts.MethodDeclaration): string {
-  return formatFunction(name.getText(), type?.getText().startsWith("Promise<") ?? false, parameters.length);
+function formatMethod(method: ts.MethodDeclaration, checker: ts.TypeChecker): string {
+  const returnType = checker.getSignatureFromDeclaration(method)?.getReturnType();
+  return formatFunction(method.name.getText(), returnType?.getSymbol()?.name === "Promise", method.parameters.length);
 }
 
 function formatFunction(name: string, isAsync: boolean, parameterCount: number): string {

@@ -45,12 +45,3 @@ function createAndroidHost(): Host {
 }
 
 export const host = Platform.OS === "web" ? createBrowserHost() : createAndroidHost();
-
-/** The host's storage below the key prefix `namespace:`, as in `storage:settings`. */
-export function createHostStorage(namespace: string): KeyValueStorage {
-  return {
-    getItem: (key) => host.storage.getItem(`${namespace}:${key}`),
-    setItem: (key, value) => host.storage.setItem(`${namespace}:${key}`, value),
-    removeItem: (key) => host.storage.removeItem(`${namespace}:${key}`),
-  };
-}

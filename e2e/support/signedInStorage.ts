@@ -6,8 +6,8 @@ import type { Session } from "../../src/Api/sessionStore.ts";
 export function createSignedInStorage({ serverUrl, email, token }: AdminClient): Record<string, string> {
   const session: Session = { id: randomUUID(), serverUrl, email, token };
   return {
-    "storage:settings": JSON.stringify({ version: 1, state: { mode: "console" } }),
-    "secureStorage:console.session": JSON.stringify({
+    "simulator.storage.settings": JSON.stringify({ version: 1, state: { mode: "console" } }),
+    "simulator.secureStorage.console.session": JSON.stringify({
       version: 1,
       state: { session, lastSignIn: { serverUrl, email } },
     }),

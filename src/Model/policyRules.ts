@@ -74,8 +74,7 @@ const RULE_DEFINITIONS: RuleDefinition[] = [
 ];
 
 export type PolicyRule = { icon: IconName; text: string } & (
-  | { status: "inEffect" | "notMet" }
-  | { status: "notEnforced"; missingCapability: Capability }
+  { status: "inEffect" | "notMet" } | { status: "notEnforced"; missingCapability: Capability }
 );
 
 type DeviceFacts = { capabilities: readonly Capability[]; violations: readonly Violation[] };

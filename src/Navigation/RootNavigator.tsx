@@ -6,6 +6,7 @@ import { createNavigationTheme } from "../Components/libraryThemes.ts";
 import { useTheme } from "../Components/useTheme.ts";
 import { useSettingsStore } from "../Model/settingsStore.ts";
 import { useIsAgentModeLocked } from "../Screens/Agent/AgentContext.ts";
+import { AgentNavigator } from "../Screens/Agent/AgentNavigator.tsx";
 import { SignInCodeScreen } from "../Screens/Console/SignIn/SignInCodeScreen.tsx";
 import { SignInScreen } from "../Screens/Console/SignIn/SignInScreen.tsx";
 import { ModeChoiceScreen } from "../Screens/Welcome/ModeChoiceScreen.tsx";
@@ -23,7 +24,8 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {mode !== "console" && <Stack.Screen name="ModeChoice" component={ModeChoiceScreen} />}
+        {mode === null && <Stack.Screen name="ModeChoice" component={ModeChoiceScreen} />}
+        {mode === "agent" && <Stack.Screen name="Agent" component={AgentNavigator} />}
         {mode === "console" && isSignedIn && <Stack.Screen name="Console" component={ConsoleRoot} />}
         {mode === "console" && !isSignedIn && (
           <>

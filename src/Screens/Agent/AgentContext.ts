@@ -25,3 +25,7 @@ function isAgentModeLocked({ enrollment, capabilities, provisioningError, retire
 export function useIsAgentModeLocked(): boolean {
   return useStore(useAgent().store, isAgentModeLocked);
 }
+
+export function useOrganizationName(): string {
+  return useStore(useAgent().store, (state) => state.enrollment?.organizationName ?? "Your organization");
+}

@@ -1,0 +1,3 @@
+import type { SimulatedDevice } from "../../Simulator/simulatedDevice.ts";
+
+export type SectionProps = { device: SimulatedDevice };

@@ -1,0 +1,138 @@
+import type { Page } from "@playwright/test";
+import type { AdminClient } from "../../dev/Stack/adminClient.ts";
+import type { TestServer } from "../../dev/Stack/testServer.ts";
+import { encodeEnrollmentQr } from "../../src/Model/enrollmentQr.ts";
+import {
+  enrollPhone,
+  expectHeading,
+  openDevicePanel,
+  operateDevicePanel,
+  PERMISSION_TITLES,
+  presentQrCode,
+  pressButton,
+  scanEnrollmentQr,
+  toggleDeviceSwitches,
+} from "../support/agentPhone.ts";
+import { capture, expect, test } from "../support/fixtures.ts";
+
+const LONG_ORGANIZATION_NAME = "Northern Distribution and Cold Storage Cooperative, Region 4";
+const STRICT_SETTINGS = `name = 'Warehouse handhelds and vehicle terminals, night shift rules', passcode_min_length = 8,
+  max_patch_age_days = 90, camera_allowed = false, usb_transfer_allowed = false, remote_control = true`;
+
+async function updatePolicy(server: TestServer, admin: AdminClient, assignments: string): Promise<void> {
+  const { id } = await admin.getDefaultPolicy();
+  await server.pool.query(`UPDATE policies SET ${assignments} WHERE id = $1`, [id]);
+}
+
+async function captureWithText(page: Page, name: string, text: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await capture(page, name);
+}
+
+test("enrollment by QR code", async ({ openPhone, server, browserLog }) => {
+  browserLog.allowStatus(400, 401, 403, 404);
+  const page = await openPhone();
+  await pressButton(page, /^Agent/);
+  await captureWithText(page, "enroll", "Enroll this device");
+  await pressButton(page, "Scan QR code");
+  await captureWithText(page, "scan", "Point the camera");
+  await presentQrCode(page, "https://fieldops.example/menu");
+  await captureWithText(page, "scan-foreign-code", "isn’t a Tetherline enrollment code");
+  await presentQrCode(page, encodeEnrollmentQr({ serverUrl: server.url, code: "7K4MQ9XD" }));
+  await captureWithText(page, "scan-confirm", "Enroll with this server?");
+  await pressButton(page, "Enroll");
+  await captureWithText(page, "scan-token-invalid", "Token invalid or expired");
+});
+
+test("enrollment without the camera", async ({ openPhone, browserLog }) => {
+  browserLog.allowStatus(400, 401, 403, 404);
+  const page = await openPhone();
+  await operateDevicePanel(page, () => page.getByRole("radio", { name: "Denied" }).click());
+  await pressButton(page, /^Agent/);
+  await pressButton(page, "Scan QR code");
+  await captureWithText(page, "camera-denied", "Camera access is needed");
+  await operateDevicePanel(page, () => page.getByRole("radio", { name: "Blocked" }).click());
+  await pressButton(page, "Allow camera");
+  await captureWithText(page, "camera-blocked", "Camera is blocked");
+  await pressButton(page, "Type the token instead");
+  await page.getByRole("textbox", { name: "Token" }).fill("7k4m q9xd");
+  await pressButton(page, "Enroll");
+  await captureWithText(page, "typed-token-invalid", "Token invalid or expired");
+});
+
+test("permission steps", async ({ openPhone, admin }) => {
+  const page = await openPhone();
+  const { code } = await admin.createEnrollmentToken();
+  await pressButton(page, /^Agent/);
+  await scanEnrollmentQr(page, encodeEnrollmentQr({ serverUrl: admin.serverUrl, code }));
+  for (const [index, title] of PERMISSION_TITLES.entries()) {
+    await expectHeading(page, title);
+    await capture(page, `step-${index + 1}`);
+    if (title === "Device administration") {
+      await toggleDeviceSwitches(page, "Accept prompts");
+      await pressButton(page, "Grant");
+      await captureWithText(page, "step-restricted", "Not granted yet");
+    }
+    await pressButton(page, "Skip for now");
+  }
+  await captureWithText(page, "step-battery", "Stay reachable");
+  await pressButton(page, "Skip for now");
+  await captureWithText(page, "home-nothing-granted", "Non-compliant");
+});
+
+test("managed home", async ({ openPhone, admin, server, browserLog }) => {
+  browserLog.allowStatus(410);
+  await updatePolicy(server, admin, "name = 'Warehouse policy', camera_allowed = false");
+  const page = await openPhone();
+  const deviceId = await enrollPhone(page, admin, { isFullyManaged: true, skippedTitles: ["Location"] });
+  await expectHeading(page, "Compliant");
+  await admin.sendCommand(deviceId, { type: "lock", payload: {} });
+  await captureWithText(page, "phone-locked", "lock screen");
+  await pressButton(page, "Unlock");
+  await admin.sendCommand(deviceId, { type: "ring", payload: {} });
+  await captureWithText(page, "ringing", "This device is ringing");
+  await pressButton(page, "Stop ringing");
+  await captureWithText(page, "home", "Device was made to ring");
+  await pressButton(page, "All actions");
+  await captureWithText(page, "actions", "Device was enrolled");
+  await pressButton(page, "Back");
+  await toggleDeviceSwitches(page, "Network");
+  await pressButton(page, "Sync now");
+  await captureWithText(page, "home-offline", "Offline");
+  await toggleDeviceSwitches(page, "Network");
+  await admin.api.POST("/devices/{id}/retire", { params: { path: { id: deviceId } } });
+  await captureWithText(page, "released", "No longer managed");
+});
+
+test("violations with long names", async ({ openPhone, admin, server, browserLog }) => {
+  browserLog.allowStatus(401);
+  await updatePolicy(server, admin, STRICT_SETTINGS);
+  await server.pool.query("UPDATE organizations SET name = $1 WHERE id = (SELECT org_id FROM policies WHERE id = $2)", [
+    LONG_ORGANIZATION_NAME,
+    (await admin.getDefaultPolicy()).id,
+  ]);
+  const page = await openPhone();
+  await operateDevicePanel(page, () => page.getByRole("radio", { name: "400 days old" }).click());
+  const deviceId = await enrollPhone(page, admin, { skippedTitles: ["Accessibility service"] });
+  await captureWithText(page, "home-violations", "Security update is too old");
+  await pressButton(page, /^Not fully managed/);
+  await captureWithText(page, "not-fully-managed", "Full management needs");
+  await pressButton(page, "Done");
+  await pressButton(page, /^Warehouse handhelds/);
+  await captureWithText(page, "policy", "Not enforced on this device");
+  await pressButton(page, "Back");
+  await server.pool.query("DELETE FROM devices WHERE id = $1", [deviceId]);
+  await pressButton(page, "Sync now");
+  await captureWithText(page, "home-credential-rejected", "doesn’t recognize this device");
+});
+
+test("provisioning", async ({ openPhone, server, browserLog }) => {
+  browserLog.allowStatus(400, 401, 403, 404);
+  const provisioningExtras = { serverUrl: server.url, code: "7K4MQ9XD" };
+  const page = await openPhone({
+    "simulator.device": JSON.stringify({ capabilities: ["deviceOwner"], provisioningExtras }),
+  });
+  await captureWithText(page, "provisioning-failed", "Token invalid or expired");
+  await openDevicePanel(page);
+  await capture(page, "simulated-device");
+});

@@ -1,0 +1,17 @@
+const CODE_LENGTH = 8;
+
+/** Removes the spaces and dashes that people type, and folds letter case and full-width characters. */
+export function compactEnrollmentCode(typedCode: string): string {
+  return typedCode
+    .normalize("NFKC")
+    .replace(/[\s\u200B-\u2015\u2212-]/g, "")
+    .toUpperCase();
+}
+
+/** A react-hook-form `validate` rule. It catches typing errors before they count as failed attempts on the server. */
+export function validateEnrollmentCode(typedCode: string): true | string {
+  const code = compactEnrollmentCode(typedCode);
+  if (code === "") return "Enter the token from your administrator.";
+  if (!/^[\dA-Z]+$/.test(code)) return "A token has only digits and the letters A to Z.";
+  return code.length === CODE_LENGTH || `A token has ${CODE_LENGTH} characters; this one has ${code.length}.`;
+}

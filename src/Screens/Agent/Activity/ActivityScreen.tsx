@@ -1,0 +1,69 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { NetworkError } from "../../../Api/errors.ts";
+import { CardSegment } from "../../../Components/Card.tsx";
+import { NextPageFooter } from "../../../Components/NextPageFooter.tsx";
+import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
+import { Screen } from "../../../Components/Screen.tsx";
+import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
+import { useNow } from "../../../Components/useNow.ts";
+import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
+import { spacing } from "../../../Model/theme.ts";
+import type { AgentScreenProps } from "../navigationTypes.ts";
+import { ActivityPlaceholder } from "./ActivityPlaceholder.tsx";
+import { AuditRow } from "./AuditRow.tsx";
+import { useOwnAudit } from "./useOwnAudit.ts";
+
+export function ActivityScreen({ navigation }: AgentScreenProps<"Activity">): ReactNode {
+  const now = useNow();
+  const audit = useOwnAudit();
+  const refreshControl = useRefreshControl(() => audit.refetch());
+  const entries = audit.data ?? [];
+  const header = <ScreenHeader title="Actions on this device" onBack={navigation.goBack} />;
+
+  if (entries.length === 0) {
+    return (
+      <Screen scroll header={header}>
+        <ActivityPlaceholder audit={audit} />
+      </Screen>
+    );
+  }
+
+  const loadNextPage = () => {
+    if (audit.hasNextPage && !audit.isFetching) void audit.fetchNextPage();
+  };
+  return (
+    <Screen header={header}>
+      {audit.error instanceof NetworkError && (
+        <View style={styles.banner}>
+          <OfflineBanner
+            updatedAt={audit.dataUpdatedAt}
+            onRetry={() => void audit.refetch()}
+            isRetrying={audit.isFetching}
+          />
+        </View>
+      )}
+      <FlashList
+        data={entries}
+        keyExtractor={(entry) => String(entry.id)}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
+            <AuditRow entry={item} now={now} />
+          </CardSegment>
+        )}
+        onEndReached={loadNextPage}
+        ListFooterComponent={
+          <NextPageFooter hasNextPage={audit.hasNextPage} isLoading={audit.isFetching} onLoad={loadNextPage} />
+        }
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  list: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+});

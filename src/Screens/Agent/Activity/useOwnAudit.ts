@@ -1,0 +1,38 @@
+import { useInfiniteQuery, useQueryClient, type UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { cursorPaging, flattenPages } from "../../../Api/pagination.ts";
+import type { AuditEntry } from "../../../Api/types.ts";
+import { useAgent, useAgentState } from "../AgentContext.ts";
+
+const AUDIT_KEY = ["agentAudit"];
+
+export type OwnAuditQuery = UseInfiniteQueryResult<AuditEntry[]>;
+
+/** The actions taken on this device since it was enrolled, newest first. */
+export function useOwnAudit(): OwnAuditQuery {
+  const agent = useAgent();
+  const { enrollment } = useAgentState();
+  return useInfiniteQuery({
+    ...cursorPaging,
+    queryKey: [...AUDIT_KEY, enrollment?.deviceId],
+    queryFn: ({ pageParam }) => agent.listAudit({ cursor: pageParam }),
+    select: flattenPages,
+  });
+}
+
+/** Refetches the audit after each check-in and each reported command, since both can add entries. */
+export function useOwnAuditUpdates(): void {
+  const { store } = useAgent();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      store.subscribe((state, previous) => {
+        const hasCheckedIn = previous.isSyncing && !state.isSyncing && state.syncError === null;
+        if (!hasCheckedIn && state.reportedCommandCount === previous.reportedCommandCount) return;
+        // Invalidation alone would join a first request that is in flight and may predate the new entry.
+        const filter = { queryKey: AUDIT_KEY };
+        void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+      }),
+    [store, queryClient],
+  );
+}

@@ -1,0 +1,25 @@
+import { useState } from "react";
+import { useServices } from "../../Services/ServicesContext.ts";
+import { useForegroundEffect } from "./useForegroundEffect.ts";
+import { useSystemScreen } from "./useSystemScreen.ts";
+
+export type BatteryExemption = {
+  /** Null until it has been read. */
+  isExempt: boolean | null;
+  isRequesting: boolean;
+  request(): void;
+};
+
+export function useBatteryExemption(): BatteryExemption {
+  const { permissions } = useServices();
+  const { isOpen, open } = useSystemScreen();
+  const [isExempt, setIsExempt] = useState<boolean | null>(null);
+  const readExemption = () =>
+    void permissions.isBatteryOptimizationExempt().then(setIsExempt, () => setIsExempt(false));
+  useForegroundEffect(readExemption);
+  return {
+    isExempt,
+    isRequesting: isOpen,
+    request: () => void open(() => permissions.requestBatteryOptimizationExemption()).then(readExemption),
+  };
+}

@@ -1,0 +1,173 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { createManualClock } from "../Simulator/manualClock.ts";
+import {
+  dropRequests,
+  dropResponses,
+  enrollPhone,
+  HOUR_MS,
+  server,
+  startEnrolledPhone,
+  waitForState,
+} from "./fixtures.ts";
+
+async function runCommand(phone, type) {
+  const { id } = await phone.sendCommand(type);
+  await phone.synchronize();
+  return phone.admin.getCommand(id);
+}
+
+function cancelCommand(phone, id) {
+  return phone.admin.api.POST("/commands/{id}/cancel", { params: { path: { id } } });
+}
+
+async function listAuditActions({ deviceId }) {
+  const { rows } = await server.pool.query("SELECT action FROM audit_entries WHERE device_id = $1", [deviceId]);
+  return rows.map(({ action }) => action);
+}
+
+test("locks the device with one check-in and two reports", async () => {
+  const phone = await startEnrolledPhone();
+  phone.requests.length = 0;
+
+  const command = await runCommand(phone, "lock");
+
+  assert.equal(phone.store.getState().isLocked, true);
+  assert.deepEqual([command.state, command.result], ["succeeded", { hasPasscode: false }]);
+  assert.deepEqual(phone.requests, ["checkin", "running", "succeeded"]);
+});
+
+test("receives a command through the event stream", async () => {
+  const phone = await startEnrolledPhone({ pushChannel: undefined });
+
+  await phone.sendCommand("ring");
+  await waitForState(phone.getAgent().store, ({ isRinging }) => isRinging);
+
+  assert.equal(phone.store.getState().isRinging, true);
+});
+
+test("reboots once and reports success after the restart", async () => {
+  const phone = await startEnrolledPhone();
+
+  const command = await runCommand(phone, "reboot");
+
+  assert.deepEqual([command.state, phone.store.getState().rebootCount], ["succeeded", 1]);
+});
+
+test("fails a reboot during a call with that reason", async () => {
+  const phone = await startEnrolledPhone({ state: { isInCall: true } });
+
+  assert.equal((await runCommand(phone, "reboot")).errorCode, "call_in_progress");
+});
+
+test("keeps an undelivered result across a restart", async () => {
+  const phone = await startEnrolledPhone();
+  phone.intercept(dropRequests("succeeded"));
+  const { id } = await runCommand(phone, "lock");
+
+  phone.intercept(null);
+  await phone.runner.restartAgent();
+  await phone.waitUntilIdle();
+
+  assert.equal((await phone.admin.getCommand(id)).state, "succeeded");
+});
+
+test("retries by itself when the answer to its start report is lost", async () => {
+  const phone = await startEnrolledPhone();
+  phone.intercept(dropResponses("running"));
+  await runCommand(phone, "lock");
+  assert.equal(phone.store.getState().isLocked, false);
+
+  phone.intercept(null);
+  phone.clock.advance(2_000);
+  await phone.waitUntilIdle();
+
+  assert.equal(phone.store.getState().isLocked, true);
+});
+
+test("marks the device as wiped and leaves no enrollment on it", async () => {
+  const phone = await startEnrolledPhone();
+
+  await runCommand(phone, "wipe");
+
+  assert.equal((await phone.getDetail()).status, "wiped");
+  assert.equal(phone.getAgent().store.getState().enrollment, null);
+});
+
+test("wipes although its success report is lost, and a new enrollment inherits no command", async () => {
+  const phone = await startEnrolledPhone();
+  phone.intercept(dropRequests("succeeded"));
+  assert.equal((await runCommand(phone, "wipe")).state, "running");
+  assert.equal(phone.store.getState().isWiped, true);
+  phone.intercept(null);
+  phone.store.setState({ isWiped: false, capabilities: ["deviceOwner"] });
+
+  const newPhone = await enrollPhone(phone);
+
+  assert.deepEqual([(await newPhone.getDetail()).status, phone.store.getState().isWiped], ["active", false]);
+});
+
+test("does not show the device as wiped when the platform call throws", async () => {
+  const faults = { wipe: { code: "platform_error", message: "Factory reset is blocked." } };
+  const phone = await startEnrolledPhone({ state: { faults } });
+
+  const command = await runCommand(phone, "wipe");
+
+  assert.deepEqual([command.state, command.error], ["failed", "Factory reset is blocked."]);
+  assert.equal((await phone.getDetail()).status, "active");
+});
+
+test("resumes a started wipe after a restart, without a connection", async () => {
+  const phone = await startEnrolledPhone({ state: { faults: { wipe: "hang" } } });
+  const earlyReport = Promise.withResolvers();
+  phone.intercept(({ summary, send }) => send().finally(() => summary === "succeeded" && earlyReport.resolve()));
+  await phone.sendCommand("wipe");
+  await Promise.all([phone.getAgent().synchronize(), earlyReport.promise]);
+  await phone.getAgent().stop();
+
+  phone.store.setState({ faults: {}, isOnline: false });
+  await phone.runner.restartAgent();
+  await phone.waitUntilIdle();
+
+  assert.equal(phone.store.getState().isWiped, true);
+});
+
+test("never runs a wipe that is cancelled just before it starts", async () => {
+  const phone = await startEnrolledPhone();
+  const { id } = await phone.sendCommand("wipe");
+  phone.intercept(({ summary, send }) => (summary === "running" ? cancelCommand(phone, id).then(send) : send()));
+
+  await phone.synchronize();
+
+  assert.equal(phone.store.getState().isWiped, false);
+  assert.ok((await listAuditActions(phone)).includes("command.cancelled"));
+});
+
+test("refuses to cancel a wipe that has just started", async () => {
+  const phone = await startEnrolledPhone();
+  const { id } = await phone.sendCommand("wipe");
+  let refusalCode;
+  phone.intercept(async ({ summary, send }) => {
+    if (summary === "succeeded") await cancelCommand(phone, id).catch((error) => (refusalCode = error.problem.code));
+    return send();
+  });
+
+  await phone.synchronize();
+
+  assert.deepEqual([refusalCode, phone.store.getState().isWiped], ["command_started", true]);
+  assert.ok((await listAuditActions(phone)).includes("command.cancelRefused"));
+});
+
+for (const offsetHours of [72, -72]) {
+  test(`leaves expiry and last seen to the server when the device clock is off by ${offsetHours} h`, async () => {
+    const phone = await startEnrolledPhone({ clock: createManualClock(Date.now() + offsetHours * HOUR_MS) });
+    await phone.sendCommand("ring");
+    await server.advanceTime(25 * HOUR_MS);
+
+    await runCommand(phone, "lock");
+
+    const { isRinging, isLocked } = phone.store.getState();
+    assert.deepEqual({ isRinging, isLocked }, { isRinging: false, isLocked: true });
+    assert.equal((await phone.getDetail()).status, "active");
+  });
+}

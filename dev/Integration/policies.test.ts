@@ -1,0 +1,83 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { GRANTABLE_CAPABILITIES, setCapability } from "../Simulator/deviceState.ts";
+import { HOUR_MS, savePolicy, server, startEnrolledPhone } from "./fixtures.ts";
+
+const USB_FAULT = { setUsbTransferAllowed: { code: "platform_error", message: "The restriction was refused." } };
+
+async function applyPolicy(phone, change) {
+  await savePolicy(phone.admin, change);
+  await phone.synchronize();
+}
+
+test("enforces every setting and checks in once afterwards", async () => {
+  const phone = await startEnrolledPhone();
+  const settings = { passcodeMinLength: 6, cameraAllowed: false, usbTransferAllowed: false, lockTimeoutSec: 30 };
+  phone.requests.length = 0;
+
+  await applyPolicy(phone, settings);
+
+  assert.deepEqual(phone.store.getState().restrictions, settings);
+  assert.deepEqual(phone.requests, ["checkin", "running", "succeeded", "checkin"]);
+});
+
+test("lifts a restriction that a new version relaxes", async () => {
+  const phone = await startEnrolledPhone();
+  await applyPolicy(phone, { cameraAllowed: false });
+
+  await applyPolicy(phone, { cameraAllowed: true });
+
+  assert.equal(phone.store.getState().restrictions.cameraAllowed, true);
+});
+
+test("skips a setting that lacks its capability and enforces it when the capability appears", async () => {
+  const phone = await startEnrolledPhone({ state: { capabilities: GRANTABLE_CAPABILITIES } });
+  await applyPolicy(phone, { cameraAllowed: false });
+  assert.deepEqual((await phone.getDetail()).violations, ["capability:deviceOwner"]);
+
+  setCapability(phone.store, "deviceOwner", true);
+  await phone.waitUntilIdle();
+
+  assert.equal(phone.store.getState().restrictions.cameraAllowed, false);
+  assert.deepEqual((await phone.getDetail()).violations, []);
+});
+
+test("stops reporting a policy as applied when a postponed setting fails", async () => {
+  const phone = await startEnrolledPhone({ state: { capabilities: GRANTABLE_CAPABILITIES, faults: USB_FAULT } });
+  await applyPolicy(phone, { usbTransferAllowed: false });
+
+  setCapability(phone.store, "deviceOwner", true);
+  await phone.waitUntilIdle();
+
+  assert.deepEqual((await phone.getDetail()).violations, ["policy"]);
+});
+
+test("never shows a failed version as applied, and applies the next one after 25 h offline", async () => {
+  const phone = await startEnrolledPhone();
+  phone.store.setState({ faults: USB_FAULT });
+  await applyPolicy(phone, { cameraAllowed: false });
+  await phone.synchronize();
+  assert.notEqual((await phone.getDetail()).appliedPolicyVersion, 2);
+  assert.equal(phone.store.getState().restrictions.cameraAllowed, true);
+  phone.store.setState({ faults: {}, isOnline: false });
+  await applyPolicy(phone, { lockTimeoutSec: 45 });
+  await server.advanceTime(25 * HOUR_MS);
+
+  phone.store.setState({ isOnline: true });
+  await phone.waitUntilIdle();
+
+  assert.equal((await phone.getDetail()).appliedPolicyVersion, 3);
+});
+
+test("clears the passcode violation and its notice when the user sets a longer PIN", async () => {
+  const phone = await startEnrolledPhone({ state: { passcode: "1234" } });
+  const hasNotice = () => phone.store.getState().notices.some(({ id }) => id === "compliance");
+  await phone.getAgent().finishSetup();
+  await applyPolicy(phone, { passcodeMinLength: 8 });
+  assert.deepEqual([(await phone.getDetail()).violations, hasNotice()], [["passcode"], true]);
+
+  phone.store.setState({ passcode: "90417263" });
+  await phone.waitUntilIdle();
+
+  assert.deepEqual([(await phone.getDetail()).violations, hasNotice()], [[], false]);
+});

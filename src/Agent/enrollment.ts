@@ -1,4 +1,6 @@
 import { createApiClient, readData } from "../Api/client.ts";
+import { normalizeEnrollmentCode } from "../Model/normalizeEnrollmentCode.ts";
+import { parseServerAddress } from "../Model/serverAddress.ts";
 import { convertToError, isPermanentRefusal } from "./errors.ts";
 import type { Runtime } from "./runtime.ts";
 
@@ -31,11 +33,12 @@ function assertEnrollmentAllowed({ store }: Runtime, serverUrl: string): void {
 /** Enrolls the device and stores its credential. A policy that is in force stays until the server sends another. */
 export async function enrollDevice(runtime: Runtime, target: EnrollmentTarget): Promise<void> {
   const { services, store, secrets } = runtime;
-  const { serverUrl, code } = target;
+  const { serverUrl } = target;
+  const code = normalizeEnrollmentCode(target.code);
   assertEnrollmentAllowed(runtime, serverUrl);
   store.setState({ isEnrolling: true });
   try {
-    const deviceSecret = await prepareSecret(runtime, target);
+    const deviceSecret = await prepareSecret(runtime, { serverUrl, code });
     const identity = await services.deviceControl.readIdentity();
     const { osVersion } = await services.deviceControl.readState();
     const body = { ...identity, osVersion, code, deviceSecret };
@@ -64,8 +67,10 @@ export async function enrollFromProvisioning(
 ): Promise<void> {
   const extras = await deviceControl.readProvisioningExtras();
   if (!extras) return;
+  const address = parseServerAddress(extras.serverUrl);
   try {
-    await enroll(extras);
+    if (address.isValid) await enroll({ serverUrl: address.serverUrl, code: extras.code });
+    else store.setState({ provisioningError: new Error(address.message) });
   } catch (error) {
     store.setState({ provisioningError: convertToError(error) });
     if (!isPermanentRefusal(error)) throw error;

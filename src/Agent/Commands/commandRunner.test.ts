@@ -126,7 +126,10 @@ test("replaces a result that the server refuses for good with a failure", async 
     if (report.state !== "succeeded") return acknowledge(id, report);
     throw new ApiError({ status: 413, code: "payload_too_large", title: "Too large" });
   }
-  const { acceptCommands, journal, reports } = await startRunner({ lock: createHandler(async () => ({})) }, { respond });
+  const { acceptCommands, journal, reports } = await startRunner(
+    { lock: createHandler(async () => ({})) },
+    { respond },
+  );
 
   await acceptCommands(createCommand("a", "lock"));
 
@@ -141,7 +144,9 @@ test("keeps a transient result out of storage", async () => {
 
   await acceptCommands(createCommand("a", "listDir"));
 
-  assert.deepEqual(JSON.parse(await storage.getItem("journal")).entries, [{ id: "a", type: "listDir", phase: "started" }]);
+  assert.deepEqual(JSON.parse(await storage.getItem("journal")).entries, [
+    { id: "a", type: "listDir", phase: "started" },
+  ]);
 });
 
 test("aborts a running command when its cancellation is requested", async () => {

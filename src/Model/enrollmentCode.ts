@@ -15,3 +15,8 @@ export function validateEnrollmentCode(typedCode: string): true | string {
   if (!/^[\dA-Z]+$/.test(code)) return "A token has only digits and the letters A to Z.";
   return code.length === CODE_LENGTH || `A token has ${CODE_LENGTH} characters; this one has ${code.length}.`;
 }
+
+/** Gives every spelling of one token the same text. Like the server, it reads O as 0 and I or L as 1. */
+export function normalizeEnrollmentCode(typedCode: string): string {
+  return compactEnrollmentCode(typedCode).replace(/O/g, "0").replace(/[IL]/g, "1");
+}

@@ -19,7 +19,7 @@ export function startExpo(port: number, serverUrl: string): ExpoProcess {
   // The app refuses plain HTTP to any host but loopback, so a phone reaches Metro through `adb reverse`.
   const options = ["--dev-client", "--localhost", "--scheme", "exp+tetherline", "--port", String(port)];
   const child = spawn(process.execPath, ["node_modules/expo/bin/cli", "start", "dev", ...options], {
-    env: { ...process.env, EXPO_PUBLIC_SERVER_URL: serverUrl },
+    env: { ...process.env, EXPO_NO_QR_CODE: "1", EXPO_PUBLIC_SERVER_URL: serverUrl },
     stdio: "inherit",
   });
   const exit = once(child, "exit").then(([exitCode]) => Number(exitCode));

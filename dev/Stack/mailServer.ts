@@ -3,6 +3,8 @@ import type { AddressInfo } from "node:net";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
+export const MAIL_FROM = "Tetherline <mdm@tetherline.example>";
+
 export type ReceivedMail = { recipient: string; subject: string; text: string; signInCode: string | undefined };
 
 export type MailServer = {

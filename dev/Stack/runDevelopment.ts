@@ -5,9 +5,9 @@ import { DEMO_EMAIL } from "../Demo/organization.ts";
 import { startDemo } from "../Demo/startDemo.ts";
 import { allowLoopbackOrigins } from "./crossOrigin.ts";
 import { startExpo } from "./expoProcess.ts";
-import { startMailServer, type ReceivedMail } from "./mailServer.ts";
+import { MAIL_FROM, startMailServer, type ReceivedMail } from "./mailServer.ts";
 import { getFreePort, prepareDatabase, SetupError } from "./preparation.ts";
-import { MAIL_FROM } from "./serverEnvironment.ts";
+import { stopServerAtOnce } from "./stopServer.ts";
 
 const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/tetherline_dev";
 const DATA_DIRECTORY = path.resolve(".local/dev");
@@ -58,7 +58,7 @@ async function runDevelopment(): Promise<void> {
       SMTP_URL: mail.url,
     }),
   );
-  resources.defer(server.stop);
+  resources.defer(() => stopServerAtOnce(server));
   allowLoopbackOrigins(server.httpServer);
 
   const expo = startExpo(expoPort, server.url);

@@ -2,9 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { createTemporaryDatabase } from "../../server/scripts/temporaryDatabase.ts";
-import { startMailServer, type MailServer } from "./mailServer.ts";
-
-export const MAIL_FROM = "Tetherline <mdm@tetherline.example>";
+import { MAIL_FROM, startMailServer, type MailServer } from "./mailServer.ts";
 
 /** What a server needs around it. Several servers, or one that is restarted, can share an environment. */
 export type ServerEnvironment = {

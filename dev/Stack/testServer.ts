@@ -8,6 +8,7 @@ import { allowLoopbackOrigins } from "./crossOrigin.ts";
 import type { MailServer } from "./mailServer.ts";
 import { createOffsetClock, type ServerClock } from "./serverClock.ts";
 import { createTemporaryEnvironment } from "./serverEnvironment.ts";
+import { stopServerAtOnce } from "./stopServer.ts";
 
 export type TestServerOptions = {
   clock?: ServerClock;
@@ -51,7 +52,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       await pool.query("DELETE FROM rate_limits");
     },
     async stop() {
-      await Promise.all([server.stop(), pool.end()]);
+      await Promise.all([stopServerAtOnce(server), pool.end()]);
       await environment.dispose();
     },
   };

@@ -19,7 +19,7 @@ async function createToken(page) {
 
 test("a token from its creation to its use", async ({ admin, consolePage: page }) => {
   await admin.createGroup("Warehouse");
-  await admin.createGroup("Delivery vans of the northern region, night and weekend shift");
+  await admin.createGroup("Delivery vans of the northern region, night and late shift");
   await openEnrollScreen(page);
   await capture(page, "choices");
 

@@ -1,6 +1,7 @@
 import { expect, jest, test } from "@jest/globals";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
+import { createDevice } from "../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../dev/StandIn/route.ts";
 import { renderApp } from "../../dev/Testing/renderApp.tsx";
 import { QUERY_CACHE_KEY } from "./queryPersistence.ts";
@@ -40,6 +41,17 @@ test("a change event refetches its topic", async () => {
   app.standIn.publishChange("organization");
 
   expect(await screen.findByText("Depot")).toBeOnTheScreen();
+});
+
+test("refreshes the visible devices after a minute without an event", async () => {
+  const device = createDevice({ batteryPct: 82 });
+  const { advanceClock } = await renderApp({ state: { devices: [device] } });
+  await screen.findByText("82%");
+  device.batteryPct = 81;
+
+  await advanceClock(60_000);
+
+  expect(await screen.findByText("81%")).toBeOnTheScreen();
 });
 
 test("a server that stops reads as Offline without any action", async () => {

@@ -42,11 +42,14 @@ export function FleetIllustration(): ReactNode {
           </G>
         ))}
       </Svg>
-      <Logo size={LOGO_SIZE} />
+      <View style={styles.logo}>
+        <Logo size={LOGO_SIZE} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, minHeight: 180, maxHeight: 280, alignItems: "center", justifyContent: "center" },
+  logo: { zIndex: 1 },
 });

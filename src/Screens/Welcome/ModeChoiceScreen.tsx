@@ -17,7 +17,7 @@ const MODES: { mode: AppMode; icon: IconName; title: string; description: string
     mode: "console",
     icon: "view-dashboard-outline",
     title: "Console",
-    description: "Sign in as an administrator and manage your organization’s devices.",
+    description: "Sign in as an administrator to manage your devices.",
   },
   {
     mode: "agent",

@@ -82,7 +82,7 @@ export function EnrollDeviceScreen({ navigation }: ConsoleScreenProps<"EnrollDev
           <AppText variant="secondary">The device scans or types it within 24 hours, and appears in Devices.</AppText>
         </View>
       </Card>
-      <Section title="The device gets">
+      <Section title="Assign the device to">
         <GroupPickerRow groups={groups.data} group={group} onSelect={setGroupId} />
         <PolicyPickerRow policies={policies.data} policy={policy} onSelect={setPolicyId} />
       </Section>

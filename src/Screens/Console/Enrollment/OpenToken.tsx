@@ -16,7 +16,7 @@ import { TokenCard, type EnrollmentMethod } from "./TokenCard.tsx";
 
 const INSTRUCTIONS: Record<EnrollmentMethod, string> = {
   app: "Open Tetherline on it, choose Agent and scan this code.",
-  factoryReset: "Tap its welcome screen six times in one spot, join Wi-Fi and scan this code.",
+  factoryReset: "Tap its welcome screen six times in one spot, then scan this code.",
 };
 
 type Props = {
@@ -46,7 +46,7 @@ export function OpenToken({ token, secret, onExpiryDue }: Props): ReactNode {
             icon="eye-off-outline"
             tone="neutral"
             title="The code isn’t on this phone"
-            message={`Only the phone on which ${token.creatorEmail} created it can show it.`}
+            message={`It shows only where it was created, by ${token.creatorEmail}.`}
           />
         </Card>
       )}
@@ -57,9 +57,7 @@ export function OpenToken({ token, secret, onExpiryDue }: Props): ReactNode {
           icon="server-outline"
           title={formatServerAddress(serverUrl)}
           description={
-            isLoopbackUrl(serverUrl)
-              ? "Server address · a phone reaches it only through adb reverse"
-              : "Server address, for typing the token"
+            isLoopbackUrl(serverUrl) ? "Local server · phones need adb reverse" : "Server address, for typing the token"
           }
         />
         {secret && <FullManagementRow secret={secret} />}

@@ -56,7 +56,7 @@ export function CreateOrganizationScreen(): ReactNode {
         name="name"
         rules={{ validate: validateName }}
         label="Organization name"
-        helper="People see this name on the devices that you manage."
+        helper="Shown on every device that you manage."
         autoCapitalize="words"
         autoComplete="organization"
         enterKeyHint="done"

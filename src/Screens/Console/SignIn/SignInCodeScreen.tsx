@@ -68,8 +68,8 @@ export function SignInCodeScreen({ navigation, route: { params: target } }: Root
       title="Check your e-mail"
       message={
         <>
-          Enter the 6-digit code that we sent to <AppText variant="button">{target.email}</AppText>. It works for 10
-          minutes.
+          We sent a code that works for 10 minutes to{"\n"}
+          <AppText variant="button">{target.email}</AppText>
         </>
       }
       onBack={navigation.goBack}

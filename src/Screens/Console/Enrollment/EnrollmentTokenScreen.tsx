@@ -3,12 +3,11 @@ import { describeError } from "../../../Api/describeError.ts";
 import { useCreateEnrollmentToken, useEnrollmentToken, useTokenSecret } from "../../../Api/enrollmentTokens.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
-import { ErrorState } from "../../../Components/ErrorState.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
-import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
+import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { ClosedToken } from "./ClosedToken.tsx";
 import { OpenToken } from "./OpenToken.tsx";
 import { TokenCardSkeleton } from "./TokenCard.tsx";
@@ -16,7 +15,8 @@ import { TokenCardSkeleton } from "./TokenCard.tsx";
 export function EnrollmentTokenScreen({ navigation, route }: ConsoleScreenProps<"EnrollmentToken">): ReactNode {
   const { tokenId } = route.params;
   const isOffline = useIsOffline();
-  const { data: token, error, dataUpdatedAt, isFetching, refetch } = useEnrollmentToken(tokenId);
+  const tokenQuery = useEnrollmentToken(tokenId);
+  const { data: token, error, refetch } = tokenQuery;
   const secret = useTokenSecret(tokenId);
   const createToken = useCreateEnrollmentToken();
   const header = <ScreenHeader title="Enroll device" onBack={navigation.goBack} />;
@@ -24,11 +24,7 @@ export function EnrollmentTokenScreen({ navigation, route }: ConsoleScreenProps<
   if (!token || secret.isPending) {
     return (
       <Screen scroll header={header}>
-        {error && !token ? (
-          <ErrorState message={describeError(error)} isOffline={isOffline} onRetry={refetch} />
-        ) : (
-          <TokenCardSkeleton />
-        )}
+        {error && !token ? <QueryErrorState query={tokenQuery} /> : <TokenCardSkeleton />}
       </Screen>
     );
   }
@@ -56,7 +52,7 @@ export function EnrollmentTokenScreen({ navigation, route }: ConsoleScreenProps<
   );
   return (
     <Screen scroll header={header} onRefresh={refetch} footer={state === "open" ? null : closedFooter} plainFooter>
-      {isOffline && <OfflineBanner updatedAt={dataUpdatedAt} onRetry={refetch} isRetrying={isFetching} />}
+      <StaleDataNotice query={tokenQuery} />
       {state === "open" ? (
         <OpenToken token={token} secret={secret.data ?? null} onExpiryDue={refetch} />
       ) : (

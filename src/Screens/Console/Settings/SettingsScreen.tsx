@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
 import { useAccount } from "../../../Api/account.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Logo } from "../../../Components/Logo.tsx";
-import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { Section } from "../../../Components/Section.tsx";
 import { SegmentedControl } from "../../../Components/SegmentedControl.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
 import { useSettingsStore, type ThemePreference } from "../../../Model/settingsStore.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
+import { StaleDataNotice } from "../QueryStates.tsx";
 import { AccountSection } from "./AccountSection.tsx";
 import { OrganizationCard } from "./OrganizationCard.tsx";
 
@@ -23,12 +22,9 @@ export function SettingsScreen(): ReactNode {
   const { appVersion } = useServices();
   const { themePreference, setThemePreference } = useSettingsStore();
   const account = useAccount();
-  const isOffline = useIsOffline();
   return (
     <Screen scroll header={<TabHeader title="Settings" />} onRefresh={account.refetch}>
-      {isOffline && (
-        <OfflineBanner updatedAt={account.dataUpdatedAt} onRetry={account.refetch} isRetrying={account.isFetching} />
-      )}
+      <StaleDataNotice query={account} />
       <OrganizationCard />
       <Section title="Theme" padded>
         <SegmentedControl label="Theme" options={THEME_OPTIONS} value={themePreference} onChange={setThemePreference} />

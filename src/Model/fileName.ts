@@ -2,6 +2,8 @@ import { formatList } from "./formatText.ts";
 
 /** The limit of Android's file systems, in UTF-8. */
 export const MAX_NAME_BYTES = 255;
+/** The agent writes an upload under this name before it gives it the real one. */
+export const PARTIAL_FILE_NAME = ".tetherline-upload.part";
 
 const FORBIDDEN_CHARACTERS = /["*/:<>?\\|]/g;
 /** Control characters, and halves of a surrogate pair, which UTF-8 cannot encode. */
@@ -18,7 +20,7 @@ function countBytes(text: string): number {
 /** Returns why Android would refuse `name` for a file or directory, or null. */
 export function findNameProblem(name: string): NameProblem | null {
   if (name.trim() === "") return "empty";
-  if (name === "." || name === "..") return "reserved";
+  if ([".", "..", PARTIAL_FILE_NAME].includes(name.toLowerCase())) return "reserved";
   if (name.search(FORBIDDEN_CHARACTERS) >= 0) return "forbiddenCharacter";
   if (UNPRINTABLE_CHARACTERS.test(name)) return "unprintableCharacter";
   return countBytes(name) > MAX_NAME_BYTES ? "tooLong" : null;
@@ -30,7 +32,7 @@ export function describeNameProblem(name: string): string | null {
     case "empty":
       return "Enter a name.";
     case "reserved":
-      return `Android reserves the name “${name}”.`;
+      return `The name “${name}” is reserved. Choose another one.`;
     case "forbiddenCharacter": {
       const characters = [...new Set(name.match(FORBIDDEN_CHARACTERS))];
       return `Android doesn’t allow ${formatList(characters)} in a name.`;

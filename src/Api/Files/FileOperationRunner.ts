@@ -1,0 +1,157 @@
+import { createStore } from "zustand";
+import {
+  isInProgress,
+  locateRequest,
+  type FileCommand,
+  type FileFailure,
+  type FileOperation,
+  type FileRequest,
+} from "../../Model/fileOperation.ts";
+import type { Connection } from "../connection.ts";
+import { invalidateTopic } from "../invalidation.ts";
+import { isCurrentSession, useSessionStore } from "../sessionStore.ts";
+import { applyToCachedDirectory, requestListing } from "./directories.ts";
+import { convertError, convertOutcome } from "./operationFailures.ts";
+import { followCommand, receiveDownload, submitCommand, submitUpload, type StepContext } from "./operationSteps.ts";
+
+type OperationInput = Pick<FileOperation, "deviceId" | "request"> & Partial<FileOperation>;
+
+export type OperationOutcome = { operation: FileOperation; state: "succeeded" | "failed" | "cancelled" };
+
+/** Runs the file operations of one console session. It belongs to no screen, so leaving one stops nothing. */
+export class FileOperationRunner {
+  readonly store = createStore<{ operations: FileOperation[] }>(() => ({ operations: [] }));
+  readonly #outcomeListeners = new Set<(outcome: OperationOutcome) => void>();
+  readonly #connection: Connection;
+  readonly #controllers = new Map<string, AbortController>();
+  /** Also holds the IDs of operations that ended, which an outdated list of open commands must not bring back. */
+  readonly #knownIds = new Set<string>();
+  /** Uploads take turns, and so do the other requests, which therefore never wait behind a large file. */
+  readonly #lastSubmissions = { upload: Promise.resolve(), other: Promise.resolve() };
+
+  constructor(connection: Connection) {
+    this.#connection = connection;
+    const unsubscribe = useSessionStore.subscribe(() => {
+      if (isCurrentSession(connection.session)) return;
+      unsubscribe();
+      for (const operation of this.store.getState().operations) this.dismiss(operation);
+    });
+  }
+
+  /** Returns a function that unsubscribes. */
+  onOutcome(listener: (outcome: OperationOutcome) => void): () => void {
+    this.#outcomeListeners.add(listener);
+    return () => void this.#outcomeListeners.delete(listener);
+  }
+
+  start(input: OperationInput): void {
+    const context = this.#add(input);
+    void this.#run(context, this.#submitInTurn(context));
+  }
+
+  /** Shows an operation that is refused before anything is sent. */
+  refuse(input: OperationInput, message: string): void {
+    this.#add({ ...input, phase: "failed", failure: { message, recovery: "none" } });
+  }
+
+  /** Continues with an existing command: one that is open, or a finished download to fetch again. */
+  follow(command: FileCommand): void {
+    const { id, deviceId, type, payload } = command;
+    const context = this.#add({ id, deviceId, request: { type, payload } as FileRequest });
+    void this.#run(context, Promise.resolve(command));
+  }
+
+  /** Picks up the commands that were sent before the app started, or from another phone. */
+  followUnknown(openCommands: FileCommand[]): void {
+    for (const command of openCommands) if (!this.#knownIds.has(command.id)) this.follow(command);
+  }
+
+  retry(operation: FileOperation, request = operation.request): void {
+    const { id, deviceId, localFile, totalBytes, failure } = operation;
+    this.#remove(id);
+    this.start({ id: failure?.recovery === "resume" ? id : undefined, deviceId, request, localFile, totalBytes });
+  }
+
+  /** Rejects if the server refuses, for example because the device has started the change. */
+  async cancel(operation: FileOperation): Promise<void> {
+    if (["pending", "sending", "receiving"].includes(operation.phase)) return this.dismiss(operation);
+    await this.#connection.api.POST("/commands/{id}/cancel", { params: { path: { id: operation.id } } });
+    await invalidateTopic(this.#connection.queryClient, "commands", operation.deviceId);
+  }
+
+  dismiss({ id }: FileOperation): void {
+    this.#controllers.get(id)?.abort();
+    this.#remove(id);
+  }
+
+  #add(input: OperationInput): StepContext {
+    const id = input.id ?? this.#connection.services.cryptography.createUuid();
+    const defaults = { phase: "pending", transferredBytes: 0, totalBytes: 0, localFile: null, failure: null } as const;
+    const operation: FileOperation = { ...defaults, ...input, id };
+    const controller = new AbortController();
+    this.#knownIds.add(id);
+    this.#controllers.set(id, controller);
+    this.store.setState(({ operations }) => ({ operations: [...operations, operation] }));
+
+    const update = (changes: Partial<FileOperation>) =>
+      this.store.setState(({ operations }) => ({
+        operations: operations.map((other) => (other.id === id ? { ...other, ...changes } : other)),
+      }));
+    return { connection: this.#connection, operation, signal: controller.signal, update };
+  }
+
+  #remove(id: string): void {
+    this.#controllers.delete(id);
+    this.store.setState(({ operations }) => ({ operations: operations.filter((operation) => operation.id !== id) }));
+  }
+
+  #submitInTurn(context: StepContext): Promise<FileCommand> {
+    const { request } = context.operation;
+    const queueName = request.type === "upload" ? "upload" : "other";
+    const submission = this.#lastSubmissions[queueName].then(() => {
+      if (context.signal.aborted) throw new Error("The operation was cancelled before its turn.");
+      return request.type === "upload" ? submitUpload(context, request) : submitCommand(context);
+    });
+    this.#lastSubmissions[queueName] = Promise.allSettled([submission]).then(() => undefined);
+    return submission;
+  }
+
+  async #run(context: StepContext, submission: Promise<FileCommand>): Promise<void> {
+    let state: OperationOutcome["state"];
+    try {
+      state = await this.#finish(context, await followCommand(context, await submission));
+    } catch (error) {
+      state = context.signal.aborted ? "cancelled" : this.#fail(context, convertError(error));
+    }
+    for (const listener of this.#outcomeListeners) listener({ operation: context.operation, state });
+  }
+
+  async #finish(context: StepContext, command: FileCommand): Promise<OperationOutcome["state"]> {
+    if (command.type === "download" && command.result) {
+      context.update({ localFile: await receiveDownload(context, command.result), phase: "ready" });
+      return "succeeded";
+    }
+    if (command.state === "succeeded") applyToCachedDirectory(this.#connection, command);
+    const state = command.state === "succeeded" || command.state === "cancelled" ? command.state : "failed";
+    if (state === "failed") this.#fail(context, convertOutcome(command));
+    else this.#remove(command.id);
+    this.#refreshIfIdle(context.operation);
+    return state;
+  }
+
+  #fail({ update }: StepContext, failure: FileFailure): "failed" {
+    update({ phase: "failed", failure });
+    return "failed";
+  }
+
+  /** Of many operations in one directory, only the last asks for a listing. */
+  #refreshIfIdle({ deviceId, request }: FileOperation): void {
+    const { directoryPath } = locateRequest(request);
+    const hasOpenChange = this.store
+      .getState()
+      .operations.filter((other) => other.deviceId === deviceId && other.request.type !== "download")
+      .some((other) => isInProgress(other) && locateRequest(other.request).directoryPath === directoryPath);
+    // If the request fails, the listing keeps showing its age, and the next visit asks again.
+    if (!hasOpenChange) void Promise.allSettled([requestListing(this.#connection, deviceId, directoryPath)]);
+  }
+}

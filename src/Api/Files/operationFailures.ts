@@ -1,0 +1,45 @@
+import { describeCommandError } from "../../Model/commandErrors.ts";
+import { describeNameProblem } from "../../Model/fileName.ts";
+import type { FileCommand, FileFailure } from "../../Model/fileOperation.ts";
+import { formatByteSize } from "../../Model/formatText.ts";
+import { DeviceError } from "../../Services/DeviceError.ts";
+import type { LocalFile } from "../../Services/FilePicker.ts";
+import { describeError } from "../describeError.ts";
+import { FileExpiredError, MAX_FILE_BYTES } from "../fileStore.ts";
+import type { CommandErrorCode } from "../types.ts";
+
+/** The same codes as a managed device's, but here the administrator's own phone is at fault. */
+const LOCAL_ERRORS: Partial<Record<CommandErrorCode, string>> = {
+  storage_full: "Not enough storage on this phone.",
+  path_not_found: "The file is no longer on this phone.",
+};
+
+/** Returns why a file of `sizeBytes` cannot be transferred, or null. */
+export function describeSizeProblem(sizeBytes: number): string | null {
+  if (sizeBytes <= MAX_FILE_BYTES) return null;
+  const [size, limit] = [formatByteSize(sizeBytes), formatByteSize(MAX_FILE_BYTES)];
+  return `This file is ${size === limit ? `just over ${size}` : size}. The limit is ${limit}.`;
+}
+
+/** Returns why `file` is refused before anything is sent, or null. */
+export function describeUploadProblem(file: LocalFile): string | null {
+  return describeSizeProblem(file.sizeBytes) ?? describeNameProblem(file.name);
+}
+
+/** For a failure on this phone or on the way to the server. The command, if there is one, is unaffected. */
+export function convertError(error: unknown): FileFailure {
+  if (error instanceof FileExpiredError) {
+    return { message: "The server’s copy has expired. Retry to fetch it from the device.", recovery: "restart" };
+  }
+  if (error instanceof DeviceError) {
+    return { message: LOCAL_ERRORS[error.code] ?? describeCommandError({ errorCode: error.code }), recovery: "resume" };
+  }
+  return { message: describeError(error), recovery: "resume" };
+}
+
+/** For a command that failed or expired. */
+export function convertOutcome(command: FileCommand): FileFailure {
+  if (command.state === "expired") return { message: "The device did not answer in time.", recovery: "restart" };
+  const recovery = command.errorCode === "name_conflict" ? "resolveConflict" : "restart";
+  return { message: describeCommandError(command), recovery };
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useFileOperationRunner, useFileOperations } from "../../../Api/Files/fileOperations.ts";
+import { AppText } from "../../../Components/AppText.tsx";
+import { Button } from "../../../Components/Button.tsx";
+import { Card, Divider } from "../../../Components/Card.tsx";
+import { useTheme } from "../../../Components/useTheme.ts";
+import { canCancel, isInProgress, isTransfer, type FileOperation } from "../../../Model/fileOperation.ts";
+import { formatCount, formatNumber } from "../../../Model/formatText.ts";
+import { spacing, TOUCH_TARGET_SIZE } from "../../../Model/theme.ts";
+import { TransferRow } from "./TransferRow.tsx";
+import { useDownloadHandover } from "./useDownloadHandover.ts";
+
+/** Leaves most of a small screen to the directory. */
+const MAX_HEIGHT_SHARE = 0.25;
+/** The rows are not virtualized; the rest appear as these finish. */
+const MAX_ROW_COUNT = 20;
+
+type Props = { deviceId: string; onRetry: (operation: FileOperation) => void };
+
+/** The device's uploads and downloads, whichever directory is open. */
+export function TransferTray({ deviceId, onRetry }: Props): ReactNode {
+  const theme = useTheme();
+  const { height } = useWindowDimensions();
+  const transfers = useFileOperations((operation) => operation.deviceId === deviceId && isTransfer(operation));
+  if (transfers.length === 0) return null;
+  return (
+    <Card style={[styles.tray, { borderColor: theme.outlineVariant }]}>
+      {transfers.length > 1 && <TraySummary transfers={transfers} />}
+      <ScrollView style={{ maxHeight: height * MAX_HEIGHT_SHARE }} persistentScrollbar>
+        {transfers.slice(0, MAX_ROW_COUNT).map((operation) => (
+          <View key={operation.id}>
+            {transfers.length > 1 && <Divider />}
+            <TransferRow operation={operation} onRetry={onRetry} />
+          </View>
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+function TraySummary({ transfers }: { transfers: FileOperation[] }): ReactNode {
+  const runner = useFileOperationRunner();
+  const handover = useDownloadHandover();
+  const openTransfers = transfers.filter(isInProgress);
+  const downloads = transfers.filter(({ phase }) => phase === "ready");
+  const failures = transfers.filter(({ phase }) => phase === "failed");
+  const counts = [
+    openTransfers.length > 0 && `${formatCount(openTransfers.length, "transfer")} left`,
+    downloads.length > 0 && `${formatNumber(downloads.length)} downloaded`,
+    failures.length > 0 && `${formatNumber(failures.length)} failed`,
+  ];
+  // A transfer that the server refuses to cancel keeps its row, which shows how it ends.
+  const cancelAll = () => void Promise.allSettled(openTransfers.filter(canCancel).map((other) => runner.cancel(other)));
+
+  return (
+    <View style={styles.summary}>
+      <AppText variant="label" style={styles.counts}>
+        {counts.filter(Boolean).join(" · ")}
+      </AppText>
+      {openTransfers.length > 0 && <Button variant="text" label="Cancel all" onPress={cancelAll} />}
+      {openTransfers.length === 0 && downloads.length > 0 && (
+        <Button variant="text" label="Save all" onPress={() => handover.save(downloads)} pending={handover.isSaving} />
+      )}
+      {failures.length === transfers.length && (
+        <Button variant="text" label="Clear" onPress={() => failures.forEach((failure) => runner.dismiss(failure))} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { marginHorizontal: spacing.md, marginVertical: spacing.sm, borderWidth: 1 },
+  summary: { minHeight: TOUCH_TARGET_SIZE, flexDirection: "row", alignItems: "center", paddingLeft: 14 },
+  counts: { flex: 1 },
+});

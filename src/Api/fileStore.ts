@@ -14,6 +14,12 @@ export class FileExpiredError extends Error {
   }
 }
 
+export function assertFileSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_FILE_BYTES) {
+    throw new DeviceError("file_too_large", `The file has ${sizeBytes} bytes; the limit is ${MAX_FILE_BYTES}.`);
+  }
+}
+
 async function runTransfer<Response>(transfer: () => Promise<Response>): Promise<Response> {
   try {
     return await transfer();
@@ -25,9 +31,7 @@ async function runTransfer<Response>(transfer: () => Promise<Response>): Promise
 /** Sends a local file to `request.url`, a route of the file store, with the digest that the store verifies. */
 export async function uploadFile(fileTransfer: FileTransfer, request: TransferRequest): Promise<Schemas["StoredFile"]> {
   const { sizeBytes, sha256 } = await fileTransfer.computeDigest(request.fileUri);
-  if (sizeBytes > MAX_FILE_BYTES) {
-    throw new DeviceError("file_too_large", `The file has ${sizeBytes} bytes; the limit is ${MAX_FILE_BYTES}.`);
-  }
+  assertFileSize(sizeBytes);
   const url = `${request.url}?sizeBytes=${sizeBytes}&sha256=${sha256}`;
   const { status, contentType, body } = await runTransfer(() => fileTransfer.upload({ ...request, url }));
   if (status !== 200 || !contentType?.startsWith("application/json")) {

@@ -5,6 +5,7 @@ import { DeviceError } from "../../../src/Services/DeviceError.ts";
 /** Where Android mounts shared storage. A link's target is absolute, so it may lie outside. */
 export const STORAGE_MOUNT_PATH = "/storage/emulated/0";
 
+const STANDARD_DIRECTORIES = ["Android/data", "Android/obb", "DCIM", "Documents", "Download", "Movies", "Music", "Pictures"];
 const DEFAULT_CAPACITY_BYTES = 64_000_000_000;
 /** Linux's limit, which ends a cycle of links. */
 const MAX_LINK_COUNT = 40;
@@ -33,6 +34,13 @@ export class FileTree {
 
   constructor(now: () => number) {
     this.#now = now;
+    this.reset();
+  }
+
+  /** Leaves only the directories of a new phone. */
+  reset(): void {
+    this.#root.children.clear();
+    for (const path of STANDARD_DIRECTORIES) this.addDirectory(path);
   }
 
   getFreeBytes(): number {

@@ -2,17 +2,18 @@ import type { Schemas } from "../../../src/Api/types.ts";
 import { getParentPath } from "../../../src/Model/storagePath.ts";
 import { DeviceError } from "../../../src/Services/DeviceError.ts";
 import type { SharedStorage } from "../../../src/Services/SharedStorage.ts";
+import type { DeviceStore } from "../deviceState.ts";
+import { admitPlatformCall } from "../platformCall.ts";
 import type { FileTree, TreeNode } from "./fileTree.ts";
 import type { LocalFiles } from "./localFiles.ts";
 
-/** `assertAccess` throws when the device lacks all-files access. */
 export function createSimulatedSharedStorage(
   tree: FileTree,
   localFiles: LocalFiles,
-  assertAccess: () => void,
+  store: DeviceStore,
 ): SharedStorage {
-  async function access<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
-    assertAccess();
+  async function access<Result>(functionName: string, operation: () => Result | Promise<Result>): Promise<Result> {
+    await admitPlatformCall(store, functionName, "allFiles");
     return operation();
   }
 
@@ -52,22 +53,22 @@ export function createSimulatedSharedStorage(
   }
 
   return {
-    resolvePath: (path) => access(() => tree.resolvePath(path)),
+    resolvePath: (path) => access("resolvePath", () => tree.resolvePath(path)),
     readEntry: (path) =>
-      access(() => {
+      access("readEntry", () => {
         const node = tree.findNode(path);
         return node ? describeNode(node) : null;
       }),
     listDirectory: (path, limit) =>
-      access(() => {
+      access("listDirectory", () => {
         const nodes = [...tree.getDirectory(path).children.values()];
         return { entries: nodes.slice(0, limit).map(describeNode), totalCount: nodes.length };
       }),
-    readSpace: () => access(() => ({ freeBytes: tree.getFreeBytes(), totalBytes: tree.capacityBytes })),
-    createDirectory: (path) => access(() => createDirectory(path)),
-    move: (sourcePath, targetPath, shouldReplace) => access(() => move(sourcePath, targetPath, shouldReplace)),
-    remove: (path) => access(() => tree.removeNode(path)),
-    importFile: (fileUri, path) => access(() => importFile(fileUri, path)),
-    exportFile: (path, fileUri) => access(() => localFiles.write(fileUri, tree.getFile(path).readContent())),
+    readSpace: () => access("readSpace", () => ({ freeBytes: tree.getFreeBytes(), totalBytes: tree.capacityBytes })),
+    createDirectory: (path) => access("createDirectory", () => createDirectory(path)),
+    move: (sourcePath, targetPath, shouldReplace) => access("move", () => move(sourcePath, targetPath, shouldReplace)),
+    remove: (path) => access("remove", () => tree.removeNode(path)),
+    importFile: (fileUri, path) => access("importFile", () => importFile(fileUri, path)),
+    exportFile: (path, fileUri) => access("exportFile", () => localFiles.write(fileUri, tree.getFile(path).readContent())),
   };
 }

@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
 import type { KeyValueStorage } from "../../src/Services/KeyValueStorage.ts";
 
@@ -13,6 +15,7 @@ export type Host = {
   /** Calls `listener` with the current state and on every change. */
   watchConnectivity(listener: (isConnected: boolean) => void): void;
   shareText(text: string): Promise<unknown>;
+  saveFile(name: string, content: Uint8Array<ArrayBuffer>): Promise<void>;
 };
 
 function createBrowserHost(): Host {
@@ -31,6 +34,10 @@ function createBrowserHost(): Host {
       listener(navigator.onLine);
     },
     shareText: async (text) => alert(`Share sheet\n\n${text}`),
+    async saveFile(name, content) {
+      const href = URL.createObjectURL(new Blob([content]));
+      Object.assign(document.createElement("a"), { href, download: name }).click();
+    },
   };
 }
 
@@ -41,6 +48,11 @@ function createAndroidHost(): Host {
     isAutomated: false,
     watchConnectivity: (listener) => void NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     shareText: (text) => Share.share({ message: text }),
+    async saveFile(name, content) {
+      const file = new File(Paths.cache, name);
+      await file.write(content);
+      await shareAsync(file.uri);
+    },
   };
 }
 

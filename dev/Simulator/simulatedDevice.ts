@@ -7,6 +7,10 @@ import type { Permissions } from "../../src/Services/Permissions.ts";
 import type { PushChannel } from "../../src/Services/PushChannel.ts";
 import { createDefaultState, FACTORY_STATE, type DeviceStore, type SimulatedDeviceState } from "./deviceState.ts";
 import { createErasableStorage } from "./erasableStorage.ts";
+import { FileTree } from "./Files/fileTree.ts";
+import { createLocalFiles, type LocalFiles } from "./Files/localFiles.ts";
+import { createSimulatedFileTransfer } from "./Files/simulatedFileTransfer.ts";
+import { createSimulatedSharedStorage } from "./Files/simulatedSharedStorage.ts";
 import { createMemoryStorage } from "./memoryStorage.ts";
 import { simulatedCryptography } from "./simulatedCryptography.ts";
 import { createSimulatedDeviceControl } from "./simulatedDeviceControl.ts";
@@ -34,6 +38,9 @@ export type SimulatedDevice = {
   /** A control panel or a test changes the device with `store.setState`. */
   store: DeviceStore;
   services: AgentServices & { permissions: Permissions };
+  /** Shared storage and the app's own files. Both last only as long as the process. */
+  fileTree: FileTree;
+  localFiles: LocalFiles;
   /** Reads the state from `options.storage` and stores every later change there. Idempotent. */
   load(): Promise<void>;
   reboot(): void;
@@ -59,6 +66,8 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions = {}): Sim
   const storage = createErasableStorage(backingStorage, "simulator.storage");
   const secureStorage = createErasableStorage(backingStorage, "simulator.secureStorage");
   const network = createSimulatedNetwork(store, options.fetch ?? ((input, init) => fetch(input, init)));
+  const fileTree = new FileTree(() => clock.now());
+  const localFiles = createLocalFiles();
   let loading: Promise<void> | undefined;
 
   function reboot(): void {
@@ -76,7 +85,10 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions = {}): Sim
     store.setState({ ...change, isPoweredOn: true });
   }
 
-  const wipe = (): Promise<void> => restartWithoutAppData({ ...FACTORY_STATE, isWiped: true });
+  function wipe(): Promise<void> {
+    fileTree.reset();
+    return restartWithoutAppData({ ...FACTORY_STATE, isWiped: true });
+  }
 
   return {
     store,
@@ -84,13 +96,17 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions = {}): Sim
       clock,
       cryptography: simulatedCryptography,
       deviceControl: createSimulatedDeviceControl(store, clock, { reboot, wipe }),
+      fileTransfer: createSimulatedFileTransfer(localFiles, network),
       network,
       notifications: createSimulatedNotifications(store),
       permissions: createSimulatedPermissions(store),
       pushChannel: options.pushChannel ?? createStreamPushChannel({ clock, network }),
       secureStorage,
+      sharedStorage: createSimulatedSharedStorage(fileTree, localFiles, store),
       storage,
     },
+    fileTree,
+    localFiles,
     async load() {
       if (options.storage) await (loading ??= persistState(store, options.storage));
     },

@@ -3,6 +3,7 @@ import { accountRoutes } from "./Routes/account.ts";
 import { commandRoutes } from "./Routes/commands.ts";
 import { deviceRoutes } from "./Routes/devices.ts";
 import { enrollmentTokenRoutes } from "./Routes/enrollmentTokens.ts";
+import { fileRoutes } from "./Routes/files.ts";
 import { groupRoutes } from "./Routes/groups.ts";
 import { policyRoutes } from "./Routes/policies.ts";
 
@@ -12,6 +13,7 @@ export const routes: Route[] = [
   ...commandRoutes,
   ...deviceRoutes,
   ...enrollmentTokenRoutes,
+  ...fileRoutes,
   ...groupRoutes,
   ...policyRoutes,
 ];

@@ -27,6 +27,8 @@ export function createTestPhone(state?: Partial<StandInState>): TestPhone {
     appVersion: "1.2.3",
     clipboard: { readText: async () => clipboardText, writeText: async (text) => void (clipboardText = text) },
     defaultServerUrl: "",
+    filePicker: { pickFiles: jest.fn(async () => []) },
+    fileSharing: { shareFile: jest.fn(async () => undefined), saveFiles: jest.fn(async () => true) },
     haptics: { signalSuccess: jest.fn(), signalSelection: jest.fn() },
     scanner: simulatedScanner,
     textSharing: { shareText: jest.fn(async () => undefined) },

@@ -1,4 +1,4 @@
-import type { Query, QueryClient } from "@tanstack/react-query";
+import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 import type { Schemas } from "./types.ts";
 
 export type Topic = Schemas["Topic"];
@@ -42,6 +42,11 @@ export function invalidateTopic(queryClient: QueryClient, topic: Topic, deviceId
     predicate: (query) => deviceId === undefined || !isAboutAnotherDevice(query, deviceId),
   });
   return invalidateEach(queryClient, queries);
+}
+
+/** For queries that no topic covers. */
+export function invalidateByKey(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  return invalidateEach(queryClient, queryClient.getQueryCache().findAll({ queryKey }));
 }
 
 export function invalidateAllTopics(queryClient: QueryClient): Promise<void> {

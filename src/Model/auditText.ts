@@ -100,7 +100,7 @@ const COMMAND_OUTCOMES: Record<CommandType, (subject: string) => string> = {
   upload: (name) => `${name || "A file"} was added`,
   download: (name) => `${name || "A file"} was copied from the device`,
   delete: (name) => `${name || "A file"} was deleted`,
-  rename: (name) => `${name || "A file"} was renamed`,
+  rename: (names) => (names ? names.replace(" → ", " was renamed to ") : "A file was renamed"),
   installApp: (label) => `${label || "An app"} was installed`,
   uninstallApp: (label) => `${label || "An app"} was uninstalled`,
   setAppConfig: (label) => `${label || "An app"} was configured`,

@@ -23,6 +23,7 @@ const COMMAND_ERRORS: Record<CommandErrorCode, string> = {
   storage_full: "Not enough storage on the device.",
   file_too_large: "The file is larger than the 100 MB limit.",
   checksum_mismatch: "The file was damaged on its way and was discarded.",
+  file_store_full: "The server has no space left for files.",
 };
 
 /** Says why a command failed. A newer server may send a code that this app does not know. */

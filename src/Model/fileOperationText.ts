@@ -60,12 +60,16 @@ export function describeDeletion(entries: FileEntry[], deviceName: string): { ti
   const fileCount = entries.length - directoryCount;
   const objects = [
     fileCount > 0 && formatCount(fileCount, "file"),
-    directoryCount > 0 && `${formatCount(directoryCount, "folder")} with everything in ${directoryCount === 1 ? "it" : "them"}`,
+    directoryCount > 0 &&
+      `${formatCount(directoryCount, "folder")} with everything in ${directoryCount === 1 ? "it" : "them"}`,
   ];
   const [first] = entries;
   if (entries.length === 1 && first) {
     const object = first.kind === "file" ? "the file" : "the folder and everything in it";
-    return { title: `Delete ${first.name}?`, message: `This deletes ${object} from ${deviceName}. It can’t be undone.` };
+    return {
+      title: `Delete ${first.name}?`,
+      message: `This deletes ${object} from ${deviceName}. It can’t be undone.`,
+    };
   }
   return {
     title: `Delete ${formatCount(entries.length, "item")}?`,

@@ -5,6 +5,8 @@ import { CommandHistoryScreen } from "../Screens/Console/Devices/CommandHistoryS
 import { DeviceDetailScreen } from "../Screens/Console/Devices/DeviceDetailScreen.tsx";
 import { EnrollDeviceScreen } from "../Screens/Console/Enrollment/EnrollDeviceScreen.tsx";
 import { EnrollmentTokenScreen } from "../Screens/Console/Enrollment/EnrollmentTokenScreen.tsx";
+import { FilesScreen } from "../Screens/Console/Files/FilesScreen.tsx";
+import { useFileOperationToasts } from "../Screens/Console/Files/useFileOperationToasts.ts";
 import { ConsoleTabs } from "./ConsoleTabs.tsx";
 import type { ConsoleStackParams } from "./types.ts";
 
@@ -12,11 +14,13 @@ const Stack = createNativeStackNavigator<ConsoleStackParams>();
 
 export function ConsoleStack(): ReactNode {
   useLiveUpdates();
+  useFileOperationToasts();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={ConsoleTabs} />
       <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
       <Stack.Screen name="CommandHistory" component={CommandHistoryScreen} />
+      <Stack.Screen name="Files" component={FilesScreen} />
       <Stack.Screen name="EnrollDevice" component={EnrollDeviceScreen} />
       <Stack.Screen name="EnrollmentToken" component={EnrollmentTokenScreen} />
     </Stack.Navigator>

@@ -20,6 +20,7 @@ export type ConsoleStackParams = {
   Tabs: NavigatorScreenParams<ConsoleTabParams> | undefined;
   DeviceDetail: { deviceId: string };
   CommandHistory: { deviceId: string };
+  Files: { deviceId: string };
   EnrollDevice: undefined;
   EnrollmentToken: { tokenId: string };
 };

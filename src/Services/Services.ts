@@ -1,4 +1,6 @@
 import type { AgentServices } from "./AgentServices.ts";
+import type { FilePicker } from "./FilePicker.ts";
+import type { FileSharing } from "./FileSharing.ts";
 import type { Permissions } from "./Permissions.ts";
 import type { Scanner } from "./Scanner.ts";
 
@@ -8,6 +10,8 @@ export type Services = AgentServices & {
   clipboard: { readText(): Promise<string>; writeText(text: string): Promise<void> };
   /** Prefills the server address fields; empty when the build names no server. */
   defaultServerUrl: string;
+  filePicker: FilePicker;
+  fileSharing: FileSharing;
   haptics: { signalSuccess(): void; signalSelection(): void };
   permissions: Permissions;
   scanner: Scanner;

@@ -5,7 +5,16 @@ import { DeviceError } from "../../../src/Services/DeviceError.ts";
 /** Where Android mounts shared storage. A link's target is absolute, so it may lie outside. */
 export const STORAGE_MOUNT_PATH = "/storage/emulated/0";
 
-const STANDARD_DIRECTORIES = ["Android/data", "Android/obb", "DCIM", "Documents", "Download", "Movies", "Music", "Pictures"];
+const STANDARD_DIRECTORIES = [
+  "Android/data",
+  "Android/obb",
+  "DCIM",
+  "Documents",
+  "Download",
+  "Movies",
+  "Music",
+  "Pictures",
+];
 const DEFAULT_CAPACITY_BYTES = 64_000_000_000;
 /** Linux's limit, which ends a cycle of links. */
 const MAX_LINK_COUNT = 40;

@@ -69,6 +69,7 @@ export function createSimulatedSharedStorage(
     move: (sourcePath, targetPath, shouldReplace) => access("move", () => move(sourcePath, targetPath, shouldReplace)),
     remove: (path) => access("remove", () => tree.removeNode(path)),
     importFile: (fileUri, path) => access("importFile", () => importFile(fileUri, path)),
-    exportFile: (path, fileUri) => access("exportFile", () => localFiles.write(fileUri, tree.getFile(path).readContent())),
+    exportFile: (path, fileUri) =>
+      access("exportFile", () => localFiles.write(fileUri, tree.getFile(path).readContent())),
   };
 }

@@ -50,6 +50,7 @@ export const commandErrorCodeSchema = z
     "storage_full",
     "file_too_large",
     "checksum_mismatch",
+    "file_store_full",
   ])
   .meta({ id: "CommandErrorCode" });
 

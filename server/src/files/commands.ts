@@ -25,7 +25,8 @@ const listDirCommand = defineCommand({
   type: "listDir",
   requestSchema: targetSchema,
   payloadSchema: targetSchema,
-  resultSchema: listingSchema,
+  // A copy, because a result is nullable and that would make the named schema nullable in OpenAPI.
+  resultSchema: z.object(listingSchema.shape),
   async prepare(transaction, { admin, device, request }) {
     await deleteWaitingListings(transaction, device.id, admin.id, request.path);
     return { subject: null, payload: request };

@@ -50,7 +50,7 @@ export const listingSchema = z
 
 export const directorySchema = z
   .object({
-    listing: listingSchema.nullable().meta({ description: "The latest listing, or null if there is none" }),
+    listing: z.union([listingSchema, z.null()]).meta({ description: "The latest listing, or null if there is none" }),
     listedAt: z.date().nullable(),
     failure: z
       .object({ state: commandStateSchema, errorCode: commandErrorCodeSchema.nullable() })

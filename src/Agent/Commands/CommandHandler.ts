@@ -12,7 +12,7 @@ export type CommandExecution = {
 
 export type CommandHandler<Payload = object, Result = object> = {
   /** Commands of one queue run one at a time in creation order. Without a queue, a command starts at once. */
-  queue?: "apps" | "device" | "files" | "policies";
+  queue?: "apps" | "device" | "downloads" | "files" | "policies";
   timeoutMs: number;
   /** Keeps the result out of the journal, for one that is large and can be requested again, such as a listing. */
   isResultTransient?: boolean;

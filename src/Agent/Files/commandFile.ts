@@ -21,7 +21,11 @@ function createRequest(
 }
 
 /** Fetches the file that the command names in `fileId`. The caller deletes the verified temporary file it returns. */
-export function fetchCommandFile(context: FeatureContext, execution: CommandExecution, expected: FileDigest): Promise<string> {
+export function fetchCommandFile(
+  context: FeatureContext,
+  execution: CommandExecution,
+  expected: FileDigest,
+): Promise<string> {
   const request = createRequest(context, execution, expected.sizeBytes);
   return downloadFile(context.services.fileTransfer, { ...request, name: execution.commandId, expected });
 }
@@ -34,7 +38,10 @@ export async function storeCommandFile(
   sizeBytes: number,
 ): Promise<Schemas["StoredFile"]> {
   try {
-    return await uploadFile(context.services.fileTransfer, { ...createRequest(context, execution, sizeBytes), fileUri });
+    return await uploadFile(context.services.fileTransfer, {
+      ...createRequest(context, execution, sizeBytes),
+      fileUri,
+    });
   } catch (error) {
     if (hasProblemCode(error, "checksum_mismatch")) throw new DeviceError("checksum_mismatch", error.message);
     if (hasProblemCode(error, "file_store_full")) throw new DeviceError("file_store_full", error.message);

@@ -19,11 +19,31 @@ export function createFileManagement(context: FeatureContext): AgentFeature {
         isResultTransient: true,
         execute: (payload) => listDirectory(sharedStorage, payload),
       },
-      mkdir: { queue: "files", timeoutMs: OPERATION_TIMEOUT_MS, execute: (payload) => createDirectory(sharedStorage, payload) },
-      rename: { queue: "files", timeoutMs: OPERATION_TIMEOUT_MS, execute: (payload) => renameEntry(sharedStorage, payload) },
-      delete: { queue: "files", timeoutMs: DELETION_TIMEOUT_MS, execute: (payload) => deleteEntry(sharedStorage, payload) },
-      upload: { queue: "files", timeoutMs: TRANSFER_TIMEOUT_MS, execute: (payload, execution) => receiveFile(context, payload, execution) },
-      download: { queue: "downloads", timeoutMs: TRANSFER_TIMEOUT_MS, execute: (payload, execution) => sendFile(context, payload, execution) },
+      mkdir: {
+        queue: "files",
+        timeoutMs: OPERATION_TIMEOUT_MS,
+        execute: (payload) => createDirectory(sharedStorage, payload),
+      },
+      rename: {
+        queue: "files",
+        timeoutMs: OPERATION_TIMEOUT_MS,
+        execute: (payload) => renameEntry(sharedStorage, payload),
+      },
+      delete: {
+        queue: "files",
+        timeoutMs: DELETION_TIMEOUT_MS,
+        execute: (payload) => deleteEntry(sharedStorage, payload),
+      },
+      upload: {
+        queue: "files",
+        timeoutMs: TRANSFER_TIMEOUT_MS,
+        execute: (payload, execution) => receiveFile(context, payload, execution),
+      },
+      download: {
+        queue: "downloads",
+        timeoutMs: TRANSFER_TIMEOUT_MS,
+        execute: (payload, execution) => sendFile(context, payload, execution),
+      },
     },
   };
 }

@@ -52,7 +52,10 @@ export async function requireEntry(storage: SharedStorage, path: string, kind?: 
 function assertValidName(name: string): void {
   const problem = findNameProblem(name);
   if (problem === null) return;
-  throw new DeviceError(problem === "tooLong" ? "name_too_long" : "name_invalid", `Invalid name "${name}": ${problem}.`);
+  throw new DeviceError(
+    problem === "tooLong" ? "name_too_long" : "name_invalid",
+    `Invalid name "${name}": ${problem}.`,
+  );
 }
 
 /** Returns the path for a new entry, having applied the administrator's choice to the directory as it is now. */
@@ -67,7 +70,8 @@ export async function resolveTarget(
   if (existingEntry === null) return { path, shouldReplace: false };
 
   // Replace never applies to a directory, whose contents the administrator has not agreed to lose.
-  if (onConflict === "replace" && kind === "file" && existingEntry.kind === "file") return { path, shouldReplace: true };
+  if (onConflict === "replace" && kind === "file" && existingEntry.kind === "file")
+    return { path, shouldReplace: true };
   if (onConflict !== "keepBoth") throw new DeviceError("name_conflict", `"${path}" exists.`);
   for (let copyNumber = 1; ; copyNumber++) {
     const numberedPath = joinPath(getParentPath(path), createNumberedName(name, kind, copyNumber));

@@ -28,7 +28,10 @@ export async function createDirectory(
   return { entry: await requireEntry(storage, path) };
 }
 
-export async function deleteEntry(storage: SharedStorage, payload: CommandOfType<"delete">["payload"]): Promise<object> {
+export async function deleteEntry(
+  storage: SharedStorage,
+  payload: CommandOfType<"delete">["payload"],
+): Promise<Record<string, never>> {
   const path = await resolveChangeablePath(storage, payload.path);
   await requireEntry(storage, path, payload.kind);
   await storage.remove(path);

@@ -11,7 +11,12 @@ import { requireEntry, resolveAccessiblePath, resolveTarget, type NewEntry } fro
 import type { EntryResult } from "./storageOperations.ts";
 
 /** The file appears complete or not at all, and one that it replaces stays intact until then. */
-async function placeFile(storage: SharedStorage, fileUri: string, newEntry: NewEntry, signal: AbortSignal): Promise<string> {
+async function placeFile(
+  storage: SharedStorage,
+  fileUri: string,
+  newEntry: NewEntry,
+  signal: AbortSignal,
+): Promise<string> {
   const { path, shouldReplace } = await resolveTarget(storage, newEntry);
   const partialPath = joinPath(getParentPath(path), PARTIAL_FILE_NAME);
   // An earlier process may have left one behind.

@@ -44,7 +44,9 @@ export function applyToCachedDirectory(connection: Connection, command: FileComm
   updateCachedDirectory(connection, command.deviceId, locateRequest(command).directoryPath, ({ listing }) => {
     if (listing === null) return {};
     const entries = applyCommand(listing.entries, command);
-    return { listing: { ...listing, entries, totalCount: listing.totalCount + entries.length - listing.entries.length } };
+    return {
+      listing: { ...listing, entries, totalCount: listing.totalCount + entries.length - listing.entries.length },
+    };
   });
 }
 

@@ -7,17 +7,22 @@ import * as SecureStore from "expo-secure-store";
 import { PermissionsAndroid, Share } from "react-native";
 import { deviceControlModule } from "../../../modules/device-agent/src/DeviceControlModule.ts";
 import { pushChannelModule } from "../../../modules/device-agent/src/PushChannelModule.ts";
+import { sharedStorageModule } from "../../../modules/device-agent/src/SharedStorageModule.ts";
 import { systemScreensModule } from "../../../modules/device-agent/src/SystemScreensModule.ts";
 import { timerModule } from "../../../modules/device-agent/src/TimerModule.ts";
 import type { Services } from "../Services.ts";
 import { createAndroidClock } from "./androidClock.ts";
 import { androidCryptography } from "./androidCryptography.ts";
 import { createAndroidDeviceControl } from "./androidDeviceControl.ts";
+import { androidFilePicker } from "./androidFilePicker.ts";
+import { androidFileSharing } from "./androidFileSharing.ts";
+import { androidFileTransfer } from "./androidFileTransfer.ts";
 import { androidNetwork } from "./androidNetwork.ts";
 import { androidNotifications } from "./androidNotifications.ts";
 import { createAndroidPermissions } from "./androidPermissions.ts";
 import { type AndroidPushChannel, createAndroidPushChannel } from "./androidPushChannel.ts";
 import { androidScanner } from "./androidScanner.tsx";
+import { createAndroidSharedStorage } from "./androidSharedStorage.ts";
 
 export type AndroidServices = Services & { pushChannel: AndroidPushChannel };
 
@@ -42,6 +47,9 @@ export function createAndroidServices(): AndroidServices {
     cryptography: androidCryptography,
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? "",
     deviceControl,
+    filePicker: androidFilePicker,
+    fileSharing: androidFileSharing,
+    fileTransfer: androidFileTransfer,
     haptics: {
       signalSuccess: () => void performAndroidHapticsAsync(AndroidHaptics.Confirm),
       signalSelection: () => void performAndroidHapticsAsync(AndroidHaptics.Clock_Tick),
@@ -56,6 +64,7 @@ export function createAndroidServices(): AndroidServices {
       setItem: (key, value) => SecureStore.setItemAsync(key, value),
       removeItem: (key) => SecureStore.deleteItemAsync(key),
     },
+    sharedStorage: createAndroidSharedStorage(sharedStorageModule),
     storage: AsyncStorage,
     textSharing: {
       async shareText(text) {

@@ -109,6 +109,12 @@ function EntryMenu({ entry, onChange, actions, disabledReason, onSelect }: Props
     },
   ];
   return (
-    <MenuSheet visible onClose={() => onChange(null)} title={entry.name} subtitle={describeEntry(entry, now)} items={items} />
+    <MenuSheet
+      visible
+      onClose={() => onChange(null)}
+      title={entry.name}
+      subtitle={describeEntry(entry, now)}
+      items={items}
+    />
   );
 }

@@ -41,7 +41,11 @@ export function ConflictSheet({ conflict, remainingCount, onSettle }: Props): Re
       {(existingEntry || localFile) && (
         <Card divided style={{ backgroundColor: theme.background }}>
           {existingEntry && (
-            <ListRow {...getEntryIcon(existingEntry)} title="On the device" description={describeEntry(existingEntry, now)} />
+            <ListRow
+              {...getEntryIcon(existingEntry)}
+              title="On the device"
+              description={describeEntry(existingEntry, now)}
+            />
           )}
           {localFile && (
             <ListRow icon="cellphone" title="From this phone" description={formatByteSize(localFile.sizeBytes)} />

@@ -87,21 +87,45 @@ export function DirectoryPlaceholder(props: PlaceholderProps): ReactNode {
   if (errorCode === "path_not_accessible") {
     const message = "Android keeps other apps’ private files, and anything outside shared storage, out of reach.";
     return (
-      <EmptyState compact icon="folder-lock-outline" tone="neutral" title="Path not accessible" message={message} action={goBackAction} />
+      <EmptyState
+        compact
+        icon="folder-lock-outline"
+        tone="neutral"
+        title="Path not accessible"
+        message={message}
+        action={goBackAction}
+      />
     );
   }
   if (errorCode === "path_not_found") {
     const message = "Someone moved or deleted it on the device.";
     return (
-      <EmptyState compact icon="folder-remove-outline" tone="neutral" title="This folder is gone" message={message} action={goBackAction} />
+      <EmptyState
+        compact
+        icon="folder-remove-outline"
+        tone="neutral"
+        title="This folder is gone"
+        message={message}
+        action={goBackAction}
+      />
     );
   }
   if (problem !== null) {
-    return <ErrorState compact title="Couldn’t open this folder" message={problem} onRetry={refresh} isRetrying={isRequesting} />;
+    return (
+      <ErrorState
+        compact
+        title="Couldn’t open this folder"
+        message={problem}
+        onRetry={refresh}
+        isRetrying={isRequesting}
+      />
+    );
   }
   if (isWaiting) {
     const message = "This folder hasn’t been opened before. It appears here as soon as the device connects.";
-    return <EmptyState compact icon="clock-outline" tone="warning" title={`Waiting for ${deviceName}`} message={message} />;
+    return (
+      <EmptyState compact icon="clock-outline" tone="warning" title={`Waiting for ${deviceName}`} message={message} />
+    );
   }
   return <SkeletonRows rowCount={6} label="Loading folder" />;
 }

@@ -36,7 +36,12 @@ export function DownloadedCopy({ command }: { command: CommandOfType<"download">
   const availability = joinDetails(formatByteSize(sizeBytes), `available for ${formatTimeLeft(expiresAt, now)}`);
   return (
     <>
-      <Button icon="download-outline" label="Open download" onPress={() => runner.follow(command)} disabled={isOffline} />
+      <Button
+        icon="download-outline"
+        label="Open download"
+        onPress={() => runner.follow(command)}
+        disabled={isOffline}
+      />
       <AppText variant="secondary" centered>
         {isOffline ? OFFLINE_REASON : availability}
       </AppText>

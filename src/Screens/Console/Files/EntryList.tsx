@@ -45,7 +45,11 @@ export function EntryList(props: Props): ReactNode {
 
   if (rows.length === 0) {
     return (
-      <ScrollView refreshControl={refreshControl} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, styles.placeholder]}>
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, styles.placeholder]}
+      >
         {placeholder}
         {summary}
       </ScrollView>

@@ -29,8 +29,20 @@ export function FilesFooter(props: Props): ReactNode {
       )}
       {selection.length === 0 ? (
         <ButtonRow>
-          <Button variant="tonal" icon="folder-plus-outline" label="New folder" onPress={props.onNewFolder} disabled={isDisabled} />
-          <Button icon="upload" label="Upload" onPress={props.onUpload} pending={props.isPicking} disabled={isDisabled} />
+          <Button
+            variant="tonal"
+            icon="folder-plus-outline"
+            label="New folder"
+            onPress={props.onNewFolder}
+            disabled={isDisabled}
+          />
+          <Button
+            icon="upload"
+            label="Upload"
+            onPress={props.onUpload}
+            pending={props.isPicking}
+            disabled={isDisabled}
+          />
         </ButtonRow>
       ) : (
         <ButtonRow>
@@ -41,7 +53,13 @@ export function FilesFooter(props: Props): ReactNode {
             onPress={() => props.onDownload(files)}
             disabled={isDisabled || files.length === 0}
           />
-          <Button variant="destructive" icon="trash-can-outline" label="Delete" onPress={props.onDelete} disabled={isDisabled} />
+          <Button
+            variant="destructive"
+            icon="trash-can-outline"
+            label="Delete"
+            onPress={props.onDelete}
+            disabled={isDisabled}
+          />
         </ButtonRow>
       )}
     </>

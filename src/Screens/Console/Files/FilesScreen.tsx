@@ -14,7 +14,13 @@ import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
 import { useNow } from "../../../Components/useNow.ts";
 import { findUnavailableReason, OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { filterEntries, sortEntries, type FileEntry, type SortOrder } from "../../../Model/fileListing.ts";
-import { createRows, isTransfer, locateRequest, type FileOperation, type FileRow } from "../../../Model/fileOperation.ts";
+import {
+  createRows,
+  isTransfer,
+  locateRequest,
+  type FileOperation,
+  type FileRow,
+} from "../../../Model/fileOperation.ts";
 import { formatNumber, joinDetails } from "../../../Model/formatText.ts";
 import { formatRelativeTime } from "../../../Model/formatTime.ts";
 import { joinPath, ROOT_PATH } from "../../../Model/storagePath.ts";
@@ -47,7 +53,9 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
   useOpenFileCommands(deviceId);
   const changes = useFileOperations(
     (operation) =>
-      operation.deviceId === deviceId && !isTransfer(operation) && locateRequest(operation.request).directoryPath === path,
+      operation.deviceId === deviceId &&
+      !isTransfer(operation) &&
+      locateRequest(operation.request).directoryPath === path,
   );
   const listing = directory.data?.listing ?? null;
   const entries = listing?.entries ?? NO_ENTRIES;
@@ -121,7 +129,12 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
       <Breadcrumb path={path} onOpen={browser.openDirectory} />
       {filterText !== null && (
         <View style={styles.filter}>
-          <SearchBar placeholder="Filter this folder" value={filterText} onChangeText={browser.setFilterText} autoFocus />
+          <SearchBar
+            placeholder="Filter this folder"
+            value={filterText}
+            onChangeText={browser.setFilterText}
+            autoFocus
+          />
         </View>
       )}
       <DirectoryNotice {...stateProps} />
@@ -160,7 +173,11 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
         />
       )}
       {conflict && (
-        <ConflictSheet conflict={conflict} remainingCount={actions.conflicts.length - 1} onSettle={actions.settleConflicts} />
+        <ConflictSheet
+          conflict={conflict}
+          remainingCount={actions.conflicts.length - 1}
+          onSettle={actions.settleConflicts}
+        />
       )}
     </Screen>
   );
@@ -169,7 +186,10 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
 /** Memoized in two steps, so that typing a filter does not sort a large directory again. */
 function useRows(entries: FileEntry[], sortOrder: SortOrder, filterText: string, changes: FileOperation[]): FileRow[] {
   const sortedEntries = useMemo(() => sortEntries(entries, sortOrder), [entries, sortOrder]);
-  return useMemo(() => createRows(filterEntries(sortedEntries, filterText), changes), [sortedEntries, filterText, changes]);
+  return useMemo(
+    () => createRows(filterEntries(sortedEntries, filterText), changes),
+    [sortedEntries, filterText, changes],
+  );
 }
 
 const styles = StyleSheet.create({

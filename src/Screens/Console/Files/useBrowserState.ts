@@ -33,7 +33,8 @@ export function useBrowserState(): BrowserState & BrowserControls {
     openDirectory: (path) => setState(createState(path)),
     goUp: () => setState(({ path }) => createState(getParentPath(path), getBaseName(path))),
     setFilterText: (filterText) => setState((previous) => ({ ...previous, filterText, previousName: null })),
-    select: (entries) => setState((previous) => ({ ...previous, selectedNames: new Set(entries.map(({ name }) => name)) })),
+    select: (entries) =>
+      setState((previous) => ({ ...previous, selectedNames: new Set(entries.map(({ name }) => name)) })),
     toggleSelection({ name }) {
       haptics.signalSelection();
       setState((previous) => {

@@ -22,7 +22,8 @@ export function useDownloadHandover(): DownloadHandover {
     onError: () => toast.showError("Couldn’t open the share sheet. Try Save instead."),
   });
   const saving = useMutation({
-    mutationFn: (downloads: FileOperation[]) => fileSharing.saveFiles(downloads.flatMap(({ localFile }) => localFile ?? [])),
+    mutationFn: (downloads: FileOperation[]) =>
+      fileSharing.saveFiles(downloads.flatMap(({ localFile }) => localFile ?? [])),
     onSuccess(isSaved, downloads) {
       if (!isSaved) return;
       for (const download of downloads) runner.dismiss(download);

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { KnownDevice } from "../../../../Api/devices.ts";
+import { FilesTile } from "../../Files/FilesTile.tsx";
 import { ActionGrid } from "./ActionGrid.tsx";
 import { InstantActionTile } from "./InstantActionTile.tsx";
 import { RebootTile } from "./RebootTile.tsx";
@@ -11,6 +12,7 @@ export function DeviceActions({ device }: { device: KnownDevice }): ReactNode {
       <InstantActionTile device={device} type="lock" />
       <InstantActionTile device={device} type="ring" />
       <RebootTile device={device} />
+      <FilesTile device={device} />
     </ActionGrid>
   );
 }

@@ -20,6 +20,7 @@ import {
 import { COMMAND_TYPES, getCommandSender, getCommandTitle } from "../../../../Model/commandText.ts";
 import { createRepeatRequest } from "../../../../Model/commandRepeat.ts";
 import { joinDetails } from "../../../../Model/formatText.ts";
+import { DownloadedCopy } from "../../Files/DownloadedCopy.tsx";
 import { useUnavailableReason } from "../Actions/useUnavailableReason.ts";
 import { WipeSheet } from "../Actions/WipeSheet.tsx";
 import { CommandTimeline } from "./CommandTimeline.tsx";
@@ -71,6 +72,7 @@ export function CommandSheet({ device, command, ownEmail, onClose }: Props): Rea
       {command.errorCode === "platform_error" && command.error ? (
         <AppText variant="secondary" selectable>{`The device reported: ${command.error}`}</AppText>
       ) : null}
+      {command.type === "download" && <DownloadedCopy command={command} />}
       {error && <Notice tone="error" message={describeError(error)} />}
       {canCancelCommand(command) && (
         <SheetAction

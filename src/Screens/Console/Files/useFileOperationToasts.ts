@@ -6,7 +6,7 @@ import { isInProgress } from "../../../Model/fileOperation.ts";
 import { describeFailure, describeSuccess } from "../../../Model/fileOperationText.ts";
 
 /** Announces outcomes on whichever screen is open. Operations of one type that overlap share one toast. */
-export function FileOperationToasts(): null {
+export function useFileOperationToasts(): void {
   const runner = useFileOperationRunner();
   const toast = useToast();
   const unannouncedOutcomes = useRef<OperationOutcome[]>([]);
@@ -20,12 +20,13 @@ export function FileOperationToasts(): null {
     if (!isLast) return;
 
     const listRequests = (state: OperationOutcome["state"]) =>
-      outcomes.filter((other) => other.state === state && other.operation.request.type === type).map(({ operation }) => operation.request);
+      outcomes
+        .filter((other) => other.state === state && other.operation.request.type === type)
+        .map(({ operation }) => operation.request);
     const failureMessage = describeFailure(listRequests("failed"));
     const successMessage = describeSuccess(listRequests("succeeded"));
     if (failureMessage !== null) toast.showError(failureMessage);
     else if (successMessage !== null) toast.showSuccess(successMessage);
   });
   useEffect(() => runner.onOutcome((outcome) => announceOutcome(outcome)), [runner]);
-  return null;
 }

@@ -6,6 +6,7 @@ import { Preview } from "./Preview/Preview.tsx";
 import type { PreviewControls } from "./Preview/previewControls.ts";
 import { presentQrCode } from "./Preview/scanner.tsx";
 import { startAgentRunner, type AgentRunner } from "./Simulator/agentRunner.ts";
+import { addSampleFiles } from "./Simulator/Files/sampleFiles.ts";
 import { createSimulatedDevice } from "./Simulator/simulatedDevice.ts";
 
 const device = createSimulatedDevice({ storage: host.storage });
@@ -21,6 +22,7 @@ Object.assign(globalThis, { preview });
 
 async function bootDevice(): Promise<AgentRunner> {
   await device.load();
+  if (!device.store.getState().isWiped) addSampleFiles(device.fileTree, Date.now());
   host.watchConnectivity((isOnline) => device.store.setState({ isOnline }));
   return startAgentRunner(device);
 }

@@ -1,5 +1,6 @@
 import path from "node:path";
 import type { RunningServer } from "../../server/src/server.ts";
+import { addSampleFiles } from "../Simulator/Files/sampleFiles.ts";
 import type { AdminClient } from "../Stack/adminClient.ts";
 import { enrollRunningDevice, startDevice, type ManagedDevice } from "../Stack/managedDevice.ts";
 import { DEMO_CONTENT } from "./contentList.ts";
@@ -25,6 +26,8 @@ async function startDemoDevice(admin: AdminClient, name: DemoDeviceName, directo
       return fetch(`${admin.serverUrl}${pathname}${search}`, init);
     },
   });
+  // Simulated storage lasts only as long as the process, so every run starts with the same files.
+  if (!device.store.getState().isWiped) addSampleFiles(device.fileTree, Date.now());
   const id =
     (await storage.getItem(DEVICE_ID_KEY)) ??
     (await enrollRunningDevice(admin, device, await ensureAssignment(admin, group)));

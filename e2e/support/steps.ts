@@ -24,7 +24,7 @@ export async function openDevice(page: Page, deviceName: string): Promise<void> 
 /** Chooses an item in the menu of the screen's header. */
 export async function chooseMenuItem(page: Page, label: string): Promise<void> {
   await getButton(page, "More actions").click();
-  await getButton(page, new RegExp(`^${label}(,|$)`)).click();
+  await page.getByRole("menuitem", { name: new RegExp(`^${label}(,|$)`) }).click();
 }
 
 /** From a fresh install to the screen that asks for the mailed code. */

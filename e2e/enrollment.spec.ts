@@ -1,0 +1,62 @@
+import { randomUUID } from "node:crypto";
+import { encodeEnrollmentQr } from "../src/Model/enrollmentQr.ts";
+import { completePermissionSteps, scanEnrollmentQr } from "./support/agentPhone.ts";
+import { expect, test } from "./support/fixtures.ts";
+import { createTokenThroughScreens, getButton, getDeviceRow, signInThroughScreens } from "./support/steps.ts";
+
+test("acceptance 2: a second phone that scans the token appears as active", async ({
+  consolePage,
+  openPhone,
+  server,
+}) => {
+  const code = (await createTokenThroughScreens(consolePage)).replace(" ", "");
+  const phone = await openPhone();
+
+  await getButton(phone, /^Agent/).click();
+  await scanEnrollmentQr(phone, encodeEnrollmentQr({ serverUrl: server.url, code }));
+  await completePermissionSteps(phone);
+
+  await expect(consolePage.getByText("Pixel 8a is enrolled")).toBeVisible();
+  await getButton(consolePage, "Back").click();
+  await getButton(consolePage, "Back").click();
+  await expect(getDeviceRow(consolePage, "Pixel 8a")).toContainText("Active");
+});
+
+test("acceptance 3: a third phone is refused the same token", async ({ admin, browserLog, openPhone, server }) => {
+  browserLog.allowStatus(400);
+  const { code } = await admin.createEnrollmentToken();
+  const secondPhone = await openPhone();
+  await getButton(secondPhone, /^Agent/).click();
+  await scanEnrollmentQr(secondPhone, encodeEnrollmentQr({ serverUrl: server.url, code }));
+  await expect(getButton(secondPhone, "Grant")).toBeVisible();
+
+  const thirdPhone = await openPhone();
+  await getButton(thirdPhone, /^Agent/).click();
+  await getButton(thirdPhone, "Type the token").click();
+  await thirdPhone.getByRole("textbox", { name: "Token" }).fill(code);
+  await getButton(thirdPhone, "Enroll").click();
+
+  await expect(thirdPhone.getByText("Token invalid or expired")).toBeVisible();
+});
+
+test("a new administrator signs in, enrolls a phone, locks it and sees Succeeded", async ({ openPhone, server }) => {
+  test.slow();
+  const consolePage = await openPhone();
+  await signInThroughScreens(consolePage, server, `it-${randomUUID()}@fieldops.example`);
+  await consolePage.getByRole("textbox", { name: "Organization name" }).fill("Field Ops");
+  await getButton(consolePage, "Create organization").click();
+  const token = await createTokenThroughScreens(consolePage);
+
+  const phone = await openPhone();
+  await getButton(phone, /^Agent/).click();
+  await getButton(phone, "Type the token").click();
+  await phone.getByRole("textbox", { name: "Token" }).fill(token.toLowerCase());
+  await getButton(phone, "Enroll").click();
+  await completePermissionSteps(phone);
+
+  await getButton(consolePage, "Open device").click();
+  await getButton(consolePage, "Lock").click();
+
+  await expect(getButton(consolePage, /^Lock, Succeeded/)).toBeVisible();
+  await expect(getButton(phone, "Unlock")).toBeVisible();
+});

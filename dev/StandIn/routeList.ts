@@ -1,5 +1,6 @@
 import type { Route } from "./route.ts";
 import { accountRoutes } from "./Routes/account.ts";
+import { agentRoutes } from "./Routes/agent.ts";
 import { commandRoutes } from "./Routes/commands.ts";
 import { deviceRoutes } from "./Routes/devices.ts";
 import { enrollmentTokenRoutes } from "./Routes/enrollmentTokens.ts";
@@ -10,6 +11,7 @@ import { policyRoutes } from "./Routes/policies.ts";
 /** The first route that matches a request answers it. */
 export const routes: Route[] = [
   ...accountRoutes,
+  ...agentRoutes,
   ...commandRoutes,
   ...deviceRoutes,
   ...enrollmentTokenRoutes,

@@ -1,9 +1,11 @@
 import type { Command, DeviceDetail, Schemas } from "../../src/Api/types.ts";
 import { ADMIN_EMAIL, ADMIN_ID, createOrganization, createPolicy, DEFAULT_POLICY_ID } from "./fixtures.ts";
+import { createAgentRouteState, type AgentRouteState } from "./Routes/agent.ts";
 
 /** What the stand-in stores. Tests read and change it directly; lists are in the order that the API returns. */
 export type StandInState = {
   account: Schemas["Account"];
+  agent: AgentRouteState;
   commands: Command[];
   devices: DeviceDetail[];
   enrollmentTokens: Schemas["EnrollmentToken"][];
@@ -21,6 +23,7 @@ export function createInitialState(): StandInState {
       email: ADMIN_EMAIL,
       membership: { adminId: ADMIN_ID, role: "owner", organization: createOrganization() },
     },
+    agent: createAgentRouteState(),
     commands: [],
     devices: [],
     enrollmentTokens: [],

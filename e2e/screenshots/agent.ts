@@ -14,6 +14,7 @@ import {
   toggleDeviceSwitches,
 } from "../support/agentPhone.ts";
 import { capture, expect, test } from "../support/fixtures.ts";
+import { getVisibleText } from "../support/steps.ts";
 
 const LONG_ORGANIZATION_NAME = "Northern Distribution and Cold Storage Cooperative, Region 4";
 const STRICT_SETTINGS = `name = 'Warehouse handhelds and vehicle terminals, night shift rules', passcode_min_length = 8,
@@ -25,7 +26,7 @@ async function updatePolicy(server: TestServer, admin: AdminClient, assignments:
 }
 
 async function captureWithText(page: Page, name: string, text: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await expect(getVisibleText(page, text).first()).toBeVisible();
   await capture(page, name);
 }
 

@@ -2,6 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import type { PreviewControls } from "../../dev/Preview/previewControls.ts";
 import type { AdminClient } from "../../dev/Stack/adminClient.ts";
 import { encodeEnrollmentQr } from "../../src/Model/enrollmentQr.ts";
+import { getButton } from "./steps.ts";
 
 /** The preview defines it in the page, where the callbacks of `page.evaluate` run. */
 declare const preview: PreviewControls;
@@ -15,7 +16,7 @@ export const PERMISSION_TITLES = [
 ];
 
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).click();
+  await getButton(page, name).click();
 }
 
 export async function expectHeading(page: Page, name: string): Promise<void> {

@@ -94,6 +94,7 @@ test("managed home", async ({ openPhone, admin, server, browserLog }) => {
   await captureWithText(page, "ringing", "This device is ringing");
   await pressButton(page, "Stop ringing");
   await captureWithText(page, "home", "Device was made to ring");
+  await admin.sendCommand(deviceId, { type: "reboot", payload: {} });
   await pressButton(page, "All actions");
   await captureWithText(page, "actions", "Device was enrolled");
   await pressButton(page, "Back");

@@ -39,7 +39,7 @@ export function HomeScreen({ navigation }: AgentScreenProps<"Home">): ReactNode 
         violations={isCredentialRejected || lastSyncAt === null ? null : violations}
         lastSyncAt={lastSyncAt}
       />
-      <DeviceIssues onGrant={(permission) => navigation.navigate("Grant", { permission })} />
+      {!isCredentialRejected && <DeviceIssues onGrant={(permission) => navigation.navigate("Grant", { permission })} />}
       <Card divided>
         <PolicyRow onPress={() => navigation.navigate("Policy")} />
         {!capabilities.includes("deviceOwner") && <PartialManagementRow />}

@@ -13,7 +13,7 @@ export function PermissionNotice({ permission, isRequired, onGrant }: Props): Re
       tone={isRequired ? "error" : "warning"}
       icon={missingIcon}
       title={missingTitle}
-      message={isRequired ? `${missingReason} The policy requires it.` : missingReason}
+      message={isRequired ? "The policy requires it." : missingReason}
       action={{ label: "Grant", accessibilityLabel: `Grant ${CAPABILITIES[permission].label}`, onPress: onGrant }}
     />
   );

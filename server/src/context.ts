@@ -1,5 +1,6 @@
 import type { Transporter } from "nodemailer";
 import type { Logger } from "pino";
+import type { FleetOperations } from "./agent/fleetOperations.ts";
 import type { RateLimits } from "./auth/rateLimits.ts";
 import type { Config } from "./config.ts";
 import type { Database } from "./database/connection.ts";
@@ -18,6 +19,7 @@ export type Context = {
   /** Two pools, so that a fleet checking in at once cannot make an administrator wait for a connection. */
   adminDatabase: Database;
   agentDatabase: Database;
+  fleetOperations: FleetOperations;
   mailer: Transporter;
   rateLimits: RateLimits;
   eventBus: EventBus;

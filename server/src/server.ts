@@ -5,11 +5,13 @@ import https from "node:https";
 import type { AddressInfo } from "node:net";
 import { createTransport } from "nodemailer";
 import { pino, type Logger } from "pino";
+import { createFleetOperations } from "./agent/fleetOperations.ts";
 import { createRateLimits } from "./auth/rateLimits.ts";
 import type { Config } from "./config.ts";
 import type { Clock, Context } from "./context.ts";
 import { createDatabase, createPool } from "./database/connection.ts";
 import { applyMigrations } from "./database/migrations.ts";
+import { createScope } from "./database/scope.ts";
 import { createAgentStreams } from "./events/agentStreams.ts";
 import { createConsoleStreams } from "./events/consoleStreams.ts";
 import { connectEventBus } from "./events/eventBus.ts";
@@ -34,6 +36,7 @@ export type RunningServer = { url: string; context: Context; httpServer: http.Se
 async function createContext(config: Config, clock: Clock, logger: Logger): Promise<Context> {
   const adminPool = createPool(config.DATABASE_URL, logger);
   const agentPool = createPool(config.DATABASE_URL, logger);
+  const agentDatabase = createDatabase(agentPool);
   const eventBus = await connectEventBus(config.DATABASE_URL, logger);
   const eventStreams = createEventStreams(eventBus);
   return {
@@ -41,7 +44,8 @@ async function createContext(config: Config, clock: Clock, logger: Logger): Prom
     clock,
     logger,
     adminDatabase: createDatabase(adminPool),
-    agentDatabase: createDatabase(agentPool),
+    agentDatabase,
+    fleetOperations: createFleetOperations(() => createScope({ clock, eventBus }, agentDatabase)),
     mailer: createTransport(
       {
         url: config.SMTP_URL,

@@ -1,90 +1,68 @@
-import { isDeepStrictEqual } from "node:util";
-import { recordAudit } from "../audit/record.ts";
 import { deliverCommands } from "../commands/delivery.ts";
+import type { AgentCommand } from "../commands/schemas.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
-import type { Violation } from "../devices/capabilities.ts";
 import type { DeviceRow } from "../devices/queries.ts";
-import { getOfflineThreshold } from "../devices/status.ts";
 import { restoreSupersededDevice } from "../enrollment/supersession.ts";
+import { Problem } from "../http/problem.ts";
 import { findViolations, isPolicyApplied } from "../policies/compliance.ts";
 import type { PolicyRow } from "../policies/queries.ts";
 import { isPolicyRetryDue, queuePolicy } from "../policies/rollout.ts";
+import { storeDeviceStates, type StateChange } from "./deviceState.ts";
 import type { CheckInRequest, CheckInResponse } from "./schemas.ts";
 
-/** Consoles are told at once when one of these changes. Battery and last-seen time wait for their next refresh. */
-const ANNOUNCED_FIELDS = [
-  "violations",
-  "capabilities",
-  "appliedPolicyId",
-  "appliedPolicyVersion",
-  "passcodeStatus",
-  "kioskActive",
-  "activeGeofenceId",
-  "osVersion",
-  "patchDate",
-] as const;
+export type CheckInInput = { device: DeviceRow; report: CheckInRequest };
 
-type DeviceState = CheckInRequest & { violations: Violation[]; lastSeenAt: Date };
+type Evaluation = StateChange & { policy: PolicyRow & { organizationName: string } };
 
-/** Every device is briefly out of date in every rollout, and `applyPolicy` is audited by itself. */
-function listAuditedViolations(violations: Violation[]): Violation[] {
-  return violations.filter((violation) => violation !== "policy");
-}
-
-async function storeState(scope: Scope, device: DeviceRow, state: DeviceState): Promise<void> {
-  const { id: deviceId, orgId } = device;
-  const updateDevice = ({ database }: Scope): Promise<unknown> =>
-    database.updateTable("devices").set(state).where("id", "=", deviceId).execute();
-
-  const violations = listAuditedViolations(state.violations);
-  if (isDeepStrictEqual(violations, listAuditedViolations(device.violations))) {
-    await updateDevice(scope);
-  } else {
-    await runTransaction(scope, async (transaction) => {
-      await updateDevice(transaction);
-      const action = violations.length === 0 ? "compliance.met" : "compliance.violated";
-      await recordAudit(transaction, { orgId, actor: "system", action, deviceId, detail: violations.join(",") });
-    });
-  }
-
-  const wasActive = device.lastSeenAt !== null && device.lastSeenAt >= getOfflineThreshold(scope.now);
-  if (!wasActive || ANNOUNCED_FIELDS.some((field) => !isDeepStrictEqual(device[field], state[field]))) {
-    scope.publish({ kind: "change", orgId, topic: "devices", deviceId });
-    // Rollout counts derive from the same fields.
-    scope.publish({ kind: "change", orgId, topic: "policies" });
-  }
-}
-
-function getAssignedPolicy({ database }: Scope, device: DeviceRow): Promise<PolicyRow & { organizationName: string }> {
-  return database
+async function evaluateReports({ database, now }: Scope, inputs: CheckInInput[]): Promise<Evaluation[]> {
+  const policies = await database
     .selectFrom("policies")
     .innerJoin("organizations", "organizations.id", "policies.orgId")
     .selectAll("policies")
     .select("organizations.name as organizationName")
-    .where("policies.id", "=", device.policyId)
-    .executeTakeFirstOrThrow();
+    .where("policies.id", "in", [...new Set(inputs.map(({ device }) => device.policyId))])
+    .execute();
+  return inputs.map(({ device, report }) => {
+    const policy = policies.find(({ id }) => id === device.policyId);
+    if (!policy) throw new Problem("conflict");
+    return { device, policy, state: { ...report, violations: findViolations(policy, report, now) } };
+  });
 }
 
-export async function checkIn(scope: Scope, device: DeviceRow, report: CheckInRequest): Promise<CheckInResponse> {
-  if (device.supersededAt) await restoreSupersededDevice(scope, device);
-  const policy = await getAssignedPolicy(scope, device);
-  const violations = findViolations(policy, report, scope.now);
-  await storeState(scope, device, { ...report, violations, lastSeenAt: scope.now });
-
-  let commands = await deliverCommands(scope, device);
+/** Adds `applyPolicy` for a device that is out of date and has none open, so that it converges after a failure or expiry. */
+async function addPolicyIfDue(
+  scope: Scope,
+  { device, policy, state }: Evaluation,
+  commands: AgentCommand[],
+): Promise<AgentCommand[]> {
   const needsPolicy =
     device.managementState === "enrolled" &&
-    !isPolicyApplied(policy, report) &&
+    !isPolicyApplied(policy, state) &&
     !commands.some(({ type }) => type === "applyPolicy" || type === "wipe");
-  if (needsPolicy && (await isPolicyRetryDue(scope, policy, device.id))) {
-    await runTransaction(scope, (transaction) => queuePolicy(transaction, policy, null, [device.id]));
-    commands = await deliverCommands(scope, device);
+  if (!needsPolicy || !(await isPolicyRetryDue(scope, policy, device.id))) return commands;
+  await runTransaction(scope, (transaction) => queuePolicy(transaction, policy, null, [device.id]));
+  return (await deliverCommands(scope, [device.id])).get(device.id) ?? [];
+}
+
+/** Returns a response per input. The number of statements does not grow with the number of routine check-ins. */
+export async function checkInDevices(scope: Scope, inputs: CheckInInput[]): Promise<CheckInResponse[]> {
+  for (const { device } of inputs) {
+    if (device.supersededAt) await restoreSupersededDevice(scope, device);
   }
-  return {
-    commands,
-    deviceName: device.name,
-    organizationName: policy.organizationName,
-    assignedPolicy: policy,
-    violations,
-  };
+  const evaluations = await evaluateReports(scope, inputs);
+  await storeDeviceStates(scope, evaluations);
+  const commandsByDevice = await deliverCommands(
+    scope,
+    inputs.map(({ device }) => device.id),
+  );
+
+  return Promise.all(
+    evaluations.map(async (evaluation) => ({
+      commands: await addPolicyIfDue(scope, evaluation, commandsByDevice.get(evaluation.device.id) ?? []),
+      deviceName: evaluation.device.name,
+      organizationName: evaluation.policy.organizationName,
+      assignedPolicy: evaluation.policy,
+      violations: evaluation.state.violations,
+    })),
+  );
 }

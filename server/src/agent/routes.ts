@@ -1,8 +1,6 @@
-import { reportCommandState } from "../commands/reporting.ts";
 import { commandAcknowledgementSchema, commandReportSchema } from "../commands/schemas.ts";
 import { defineRoute } from "../http/route.ts";
 import { idParamsSchema } from "../http/validation.ts";
-import { checkIn } from "./checkIn.ts";
 import { checkInRequestSchema, checkInResponseSchema } from "./schemas.ts";
 
 /** The largest result is a directory listing. */
@@ -16,7 +14,7 @@ const postCheckIn = defineRoute({
   access: "device",
   body: checkInRequestSchema,
   result: checkInResponseSchema,
-  handle: ({ scope, device, body }) => checkIn(scope, device, body),
+  handle: ({ context, device, body }) => context.fleetOperations.checkIn({ device, report: body }),
 });
 
 const postCommandState = defineRoute({
@@ -29,7 +27,8 @@ const postCommandState = defineRoute({
   body: commandReportSchema,
   maxBodyBytes: MAX_REPORT_BYTES,
   result: commandAcknowledgementSchema,
-  handle: ({ scope, device, params, body }) => reportCommandState(scope, device.id, params.id, body),
+  handle: ({ context, device, params, body }) =>
+    context.fleetOperations.reportCommandState({ deviceId: device.id, commandId: params.id, report: body }),
 });
 
 export const agentRoutes = [postCheckIn, postCommandState];

@@ -1,4 +1,5 @@
 import { authenticateDevice } from "../agent/authentication.ts";
+import type { Context } from "../context.ts";
 import type { Scope } from "../database/scope.ts";
 import type { DeviceRow } from "../devices/queries.ts";
 import { Problem } from "../http/problem.ts";
@@ -19,11 +20,16 @@ export type Access = keyof Principals;
 
 export type Principal<RouteAccess extends Access> = Principals[RouteAccess];
 
-export async function authenticate(scope: Scope, access: Access, authorization = ""): Promise<Principal<Access>> {
+export async function authenticate(
+  context: Context,
+  scope: Scope,
+  access: Access,
+  authorization = "",
+): Promise<Principal<Access>> {
   if (access === "public") return {};
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
   if (!token) throw new Problem("unauthorized");
-  if (access === "device") return { device: await authenticateDevice(scope, token) };
+  if (access === "device") return { device: await authenticateDevice(context, scope, token) };
 
   const user = await authenticateUser(scope, token);
   if (access === "user") return { user };

@@ -29,7 +29,8 @@ export type CommandDefinition<Request = object, Payload = object, AgentPayload =
   isInterruptible?: boolean;
   /** Runs with the device locked and may throw a `Problem`. By default the request becomes the payload. */
   prepare?(transaction: Scope, context: CommandRequestContext<Request>): Promise<CommandContent<Payload>>;
-  createAgentPayload?(scope: Scope, device: DeviceRow, payload: Payload): Promise<AgentPayload>;
+  /** Devices of one organization with equal stored payloads can share the result. */
+  createAgentPayload?(scope: Scope, command: { orgId: string }, payload: Payload): Promise<AgentPayload>;
   /** Replaces the subject on success, when the outcome can differ from the request. */
   describeOutcome?(payload: Payload, result: Result): string;
   /** Runs in the transaction that stores a state reported by the agent. */

@@ -1,5 +1,5 @@
+import { sql } from "kysely";
 import type { Scope } from "../database/scope.ts";
-import type { DeviceRow } from "../devices/queries.ts";
 import { publishCommandChanges, SUMMARY_COLUMNS } from "./announcements.ts";
 import { getCommandDefinition } from "./registry.ts";
 import type { AgentCommand } from "./schemas.ts";
@@ -9,19 +9,19 @@ async function markDelivered(scope: Scope, commandIds: string[]): Promise<void> 
   const commands = await scope.database
     .updateTable("commands")
     .set({ state: "delivered", deliveredAt: scope.now, updatedAt: scope.now })
-    .where("id", "in", commandIds)
+    .where(sql<boolean>`id = ANY(${commandIds})`)
     .where("state", "=", "queued")
     .returning(SUMMARY_COLUMNS)
     .execute();
   publishCommandChanges(scope, commands);
 }
 
-/** Returns every open command in creation order, delivered before or not, so that a lost response loses nothing. */
-export async function deliverCommands(scope: Scope, device: DeviceRow): Promise<AgentCommand[]> {
+/** Returns each device's open commands in creation order, delivered before or not, so a lost response loses nothing. */
+export async function deliverCommands(scope: Scope, deviceIds: string[]): Promise<Map<string, AgentCommand[]>> {
   const commands = await scope.database
     .selectFrom("commands")
-    .select(["id", "type", "payload", "state", "cancelRequested"])
-    .where("deviceId", "=", device.id)
+    .select(["id", "orgId", "deviceId", "type", "payload", "state", "cancelRequested"])
+    .where(sql<boolean>`device_id = ANY(${deviceIds})`)
     .where("finishedAt", "is", null)
     .where("expiresAt", ">", scope.now)
     .orderBy("sequence")
@@ -31,11 +31,22 @@ export async function deliverCommands(scope: Scope, device: DeviceRow): Promise<
     commands.filter(({ state }) => state === "queued").map(({ id }) => id),
   );
 
-  const agentCommands: AgentCommand[] = [];
+  // In a rollout every device has the same command, whose payload is then built once.
+  const agentPayloads = new Map<string, object>();
+  const agentCommands = [];
   for (const command of commands) {
-    const payload = await getCommandDefinition(command.type).createAgentPayload?.(scope, device, command.payload);
-    const state = command.state === "queued" ? "delivered" : command.state;
-    agentCommands.push({ ...command, state, payload: payload ?? command.payload });
+    const { orgId, type, payload, state } = command;
+    const key = JSON.stringify([orgId, type, payload]);
+    const agentPayload =
+      agentPayloads.get(key) ??
+      (await getCommandDefinition(type).createAgentPayload?.(scope, { orgId }, payload)) ??
+      payload;
+    agentPayloads.set(key, agentPayload);
+    agentCommands.push({
+      ...command,
+      state: state === "queued" ? ("delivered" as const) : state,
+      payload: agentPayload,
+    });
   }
-  return agentCommands;
+  return Map.groupBy(agentCommands, ({ deviceId }) => deviceId);
 }

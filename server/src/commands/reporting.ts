@@ -1,7 +1,7 @@
-import type { Updateable } from "kysely";
-import type { Commands, CommandState } from "../database/generatedTypes.ts";
+import { sql } from "kysely";
 import { runTransaction, type Scope } from "../database/scope.ts";
-import { createNotFoundProblem } from "../http/problem.ts";
+import { updateRows } from "../database/updateRows.ts";
+import { Problem } from "../http/problem.ts";
 import { parseInput } from "../http/validation.ts";
 import { auditCommands, publishCommandChanges } from "./announcements.ts";
 import type { CommandRow } from "./queries.ts";
@@ -9,65 +9,77 @@ import { getCommandDefinition } from "./registry.ts";
 import type { CommandReport } from "./schemas.ts";
 import { getNextState } from "./transitions.ts";
 
-function createUpdate(
-  command: CommandRow,
-  state: CommandState,
-  report: CommandReport,
-  now: Date,
-): Updateable<Commands> {
-  const timestamps = { deliveredAt: command.deliveredAt ?? now, updatedAt: now };
-  if (state === "running") {
-    return { state, ...timestamps, startedAt: command.startedAt ?? now, progress: report.progress ?? null };
-  }
-  const finished = { state, ...timestamps, finishedAt: now, progress: null, result: null };
-  if (state === "failed") return { ...finished, error: report.error, errorCode: report.errorCode };
+export type ReportInput = { deviceId: string; commandId: string; report: CommandReport };
+
+/** Returns the command after `report`, or `command` itself if the report changes nothing. */
+function applyReport(command: CommandRow, report: CommandReport, now: Date): CommandRow {
+  const state = getNextState(command, report.state, now);
+  const isProgressReport = state === "running" && report.progress !== undefined;
+  if (state === command.state && !isProgressReport) return command;
+
+  const reported = { ...command, state, deliveredAt: command.deliveredAt ?? now, updatedAt: now };
+  if (state === "running")
+    return { ...reported, startedAt: command.startedAt ?? now, progress: report.progress ?? null };
+  const finished = { ...reported, finishedAt: now, progress: null, result: null };
+  if (state === "failed") return { ...finished, error: report.error ?? null, errorCode: report.errorCode ?? null };
   if (state !== "succeeded") return finished;
   const definition = getCommandDefinition(command.type);
   const result = parseInput(definition.resultSchema, report.result ?? {}, "result");
-  return { ...finished, result, subject: definition.describeOutcome?.(command.payload, result) };
+  return { ...finished, result, subject: definition.describeOutcome?.(command.payload, result) ?? command.subject };
 }
 
-async function auditNewState(transaction: Scope, command: CommandRow): Promise<void> {
-  const { type, state } = command;
-  // The start of a wipe may be the last thing that the device ever reports.
-  if (state === "running" && type === "wipe") await auditCommands(transaction, "command.started", [command]);
-  if (state === "expired") await auditCommands(transaction, "command.expired", [command], "system");
-  if (state === "succeeded" || state === "failed" || state === "cancelled") {
-    await auditCommands(transaction, `command.${state}`, [command]);
+function storeCommands(transaction: Scope, commands: CommandRow[]): Promise<void> {
+  const rows = commands.map((command) => {
+    const { id, state, subject, progress, result, error, errorCode, updatedAt, deliveredAt, startedAt, finishedAt } =
+      command;
+    return { id, state, subject, progress, result, error, errorCode, updatedAt, deliveredAt, startedAt, finishedAt };
+  });
+  return updateRows(transaction, "commands", rows);
+}
+
+async function auditTransitions(transaction: Scope, commands: CommandRow[]): Promise<void> {
+  for (const [state, group] of Map.groupBy(commands, (command) => command.state)) {
+    // The start of a wipe may be the last thing that the device ever reports.
+    if (state === "running")
+      await auditCommands(
+        transaction,
+        "command.started",
+        group.filter(({ type }) => type === "wipe"),
+      );
+    if (state === "expired") await auditCommands(transaction, "command.expired", group, "system");
+    if (state === "succeeded" || state === "failed" || state === "cancelled") {
+      await auditCommands(transaction, `command.${state}`, group);
+    }
   }
 }
 
-/** Applies the agent's report and returns the command as stored. */
-export function reportCommandState(
-  scope: Scope,
-  deviceId: string,
-  commandId: string,
-  report: CommandReport,
-): Promise<CommandRow> {
+/** Applies the agents' reports in order, in one transaction, and returns each report's command as stored. */
+export function reportCommandStates(scope: Scope, inputs: ReportInput[]): Promise<CommandRow[]> {
   return runTransaction(scope, async (transaction) => {
-    const { database, now } = transaction;
-    const previous = await database
+    const rows = await transaction.database
       .selectFrom("commands")
       .selectAll()
-      .where("id", "=", commandId)
-      .where("deviceId", "=", deviceId)
+      .where(sql<boolean>`id = ANY(${inputs.map(({ commandId }) => commandId)})`)
       .forUpdate()
-      .executeTakeFirstOrThrow(createNotFoundProblem);
-    const state = getNextState(previous, report.state, now);
-    const isProgressReport = state === "running" && report.progress !== undefined;
-    if (state === previous.state && !isProgressReport) return previous;
+      .execute();
+    const commands = new Map(rows.map((row) => [row.id, row]));
+    const changedCommands = new Map<string, CommandRow>();
+    const transitions: CommandRow[] = [];
 
-    const command = await database
-      .updateTable("commands")
-      .set(createUpdate(previous, state, report, now))
-      .where("id", "=", commandId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    if (state !== previous.state) {
-      await auditNewState(transaction, command);
-      await getCommandDefinition(command.type).onStateReported?.(transaction, command);
-    }
-    publishCommandChanges(transaction, [command]);
-    return command;
+    const outputs = inputs.map(({ deviceId, commandId, report }) => {
+      const previous = commands.get(commandId.toLowerCase());
+      if (previous?.deviceId !== deviceId) throw new Problem("not_found");
+      const command = applyReport(previous, report, transaction.now);
+      commands.set(command.id, command);
+      if (command !== previous) changedCommands.set(command.id, command);
+      if (command.state !== previous.state) transitions.push(command);
+      return command;
+    });
+
+    await storeCommands(transaction, [...changedCommands.values()]);
+    await auditTransitions(transaction, transitions);
+    for (const command of transitions) await getCommandDefinition(command.type).onStateReported?.(transaction, command);
+    publishCommandChanges(transaction, [...changedCommands.values()]);
+    return outputs;
   });
 }

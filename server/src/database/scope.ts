@@ -14,7 +14,7 @@ export type Scope = {
   publish(message: BusMessage): void;
 };
 
-export function createScope(context: Context, database: Database): Scope {
+export function createScope(context: Pick<Context, "clock" | "eventBus">, database: Database): Scope {
   return { database, now: context.clock.now(), publish: context.eventBus.publish };
 }
 

@@ -26,7 +26,7 @@ function createHandler(context: Context, route: Route): RequestHandler {
   return async (request, response) => {
     const scope = createScope(context, database);
     // Authentication comes first, so that a stranger cannot make the server parse a large body.
-    const principal = await authenticate(scope, route.access, request.headers.authorization);
+    const principal = await authenticate(context, scope, route.access, request.headers.authorization);
     if (route.body) await readJsonBody(request, response);
     const result = await route.handle({
       ...principal,

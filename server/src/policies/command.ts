@@ -17,8 +17,8 @@ export const applyPolicyCommand = defineCommand({
     await supersedePolicyCommands(transaction, [device.id]);
     return { subject: describePolicyVersion(policy), payload: { policyId: policy.id, version: policy.version } };
   },
-  async createAgentPayload(scope, device) {
-    const policy = await getPolicy(scope, device.orgId, device.policyId);
+  async createAgentPayload(scope, { orgId }, { policyId }) {
+    const policy = await getPolicy(scope, orgId, policyId);
     return { policy: { ...policy, geofences: await listAgentGeofences(scope, policy) } };
   },
   async onStateReported(transaction, { orgId, state }) {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
+import { closeCommands } from "../commands/closing.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { isManagedExpression } from "../devices/status.ts";
 import { listGeofenceIdsWithAlternate } from "../geofences/policyLinks.ts";
@@ -64,6 +65,9 @@ export function deletePolicy(scope: Scope, admin: Admin, policyId: string): Prom
       .set({ policyId: await findOldestOtherPolicyId(transaction, policy) })
       .where("policyId", "=", policyId)
       .execute();
+    await closeCommands(transaction, "cancelled", null, (where) =>
+      where("type", "=", "applyPolicy").and("payload", "@>", { policyId: policy.id }),
+    );
     await database.deleteFrom("policies").where("id", "=", policyId).execute();
     await recordAudit(transaction, { orgId, actor: admin, action: "policy.deleted", detail: policy.name });
     transaction.publish({ kind: "change", orgId, topic: "policies" });

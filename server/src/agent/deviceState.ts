@@ -1,0 +1,63 @@
+import { isDeepStrictEqual } from "node:util";
+import { recordAudit, type AuditInput } from "../audit/record.ts";
+import { runTransaction, type Scope } from "../database/scope.ts";
+import { updateRows } from "../database/updateRows.ts";
+import type { Violation } from "../devices/capabilities.ts";
+import type { DeviceRow } from "../devices/queries.ts";
+import { getOfflineThreshold } from "../devices/status.ts";
+import type { CheckInRequest } from "./schemas.ts";
+
+/** Consoles are told at once when one of these changes. Battery and last-seen time wait for their next refresh. */
+const ANNOUNCED_FIELDS = [
+  "violations",
+  "capabilities",
+  "appliedPolicyId",
+  "appliedPolicyVersion",
+  "passcodeStatus",
+  "kioskActive",
+  "activeGeofenceId",
+  "osVersion",
+  "patchDate",
+] as const;
+
+export type StateChange = { device: DeviceRow; state: CheckInRequest & { violations: Violation[] } };
+
+/** Every device is briefly out of date in every rollout, and `applyPolicy` is audited by itself. */
+function joinAuditedViolations(violations: Violation[]): string {
+  return violations.filter((violation) => violation !== "policy").join(",");
+}
+
+function listAuditEntries({ device, state }: StateChange): AuditInput[] {
+  const detail = joinAuditedViolations(state.violations);
+  if (detail === joinAuditedViolations(device.violations)) return [];
+  const action = detail === "" ? "compliance.met" : "compliance.violated";
+  return [{ orgId: device.orgId, actor: "system", action, deviceId: device.id, detail }];
+}
+
+function announceChange(scope: Scope, { device, state }: StateChange): void {
+  const wasActive = device.lastSeenAt !== null && device.lastSeenAt >= getOfflineThreshold(scope.now);
+  if (wasActive && ANNOUNCED_FIELDS.every((field) => isDeepStrictEqual(device[field], state[field]))) return;
+  scope.publish({ kind: "change", orgId: device.orgId, topic: "devices", deviceId: device.id });
+  // Rollout counts derive from the same fields.
+  scope.publish({ kind: "change", orgId: device.orgId, topic: "policies" });
+}
+
+/** Stores what the devices reported, and audits each change of compliance. */
+export async function storeDeviceStates(scope: Scope, changes: StateChange[]): Promise<void> {
+  const rows = changes.map(({ device, state }) => ({
+    id: device.id,
+    ...state,
+    pushToken: state.pushToken ?? device.pushToken,
+    lastSeenAt: scope.now,
+  }));
+  const auditEntries = changes.flatMap(listAuditEntries);
+  if (auditEntries.length === 0) {
+    await updateRows(scope, "devices", rows);
+  } else {
+    await runTransaction(scope, async (transaction) => {
+      await updateRows(transaction, "devices", rows);
+      await recordAudit(transaction, auditEntries);
+    });
+  }
+  for (const change of changes) announceChange(scope, change);
+}

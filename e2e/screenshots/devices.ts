@@ -44,7 +44,7 @@ test("the list while it loads and after it failed", async ({ consolePage: page, 
       json: { status: 500, code: "internal_error", title: "Internal error" },
     });
   });
-  await page.evaluate(() => sessionStorage.removeItem("storage:console.queries"));
+  await page.evaluate(() => sessionStorage.removeItem("simulator.storage.console.queries"));
   await page.reload();
   await expect(page.getByLabel("Loading devices")).toBeVisible();
   await capture(page, "loading");

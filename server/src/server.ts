@@ -26,6 +26,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
 /** Below the 10 s that container runtimes allow between SIGTERM and SIGKILL. */
 const DRAIN_TIMEOUT_MS = 8_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
 /** Short enough that a sign-in request fails with a message before the app stops waiting. */
 const SMTP_TIMEOUT_MS = 10_000;
 
@@ -72,7 +73,10 @@ async function createHttpServer({ TLS_CERT_FILE, TLS_KEY_FILE }: Config): Promis
 async function drainRequests(httpServer: http.Server, context: Context): Promise<void> {
   context.eventStreams.shutDown();
   const timer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  // `close` ends only the connections that are idle now; the others would stay open after their response.
+  const idleCheck = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
   await new Promise((resolve) => httpServer.close(resolve));
+  clearInterval(idleCheck);
   clearTimeout(timer);
 }
 

@@ -5,6 +5,7 @@ import type { DB } from "../database/generatedTypes.ts";
 import type { Scope } from "../database/scope.ts";
 import { createPage, createPageSchema, decodeCursor, pageQuerySchema, type PageQuery } from "../http/pagination.ts";
 import { defineRoute } from "../http/route.ts";
+import { allowNull } from "../http/validation.ts";
 import { auditActionSchema, type AuditAction } from "./actions.ts";
 import { auditCategorySchema } from "./categories.ts";
 
@@ -26,7 +27,7 @@ const auditEntrySchema = z
     actorId: z.uuid().nullable(),
     actorName: z.string().nullable().meta({ description: "The administrator's e-mail address at the time" }),
     action: auditActionSchema,
-    commandType: commandTypeSchema.nullable(),
+    commandType: allowNull(commandTypeSchema),
     detail: z.string(),
     at: z.date(),
   })

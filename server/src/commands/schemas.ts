@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { allowNull } from "../http/validation.ts";
 import type { CommandDefinition } from "./definition.ts";
 import { commandDefinitions } from "./registry.ts";
 import { commandErrorCodeSchema, commandProgressSchema, commandStateSchema, type CommandType } from "./types.ts";
@@ -36,11 +37,10 @@ export const commandSchema = createCommandUnion(commandDefinitions, ({ payloadSc
   subject: z.string().nullable(),
   payload: payloadSchema,
   state: commandStateSchema,
-  // `nullable()` on a named schema generates an intersection type that excludes null.
-  progress: z.union([commandProgressSchema, z.null()]),
+  progress: allowNull(commandProgressSchema),
   result: resultSchema.nullable(),
   error: z.string().nullable(),
-  errorCode: commandErrorCodeSchema.nullable(),
+  errorCode: allowNull(commandErrorCodeSchema),
   cancelRequested: z.boolean(),
   createdAt: z.date(),
   updatedAt: z.date(),

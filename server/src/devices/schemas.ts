@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { commandBlockerSchema } from "../commands/availability.ts";
 import { commandStateSchema, commandTypeSchema } from "../commands/types.ts";
-import { createTextSchema } from "../http/validation.ts";
+import { allowNull, createTextSchema } from "../http/validation.ts";
 import { policySchema } from "../policies/schemas.ts";
 import { capabilitySchema, violationSchema } from "./capabilities.ts";
 
@@ -35,7 +35,7 @@ export const deviceSchema = z
     batteryPct: z.int().nullable(),
     isCharging: z.boolean(),
     capabilities: z.array(capabilitySchema),
-    passcodeStatus: passcodeStatusSchema.nullable(),
+    passcodeStatus: allowNull(passcodeStatusSchema),
     kioskActive: z.boolean(),
     lastSeenAt: z.date().nullable(),
     enrolledAt: z.date(),

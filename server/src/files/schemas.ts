@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { commandErrorCodeSchema, commandStateSchema } from "../commands/types.ts";
+import { allowNull } from "../http/validation.ts";
 
 /** 100 MB in the decimal units that Android and the console show. */
 export const MAX_FILE_BYTES = 100_000_000;
@@ -50,10 +51,10 @@ export const listingSchema = z
 
 export const directorySchema = z
   .object({
-    listing: z.union([listingSchema, z.null()]).meta({ description: "The latest listing, or null if there is none" }),
+    listing: allowNull(listingSchema).meta({ description: "The latest listing, or null if there is none" }),
     listedAt: z.date().nullable(),
     failure: z
-      .object({ state: commandStateSchema, errorCode: commandErrorCodeSchema.nullable() })
+      .object({ state: commandStateSchema, errorCode: allowNull(commandErrorCodeSchema) })
       .nullable()
       .meta({ description: "Set when the latest finished request for a listing failed or expired" }),
     isRefreshing: z.boolean().meta({ description: "True while the caller's request for a listing is open" }),

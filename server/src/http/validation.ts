@@ -38,6 +38,11 @@ export function createIntegerSchema(minimum: number, maximum: number): z.ZodInt 
   return z.int({ error }).min(minimum, error).max(maximum, error);
 }
 
+/** For a schema with an OpenAPI `id`, whose `nullable()` would generate a type without null or change the named type. */
+export function allowNull<Schema extends z.ZodType>(schema: Schema): z.ZodUnion<readonly [Schema, z.ZodNull]> {
+  return z.union([schema, z.null()]);
+}
+
 /** Throws a problem that names each invalid field. `inputName` stands for the input as a whole. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,

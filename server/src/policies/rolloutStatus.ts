@@ -13,6 +13,7 @@ import {
   type Page,
   type PageQuery,
 } from "../http/pagination.ts";
+import { allowNull } from "../http/validation.ts";
 import type { PolicyRow } from "./queries.ts";
 
 export const rolloutStateSchema = z.enum(["applied", "waiting", "failed"]).meta({ id: "RolloutState" });
@@ -29,7 +30,7 @@ export const rolloutDeviceSchema = z
   .object({
     ...deviceSchema.pick({ id: true, name: true, model: true, formFactor: true, status: true, lastSeenAt: true }).shape,
     error: z.string().nullable(),
-    errorCode: commandErrorCodeSchema.nullable(),
+    errorCode: allowNull(commandErrorCodeSchema),
   })
   .meta({ id: "RolloutDevice" });
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../http/pagination.ts";
 import { defineRoute } from "../http/route.ts";
-import { idParamsSchema } from "../http/validation.ts";
+import { allowNull, idParamsSchema } from "../http/validation.ts";
 import { deletePolicy, deletionBlockerSchema, findDeletionBlocker } from "./deletion.ts";
 import { getPolicy, listPolicies, toPolicy } from "./queries.ts";
 import {
@@ -29,7 +29,7 @@ const policyDetailSchema = z
   .object({
     ...policySummarySchema.shape,
     missingCapabilityCounts: missingCapabilityCountsSchema,
-    deletionBlocker: deletionBlockerSchema.nullable(),
+    deletionBlocker: allowNull(deletionBlockerSchema),
   })
   .meta({ id: "PolicyDetail" });
 

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { PolicyInput } from "../../../Api/policies.ts";
+import { AppText } from "../../../Components/AppText.tsx";
+import { Icon } from "../../../Components/Icon.tsx";
+import { listChangedFields } from "../../../Model/policyDraft.ts";
+import { formatPolicyField, POLICY_FIELDS } from "../../../Model/policyFields.ts";
+import { spacing } from "../../../Model/theme.ts";
+
+type Props = { before: PolicyInput; after: PolicyInput };
+
+/** One before-and-after row for each field of `POLICY_FIELDS` that differs. */
+export function ChangeList({ before, after }: Props): ReactNode {
+  return (
+    <View style={styles.list}>
+      {listChangedFields(before, after).map((name) => {
+        const { label, icon } = POLICY_FIELDS[name];
+        const oldText = formatPolicyField(name, before[name]);
+        const newText = formatPolicyField(name, after[name]);
+        const description = oldText ? `${label}: from ${oldText} to ${newText}` : `${label}: ${newText}`;
+        return (
+          <View key={name} accessible role="group" aria-label={description} style={styles.row}>
+            <Icon name={icon} />
+            <View style={styles.texts}>
+              <AppText>{label}</AppText>
+              <View style={styles.values}>
+                {oldText !== "" && (
+                  <>
+                    <AppText variant="secondary" style={styles.value}>
+                      {oldText}
+                    </AppText>
+                    <Icon name="arrow-right" size={15} />
+                  </>
+                )}
+                <AppText variant="label" color="primary" style={styles.value}>
+                  {newText}
+                </AppText>
+              </View>
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", gap: 14 },
+  texts: { flex: 1 },
+  values: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  value: { flexShrink: 1 },
+});

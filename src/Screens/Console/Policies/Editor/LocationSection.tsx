@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import type { PolicyInput } from "../../../../Api/policies.ts";
+import { Section } from "../../../../Components/Section.tsx";
+import { QuantityRow } from "./QuantityRow.tsx";
+import { RequirementNote } from "./RequirementNote.tsx";
+import type { SectionProps } from "./SectionProps.ts";
+
+function validateInterval(minutes: number, { geofenceIds }: PolicyInput): string | true {
+  return minutes > 0 || geofenceIds.length === 0 || "Geofences need location reporting. Turn it on or remove them.";
+}
+
+export function LocationSection({ policy }: SectionProps): ReactNode {
+  return (
+    <>
+      <Section title="Location">
+        <QuantityRow name="locationIntervalMin" validate={validateInterval} />
+      </Section>
+      <RequirementNote name="location" policy={policy} />
+    </>
+  );
+}

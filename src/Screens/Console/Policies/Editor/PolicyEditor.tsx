@@ -1,0 +1,96 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { FormProvider } from "react-hook-form";
+import type { PolicyDetail, PolicyVersion } from "../../../../Api/policies.ts";
+import { IconButton } from "../../../../Components/IconButton.tsx";
+import { Notice } from "../../../../Components/Notice.tsx";
+import { Screen } from "../../../../Components/Screen.tsx";
+import { ScreenHeader } from "../../../../Components/ScreenHeader.tsx";
+import { useDiscardGuard } from "../../../../Components/useDiscardGuard.tsx";
+import { useToast } from "../../../../Components/useToast.ts";
+import { formatCount } from "../../../../Model/formatText.ts";
+import { toPolicyInput } from "../../../../Model/policyDraft.ts";
+import { describeSaveReach } from "../../../../Model/policyRollout.ts";
+import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
+import { RolloutCard } from "../Rollout/RolloutCard.tsx";
+import { EditorFooter } from "./EditorFooter.tsx";
+import { ManagementSection } from "./ManagementSection.tsx";
+import { PolicySections } from "./PolicySections.tsx";
+import { ReviewSheet } from "./ReviewSheet.tsx";
+import { usePolicyDraft } from "./usePolicyDraft.ts";
+
+type Props = {
+  /** The latest version that the console knows. */
+  policy: PolicyDetail;
+  /** A version chosen in the history, whose settings replace the draft. */
+  versionToLoad: PolicyVersion | undefined;
+  staleDataNotice: ReactNode;
+  onRefresh: () => Promise<unknown>;
+};
+
+export function PolicyEditor({ policy, versionToLoad, staleDataNotice, onRefresh }: Props): ReactNode {
+  const navigation = useNavigation<ConsoleNavigation>();
+  const toast = useToast();
+  const draft = usePolicyDraft(policy);
+  const hasDraft = draft.changeCount > 0;
+  const { discardSheet, allowLeaving } = useDiscardGuard(hasDraft);
+  const [isReviewOpen, setIsReviewOpen] = useState(false);
+  const policyId = policy.id;
+
+  const loadVersion = useEffectEvent(({ version, settings }: PolicyVersion) => {
+    draft.resetTo(policy);
+    draft.form.reset(toPolicyInput(settings));
+    navigation.setParams({ versionToLoad: undefined });
+    toast.showSuccess(`Version ${version} loaded as a draft`);
+  });
+  useEffect(() => {
+    if (versionToLoad) loadVersion(versionToLoad);
+  }, [versionToLoad]);
+
+  const leaveEditor = () => {
+    allowLeaving();
+    navigation.goBack();
+  };
+  const openHistory = () => navigation.navigate("PolicyHistory", { policyId, hasDraft });
+
+  return (
+    <FormProvider {...draft.form}>
+      <Screen
+        scroll
+        onRefresh={onRefresh}
+        header={
+          <ScreenHeader
+            title={draft.base.name}
+            subtitle={`Version ${draft.base.version}`}
+            onBack={navigation.goBack}
+            actions={<IconButton icon="history" label="Version history" onPress={openHistory} />}
+          />
+        }
+        footer={
+          <EditorFooter
+            title={hasDraft ? formatCount(draft.changeCount, "change") : "No changes"}
+            description={hasDraft ? describeSaveReach(policy.rollout) : `Version ${draft.base.version} is saved`}
+            submitLabel="Review and save"
+            onSubmit={() => void draft.form.handleSubmit(() => setIsReviewOpen(true))()}
+            disabled={!hasDraft}
+          />
+        }
+      >
+        {staleDataNotice}
+        {draft.hasConflict && !isReviewOpen && (
+          <Notice
+            tone="warning"
+            title={`Version ${policy.version} was saved meanwhile`}
+            message="Your draft is kept."
+            action={{ label: "Compare", onPress: () => setIsReviewOpen(true) }}
+          />
+        )}
+        <RolloutCard rollout={policy.rollout} onPress={() => navigation.navigate("PolicyRollout", { policyId })} />
+        <PolicySections policy={policy} />
+        <ManagementSection policy={policy} onDeleted={leaveEditor} />
+        {isReviewOpen && <ReviewSheet policy={policy} draft={draft} onClose={() => setIsReviewOpen(false)} />}
+        {discardSheet}
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { setFormErrors } from "../../../Api/formErrors.ts";
+import { useCreatePolicy, type PolicyInput } from "../../../Api/policies.ts";
+import { Screen } from "../../../Components/Screen.tsx";
+import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
+import { useDiscardGuard } from "../../../Components/useDiscardGuard.tsx";
+import { useToast } from "../../../Components/useToast.ts";
+import { listChangedFields, NEW_POLICY_INPUT } from "../../../Model/policyDraft.ts";
+import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
+import { EditorFooter } from "./Editor/EditorFooter.tsx";
+import { NameField } from "./Editor/NameField.tsx";
+import { PolicySections } from "./Editor/PolicySections.tsx";
+import { usePolicyValues } from "./Editor/usePolicyValues.ts";
+
+export function NewPolicyScreen({ navigation }: ConsoleScreenProps<"NewPolicy">): ReactNode {
+  const toast = useToast();
+  const createPolicy = useCreatePolicy();
+  const form = useForm<PolicyInput>({ defaultValues: NEW_POLICY_INPUT, mode: "onChange" });
+  const values = usePolicyValues(form.control);
+  const { discardSheet, allowLeaving } = useDiscardGuard(listChangedFields(NEW_POLICY_INPUT, values).length > 0);
+
+  const submitPolicy = (input: PolicyInput) =>
+    createPolicy.mutate(input, {
+      onSuccess: (policy) => {
+        toast.showSuccess(`${policy.name} created`);
+        allowLeaving();
+        navigation.goBack();
+      },
+      onError: (error) => setFormErrors(form, error, { name_taken: "name" }),
+    });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        scroll
+        header={<ScreenHeader title="New policy" onBack={navigation.goBack} />}
+        footer={
+          <EditorFooter
+            title="Version 1"
+            description="No devices yet"
+            submitLabel="Create policy"
+            onSubmit={() => void form.handleSubmit(submitPolicy)()}
+            pending={createPolicy.isPending}
+          />
+        }
+      >
+        <NameField />
+        <PolicySections policy={undefined} />
+        {discardSheet}
+      </Screen>
+    </FormProvider>
+  );
+}

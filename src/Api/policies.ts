@@ -46,7 +46,9 @@ export function usePolicyVersions(policyId: string): UseInfiniteQueryResult<Poli
   return useInfiniteQuery({
     queryKey: ["policies", "versions", policyId] satisfies TopicKey,
     queryFn: ({ pageParam }) =>
-      readData(api.GET("/policies/{id}/versions", { params: { path: { id: policyId }, query: { cursor: pageParam } } })),
+      readData(
+        api.GET("/policies/{id}/versions", { params: { path: { id: policyId }, query: { cursor: pageParam } } }),
+      ),
     ...cursorPaging,
     select: (data) => data.pages.flatMap((page) => page.items),
   });

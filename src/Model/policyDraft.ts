@@ -52,6 +52,9 @@ export function listConflictingFields(base: PolicyInput, draft: PolicyInput, lat
 const UNREADABLE_PIN_HASH = "unreadable";
 
 /** Returns `settings` for comparison with an earlier version, never for saving. */
-export function toComparedInput({ settings, isPinChanged }: Pick<PolicyVersion, "settings" | "isPinChanged">): PolicyInput {
+export function toComparedInput({
+  settings,
+  isPinChanged,
+}: Pick<PolicyVersion, "settings" | "isPinChanged">): PolicyInput {
   return { ...toPolicyInput(settings), kioskExitPinHash: isPinChanged ? UNREADABLE_PIN_HASH : null };
 }

@@ -63,7 +63,11 @@ export function formatQuantityRange(name: QuantityName): string {
 }
 
 /** Converts typed `text` in `unit` to the nearest whole value of the API's field. A comma is a decimal separator. */
-export function parseQuantity(name: QuantityName, text: string, unit: QuantityUnit): { value: number } | { error: string } {
+export function parseQuantity(
+  name: QuantityName,
+  text: string,
+  unit: QuantityUnit,
+): { value: number } | { error: string } {
   const { minimum, maximum } = POLICY_QUANTITIES[name];
   const normalizedText = text.normalize("NFKC").replace(/\s/g, "").replace(",", ".");
   // Three decimals are refused, because "1,000" may mean a thousand.

@@ -53,7 +53,10 @@ export function describeRequirement(name: RequirementName, counts: MissingCapabi
 }
 
 /** Returns the requirements that `input` has and some assigned devices lack. */
-export function listUnmetRequirements(input: PolicyInput, counts: MissingCapabilityCounts | undefined): RequirementName[] {
+export function listUnmetRequirements(
+  input: PolicyInput,
+  counts: MissingCapabilityCounts | undefined,
+): RequirementName[] {
   const names = Object.keys(POLICY_REQUIREMENTS) as RequirementName[];
   return names.filter((name) => POLICY_REQUIREMENTS[name].isUsed(input) && countUnableDevices(name, counts) > 0);
 }

@@ -7,6 +7,8 @@ import { EnrollDeviceScreen } from "../Screens/Console/Enrollment/EnrollDeviceSc
 import { EnrollmentTokenScreen } from "../Screens/Console/Enrollment/EnrollmentTokenScreen.tsx";
 import { FilesScreen } from "../Screens/Console/Files/FilesScreen.tsx";
 import { useFileOperationToasts } from "../Screens/Console/Files/useFileOperationToasts.ts";
+import { NewPolicyScreen } from "../Screens/Console/Policies/NewPolicyScreen.tsx";
+import { PolicyEditorScreen } from "../Screens/Console/Policies/PolicyEditorScreen.tsx";
 import { ConsoleTabs } from "./ConsoleTabs.tsx";
 import type { ConsoleStackParams } from "./types.ts";
 
@@ -21,6 +23,8 @@ export function ConsoleStack(): ReactNode {
       <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
       <Stack.Screen name="CommandHistory" component={CommandHistoryScreen} />
       <Stack.Screen name="Files" component={FilesScreen} />
+      <Stack.Screen name="NewPolicy" component={NewPolicyScreen} />
+      <Stack.Screen name="PolicyEditor" component={PolicyEditorScreen} />
       <Stack.Screen name="EnrollDevice" component={EnrollDeviceScreen} />
       <Stack.Screen name="EnrollmentToken" component={EnrollmentTokenScreen} />
     </Stack.Navigator>

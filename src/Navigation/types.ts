@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { PolicyVersion } from "../Api/policies.ts";
 import type { SignInTarget } from "../Api/signIn.ts";
 
 export type RootStackParams = {
@@ -13,6 +14,7 @@ export type RootStackParams = {
 
 export type ConsoleTabParams = {
   Devices: undefined;
+  Policies: undefined;
   Settings: undefined;
 };
 
@@ -21,6 +23,11 @@ export type ConsoleStackParams = {
   DeviceDetail: { deviceId: string };
   CommandHistory: { deviceId: string };
   Files: { deviceId: string };
+  NewPolicy: undefined;
+  PolicyEditor: { policyId: string; versionToLoad?: PolicyVersion };
+  PolicyHistory: { policyId: string; hasDraft: boolean };
+  PolicyRollout: { policyId: string };
+  Groups: undefined;
   EnrollDevice: undefined;
   EnrollmentToken: { tokenId: string };
 };

@@ -8,7 +8,12 @@ import { Touchable } from "../../../Components/Touchable.tsx";
 import { useStyles } from "../../../Components/useTheme.ts";
 import { formatCount, formatNumber, joinDetails } from "../../../Model/formatText.ts";
 import { summarizePolicy } from "../../../Model/policyFields.ts";
-import { describeRolloutProgress, describeRolloutRemainder, ROLLOUT_STATE_NAMES, ROLLOUT_STATES } from "../../../Model/policyRollout.ts";
+import {
+  describeRolloutProgress,
+  describeRolloutRemainder,
+  ROLLOUT_STATE_NAMES,
+  ROLLOUT_STATES,
+} from "../../../Model/policyRollout.ts";
 import { radii, spacing, type Theme } from "../../../Model/theme.ts";
 import { RolloutBar } from "./Rollout/RolloutBar.tsx";
 
@@ -29,7 +34,10 @@ export function PolicyCard({ policy, onPress }: { policy: PolicySummary; onPress
           {policy.name}
         </AppText>
         <AppText variant="secondary">
-          {joinDetails(`Version ${policy.version}`, isAssigned ? formatCount(rollout.deviceCount, "device") : "No devices")}
+          {joinDetails(
+            `Version ${policy.version}`,
+            isAssigned ? formatCount(rollout.deviceCount, "device") : "No devices",
+          )}
         </AppText>
         <AppText variant="secondary" color="onSurface" style={styles.summary}>
           {summary}

@@ -36,7 +36,8 @@ export function PolicyEditorScreen({ navigation, route }: ConsoleScreenProps<"Po
           action={{ label: "Go back", onPress: navigation.goBack }}
         />
       )}
-      {!isDeleted && (query.isError ? <QueryErrorState query={query} /> : <SkeletonRows rowCount={6} label="Loading policy" />)}
+      {!isDeleted &&
+        (query.isError ? <QueryErrorState query={query} /> : <SkeletonRows rowCount={6} label="Loading policy" />)}
     </Screen>
   );
 }

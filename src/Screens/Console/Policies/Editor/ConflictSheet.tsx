@@ -6,7 +6,12 @@ import { Button } from "../../../../Components/Button.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Sheet } from "../../../../Components/Sheet.tsx";
 import { formatList } from "../../../../Model/formatText.ts";
-import { listChangedFields, listConflictingFields, toComparedInput, toPolicyInput } from "../../../../Model/policyDraft.ts";
+import {
+  listChangedFields,
+  listConflictingFields,
+  toComparedInput,
+  toPolicyInput,
+} from "../../../../Model/policyDraft.ts";
 import { POLICY_FIELDS } from "../../../../Model/policyFields.ts";
 import { ChangeList } from "../ChangeList.tsx";
 import type { PolicyDraft } from "./usePolicyDraft.ts";
@@ -19,7 +24,10 @@ export function ConflictSheet({ latest, draft, onKeep, onDiscard, onClose }: Pro
   const newVersions = versions.filter(({ version }) => version > draft.base.version);
   const authors = formatList([...new Set(newVersions.map(({ authorEmail }) => authorEmail))]);
   const base = toPolicyInput(draft.base);
-  const saved = toComparedInput({ settings: latest, isPinChanged: newVersions.some((version) => version.isPinChanged) });
+  const saved = toComparedInput({
+    settings: latest,
+    isPinChanged: newVersions.some((version) => version.isPinChanged),
+  });
   const conflictingLabels = listConflictingFields(base, draft.values, saved).map((name) => POLICY_FIELDS[name].label);
   return (
     <Sheet

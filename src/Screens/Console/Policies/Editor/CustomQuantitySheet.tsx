@@ -5,7 +5,12 @@ import { SegmentedControl } from "../../../../Components/SegmentedControl.tsx";
 import { Sheet } from "../../../../Components/Sheet.tsx";
 import { TextField } from "../../../../Components/TextField.tsx";
 import { POLICY_FIELDS } from "../../../../Model/policyFields.ts";
-import { formatQuantityRange, parseQuantity, POLICY_QUANTITIES, type QuantityName } from "../../../../Model/policyQuantities.ts";
+import {
+  formatQuantityRange,
+  parseQuantity,
+  POLICY_QUANTITIES,
+  type QuantityName,
+} from "../../../../Model/policyQuantities.ts";
 
 type Props = { name: QuantityName; value: number; onSubmit: (value: number) => void; onClose: () => void };
 

@@ -18,7 +18,8 @@ import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 import { NameField } from "./NameField.tsx";
 
 const DELETION_BLOCKERS: Record<NonNullable<Schemas["PolicyDeletionBlocker"]>, (policy: PolicyDetail) => string> = {
-  assigned_devices: ({ rollout }) => `In use on ${formatCount(rollout.deviceCount, "device")}. Assign another policy first.`,
+  assigned_devices: ({ rollout }) =>
+    `In use on ${formatCount(rollout.deviceCount, "device")}. Assign another policy first.`,
   open_tokens: () => "An open enrollment token uses it. Revoke the token first.",
   alternate_of_geofence: () => "A geofence switches to it. Change that geofence first.",
   last_policy: () => "An organization needs at least one policy.",
@@ -37,7 +38,12 @@ export function ManagementSection({ policy, onDeleted }: Props): ReactNode {
       <SectionTitle title="This policy" />
       <NameField />
       <Card divided>
-        <ListRow icon="content-copy" title="Duplicate" disabledReason={offlineReason} onPress={() => setSheet("duplicate")} />
+        <ListRow
+          icon="content-copy"
+          title="Duplicate"
+          disabledReason={offlineReason}
+          onPress={() => setSheet("duplicate")}
+        />
         <ListRow
           icon="trash-can-outline"
           title="Delete"

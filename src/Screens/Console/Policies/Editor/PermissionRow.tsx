@@ -11,5 +11,13 @@ export function PermissionRow({ name }: { name: PermissionName }): ReactNode {
     field: { value, onChange },
   } = useController<PolicyInput, PermissionName>({ name });
   const { label, icon } = POLICY_FIELDS[name];
-  return <SwitchRow icon={icon} title={label} description={formatPolicyField(name, value)} value={value} onChange={onChange} />;
+  return (
+    <SwitchRow
+      icon={icon}
+      title={label}
+      description={formatPolicyField(name, value)}
+      value={value}
+      onChange={onChange}
+    />
+  );
 }

@@ -2,7 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { Icon } from "../../../../Components/Icon.tsx";
-import { describeRequirement, listUnmetRequirements, type RequirementName } from "../../../../Model/policyRequirements.ts";
+import {
+  describeRequirement,
+  listUnmetRequirements,
+  type RequirementName,
+} from "../../../../Model/policyRequirements.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import type { SectionProps } from "./SectionProps.ts";
 import { usePolicyValues } from "./usePolicyValues.ts";

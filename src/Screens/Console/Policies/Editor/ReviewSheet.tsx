@@ -49,7 +49,9 @@ export function ReviewSheet({ policy, draft, onClose }: Props): ReactNode {
 
   // The event of this console's own save can arrive before the response.
   if (draft.hasConflict && !isPending) {
-    return <ConflictSheet latest={policy} draft={draft} onKeep={keepDraft} onDiscard={discardDraft} onClose={onClose} />;
+    return (
+      <ConflictSheet latest={policy} draft={draft} onKeep={keepDraft} onDiscard={discardDraft} onClose={onClose} />
+    );
   }
   const isSaved = draft.changeCount === 0;
   const counts = policy.missingCapabilityCounts;

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
+import { createStore, useStore } from "zustand";
 import type { PolicyInput } from "../../../../Api/policies.ts";
 import type { Policy } from "../../../../Api/types.ts";
 import { listChangedFields, rebaseDraft, toPolicyInput } from "../../../../Model/policyDraft.ts";
@@ -21,7 +22,9 @@ export type PolicyDraft = {
 
 /** An unchanged draft follows `latest`; a changed one is never overwritten. */
 export function usePolicyDraft(latest: Policy): PolicyDraft {
-  const [base, setBase] = useState(latest);
+  // Like the form's values, `base` is kept outside React state, so that an effect replaces both in one render.
+  const [baseStore] = useState(() => createStore(() => latest));
+  const base = useStore(baseStore);
   const form = useForm<PolicyInput>({ defaultValues: toPolicyInput(latest), mode: "onChange" });
   const values = usePolicyValues(form.control);
   const changeCount = listChangedFields(toPolicyInput(base), values).length;
@@ -30,7 +33,7 @@ export function usePolicyDraft(latest: Policy): PolicyDraft {
   const hasOwnChanges = changeCount > 0 && listChangedFields(toPolicyInput(latest), values).length > 0;
 
   const replaceDraft = (policy: Policy, input: PolicyInput) => {
-    setBase(policy);
+    baseStore.setState(policy, true);
     form.reset(input);
   };
   const resetTo = (policy: Policy) => replaceDraft(policy, toPolicyInput(policy));

@@ -1,6 +1,8 @@
 import type { Route } from "./route.ts";
 import { accountRoutes } from "./Routes/account.ts";
+import { adminRoutes } from "./Routes/admins.ts";
 import { agentRoutes } from "./Routes/agent.ts";
+import { auditRoutes } from "./Routes/audit.ts";
 import { commandRoutes } from "./Routes/commands.ts";
 import { deviceRoutes } from "./Routes/devices.ts";
 import { enrollmentTokenRoutes } from "./Routes/enrollmentTokens.ts";
@@ -11,7 +13,9 @@ import { policyRoutes } from "./Routes/policies.ts";
 /** The first route that matches a request answers it. */
 export const routes: Route[] = [
   ...accountRoutes,
+  ...adminRoutes,
   ...agentRoutes,
+  ...auditRoutes,
   ...commandRoutes,
   ...deviceRoutes,
   ...enrollmentTokenRoutes,

@@ -1,17 +1,23 @@
 import type { Command, DeviceDetail, Schemas } from "../../src/Api/types.ts";
 import { ADMIN_EMAIL, ADMIN_ID, createOrganization, createPolicy, DEFAULT_POLICY_ID } from "./fixtures.ts";
+import { createAdmin } from "./Routes/admins.ts";
 import { createAgentRouteState, type AgentRouteState } from "./Routes/agent.ts";
+import type { StoredAuditEntry } from "./Routes/audit.ts";
 
 /** What the stand-in stores. Tests read and change it directly; lists are in the order that the API returns. */
 export type StandInState = {
   account: Schemas["Account"];
+  admins: Schemas["Admin"][];
   agent: AgentRouteState;
+  auditEntries: StoredAuditEntry[];
   commands: Command[];
   devices: DeviceDetail[];
   enrollmentTokens: Schemas["EnrollmentToken"][];
   groups: Schemas["GroupSummary"][];
+  invites: Schemas["Invite"][];
   policies: Schemas["PolicySummary"][];
   provisioningQrPayload: string | null;
+  receivedInvites: Schemas["ReceivedInvite"][];
   /** The last code sent to each e-mail address. */
   signInCodes: Record<string, string>;
 };
@@ -23,13 +29,17 @@ export function createInitialState(): StandInState {
       email: ADMIN_EMAIL,
       membership: { adminId: ADMIN_ID, role: "owner", organization: createOrganization() },
     },
+    admins: [createAdmin()],
     agent: createAgentRouteState(),
+    auditEntries: [],
     commands: [],
     devices: [],
     enrollmentTokens: [],
     groups: [],
+    invites: [],
     policies: [createPolicy({ id: DEFAULT_POLICY_ID })],
     provisioningQrPayload: null,
+    receivedInvites: [],
     signInCodes: {},
   };
 }

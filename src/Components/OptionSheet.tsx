@@ -29,31 +29,34 @@ type Props<Value> = {
 export function OptionSheet<Value>({ options, value, onSelect, children, ...sheetProps }: Props<Value>): ReactNode {
   return (
     <Sheet {...sheetProps} flush>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <ListRow
-            key={String(option.value)}
-            role="radio"
-            checked={isSelected}
-            icon={option.icon}
-            title={option.label}
-            description={option.description}
-            disabledReason={option.disabledReason}
-            trailing={
-              <Icon
-                name={isSelected ? "radiobox-marked" : "radiobox-blank"}
-                color={isSelected ? "primary" : "outline"}
-              />
-            }
-            onPress={() => {
-              sheetProps.onClose();
-              onSelect(option.value);
-            }}
-          />
-        );
-      })}
+      {options.map(({ value: optionValue, ...option }) => (
+        <OptionRow
+          {...option}
+          key={String(optionValue)}
+          isSelected={optionValue === value}
+          onPress={() => {
+            sheetProps.onClose();
+            onSelect(optionValue);
+          }}
+        />
+      ))}
       {children}
     </Sheet>
+  );
+}
+
+type OptionRowProps = Omit<Option<unknown>, "value"> & { isSelected: boolean; onPress: () => void };
+
+export function OptionRow({ label, isSelected, ...rowProps }: OptionRowProps): ReactNode {
+  return (
+    <ListRow
+      {...rowProps}
+      role="radio"
+      checked={isSelected}
+      title={label}
+      trailing={
+        <Icon name={isSelected ? "radiobox-marked" : "radiobox-blank"} color={isSelected ? "primary" : "outline"} />
+      }
+    />
   );
 }

@@ -3,7 +3,7 @@ import { MembershipContext, useAccount } from "../Api/account.ts";
 import { ConnectionProvider } from "../Api/ConnectionProvider.tsx";
 import { useSessionStore } from "../Api/sessionStore.ts";
 import { AccountLoadingScreen } from "../Screens/Console/SignIn/AccountLoadingScreen.tsx";
-import { CreateOrganizationScreen } from "../Screens/Console/SignIn/CreateOrganizationScreen.tsx";
+import { OrganizationSetup } from "../Screens/Console/SignIn/OrganizationSetup.tsx";
 import { ConsoleStack } from "./ConsoleStack.tsx";
 
 /** The signed-in console. */
@@ -20,7 +20,7 @@ export function ConsoleRoot(): ReactNode {
 function MembershipGate(): ReactNode {
   const { data: account } = useAccount();
   if (account === undefined) return <AccountLoadingScreen />;
-  if (account.membership === null) return <CreateOrganizationScreen />;
+  if (account.membership === null) return <OrganizationSetup />;
   return (
     <MembershipContext value={account.membership}>
       <ConsoleStack />

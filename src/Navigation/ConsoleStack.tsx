@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useLiveUpdates } from "../Api/useLiveUpdates.ts";
+import { AdminsScreen } from "../Screens/Console/Admins/AdminsScreen.tsx";
+import { AuditLogScreen } from "../Screens/Console/Audit/AuditLogScreen.tsx";
 import { CommandHistoryScreen } from "../Screens/Console/Devices/CommandHistoryScreen.tsx";
 import { DeviceDetailScreen } from "../Screens/Console/Devices/DeviceDetailScreen.tsx";
 import { EnrollDeviceScreen } from "../Screens/Console/Enrollment/EnrollDeviceScreen.tsx";
@@ -25,6 +27,8 @@ export function ConsoleStack(): ReactNode {
       <Stack.Screen name="Files" component={FilesScreen} />
       <Stack.Screen name="NewPolicy" component={NewPolicyScreen} />
       <Stack.Screen name="PolicyEditor" component={PolicyEditorScreen} />
+      <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+      <Stack.Screen name="Admins" component={AdminsScreen} />
       <Stack.Screen name="EnrollDevice" component={EnrollDeviceScreen} />
       <Stack.Screen name="EnrollmentToken" component={EnrollmentTokenScreen} />
     </Stack.Navigator>

@@ -28,6 +28,8 @@ export type ConsoleStackParams = {
   PolicyHistory: { policyId: string; hasDraft: boolean };
   PolicyRollout: { policyId: string };
   Groups: undefined;
+  AuditLog: { device: { id: string; name: string } } | undefined;
+  Admins: undefined;
   EnrollDevice: undefined;
   EnrollmentToken: { tokenId: string };
 };

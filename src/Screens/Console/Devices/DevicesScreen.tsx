@@ -3,6 +3,7 @@ import { useMembership } from "../../../Api/account.ts";
 import { useDeviceCounts, useDevices, type DeviceFilter } from "../../../Api/devices.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
 import { Fab } from "../../../Components/Fab.tsx";
+import { IconButton } from "../../../Components/IconButton.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
 import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
@@ -37,6 +38,7 @@ export function DevicesScreen({ navigation }: ConsoleTabProps<"Devices">): React
         <TabHeader
           title="Devices"
           subtitle={joinDetails(organization.name, totalCount ? formatCount(totalCount, "device") : null)}
+          actions={<IconButton icon="history" label="Audit log" onPress={() => navigation.navigate("AuditLog")} />}
         />
       }
       fab={

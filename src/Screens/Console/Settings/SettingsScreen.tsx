@@ -11,6 +11,7 @@ import { useServices } from "../../../Services/ServicesContext.ts";
 import { StaleDataNotice } from "../QueryStates.tsx";
 import { AccountSection } from "./AccountSection.tsx";
 import { OrganizationCard } from "./OrganizationCard.tsx";
+import { OrganizationSection } from "./OrganizationSection.tsx";
 
 const THEME_OPTIONS: { value: ThemePreference; label: string }[] = [
   { value: "system", label: "System" },
@@ -26,12 +27,14 @@ export function SettingsScreen(): ReactNode {
     <Screen scroll header={<TabHeader title="Settings" />} onRefresh={account.refetch}>
       <StaleDataNotice query={account} />
       <OrganizationCard />
+      <OrganizationSection />
       <Section title="Theme" padded>
         <SegmentedControl label="Theme" options={THEME_OPTIONS} value={themePreference} onChange={setThemePreference} />
       </Section>
       <AccountSection />
       <Section title="About">
         <ListRow leading={<Logo size={24} />} title="Tetherline" description={`Version ${appVersion}`} />
+        <ListRow icon="earth" title="Map data from Natural Earth" description="Public domain · naturalearthdata.com" />
       </Section>
     </Screen>
   );

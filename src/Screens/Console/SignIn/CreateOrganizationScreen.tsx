@@ -1,26 +1,19 @@
 import type { ReactNode } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { useAccount, useCreateOrganization, useSignOut } from "../../../Api/account.ts";
-import { constraints } from "../../../Api/constraints.ts";
 import { setFormErrors } from "../../../Api/formErrors.ts";
-import { useIsOffline, useSession } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { FormTextField } from "../../../Components/FormTextField.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
+import { validateOrganizationName } from "../../../Model/organizationName.ts";
+import { InviteCheckNotice } from "./InviteCheckNotice.tsx";
 import { SetupScreen } from "./SetupScreen.tsx";
 
-const NAME_LIMITS = constraints.OrganizationInput.name;
-
-function validateName(name: string): true | string {
-  const { length } = name.trim();
-  if (length < NAME_LIMITS.minLength) return `Enter at least ${NAME_LIMITS.minLength} characters.`;
-  return length <= NAME_LIMITS.maxLength || `Use at most ${NAME_LIMITS.maxLength} characters; this has ${length}.`;
-}
-
-export function CreateOrganizationScreen(): ReactNode {
-  const { email } = useSession();
+/** `onBack` returns to the invites of a user who has some. */
+export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): ReactNode {
   const account = useAccount();
   const isOffline = useIsOffline();
   const signOut = useSignOut();
@@ -38,6 +31,7 @@ export function CreateOrganizationScreen(): ReactNode {
       emblem={<IconTile icon="domain" size={64} />}
       title="Create your organization"
       message="You’ll be its owner: you enroll its devices and invite other administrators."
+      onBack={onBack}
       footer={
         <>
           <Button
@@ -54,7 +48,7 @@ export function CreateOrganizationScreen(): ReactNode {
       <FormTextField
         control={form.control}
         name="name"
-        rules={{ validate: validateName }}
+        rules={{ validate: (name) => validateOrganizationName(name) ?? true }}
         label="Organization name"
         helper="Shown on every device that you manage."
         autoCapitalize="words"
@@ -64,12 +58,7 @@ export function CreateOrganizationScreen(): ReactNode {
         onPage
       />
       {errors.root && !isOffline && <Notice tone="error" message={errors.root.message} />}
-      <Notice
-        tone="neutral"
-        icon="account-multiple-outline"
-        title="Joining an existing one?"
-        message={`Ask its owner to invite ${email}, then sign in again.`}
-      />
+      {!onBack && !isOffline && <InviteCheckNotice />}
     </SetupScreen>
   );
 }

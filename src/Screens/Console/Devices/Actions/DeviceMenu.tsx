@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useIsOffline } from "../../../../Api/useApi.ts";
 import type { DeviceDetail } from "../../../../Api/types.ts";
@@ -6,6 +7,7 @@ import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import { isCommandOpen } from "../../../../Model/commandState.ts";
 import { COMMAND_TYPES } from "../../../../Model/commandText.ts";
 import { isManaged } from "../../../../Model/deviceStatus.ts";
+import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 import { RenameSheet } from "./RenameSheet.tsx";
 import { RetireSheet } from "./RetireSheet.tsx";
 import { useUnavailableReason } from "./useUnavailableReason.ts";
@@ -13,12 +15,19 @@ import { WipeSheet } from "./WipeSheet.tsx";
 
 /** The rare and the destructive actions, kept away from the tiles. */
 export function DeviceMenu({ device }: { device: DeviceDetail }): ReactNode {
+  const navigation = useNavigation<ConsoleNavigation>();
   const [openSheet, setOpenSheet] = useState<"rename" | "retire" | "wipe" | null>(null);
   const offlineReason = useIsOffline() ? OFFLINE_REASON : null;
   const wipeReason = useUnavailableReason(device, "wipe", "Wipe");
   const closeSheet = () => setOpenSheet(null);
 
   const items: MenuItem[] = [
+    {
+      label: "Audit log",
+      description: "Everything that was done to this device",
+      icon: "history",
+      onPress: () => navigation.navigate("AuditLog", { device: { id: device.id, name: device.name } }),
+    },
     {
       label: "Rename",
       icon: "pencil-outline",

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { DeviceFilter } from "../../../../Api/devices.ts";
+import { MAX_DEVICE_SEARCH_LENGTH, type DeviceFilter } from "../../../../Api/devices.ts";
 import { useGroups } from "../../../../Api/groups.ts";
 import type { Schemas } from "../../../../Api/types.ts";
 import { FilterChipRow } from "../../../../Components/FilterChip.tsx";
@@ -11,9 +11,6 @@ import { DEVICE_STATUSES, type DeviceStatus } from "../../../../Model/deviceStat
 import { formatCount } from "../../../../Model/formatText.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import { CountTile } from "./CountTile.tsx";
-
-/** The server refuses a longer search. */
-const MAX_SEARCH_LENGTH = 100;
 
 const STATUS_OPTIONS: Option<DeviceStatus>[] = Object.entries(DEVICE_STATUSES).map(
   ([status, { label, description }]) => ({
@@ -57,7 +54,7 @@ export function DeviceFilters({ filter, onChange, counts }: Props): ReactNode {
       <SearchBar
         placeholder="Search name or model"
         value={filter.search ?? ""}
-        maxLength={MAX_SEARCH_LENGTH}
+        maxLength={MAX_DEVICE_SEARCH_LENGTH}
         onChangeText={(search) => onChange({ ...filter, search })}
       />
       <View style={styles.tiles}>

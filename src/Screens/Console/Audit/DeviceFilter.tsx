@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { MAX_DEVICE_SEARCH_LENGTH, useDevices } from "../../../Api/devices.ts";
+import type { Device } from "../../../Api/types.ts";
+import { AppText } from "../../../Components/AppText.tsx";
+import { FilterChip } from "../../../Components/FilterChip.tsx";
+import { OptionRow } from "../../../Components/OptionSheet.tsx";
+import { SearchBar } from "../../../Components/SearchBar.tsx";
+import { Sheet } from "../../../Components/Sheet.tsx";
+import { SkeletonRows } from "../../../Components/Skeleton.tsx";
+import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
+import { useStyles } from "../../../Components/useTheme.ts";
+import { radii, spacing, type Theme } from "../../../Model/theme.ts";
+import { PagingFooter, QueryErrorState } from "../QueryStates.tsx";
+
+export type NamedDevice = Pick<Device, "id" | "name">;
+
+type Props = { value: NamedDevice | undefined; onChange: (device: NamedDevice | undefined) => void };
+
+/** Unlike an `OptionFilter` it searches on the server, because a fleet is too large to list. */
+export function DeviceFilter({ value, onChange }: Props): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectDevice = (device: NamedDevice | undefined) => {
+    setIsOpen(false);
+    onChange(device);
+  };
+  return (
+    <>
+      <FilterChip label="Device" valueLabel={value?.name} onPress={() => setIsOpen(true)} />
+      <Sheet visible={isOpen} onClose={() => setIsOpen(false)} title="Device" flush>
+        <DeviceOptions value={value} onChange={selectDevice} />
+      </Sheet>
+    </>
+  );
+}
+
+function DeviceOptions({ value, onChange }: Props): ReactNode {
+  const styles = useStyles(createStyles);
+  const [searchText, setSearchText] = useState("");
+  const search = useDebouncedValue(searchText.trim() || undefined);
+  const devices = useDevices({ search });
+  return (
+    <View style={styles.options}>
+      <View style={styles.search}>
+        <SearchBar
+          placeholder="Search name or model"
+          value={searchText}
+          maxLength={MAX_DEVICE_SEARCH_LENGTH}
+          onChangeText={setSearchText}
+        />
+      </View>
+      {search === undefined && (
+        <OptionRow label="All" isSelected={value === undefined} onPress={() => onChange(undefined)} />
+      )}
+      {devices.data?.map(({ id, name, model }) => (
+        <OptionRow
+          key={id}
+          label={name}
+          description={model}
+          isSelected={id === value?.id}
+          onPress={() => onChange({ id, name })}
+        />
+      ))}
+      {devices.data?.length === 0 && (
+        <AppText color="onSurfaceVariant" centered style={styles.empty}>
+          {search === undefined ? "No devices yet" : `No device matches “${search}”.`}
+        </AppText>
+      )}
+      {devices.data === undefined &&
+        (devices.isError ? <QueryErrorState query={devices} compact /> : <SkeletonRows label="Loading devices" />)}
+      <PagingFooter query={devices} />
+    </View>
+  );
+}
+
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    // Keeps the search field from jumping while the results narrow.
+    options: { minHeight: 340 },
+    search: {
+      marginHorizontal: spacing.md,
+      marginBottom: spacing.sm,
+      borderWidth: 1,
+      borderColor: theme.outline,
+      borderRadius: radii.pill,
+    },
+    empty: { padding: spacing.xl },
+  });

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from "react";
+import { useMembership } from "../../../Api/account.ts";
+import { describeError } from "../../../Api/describeError.ts";
+import { useUpdateOrganization } from "../../../Api/organization.ts";
+import { useIsOffline } from "../../../Api/useApi.ts";
+import { ListRow } from "../../../Components/ListRow.tsx";
+import { PromptSheet } from "../../../Components/PromptSheet.tsx";
+import { useToast } from "../../../Components/useToast.ts";
+import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
+import { validateOrganizationName } from "../../../Model/organizationName.ts";
+
+export function RenameOrganizationRow(): ReactNode {
+  const { role } = useMembership();
+  const offlineReason = useIsOffline() ? OFFLINE_REASON : null;
+  const [isRenaming, setIsRenaming] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="pencil-outline"
+        title="Rename"
+        description="The name shown on every managed device"
+        disabledReason={role === "owner" ? offlineReason : "Only the owner can rename the organization."}
+        chevron
+        onPress={() => setIsRenaming(true)}
+      />
+      {isRenaming && <RenameSheet onClose={() => setIsRenaming(false)} />}
+    </>
+  );
+}
+
+function RenameSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const toast = useToast();
+  const { organization } = useMembership();
+  const updateOrganization = useUpdateOrganization();
+  const handleSuccess = () => {
+    onClose();
+    toast.showSuccess("Organization renamed");
+  };
+  return (
+    <PromptSheet
+      visible
+      onClose={onClose}
+      title="Rename organization"
+      label="Organization name"
+      initialValue={organization.name}
+      helper="Devices show the new name after their next check-in."
+      submitLabel="Save"
+      validate={validateOrganizationName}
+      onSubmit={(name) => updateOrganization.mutate({ name }, { onSuccess: handleSuccess })}
+      pending={updateOrganization.isPending}
+      error={updateOrganization.error && describeError(updateOrganization.error)}
+      inputProps={{ autoCapitalize: "words", autoComplete: "organization" }}
+    />
+  );
+}

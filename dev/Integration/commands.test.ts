@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { mock, test } from "node:test";
 import { createManualClock } from "../Simulator/manualClock.ts";
+import { createStreamPushChannel } from "../Simulator/streamPushChannel.ts";
 import {
   dropRequests,
   dropResponses,
@@ -19,6 +20,10 @@ async function runCommand(phone, type) {
 
 function cancelCommand(phone, id) {
   return phone.admin.api.POST("/commands/{id}/cancel", { params: { path: { id } } });
+}
+
+function fillStorage({ services }) {
+  mock.method(services.storage, "setItem", () => Promise.reject(new Error("Storage is full.")));
 }
 
 async function listAuditActions({ deviceId }) {
@@ -44,6 +49,69 @@ test("receives a command through the event stream", async () => {
   await waitForState(phone.getAgent().store, ({ isRinging }) => isRinging);
 
   assert.equal(phone.store.getState().isRinging, true);
+});
+
+test("receives a command with the 15-minute poll when the event stream is blocked", async () => {
+  const clock = createManualClock();
+  const network = {
+    fetch: () => Promise.reject(new TypeError("Blocked")),
+    onConnectivityChange: () => () => undefined,
+  };
+  const phone = await startEnrolledPhone({ pushChannel: createStreamPushChannel({ clock, network }) });
+  await phone.sendCommand("lock");
+  clock.advance(HOUR_MS / 4 - 1);
+  await phone.waitUntilIdle();
+  assert.equal(phone.store.getState().isLocked, false);
+
+  clock.advance(1);
+  await phone.waitUntilIdle();
+
+  assert.equal(phone.store.getState().isLocked, true);
+});
+
+test("lists the actions on the device for its user, newest first", async () => {
+  const phone = await startEnrolledPhone();
+  await runCommand(phone, "lock");
+  await runCommand(phone, "ring");
+
+  const firstPage = await phone.getAgent().listAudit({ limit: 1 });
+  const secondPage = await phone.getAgent().listAudit({ limit: 1, cursor: firstPage.nextCursor });
+
+  assert.deepEqual([firstPage.items[0].commandType, secondPage.items[0].commandType], ["ring", "lock"]);
+});
+
+test("locks although the device's storage is full", async () => {
+  const phone = await startEnrolledPhone();
+  fillStorage(phone);
+
+  const command = await runCommand(phone, "lock");
+
+  assert.deepEqual([command.state, phone.store.getState().isLocked], ["succeeded", true]);
+});
+
+test("wipes although the device's storage is full", async () => {
+  const phone = await startEnrolledPhone();
+  fillStorage(phone);
+
+  await runCommand(phone, "wipe");
+
+  assert.equal(phone.store.getState().isWiped, true);
+});
+
+test("resumes a wipe that it could not journal after a restart", async () => {
+  const phone = await startEnrolledPhone();
+  const platformCall = Promise.withResolvers();
+  const hangingWipe = mock.method(phone.services.deviceControl, "wipe", () => new Promise(platformCall.resolve));
+  fillStorage(phone);
+  await phone.sendCommand("wipe");
+  await phone.getAgent().synchronize();
+  await platformCall.promise;
+  hangingWipe.mock.restore();
+
+  await phone.runner.restartAgent();
+  await phone.waitUntilIdle();
+
+  assert.equal(phone.store.getState().isWiped, true);
 });
 
 test("reboots once and reports success after the restart", async () => {

@@ -109,6 +109,20 @@ test("resumes a failed retirement after a restart, without a connection", async 
   assert.equal(getAgentState(phone).enrollment, null);
 });
 
+test("gives up its privileges at the next start when Android refused during the retirement", async () => {
+  const faults = { releaseAdministration: { code: "platform_error", message: "Refused." } };
+  const phone = await startEnrolledPhone({ state: { faults } });
+  await retirePhone(phone);
+  assert.deepEqual([getAgentState(phone).enrollment, getAgentState(phone).isReleasePending], [null, true]);
+
+  phone.store.setState({ faults: {} });
+  await phone.runner.restartAgent();
+  await phone.waitUntilIdle();
+
+  assert.equal(phone.store.getState().capabilities.includes("deviceOwner"), false);
+  assert.equal(getAgentState(phone).isReleasePending, false);
+});
+
 test("stays managed when the server rejects its credential", async () => {
   const phone = await startRestrictedPhone();
 

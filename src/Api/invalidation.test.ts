@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { setImmediate } from "node:timers/promises";
-import { QueryClient, QueryObserver } from "@tanstack/react-query";
-import { invalidateTopic } from "./invalidation.ts";
+import { InfiniteQueryObserver, QueryClient, QueryObserver } from "@tanstack/react-query";
+import { invalidateTopic, repeatCancelledRefetches } from "./invalidation.ts";
 
 const [FIRST_ID, SECOND_ID] = [randomUUID(), randomUUID()];
 const KEYS = [
@@ -28,6 +28,25 @@ function observeQuery() {
   const observer = new QueryObserver(queryClient, { queryKey: ["devices", "list"], queryFn });
   observer.subscribe(() => undefined);
   return { queryClient, observer, resolvers };
+}
+
+/** An observed list with its first page loaded. Each page holds the value of `server.version` at its request. */
+async function observeList() {
+  const queryClient = new QueryClient();
+  repeatCancelledRefetches(queryClient);
+  const server = { version: 1, requestCount: 0 };
+  const observer = new InfiniteQueryObserver(queryClient, {
+    queryKey: ["devices", "list"],
+    async queryFn() {
+      server.requestCount += 1;
+      return server.version;
+    },
+    initialPageParam: 0,
+    getNextPageParam: (_page, pages) => pages.length,
+  });
+  observer.subscribe(() => undefined);
+  await setImmediate();
+  return { queryClient, observer, server };
 }
 
 test("a change of one device invalidates its queries and the lists of the topic", async () => {
@@ -58,4 +77,26 @@ test("any number of events during a fetch causes exactly one more fetch", async 
   await setImmediate();
 
   assert.deepEqual([observer.getCurrentResult().data, resolvers.length], ["current", 2]);
+});
+
+for (const eventCount of [1, 2]) {
+  test(`loading the next page during the refetch for ${eventCount} events leaves no page outdated`, async () => {
+    const { queryClient, observer, server } = await observeList();
+    server.version = 2;
+    for (let count = 0; count < eventCount; count += 1) void invalidateTopic(queryClient, "devices");
+
+    await observer.fetchNextPage();
+    await setImmediate();
+
+    assert.deepEqual(observer.getCurrentResult().data.pages, [2, 2]);
+  });
+}
+
+test("loading the next page of a current list refetches nothing", async () => {
+  const { observer, server } = await observeList();
+
+  await observer.fetchNextPage();
+  await setImmediate();
+
+  assert.equal(server.requestCount, 2);
 });

@@ -17,6 +17,10 @@ function isAboutAnotherDevice({ queryKey: [, scope] }: Query, deviceId: string):
   return typeof scope === "string" && scope !== deviceId && UUID_PATTERN.test(scope);
 }
 
+function isFetchingNextPage({ state }: Query): boolean {
+  return state.fetchStatus === "fetching" && state.fetchMeta?.fetchMore !== undefined;
+}
+
 /**
  * Cancelling a fetch in flight would starve the query under a steady stream of events, and joining it would miss a
  * change made after the server read the data. So one more fetch follows it, however many events arrive meanwhile.
@@ -25,7 +29,9 @@ async function invalidateQuery(queryClient: QueryClient, query: Query): Promise<
   if (query.state.fetchStatus === "fetching") {
     if (queriesAwaitingRefetch.has(query)) return;
     queriesAwaitingRefetch.add(query);
-    await Promise.allSettled([query.promise]);
+    do {
+      await Promise.allSettled([query.promise]);
+    } while (isFetchingNextPage(query));
     queriesAwaitingRefetch.delete(query);
   }
   await queryClient.invalidateQueries({ predicate: (candidate) => candidate === query }, { cancelRefetch: false });
@@ -51,4 +57,14 @@ export function invalidateByKey(queryClient: QueryClient, queryKey: QueryKey): P
 
 export function invalidateAllTopics(queryClient: QueryClient): Promise<void> {
   return invalidateEach(queryClient, queryClient.getQueryCache().getAll());
+}
+
+/** Loading a list's next page cancels its refetch and marks the earlier pages as fresh, so the refetch is repeated. */
+export function repeatCancelledRefetches(queryClient: QueryClient): void {
+  const refetchingQueries = new WeakSet<Query>();
+  queryClient.getQueryCache().subscribe(({ query }) => {
+    if (query.state.fetchStatus !== "fetching") refetchingQueries.delete(query);
+    else if (!isFetchingNextPage(query)) refetchingQueries.add(query);
+    else if (refetchingQueries.delete(query)) void invalidateQuery(queryClient, query);
+  });
 }

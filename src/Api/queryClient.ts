@@ -1,5 +1,6 @@
 import { QueryClient } from "@tanstack/react-query";
 import { DAY_MS, SECOND_MS } from "../Model/formatTime.ts";
+import { repeatCancelledRefetches } from "./invalidation.ts";
 
 declare module "@tanstack/react-query" {
   // Module augmentation requires an interface.
@@ -16,11 +17,13 @@ const STALE_TIME_MS = 30 * SECOND_MS;
 export const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       // "always" fails at once while offline. The default would pause, and a paused Wipe would be sent hours later.
       mutations: { networkMode: "always" },
       queries: { networkMode: "always", retry: false, staleTime: STALE_TIME_MS, gcTime: CACHE_LIFETIME_MS },
     },
   });
+  repeatCancelledRefetches(queryClient);
+  return queryClient;
 }

@@ -6,7 +6,10 @@ export type CommandExecution = {
   signal: AbortSignal;
   /** May be called at any rate; the server gets the latest value about twice a second. */
   reportProgress(progress: Schemas["CommandProgress"]): void;
-  /** Makes one short attempt to report success, for an action after which no report is possible. Never rejects. */
+  /**
+   * Makes one short attempt to report success, for an action after which no report is possible. Never rejects.
+   * Reports nothing if the journal could not be written: the command must stay open to be resumed after a restart.
+   */
   reportEarlySuccess(): Promise<void>;
 };
 
@@ -16,6 +19,8 @@ export type CommandHandler<Payload = object, Result = object> = {
   timeoutMs: number;
   /** Keeps the result out of the journal, for one that is large and can be requested again, such as a listing. */
   isResultTransient?: boolean;
+  /** Executes even if the journal cannot be written. For an action that protects a lost device and is safe to repeat. */
+  isJournalOptional?: boolean;
   /** Runs at most once for a command. A `DeviceError` gives the failure its code. */
   execute(payload: Payload, execution: CommandExecution): Promise<Result>;
   /** Concludes a command that was executing when the process ended. Without it, the command fails as interrupted. */

@@ -35,8 +35,11 @@ export type CommandLifecycle = {
 export function createCommandLifecycle(options: CommandLifecycleOptions): CommandLifecycle {
   const { journal, handlers, signal, sendReport } = options;
   const executions = new Map<string, RunningExecution>();
+  /** The commands that continue although their latest phase is not stored. */
+  const unjournaledIds = new Set<string>();
 
   async function recordOutcome({ id, type }: CommandIdentity, report: CommandReport): Promise<void> {
+    unjournaledIds.delete(id);
     if (signal.aborted) return;
     const isTransient = handlers.get(type)?.isResultTransient ?? false;
     // With full storage the report is still in memory, from where it can be sent.
@@ -47,11 +50,16 @@ export function createCommandLifecycle(options: CommandLifecycleOptions): Comman
   async function recordPhase({ id, type }: CommandIdentity, phase: "received" | "started"): Promise<boolean> {
     try {
       await journal.saveEntry({ id, type, phase });
-      return !signal.aborted;
+      unjournaledIds.delete(id);
     } catch (error) {
-      await recordOutcome({ id, type }, createFailureReport(error));
-      return false;
+      if (!handlers.get(type)?.isJournalOptional) {
+        await recordOutcome({ id, type }, createFailureReport(error));
+        return false;
+      }
+      // Whoever holds a lost phone must not be able to refuse a lock or a wipe by filling its storage.
+      unjournaledIds.add(id);
     }
+    return !signal.aborted;
   }
 
   /** Returns whether the server stored `running`, which makes Cancel and expiry the server's decision. */
@@ -74,7 +82,8 @@ export function createCommandLifecycle(options: CommandLifecycleOptions): Comman
     timeoutMs: number,
     runHandler: (execution: CommandExecution) => Promise<object>,
   ): Promise<void> {
-    const execution = startExecution(runHandler, { ...options, commandId: command.id, timeoutMs });
+    const isJournaled = !unjournaledIds.has(command.id);
+    const execution = startExecution(runHandler, { ...options, commandId: command.id, timeoutMs, isJournaled });
     executions.set(command.id, execution);
     const report = await execution.outcome;
     executions.delete(command.id);
@@ -89,9 +98,8 @@ export function createCommandLifecycle(options: CommandLifecycleOptions): Comman
         return recordOutcome(command, { state: "failed", errorCode: "unsupported_command", error });
       }
       // Only this agent reports `running`, so without an entry nothing shows that the command has not executed.
-      if (command.state === "running" && !journal.findEntry(command.id)) {
-        return recordOutcome(command, INTERRUPTED_REPORT);
-      }
+      const mayHaveExecuted = command.state === "running" && !journal.findEntry(command.id);
+      if (mayHaveExecuted && !handler.isJournalOptional) return recordOutcome(command, INTERRUPTED_REPORT);
       if (!(await recordPhase(command, "received"))) return;
       if (!(await claimCommand(command))) return;
       if (!(await recordPhase(command, "started"))) return;

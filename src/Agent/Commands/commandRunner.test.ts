@@ -113,9 +113,9 @@ test("fails a command as interrupted when the process ended during its execution
 test("does not execute a command that it cannot journal", async () => {
   const storage = { ...createMemoryStorage(), setItem: () => Promise.reject(new Error("Storage is full.")) };
   const warn = mock.method(console, "warn", () => undefined);
-  const { acceptCommands, reports } = await startRunner({ lock: createHandler(async () => ({})) }, { storage });
+  const { acceptCommands, reports } = await startRunner({ ring: createHandler(async () => ({})) }, { storage });
 
-  await acceptCommands(createCommand("a", "lock"));
+  await acceptCommands(createCommand("a", "ring"));
 
   warn.mock.restore();
   assert.deepEqual(reports, ["a platform_error"]);

@@ -26,6 +26,7 @@ export function createDeviceActions({ services: { deviceControl } }: FeatureCont
       lock: {
         queue: "device",
         timeoutMs: ACTION_TIMEOUT_MS,
+        isJournalOptional: true,
         async execute() {
           await deviceControl.lock();
           return { hasPasscode: (await deviceControl.readPasscodeState()).complexity !== "none" };
@@ -48,6 +49,7 @@ export function createDeviceActions({ services: { deviceControl } }: FeatureCont
       },
       wipe: {
         timeoutMs: SHUTDOWN_TIMEOUT_MS,
+        isJournalOptional: true,
         execute: (_payload, execution) => wipeDevice(execution),
         recover: wipeDevice,
       },

@@ -12,6 +12,8 @@ const EARLY_REPORT_TIMEOUT_MS = 3_000;
 export type ExecutionOptions = {
   commandId: string;
   timeoutMs: number;
+  /** Whether the stored journal has the command as started. */
+  isJournaled: boolean;
   clock: Clock;
   /** Aborts when management ends or the agent stops. */
   signal: AbortSignal;
@@ -44,7 +46,7 @@ export function startExecution(
       if (acknowledgement?.cancelRequested || acknowledgement?.state === "cancelled") requestCancellation();
     }),
     async reportEarlySuccess() {
-      await sendOptionalReport({ state: "succeeded" }, EARLY_REPORT_TIMEOUT_MS);
+      if (options.isJournaled) await sendOptionalReport({ state: "succeeded" }, EARLY_REPORT_TIMEOUT_MS);
     },
   };
 

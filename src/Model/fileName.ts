@@ -1,4 +1,4 @@
-import { formatList } from "./formatText.ts";
+import { formatCount, formatList } from "./formatText.ts";
 
 /** The limit of Android's file systems, in UTF-8. */
 export const MAX_NAME_BYTES = 255;
@@ -34,14 +34,14 @@ export function describeNameProblem(name: string): string | null {
     case "reserved":
       return `The name “${name}” is reserved. Choose another one.`;
     case "forbiddenCharacter": {
-      const characters = [...new Set(name.match(FORBIDDEN_CHARACTERS))];
+      const characters = [...new Set(name.match(FORBIDDEN_CHARACTERS))].map((character) => `“${character}”`);
       return `Android doesn’t allow ${formatList(characters)} in a name.`;
     }
     case "unprintableCharacter":
       return "The name has a line break or another invisible character. Type it again.";
     case "tooLong": {
       const excessCount = [...name].length - [...truncateToBytes(name, MAX_NAME_BYTES)].length;
-      return `The name is too long. Shorten it by ${excessCount === 1 ? "1 character" : `${excessCount} characters`}.`;
+      return `The name is too long. Shorten it by ${formatCount(excessCount, "character")}.`;
     }
     case null:
       return null;

@@ -57,10 +57,15 @@ export function isInProgress({ phase }: FileOperation): boolean {
   return phase !== "ready" && phase !== "failed";
 }
 
+/** True while no open command exists, so that stopping the operation needs no server. */
+export function isOnThisPhone({ phase }: FileOperation): boolean {
+  return phase === "pending" || phase === "sending" || phase === "receiving";
+}
+
 /** The device cannot stop a change that it has started, only a transfer. */
 export function canCancel(operation: FileOperation): boolean {
   if (operation.phase === "running") return isTransfer(operation);
-  return ["pending", "sending", "queued", "waiting", "receiving"].includes(operation.phase);
+  return isOnThisPhone(operation) || operation.phase === "queued" || operation.phase === "waiting";
 }
 
 /** Returns the directory and the name of the entry that `request` acts on or creates. */

@@ -1,6 +1,6 @@
 import type { FileEntry } from "./fileListing.ts";
 import { isTransfer, locateRequest, type FileOperation, type FileRequest } from "./fileOperation.ts";
-import { formatByteSize, formatCount, joinDetails } from "./formatText.ts";
+import { capitalizeFirst, formatByteSize, formatCount, joinDetails } from "./formatText.ts";
 
 type RequestType = FileRequest["type"];
 
@@ -26,7 +26,7 @@ export function describeOperation(operation: FileOperation): string {
   const verb = VERBS[request.type];
   if (failure) return failure.message;
   if (phase === "stopping") return "Cancelling…";
-  if (phase === "waiting") return `Waiting for the device to ${verb.base} it`;
+  if (phase === "waiting") return joinDetails(capitalizeFirst(verb.base), "Waiting for the device");
   if (request.type === "rename") return `Renaming to ${request.payload.newName}…`;
   if (!isTransfer(operation)) return `${verb.progressive}…`;
 
@@ -57,22 +57,15 @@ export function describeFailure(requests: FileRequest[]): string | null {
 /** The question before `entries` are deleted. */
 export function describeDeletion(entries: FileEntry[], deviceName: string): { title: string; message: string } {
   const directoryCount = entries.filter(({ kind }) => kind === "directory").length;
-  const fileCount = entries.length - directoryCount;
-  const objects = [
-    fileCount > 0 && formatCount(fileCount, "file"),
-    directoryCount > 0 &&
-      `${formatCount(directoryCount, "folder")} with everything in ${directoryCount === 1 ? "it" : "them"}`,
-  ];
   const [first] = entries;
   if (entries.length === 1 && first) {
     const object = first.kind === "file" ? "the file" : "the folder and everything in it";
-    return {
-      title: `Delete ${first.name}?`,
-      message: `This deletes ${object} from ${deviceName}. It can’t be undone.`,
-    };
+    return { title: `Delete ${first.name}?`, message: `This deletes ${object} from ${deviceName}. It can’t be undone.` };
   }
+  const directories = directoryCount === 1 ? "the selected folder" : `the ${directoryCount} selected folders`;
+  const contents = directoryCount === 0 ? "" : `, with everything in ${directories}`;
   return {
     title: `Delete ${formatCount(entries.length, "item")}?`,
-    message: `This deletes ${objects.filter(Boolean).join(" and ")} from ${deviceName}. It can’t be undone.`,
+    message: `This deletes them from ${deviceName}${contents}. It can’t be undone.`,
   };
 }

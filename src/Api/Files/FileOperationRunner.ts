@@ -1,6 +1,8 @@
 import { createStore } from "zustand";
+import { shallow } from "zustand/shallow";
 import {
   isInProgress,
+  isOnThisPhone,
   locateRequest,
   type FileCommand,
   type FileFailure,
@@ -44,6 +46,10 @@ export class FileOperationRunner {
     return () => void this.#outcomeListeners.delete(listener);
   }
 
+  isDownloading(deviceId: string, path: string): boolean {
+    return this.#listInProgress(deviceId).some(({ request }) => request.type === "download" && request.payload.path === path);
+  }
+
   start(input: OperationInput): void {
     const context = this.#add(input);
     void this.#run(context, this.#submitInTurn(context));
@@ -74,7 +80,7 @@ export class FileOperationRunner {
 
   /** Rejects if the server refuses, for example because the device has started the change. */
   async cancel(operation: FileOperation): Promise<void> {
-    if (["pending", "sending", "receiving"].includes(operation.phase)) return this.dismiss(operation);
+    if (isOnThisPhone(operation)) return this.dismiss(operation);
     await this.#connection.api.POST("/commands/{id}/cancel", { params: { path: { id: operation.id } } });
     await invalidateTopic(this.#connection.queryClient, "commands", operation.deviceId);
   }
@@ -82,6 +88,10 @@ export class FileOperationRunner {
   dismiss({ id }: FileOperation): void {
     this.#controllers.get(id)?.abort();
     this.#remove(id);
+  }
+
+  #listInProgress(deviceId: string): FileOperation[] {
+    return this.store.getState().operations.filter((operation) => operation.deviceId === deviceId && isInProgress(operation));
   }
 
   #add(input: OperationInput): StepContext {
@@ -93,10 +103,13 @@ export class FileOperationRunner {
     this.#controllers.set(id, controller);
     this.store.setState(({ operations }) => ({ operations: [...operations, operation] }));
 
-    const update = (changes: Partial<FileOperation>) =>
-      this.store.setState(({ operations }) => ({
-        operations: operations.map((other) => (other.id === id ? { ...other, ...changes } : other)),
-      }));
+    let current = operation;
+    const update = (changes: Partial<FileOperation>) => {
+      // Each refetch of the open commands reports all of them, and most have not changed.
+      if (controller.signal.aborted || shallow(current, { ...current, ...changes })) return;
+      current = { ...current, ...changes };
+      this.store.setState(({ operations }) => ({ operations: operations.map((other) => (other.id === id ? current : other)) }));
+    };
     return { connection: this.#connection, operation, signal: controller.signal, update };
   }
 
@@ -147,10 +160,7 @@ export class FileOperationRunner {
   /** Of many operations in one directory, only the last asks for a listing. */
   #refreshIfIdle({ deviceId, request }: FileOperation): void {
     const { directoryPath } = locateRequest(request);
-    const hasOpenChange = this.store
-      .getState()
-      .operations.filter((other) => other.deviceId === deviceId && other.request.type !== "download")
-      .some((other) => isInProgress(other) && locateRequest(other.request).directoryPath === directoryPath);
+    const hasOpenChange = this.#listInProgress(deviceId).some((other) => other.request.type !== "download" && locateRequest(other.request).directoryPath === directoryPath);
     // If the request fails, the listing keeps showing its age, and the next visit asks again.
     if (!hasOpenChange) void Promise.allSettled([requestListing(this.#connection, deviceId, directoryPath)]);
   }

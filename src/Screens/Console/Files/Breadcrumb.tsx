@@ -14,13 +14,15 @@ type Props = { path: string; onOpen: (path: string) => void };
 export function Breadcrumb({ path, onOpen }: Props): ReactNode {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const names = splitPath(path);
+  const showEnd = () => scrollView.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+      onLayout={showEnd}
+      onContentSizeChange={showEnd}
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
@@ -53,12 +55,12 @@ export function Breadcrumb({ path, onOpen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, marginTop: -spacing.xs },
-  content: { alignItems: "center", paddingHorizontal: spacing.md },
+  bar: { flex: 1 },
+  content: { alignItems: "center", paddingLeft: spacing.md, paddingRight: spacing.xs },
   crumb: {
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
-    maxWidth: 220,
+    maxWidth: 180,
     justifyContent: "center",
     paddingHorizontal: 6,
     borderRadius: radii.chip,

@@ -55,7 +55,7 @@ function renderNotice({ directory, deviceName, isWaiting }: Props, isOffline: bo
   }
   if (totalCount > entries.length) {
     const message = `Only ${formatNumber(entries.length)} of this folder’s ${formatNumber(totalCount)} items are shown.`;
-    return <Notice tone="warning" message={`${message} Sorting and filtering cover only those.`} />;
+    return <Notice tone="warning" message={message} />;
   }
   return null;
 }
@@ -77,7 +77,7 @@ export function DirectoryPlaceholder(props: PlaceholderProps): ReactNode {
     return <EmptyState compact icon="magnify" title="No results" message={message} action={action} />;
   }
   if (data?.listing) {
-    const message = "Upload files from this phone, or create a folder here.";
+    const message = "Upload files or create a folder here.";
     return <EmptyState compact icon="folder-open-outline" title="This folder is empty" message={message} />;
   }
   if (isOffline) {

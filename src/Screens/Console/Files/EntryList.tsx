@@ -1,14 +1,13 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import type { Schemas } from "../../../Api/types.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { CardSegment } from "../../../Components/Card.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import type { FileEntry } from "../../../Model/fileListing.ts";
 import type { FileOperation, FileRow } from "../../../Model/fileOperation.ts";
-import { formatByteSize, formatCount, joinDetails } from "../../../Model/formatText.ts";
+import { formatCount } from "../../../Model/formatText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { ChangeRow, EntryRow } from "./EntryRow.tsx";
 
@@ -17,7 +16,6 @@ const VISIBLE_ROW_COUNT = 6;
 
 type Props = {
   rows: FileRow[];
-  listing: Schemas["DirectoryListing"] | null;
   /** The row to start at: the directory that the user came up from. */
   initialName: string | null;
   /** Null outside the selection mode. */
@@ -31,17 +29,17 @@ type Props = {
 };
 
 export function EntryList(props: Props): ReactNode {
-  const { rows, listing, initialName, selectedNames, placeholder, onOpen, onOpenMenu, onToggle, onRetry } = props;
+  const { rows, initialName, selectedNames, placeholder, onOpen, onOpenMenu, onToggle, onRetry } = props;
   const now = useNow();
   const refreshControl = useRefreshControl(props.onRefresh);
-  const summary = listing && (
-    <AppText variant="secondary" centered style={styles.summary}>
-      {joinDetails(
-        listing.totalCount > 0 && formatCount(listing.totalCount, "item"),
-        `${formatByteSize(listing.freeBytes)} free of ${formatByteSize(listing.totalBytes)}`,
-      )}
-    </AppText>
-  );
+  const list = useRef<FlashListRef<FileRow>>(null);
+
+  const newDirectoryIndex = rows.findLastIndex(({ operation }) => operation?.request.type === "mkdir");
+  const newDirectoryId = rows[newDirectoryIndex]?.operation?.id;
+  const showNewDirectory = useEffectEvent(() => list.current?.scrollToIndex({ index: newDirectoryIndex, viewPosition: 0.5, animated: true }));
+  useEffect(() => {
+    if (newDirectoryId !== undefined) void showNewDirectory();
+  }, [newDirectoryId]);
 
   if (rows.length === 0) {
     return (
@@ -51,13 +49,13 @@ export function EntryList(props: Props): ReactNode {
         contentContainerStyle={[styles.content, styles.placeholder]}
       >
         {placeholder}
-        {summary}
       </ScrollView>
     );
   }
   const initialIndex = rows.findIndex(({ entry }) => entry.name === initialName);
   return (
     <FlashList
+      ref={list}
       data={rows}
       keyExtractor={({ entry }) => entry.name}
       getItemType={({ operation }) => (operation ? "change" : "entry")}
@@ -77,7 +75,7 @@ export function EntryList(props: Props): ReactNode {
           )}
         </CardSegment>
       )}
-      ListFooterComponent={summary}
+      ListFooterComponent={<AppText variant="secondary" centered style={styles.summary}>{formatCount(rows.length, "item")}</AppText>}
       initialScrollIndex={initialIndex >= VISIBLE_ROW_COUNT ? initialIndex - 2 : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

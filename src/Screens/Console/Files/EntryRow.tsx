@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { Icon } from "../../../Components/Icon.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { describeEntry, getEntryIcon, type FileEntry } from "../../../Model/fileListing.ts";
@@ -31,7 +30,6 @@ export function EntryRow({ entry, now, isSelected, onOpen, onOpenMenu, onToggle 
       selected={isSelected}
       onPress={() => (isSelecting ? onToggle(entry) : onOpen(entry))}
       onLongPress={() => onToggle(entry)}
-      trailing={isSelected === false && <Icon name="circle-outline" color="outline" />}
       action={
         !isSelecting && (
           <IconButton icon="dots-vertical" label={`Actions for ${entry.name}`} onPress={() => onOpenMenu(entry)} />

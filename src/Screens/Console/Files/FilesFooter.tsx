@@ -4,6 +4,9 @@ import { Button } from "../../../Components/Button.tsx";
 import { ButtonRow } from "../../../Components/ButtonRow.tsx";
 import type { FileEntry } from "../../../Model/fileListing.ts";
 
+/** Each entry becomes a command, and every check-in of the device carries all that are open. */
+const MAX_SELECTION_COUNT = 200;
+
 type Props = {
   selection: FileEntry[];
   disabledReason: string | null;
@@ -16,7 +19,9 @@ type Props = {
 
 /** The directory's actions, or the selection's while there is one. */
 export function FilesFooter(props: Props): ReactNode {
-  const { selection, disabledReason } = props;
+  const { selection } = props;
+  const selectionReason = selection.length > MAX_SELECTION_COUNT ? `Select at most ${MAX_SELECTION_COUNT} items at a time.` : null;
+  const disabledReason = props.disabledReason ?? selectionReason;
   const isDisabled = disabledReason !== null;
   const files = selection.filter(({ kind }) => kind === "file");
   const note = disabledReason ?? (files.length < selection.length ? "Folders can’t be downloaded, only files." : null);

@@ -5,6 +5,7 @@ import { useDirectory } from "../../../Api/Files/directories.ts";
 import { useFileOperations, useOpenFileCommands } from "../../../Api/Files/fileOperations.ts";
 import { WAITING_DELAY_MS } from "../../../Api/Files/operationSteps.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
+import { AppText } from "../../../Components/AppText.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
@@ -21,7 +22,7 @@ import {
   type FileOperation,
   type FileRow,
 } from "../../../Model/fileOperation.ts";
-import { formatNumber, joinDetails } from "../../../Model/formatText.ts";
+import { formatByteSize, formatNumber, joinDetails } from "../../../Model/formatText.ts";
 import { formatRelativeTime } from "../../../Model/formatTime.ts";
 import { joinPath, ROOT_PATH } from "../../../Model/storagePath.ts";
 import { spacing } from "../../../Model/theme.ts";
@@ -100,7 +101,8 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
         actions={
           <>
             <IconButton
-              icon={filterText === null ? "magnify" : "magnify-close"}
+              icon="magnify"
+              color={filterText === null ? undefined : "primary"}
               label={filterText === null ? "Filter by name" : "Close filter"}
               onPress={() => browser.setFilterText(filterText === null ? "" : null)}
             />
@@ -126,7 +128,10 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
 
   return (
     <Screen header={header} footer={footer}>
-      <Breadcrumb path={path} onOpen={browser.openDirectory} />
+      <View style={styles.location}>
+        <Breadcrumb path={path} onOpen={browser.openDirectory} />
+        {listing && <AppText variant="secondary" style={styles.freeSpace}>{`${formatByteSize(listing.freeBytes)} free`}</AppText>}
+      </View>
       {filterText !== null && (
         <View style={styles.filter}>
           <SearchBar
@@ -142,7 +147,6 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
         <EntryList
           key={`${path}/${sortOrder.field}/${sortOrder.isDescending}`}
           rows={rows}
-          listing={listing}
           initialName={browser.previousName}
           selectedNames={selection.length > 0 ? selectedNames : null}
           placeholder={
@@ -193,6 +197,8 @@ function useRows(entries: FileEntry[], sortOrder: SortOrder, filterText: string,
 }
 
 const styles = StyleSheet.create({
+  location: { flexDirection: "row", alignItems: "center", marginTop: -spacing.xs },
   filter: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  freeSpace: { paddingLeft: spacing.sm, paddingRight: 18 },
   list: { flex: 1 },
 });

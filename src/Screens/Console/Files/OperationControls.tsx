@@ -6,7 +6,7 @@ import { useIsOffline } from "../../../Api/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { useToast } from "../../../Components/useToast.ts";
-import { canCancel, isInProgress, locateRequest, type FileOperation } from "../../../Model/fileOperation.ts";
+import { canCancel, isInProgress, isOnThisPhone, locateRequest, type FileOperation } from "../../../Model/fileOperation.ts";
 
 type Props = { operation: FileOperation; onRetry: (operation: FileOperation) => void };
 
@@ -29,7 +29,7 @@ export function OperationControls({ operation, onRetry }: Props): ReactNode {
         label={`Cancel ${name}`}
         onPress={() => cancellation.mutate()}
         pending={cancellation.isPending}
-        disabled={!canCancel(operation)}
+        disabled={!canCancel(operation) || (isOffline && !isOnThisPhone(operation))}
       />
     );
   }

@@ -56,9 +56,9 @@ export function useFileActions(deviceId: string, directoryPath: string, entries:
 
   const askAboutConflict = (request: FileRequest, localFile: LocalFile | null, send: NameConflict["send"]) => {
     const existingEntry = findExistingEntry(request);
-    const renamedEntry = request.type === "rename" && findConflictingEntry(entries, locateRequest(request).name);
-    const isNewEntryFile = request.type === "upload" || (renamedEntry && renamedEntry.kind === "file");
-    const canReplace = isNewEntryFile === true && existingEntry?.kind !== "directory";
+    const renamedEntry = request.type === "rename" ? findConflictingEntry(entries, locateRequest(request).name) : null;
+    const isNewEntryFile = request.type === "upload" || renamedEntry?.kind === "file";
+    const canReplace = isNewEntryFile && existingEntry?.kind !== "directory";
     setConflicts((earlierConflicts) => [...earlierConflicts, { request, existingEntry, localFile, canReplace, send }]);
   };
 
@@ -78,6 +78,7 @@ export function useFileActions(deviceId: string, directoryPath: string, entries:
 
   const downloadFile = ({ name, sizeBytes }: FileEntry) => {
     const request = { type: "download", payload: { path: joinPath(directoryPath, name) } } as const;
+    if (runner.isDownloading(deviceId, request.payload.path)) return;
     const problem = describeSizeProblem(sizeBytes);
     if (problem === null) runner.start({ deviceId, request, totalBytes: sizeBytes });
     else runner.refuse({ deviceId, request }, problem);

@@ -23,7 +23,10 @@ async function runCommand(type, payload) {
 
 async function upload(name, text, onConflict) {
   const body = Buffer.from(text);
-  const response = await callServer(`/files?sizeBytes=${body.length}&sha256=${computeSha256(body)}`, { method: "POST", body });
+  const response = await callServer(`/files?sizeBytes=${body.length}&sha256=${computeSha256(body)}`, {
+    method: "POST",
+    body,
+  });
   return runCommand("upload", { directoryPath: "Documents", name, fileId: (await response.json()).id, onConflict });
 }
 
@@ -114,7 +117,9 @@ describe("uploading over an existing file", () => {
 
   test("leaves it intact when the administrator cancels the transfer", async () => {
     interceptFileRequest(async (request) => {
-      const { data } = await phone.admin.api.GET("/devices/{id}/file-commands", { params: { path: { id: phone.deviceId } } });
+      const { data } = await phone.admin.api.GET("/devices/{id}/file-commands", {
+        params: { path: { id: phone.deviceId } },
+      });
       await phone.admin.api.POST("/commands/{id}/cancel", { params: { path: { id: data.items[0].id } } });
       await phone.getAgent().synchronize();
       return request.send();

@@ -41,7 +41,8 @@ export async function openFiles(
   await userEvent.press(screen.getByRole("button", { name: "Files" }));
   await screen.findByText(/GB free$/);
 
-  const listSent = (type: Command["type"]) => app.standIn.state.commands.filter((command) => command.type === type).reverse();
+  const listSent = (type: Command["type"]) =>
+    app.standIn.state.commands.filter((command) => command.type === type).reverse();
   return {
     ...app,
     listSent,

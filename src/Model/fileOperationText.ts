@@ -60,7 +60,10 @@ export function describeDeletion(entries: FileEntry[], deviceName: string): { ti
   const [first] = entries;
   if (entries.length === 1 && first) {
     const object = first.kind === "file" ? "the file" : "the folder and everything in it";
-    return { title: `Delete ${first.name}?`, message: `This deletes ${object} from ${deviceName}. It can’t be undone.` };
+    return {
+      title: `Delete ${first.name}?`,
+      message: `This deletes ${object} from ${deviceName}. It can’t be undone.`,
+    };
   }
   const directories = directoryCount === 1 ? "the selected folder" : `the ${directoryCount} selected folders`;
   const contents = directoryCount === 0 ? "" : `, with everything in ${directories}`;

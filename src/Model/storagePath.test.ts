@@ -24,7 +24,11 @@ test("an accessible path is already normalized and stays below the root", () => 
 
 test("refuses .. at any depth", () => {
   fc.assert(
-    fc.property(plainSegments, plainSegments, (before, after) => !isPathAccessible([...before, "..", ...after].join("/"))),
+    fc.property(
+      plainSegments,
+      plainSegments,
+      (before, after) => !isPathAccessible([...before, "..", ...after].join("/")),
+    ),
   );
 });
 

@@ -25,7 +25,16 @@ const rename = (name, newName, onConflict) => renameEntry(storage, { path: `Docu
 
 describe("paths", () => {
   const forbiddenPrefix = fc.mixedCase(
-    fc.constantFrom("..", "Documents/../..", "/sdcard", "Android/data", "Android/obb", "outside", "private", "top/Android/data"),
+    fc.constantFrom(
+      "..",
+      "Documents/../..",
+      "/sdcard",
+      "Android/data",
+      "Android/obb",
+      "outside",
+      "private",
+      "top/Android/data",
+    ),
   );
   const forbiddenPath = fc
     .tuple(forbiddenPrefix, fc.array(fc.constantFrom("app", "secret.db", "..", "x"), { maxLength: 3 }))
@@ -38,7 +47,9 @@ describe("paths", () => {
     deleting: (path) => deleteEntry(storage, { path, kind: "directory" }),
   })) {
     test(`${name} refuses every path that leads out of shared storage or into private files`, () =>
-      fc.assert(fc.asyncProperty(forbiddenPath, (path) => assert.rejects(operation(path), { code: "path_not_accessible" }))));
+      fc.assert(
+        fc.asyncProperty(forbiddenPath, (path) => assert.rejects(operation(path), { code: "path_not_accessible" })),
+      ));
   }
 
   test("follows a link that stays inside", async () => {
@@ -57,7 +68,9 @@ describe("paths", () => {
   });
 
   test("refuses to delete the directory that holds private files, also through a link", async () => {
-    await assert.rejects(deleteEntry(storage, { path: "top/android", kind: "directory" }), { code: "path_not_accessible" });
+    await assert.rejects(deleteEntry(storage, { path: "top/android", kind: "directory" }), {
+      code: "path_not_accessible",
+    });
   });
 
   test("names the missing permission", async () => {
@@ -96,7 +109,11 @@ describe("creating a directory", () => {
   test("keeps both under the first free number", async () => {
     tree.addDirectory("Documents/Old (1)");
 
-    const { entry } = await createDirectory(storage, { directoryPath: "Documents", name: "Old", onConflict: "keepBoth" });
+    const { entry } = await createDirectory(storage, {
+      directoryPath: "Documents",
+      name: "Old",
+      onConflict: "keepBoth",
+    });
 
     assert.equal(entry.name, "Old (2)");
   });

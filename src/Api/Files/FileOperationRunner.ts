@@ -47,7 +47,9 @@ export class FileOperationRunner {
   }
 
   isDownloading(deviceId: string, path: string): boolean {
-    return this.#listInProgress(deviceId).some(({ request }) => request.type === "download" && request.payload.path === path);
+    return this.#listInProgress(deviceId).some(
+      ({ request }) => request.type === "download" && request.payload.path === path,
+    );
   }
 
   start(input: OperationInput): void {
@@ -91,7 +93,9 @@ export class FileOperationRunner {
   }
 
   #listInProgress(deviceId: string): FileOperation[] {
-    return this.store.getState().operations.filter((operation) => operation.deviceId === deviceId && isInProgress(operation));
+    return this.store
+      .getState()
+      .operations.filter((operation) => operation.deviceId === deviceId && isInProgress(operation));
   }
 
   #add(input: OperationInput): StepContext {
@@ -108,7 +112,9 @@ export class FileOperationRunner {
       // Each refetch of the open commands reports all of them, and most have not changed.
       if (controller.signal.aborted || shallow(current, { ...current, ...changes })) return;
       current = { ...current, ...changes };
-      this.store.setState(({ operations }) => ({ operations: operations.map((other) => (other.id === id ? current : other)) }));
+      this.store.setState(({ operations }) => ({
+        operations: operations.map((other) => (other.id === id ? current : other)),
+      }));
     };
     return { connection: this.#connection, operation, signal: controller.signal, update };
   }
@@ -160,7 +166,9 @@ export class FileOperationRunner {
   /** Of many operations in one directory, only the last asks for a listing. */
   #refreshIfIdle({ deviceId, request }: FileOperation): void {
     const { directoryPath } = locateRequest(request);
-    const hasOpenChange = this.#listInProgress(deviceId).some((other) => other.request.type !== "download" && locateRequest(other.request).directoryPath === directoryPath);
+    const hasOpenChange = this.#listInProgress(deviceId).some(
+      (other) => other.request.type !== "download" && locateRequest(other.request).directoryPath === directoryPath,
+    );
     // If the request fails, the listing keeps showing its age, and the next visit asks again.
     if (!hasOpenChange) void Promise.allSettled([requestListing(this.#connection, deviceId, directoryPath)]);
   }

@@ -36,7 +36,9 @@ export function EntryList(props: Props): ReactNode {
 
   const newDirectoryIndex = rows.findLastIndex(({ operation }) => operation?.request.type === "mkdir");
   const newDirectoryId = rows[newDirectoryIndex]?.operation?.id;
-  const showNewDirectory = useEffectEvent(() => list.current?.scrollToIndex({ index: newDirectoryIndex, viewPosition: 0.5, animated: true }));
+  const showNewDirectory = useEffectEvent(() =>
+    list.current?.scrollToIndex({ index: newDirectoryIndex, viewPosition: 0.5, animated: true }),
+  );
   useEffect(() => {
     if (newDirectoryId !== undefined) void showNewDirectory();
   }, [newDirectoryId]);
@@ -75,7 +77,11 @@ export function EntryList(props: Props): ReactNode {
           )}
         </CardSegment>
       )}
-      ListFooterComponent={<AppText variant="secondary" centered style={styles.summary}>{formatCount(rows.length, "item")}</AppText>}
+      ListFooterComponent={
+        <AppText variant="secondary" centered style={styles.summary}>
+          {formatCount(rows.length, "item")}
+        </AppText>
+      }
       initialScrollIndex={initialIndex >= VISIBLE_ROW_COUNT ? initialIndex - 2 : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

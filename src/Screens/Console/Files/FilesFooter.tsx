@@ -20,7 +20,8 @@ type Props = {
 /** The directory's actions, or the selection's while there is one. */
 export function FilesFooter(props: Props): ReactNode {
   const { selection } = props;
-  const selectionReason = selection.length > MAX_SELECTION_COUNT ? `Select at most ${MAX_SELECTION_COUNT} items at a time.` : null;
+  const selectionReason =
+    selection.length > MAX_SELECTION_COUNT ? `Select at most ${MAX_SELECTION_COUNT} items at a time.` : null;
   const disabledReason = props.disabledReason ?? selectionReason;
   const isDisabled = disabledReason !== null;
   const files = selection.filter(({ kind }) => kind === "file");

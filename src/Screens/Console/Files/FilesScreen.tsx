@@ -130,7 +130,9 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
     <Screen header={header} footer={footer}>
       <View style={styles.location}>
         <Breadcrumb path={path} onOpen={browser.openDirectory} />
-        {listing && <AppText variant="secondary" style={styles.freeSpace}>{`${formatByteSize(listing.freeBytes)} free`}</AppText>}
+        {listing && (
+          <AppText variant="secondary" style={styles.freeSpace}>{`${formatByteSize(listing.freeBytes)} free`}</AppText>
+        )}
       </View>
       {filterText !== null && (
         <View style={styles.filter}>

@@ -6,7 +6,13 @@ import { useIsOffline } from "../../../Api/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { useToast } from "../../../Components/useToast.ts";
-import { canCancel, isInProgress, isOnThisPhone, locateRequest, type FileOperation } from "../../../Model/fileOperation.ts";
+import {
+  canCancel,
+  isInProgress,
+  isOnThisPhone,
+  locateRequest,
+  type FileOperation,
+} from "../../../Model/fileOperation.ts";
 
 type Props = { operation: FileOperation; onRetry: (operation: FileOperation) => void };
 

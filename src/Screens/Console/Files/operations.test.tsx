@@ -257,7 +257,9 @@ describe("downloads", () => {
 
   test("the history says when the server's copy has expired", async () => {
     const result = { ...DOWNLOAD_RESULT, expiresAt: createTimestamp(-1) };
-    await openDevice({}, [{ type: "download", subject: "a.txt", payload: { path: "a.txt" }, state: "succeeded", result }]);
+    await openDevice({}, [
+      { type: "download", subject: "a.txt", payload: { path: "a.txt" }, state: "succeeded", result },
+    ]);
 
     await pressButton(/^Download a.txt/);
 

@@ -36,3 +36,10 @@ test("describes an unknown command type without its code", () => {
 test("names the server as Automatic", () => {
   assert.equal(getAuditActorName({ actorType: "system", actorName: null }, "This device"), "Automatic");
 });
+
+test("states both names of a renamed file", () => {
+  assert.equal(
+    getSentence("command.succeeded", "Documents/a.txt → b.txt", "rename"),
+    "Documents/a.txt was renamed to b.txt",
+  );
+});

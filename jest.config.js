@@ -4,7 +4,14 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 const preset = require("jest-expo/android/jest-preset");
 
 /** These publish untranspiled modules, as the React Native packages that the preset lists do. */
-const TRANSFORMED_PACKAGES = ["@shopify/flash-list", "@noble/hashes", "eventsource-parser", "supercluster", "kdbush"];
+const TRANSFORMED_PACKAGES = [
+  "@shopify/flash-list",
+  "@noble/hashes",
+  "eventsource-parser",
+  "supercluster",
+  "kdbush",
+  "lineclip",
+];
 
 module.exports = {
   preset: "jest-expo/android",

@@ -8,6 +8,7 @@ import { deviceRoutes } from "./Routes/devices.ts";
 import { enrollmentTokenRoutes } from "./Routes/enrollmentTokens.ts";
 import { fileRoutes } from "./Routes/files.ts";
 import { groupRoutes } from "./Routes/groups.ts";
+import { locationRoutes } from "./Routes/locations.ts";
 import { policyRoutes } from "./Routes/policies.ts";
 
 /** The first route that matches a request answers it. */
@@ -21,5 +22,6 @@ export const routes: Route[] = [
   ...enrollmentTokenRoutes,
   ...fileRoutes,
   ...groupRoutes,
+  ...locationRoutes,
   ...policyRoutes,
 ];

@@ -13,8 +13,13 @@ export type StandInState = {
   commands: Command[];
   devices: DeviceDetail[];
   enrollmentTokens: Schemas["EnrollmentToken"][];
+  geofences: Schemas["Geofence"][];
+  /** By device ID. */
+  geofenceStatuses: Record<string, Schemas["GeofenceStatus"]>;
   groups: Schemas["GroupSummary"][];
   invites: Schemas["Invite"][];
+  /** By device ID. */
+  locationPoints: Record<string, Schemas["LocationPoint"][]>;
   policies: Schemas["PolicySummary"][];
   provisioningQrPayload: string | null;
   receivedInvites: Schemas["ReceivedInvite"][];
@@ -35,8 +40,11 @@ export function createInitialState(): StandInState {
     commands: [],
     devices: [],
     enrollmentTokens: [],
+    geofences: [],
+    geofenceStatuses: {},
     groups: [],
     invites: [],
+    locationPoints: {},
     policies: [createPolicy({ id: DEFAULT_POLICY_ID })],
     provisioningQrPayload: null,
     receivedInvites: [],

@@ -10,7 +10,9 @@ import { isCurrentSession, useSessionStore, type Session } from "./sessionStore.
 import type { Schemas } from "./types.ts";
 
 export type ConsoleEvent =
-  ({ name: "change" } & Schemas["ChangeEvent"]) | ({ name: "command" } & Schemas["CommandEvent"]);
+  | ({ name: "change" } & Schemas["ChangeEvent"])
+  | ({ name: "command" } & Schemas["CommandEvent"])
+  | ({ name: "geofenceAlert" } & Schemas["GeofenceAlertEvent"]);
 
 export type OnlineState = {
   /** The phone has a network. */

@@ -16,6 +16,8 @@ export function describeCommandOutcome(command: Command, deviceName: string): Co
         : { tone: "success", message: `${deviceName} is locked` };
     case "ring":
       return { tone: "success", message: `${deviceName} is ringing` };
+    case "locate":
+      return { tone: "success", message: `${deviceName} is located` };
     case "reboot":
       return { tone: "success", message: `${deviceName} has restarted` };
     default:

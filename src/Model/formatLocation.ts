@@ -15,3 +15,8 @@ export function formatCoordinate({ lat, lng }: Coordinate): string {
   const formatDegrees = (degrees: number) => `${Math.abs(degrees).toFixed(COORDINATE_DECIMAL_COUNT)}°`;
   return `${formatDegrees(lat)} ${lat < 0 ? "S" : "N"}, ${formatDegrees(lng)} ${lng < 0 ? "W" : "E"}`;
 }
+
+/** "within 12 m" */
+export function formatAccuracy(accuracyM: number): string {
+  return `within ${formatDistance(Math.max(accuracyM, 1))}`;
+}

@@ -30,3 +30,7 @@ export function offsetCoordinate(origin: Coordinate, distanceM: number, bearingD
   );
   return { lat: Math.asin(targetSine) / RADIANS_PER_DEGREE, lng: origin.lng + longitudeOffset / RADIANS_PER_DEGREE };
 }
+
+export function toAccuracyCircle({ lat, lng, accuracyM }: Coordinate & { accuracyM: number }): GeoCircle {
+  return { lat, lng, radiusM: accuracyM };
+}

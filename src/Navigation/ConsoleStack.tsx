@@ -11,6 +11,10 @@ import { FilesScreen } from "../Screens/Console/Files/FilesScreen.tsx";
 import { useFileOperationToasts } from "../Screens/Console/Files/useFileOperationToasts.ts";
 import { NewPolicyScreen } from "../Screens/Console/Policies/NewPolicyScreen.tsx";
 import { PolicyEditorScreen } from "../Screens/Console/Policies/PolicyEditorScreen.tsx";
+import { GeofenceEditorScreen } from "../Screens/Console/Geofences/GeofenceEditorScreen.tsx";
+import { GeofencesScreen } from "../Screens/Console/Geofences/GeofencesScreen.tsx";
+import { useGeofenceAlertToasts } from "../Screens/Console/Geofences/useGeofenceAlertToasts.ts";
+import { DeviceLocationScreen } from "../Screens/Console/Map/DeviceLocationScreen.tsx";
 import { ConsoleTabs } from "./ConsoleTabs.tsx";
 import type { ConsoleStackParams } from "./types.ts";
 
@@ -18,6 +22,7 @@ const Stack = createNativeStackNavigator<ConsoleStackParams>();
 
 export function ConsoleStack(): ReactNode {
   useLiveUpdates();
+  useGeofenceAlertToasts();
   useFileOperationToasts();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -29,6 +34,9 @@ export function ConsoleStack(): ReactNode {
       <Stack.Screen name="PolicyEditor" component={PolicyEditorScreen} />
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
       <Stack.Screen name="Admins" component={AdminsScreen} />
+      <Stack.Screen name="DeviceLocation" component={DeviceLocationScreen} />
+      <Stack.Screen name="Geofences" component={GeofencesScreen} />
+      <Stack.Screen name="GeofenceEditor" component={GeofenceEditorScreen} />
       <Stack.Screen name="EnrollDevice" component={EnrollDeviceScreen} />
       <Stack.Screen name="EnrollmentToken" component={EnrollmentTokenScreen} />
     </Stack.Navigator>

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { DevicesScreen } from "../Screens/Console/Devices/DevicesScreen.tsx";
 import { PoliciesScreen } from "../Screens/Console/Policies/PoliciesScreen.tsx";
+import { MapScreen } from "../Screens/Console/Map/MapScreen.tsx";
 import { SettingsScreen } from "../Screens/Console/Settings/SettingsScreen.tsx";
 import { createTabOptions, TabBar } from "./TabBar.tsx";
 import type { ConsoleTabParams } from "./types.ts";
@@ -13,6 +14,7 @@ export function ConsoleTabs(): ReactNode {
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Devices" component={DevicesScreen} options={createTabOptions("cellphone")} />
       <Tabs.Screen name="Policies" component={PoliciesScreen} options={createTabOptions("shield-check-outline")} />
+      <Tabs.Screen name="Map" component={MapScreen} options={createTabOptions("map-outline")} />
       <Tabs.Screen name="Settings" component={SettingsScreen} options={createTabOptions("cog-outline")} />
     </Tabs.Navigator>
   );

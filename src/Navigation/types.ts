@@ -15,6 +15,7 @@ export type RootStackParams = {
 export type ConsoleTabParams = {
   Devices: undefined;
   Policies: undefined;
+  Map: undefined;
   Settings: undefined;
 };
 
@@ -30,6 +31,9 @@ export type ConsoleStackParams = {
   Groups: undefined;
   AuditLog: { device: { id: string; name: string } } | undefined;
   Admins: undefined;
+  DeviceLocation: { deviceId: string };
+  Geofences: undefined;
+  GeofenceEditor: { geofenceId?: string };
   EnrollDevice: undefined;
   EnrollmentToken: { tokenId: string };
 };

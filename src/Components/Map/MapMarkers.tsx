@@ -14,17 +14,31 @@ import { useStyles, useTheme } from "../useTheme.ts";
 
 const ANCHOR_SIZE = 56;
 
-type AnchorProps = { coordinate: Coordinate; liveCamera: SharedValue<Camera>; size: Size; children: ReactNode };
+type AnchorProps = {
+  coordinate: Coordinate;
+  liveCamera: SharedValue<Camera>;
+  size: Size;
+  /** False lets touches through to the map. */
+  isInteractive: boolean;
+  children: ReactNode;
+};
 
 /** Keeps its children centred on `coordinate`, at a constant size, from the UI thread. */
-export function MapAnchor({ coordinate, liveCamera, size, children }: AnchorProps): ReactNode {
+export function MapAnchor({ coordinate, liveCamera, size, isInteractive, children }: AnchorProps): ReactNode {
   const styles = useStyles(createStyles);
   const worldPoint = projectCoordinate(coordinate);
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y } = toScreenPoint(worldPoint, { camera: liveCamera.get(), size });
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
-  return <Animated.View style={[styles.anchor, animatedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View
+      aria-hidden={!isInteractive}
+      style={[styles.anchor, !isInteractive && styles.passive, animatedStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
 }
 
 type PinProps = { pin: Pin; isSelected: boolean; onPress: () => void };
@@ -84,6 +98,7 @@ const createStyles = (theme: Theme) => {
       height: ANCHOR_SIZE,
       pointerEvents: "box-none",
     },
+    passive: { pointerEvents: "none" },
     target: { ...centred, width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, borderRadius: radii.card },
     pin: { ...centred, ...outline, width: 32, height: 32, boxShadow: `0 1px 3px ${theme.shadow}` },
     selectedPin: { width: 42, height: 42, borderWidth: 3 },

@@ -97,7 +97,12 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactNode {
           {/* A new key makes the picture and its transform change in the same frame. */}
           <MapCanvas key={JSON.stringify(drawnCamera)} {...{ scene, drawnCamera, liveCamera }} />
           {markers.map((marker) => (
-            <MapAnchor key={getMarkerKey(marker)} coordinate={marker} {...{ liveCamera, size }}>
+            <MapAnchor
+              key={getMarkerKey(marker)}
+              coordinate={marker}
+              isInteractive={!onPressCoordinate}
+              {...{ liveCamera, size }}
+            >
               {marker.kind === "pin" ? (
                 <PinMarker
                   pin={marker}
@@ -110,7 +115,7 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactNode {
             </MapAnchor>
           ))}
           {point && (
-            <MapAnchor coordinate={point} {...{ liveCamera, size }}>
+            <MapAnchor coordinate={point} isInteractive={false} {...{ liveCamera, size }}>
               <PointMarker />
             </MapAnchor>
           )}

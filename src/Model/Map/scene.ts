@@ -1,4 +1,4 @@
-import { offsetCoordinate, type Coordinate, type GeoCircle } from "../geodesy.ts";
+import { offsetCoordinate, toAccuracyCircle, type Coordinate, type GeoCircle } from "../geodesy.ts";
 import type { Tone } from "../theme.ts";
 import { locateOnScreen, type Size, type Viewport } from "./camera.ts";
 import { createGrid } from "./grid.ts";
@@ -66,7 +66,7 @@ function createAccuracyCircles(markers: Marker[], canvas: Viewport): Scene["accu
   const paths = new Map<Tone, string>();
   for (const marker of markers) {
     if (marker.kind !== "pin") continue;
-    const circle = { ...marker, radiusM: marker.accuracyM };
+    const circle = toAccuracyCircle(marker);
     if (getScreenRadius(circle, canvas.camera.zoom) < MIN_CIRCLE_RADIUS) continue;
     paths.set(marker.tone, (paths.get(marker.tone) ?? "") + createCirclePath(circle, canvas));
   }

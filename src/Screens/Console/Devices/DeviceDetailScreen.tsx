@@ -9,6 +9,8 @@ import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { isManaged } from "../../../Model/deviceStatus.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
+import { GeofenceNotices } from "../Geofences/GeofenceNotices.tsx";
+import { DeviceLocationCard } from "../Map/DeviceLocationCard.tsx";
 import { DeviceActions } from "./Actions/DeviceActions.tsx";
 import { DeviceMenu } from "./Actions/DeviceMenu.tsx";
 import { RecentCommands } from "./Commands/RecentCommands.tsx";
@@ -63,7 +65,9 @@ export function DeviceDetailScreen({ navigation, route }: ConsoleScreenProps<"De
       />
       <DeviceAlertNotice device={device} />
       {detail && <ViolationNotices device={detail} />}
+      {isManaged(device) && <GeofenceNotices deviceId={deviceId} />}
       {isManaged(device) && <DeviceActions device={device} />}
+      <DeviceLocationCard deviceId={deviceId} />
       {detail && isManaged(detail) && <AssignmentCard device={detail} />}
       {query.isPending && <SkeletonRows rowCount={2} label="Loading device" />}
       <RecentCommands device={device} onOpenHistory={() => navigation.navigate("CommandHistory", { deviceId })} />

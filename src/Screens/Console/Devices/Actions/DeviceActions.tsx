@@ -11,6 +11,7 @@ export function DeviceActions({ device }: { device: KnownDevice }): ReactNode {
     <ActionGrid>
       <InstantActionTile device={device} type="lock" />
       <InstantActionTile device={device} type="ring" />
+      <InstantActionTile device={device} type="locate" />
       <RebootTile device={device} />
       <FilesTile device={device} />
     </ActionGrid>

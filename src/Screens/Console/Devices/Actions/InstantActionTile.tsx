@@ -5,8 +5,14 @@ import { ActionTile } from "./ActionGrid.tsx";
 import { useDeviceAction } from "./useDeviceAction.ts";
 import { useUnavailableReason } from "./useUnavailableReason.ts";
 
-/** Lock and Ring lose nothing and are often urgent, so they need no confirmation. */
-export function InstantActionTile({ device, type }: { device: KnownDevice; type: "lock" | "ring" }): ReactNode {
+/** Lock, Ring and Locate lose nothing and are often urgent, so they need no confirmation. */
+export function InstantActionTile({
+  device,
+  type,
+}: {
+  device: KnownDevice;
+  type: "lock" | "ring" | "locate";
+}): ReactNode {
   const { icon, label } = COMMAND_TYPES[type];
   const action = useDeviceAction(device, type);
   const disabledReason = useUnavailableReason(device, type, label);

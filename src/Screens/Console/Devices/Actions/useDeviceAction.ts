@@ -10,7 +10,7 @@ import { COMMAND_TYPES } from "../../../../Model/commandText.ts";
 type DeviceAction = { send: () => void; isPending: boolean };
 
 /** Sends a command without a payload, at most one at a time, and reports its outcome in a toast. */
-export function useDeviceAction(device: Device, type: "lock" | "ring" | "reboot"): DeviceAction {
+export function useDeviceAction(device: Device, type: "lock" | "ring" | "locate" | "reboot"): DeviceAction {
   const toast = useToast();
   const sendCommand = useSendCommand(device.id);
   const commands = useCommandHistory(device.id).data ?? [];

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from "react";
+import { describeError } from "../../../Api/describeError.ts";
+import { useDeleteGeofence, type Geofence } from "../../../Api/geofences.ts";
+import type { Policy } from "../../../Api/types.ts";
+import { useIsOffline } from "../../../Api/useApi.ts";
+import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
+import { IconButton } from "../../../Components/IconButton.tsx";
+import { formatPolicyNames } from "../../../Model/geofenceText.ts";
+
+type Props = { geofence: Geofence; usingPolicies: Policy[]; onDeleted: () => void };
+
+export function DeleteGeofenceButton({ geofence, usingPolicies, onDeleted }: Props): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isOffline = useIsOffline();
+  const deleteGeofence = useDeleteGeofence(geofence.id);
+  const consequence =
+    usingPolicies.length > 0
+      ? `It is removed from ${formatPolicyNames(usingPolicies)}, and devices stop watching this area.`
+      : "No policy uses it.";
+
+  function openConfirmation(): void {
+    deleteGeofence.reset();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <IconButton icon="trash-can-outline" label="Delete geofence" onPress={openConfirmation} />
+      <ConfirmSheet
+        visible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        icon="map-marker-remove-outline"
+        title={`Delete ${geofence.name}?`}
+        message={`${consequence} This cannot be undone.`}
+        confirmLabel={isOffline ? "Offline" : "Delete"}
+        confirmDisabled={isOffline}
+        destructive
+        pending={deleteGeofence.isPending}
+        error={deleteGeofence.error && describeError(deleteGeofence.error)}
+        onConfirm={() => deleteGeofence.mutate(undefined, { onSuccess: onDeleted })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from "react";
+import { useForm, useFormState } from "react-hook-form";
+import { constraints } from "../../../Api/constraints.ts";
+import { setFormErrors } from "../../../Api/formErrors.ts";
+import { useGeofences, useSaveGeofence, type Geofence } from "../../../Api/geofences.ts";
+import { usePolicies } from "../../../Api/policies.ts";
+import { useIsOffline } from "../../../Api/useApi.ts";
+import { AppText } from "../../../Components/AppText.tsx";
+import { Button } from "../../../Components/Button.tsx";
+import { Card } from "../../../Components/Card.tsx";
+import { FormTextField } from "../../../Components/FormTextField.tsx";
+import { Notice } from "../../../Components/Notice.tsx";
+import { Screen } from "../../../Components/Screen.tsx";
+import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
+import { useDiscardGuard } from "../../../Components/useDiscardGuard.tsx";
+import { useToast } from "../../../Components/useToast.ts";
+import { toGeofenceFormValues, toGeofenceInput, type GeofenceFormValues } from "../../../Model/geofenceForm.ts";
+import { formatPolicyNames, listPoliciesWithGeofence } from "../../../Model/geofenceText.ts";
+import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
+import { AreaSection } from "./AreaSection.tsx";
+import { DeleteGeofenceButton } from "./DeleteGeofenceButton.tsx";
+import { RuleSection } from "./RuleSection.tsx";
+
+export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"GeofenceEditor">): ReactNode {
+  const geofences = useGeofences().data;
+  // The screen is opened from a loaded list. It keeps that copy, so that a refresh never replaces what is being typed.
+  const [geofence] = useState<Geofence | undefined>(geofences?.find(({ id }) => id === route.params.geofenceId));
+  const toast = useToast();
+  const isOffline = useIsOffline();
+  const saveGeofence = useSaveGeofence(geofence?.id);
+  const usingPolicies = listPoliciesWithGeofence(usePolicies().data ?? [], geofence?.id);
+  const form = useForm<GeofenceFormValues>({ defaultValues: toGeofenceFormValues(geofence) });
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
+
+  function leaveWithToast(message: string): void {
+    toast.showSuccess(message);
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const submitForm = form.handleSubmit((values) =>
+    saveGeofence.mutate(toGeofenceInput(values), {
+      onSuccess: ({ name }) => leaveWithToast(`${name} saved`),
+      onError: (error) => setFormErrors(form, error, { name_taken: "name" }),
+    }),
+  );
+
+  return (
+    <Screen
+      scroll
+      header={
+        <ScreenHeader
+          title={geofence?.name ?? "New geofence"}
+          onBack={navigation.goBack}
+          actions={
+            geofence && (
+              <DeleteGeofenceButton
+                geofence={geofence}
+                usingPolicies={usingPolicies}
+                onDeleted={() => leaveWithToast(`${geofence.name} deleted`)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <>
+          {errors.root && <Notice tone="error" message={errors.root.message} />}
+          {isDirty && usingPolicies.length > 0 && (
+            <AppText variant="secondary" centered numberOfLines={2}>
+              Saving sends a new version of {formatPolicyNames(usingPolicies)}.
+            </AppText>
+          )}
+          <Button
+            label={isOffline ? "Offline" : "Save geofence"}
+            onPress={() => void submitForm()}
+            pending={saveGeofence.isPending}
+            disabled={isOffline}
+          />
+        </>
+      }
+    >
+      <Card padded>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Name"
+          maxLength={constraints.GeofenceInput.name.maxLength}
+          rules={{ validate: (name) => name.trim() !== "" || "Enter a name." }}
+        />
+      </Card>
+      <AreaSection form={form} />
+      <RuleSection control={form.control} usingPolicies={usingPolicies} />
+      {usingPolicies.length === 0 && (
+        <Notice tone="neutral" message="A geofence takes effect once you add it to a policy, under Location." />
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}

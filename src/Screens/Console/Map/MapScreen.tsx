@@ -1,0 +1,79 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useGeofences } from "../../../Api/geofences.ts";
+import { useDeviceLocations } from "../../../Api/locations.ts";
+import { Button } from "../../../Components/Button.tsx";
+import { Card } from "../../../Components/Card.tsx";
+import { EmptyState } from "../../../Components/EmptyState.tsx";
+import { Screen } from "../../../Components/Screen.tsx";
+import { TabHeader } from "../../../Components/TabHeader.tsx";
+import { useBackHandler } from "../../../Components/useBackHandler.ts";
+import { formatCount } from "../../../Model/formatText.ts";
+import { spacing } from "../../../Model/theme.ts";
+import type { ConsoleTabProps } from "../../../Navigation/types.ts";
+import { QueryErrorState, StaleDataNotice } from "../Devices/QueryStates.tsx";
+import { FleetMap } from "./FleetMap.tsx";
+import { MapSkeleton } from "./MapSkeleton.tsx";
+
+export function MapScreen({ navigation }: ConsoleTabProps<"Map">): ReactNode {
+  const query = useDeviceLocations(useIsFocused());
+  const geofences = useGeofences();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const locations = query.data;
+  const selected = locations?.find(({ id }) => id === selectedId);
+  useBackHandler(selected !== undefined, () => setSelectedId(null));
+  const refreshAll = () => Promise.all([query.refetch(), geofences.refetch()]);
+
+  const header = (
+    <TabHeader
+      title="Map"
+      subtitle={locations?.length ? `${formatCount(locations.length, "device")} located` : undefined}
+      actions={
+        <Button
+          variant="text"
+          icon="map-marker-radius-outline"
+          label="Geofences"
+          onPress={() => navigation.navigate("Geofences")}
+        />
+      }
+    />
+  );
+  if (locations === undefined) {
+    return (
+      <Screen header={header}>
+        {query.isError ? <QueryErrorState query={query} onRetry={refreshAll} /> : <MapSkeleton />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <View style={styles.notice}>
+        <StaleDataNotice query={query} onRetry={refreshAll} spaced />
+      </View>
+      <FleetMap
+        locations={locations}
+        selected={selected}
+        onSelect={setSelectedId}
+        onOpenDevice={(deviceId) => navigation.navigate("DeviceDetail", { deviceId })}
+      >
+        {locations.length === 0 && (
+          <Card style={styles.empty}>
+            <EmptyState
+              compact
+              icon="map-marker-off-outline"
+              title="No locations yet"
+              message="Turn on location reporting in a policy, and its devices appear here."
+              action={{ label: "Open devices", onPress: () => navigation.navigate("Devices") }}
+            />
+          </Card>
+        )}
+      </FleetMap>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.md },
+  empty: { position: "absolute", top: spacing.md, left: spacing.md, right: spacing.md },
+});

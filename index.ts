@@ -1,10 +1,12 @@
 import { registerRootComponent } from "expo";
+import { defineTask } from "expo-task-manager";
 import { createElement } from "react";
 import { AppRegistry } from "react-native";
 import { SYNC_TASK_NAME } from "./modules/device-agent/src/PushChannelModule.ts";
 import { createAgent } from "./src/Agent/agent.ts";
 import { logFailure } from "./src/Agent/errors.ts";
 import { App } from "./src/App.tsx";
+import { LOCATION_TASK_NAME, type LocationTaskData } from "./src/Services/Android/androidLocationProvider.ts";
 import { createAndroidServices } from "./src/Services/Android/createAndroidServices.ts";
 
 // The screens and the headless task run in one JavaScript runtime, so they share this agent and its journal.
@@ -16,6 +18,14 @@ async function runSyncTask(): Promise<void> {
   await agent.start().catch(logFailure);
   await services.pushChannel.deliverMessage();
 }
+
+/** Android may start the process for a fix, and runs its job until this resolves. */
+defineTask<LocationTaskData>(LOCATION_TASK_NAME, async ({ data, error }) => {
+  if (error) return logFailure(error);
+  await agent.start();
+  services.locationProvider.deliverLocations(data);
+  await agent.waitUntilIdle();
+});
 
 AppRegistry.registerHeadlessTask(SYNC_TASK_NAME, () => runSyncTask);
 registerRootComponent(() => createElement(App, { services, agent }));

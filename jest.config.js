@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   preset: "jest-expo/android",
+  // Reanimated runs its JavaScript implementation in tests.
+  resolver: "react-native-reanimated/jest/resolver",
   roots: ["<rootDir>/src", "<rootDir>/dev"],
   // node:test runs the *.test.ts files.
   testMatch: ["**/*.test.tsx"],

@@ -1,5 +1,6 @@
 import type { DemoContent } from "./demoContent.ts";
+import { locations } from "./locations.ts";
 import { offlineDevice } from "./offlineDevice.ts";
 
 /** In the order of execution. Content that needs every device online comes before `offlineDevice`. */
-export const DEMO_CONTENT: DemoContent[] = [offlineDevice];
+export const DEMO_CONTENT: DemoContent[] = [locations, offlineDevice];

@@ -1,6 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 import type { Capability, CommandErrorCode } from "../../src/Api/types.ts";
 import type { DeviceIdentity, DeviceState, ProvisioningExtras } from "../../src/Services/DeviceControl.ts";
+import type { LocationFix } from "../../src/Services/LocationProvider.ts";
 import type { Notice } from "../../src/Services/Notifications.ts";
 import type { SettingsScreen } from "../../src/Services/Permissions.ts";
 import { simulatedCryptography } from "./simulatedCryptography.ts";
@@ -16,6 +17,9 @@ export const GRANTABLE_CAPABILITIES: Capability[] = [
 
 /** A fully managed device. */
 export const ALL_CAPABILITIES: Capability[] = [...GRANTABLE_CAPABILITIES, "deviceOwner"];
+
+/** The demo organization's depot, near Utrecht. */
+export const DEFAULT_POSITION: LocationFix = { lat: 52.1105, lng: 5.0655, accuracyM: 12 };
 
 export type Restrictions = {
   passcodeMinLength: number;
@@ -40,6 +44,10 @@ export type SimulatedDeviceState = DeviceIdentity &
     isInCall: boolean;
     isWiped: boolean;
     rebootCount: number;
+    /** Null while the device has no signal. */
+    position: LocationFix | null;
+    /** How often the agent has asked for a fix; 0 if it has not. */
+    locationIntervalMs: number;
     restrictions: Restrictions;
     notices: Notice[];
     /** Whether the simulated user accepts permission prompts. */
@@ -67,6 +75,7 @@ export const FACTORY_STATE = {
   isLocked: false,
   isRinging: false,
   restrictions: NO_RESTRICTIONS,
+  locationIntervalMs: 0,
   notices: [],
   isBatteryOptimizationExempt: false,
   lastOpenedSettings: null,
@@ -90,6 +99,7 @@ export function createDefaultState(now: number): SimulatedDeviceState {
     isInCall: false,
     isWiped: false,
     rebootCount: 0,
+    position: DEFAULT_POSITION,
     acceptsPrompts: true,
     faults: {},
   };

@@ -14,6 +14,7 @@ import { createSimulatedSharedStorage } from "./Files/simulatedSharedStorage.ts"
 import { createMemoryStorage } from "./memoryStorage.ts";
 import { simulatedCryptography } from "./simulatedCryptography.ts";
 import { createSimulatedDeviceControl } from "./simulatedDeviceControl.ts";
+import { createSimulatedLocationProvider } from "./simulatedLocationProvider.ts";
 import {
   createSimulatedNetwork,
   createSimulatedNotifications,
@@ -97,6 +98,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions = {}): Sim
       cryptography: simulatedCryptography,
       deviceControl: createSimulatedDeviceControl(store, clock, { reboot, wipe }),
       fileTransfer: createSimulatedFileTransfer(localFiles, network),
+      locationProvider: createSimulatedLocationProvider(store, clock),
       network,
       notifications: createSimulatedNotifications(store),
       permissions: createSimulatedPermissions(store),

@@ -1,12 +1,14 @@
 import type { AgentFeature, FeatureContext } from "./AgentFeature.ts";
 import { createDeviceActions } from "./Commands/deviceActions.ts";
 import { createFileManagement } from "./Files/fileManagement.ts";
+import { createLocationTracking } from "./Location/locationTracking.ts";
 import { createRestrictions } from "./Policies/restrictions.ts";
 
 /** Policies are enforced in this order and lifted in reverse. A feature may return more members for its screens. */
 const FEATURE_FACTORIES = {
   deviceActions: createDeviceActions,
   files: createFileManagement,
+  location: createLocationTracking,
   restrictions: createRestrictions,
 } satisfies Record<string, (context: FeatureContext) => AgentFeature>;
 

@@ -3,6 +3,7 @@ import type { Cryptography } from "./Cryptography.ts";
 import type { DeviceControl } from "./DeviceControl.ts";
 import type { FileTransfer } from "./FileTransfer.ts";
 import type { KeyValueStorage } from "./KeyValueStorage.ts";
+import type { LocationProvider } from "./LocationProvider.ts";
 import type { Network } from "./Network.ts";
 import type { Notifications } from "./Notifications.ts";
 import type { PushChannel } from "./PushChannel.ts";
@@ -14,6 +15,7 @@ export type AgentServices = {
   cryptography: Cryptography;
   deviceControl: DeviceControl;
   fileTransfer: FileTransfer;
+  locationProvider: LocationProvider;
   network: Network;
   notifications: Notifications;
   pushChannel: PushChannel;

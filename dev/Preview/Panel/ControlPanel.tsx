@@ -9,6 +9,7 @@ import { host } from "../host.ts";
 import { closePanel, openPanel, usePanelStore } from "../panelStore.ts";
 import { CameraSection } from "./CameraSection.tsx";
 import { HardwareSection } from "./HardwareSection.tsx";
+import { LocationSection } from "./LocationSection.tsx";
 import { NotificationsSection } from "./NotificationsSection.tsx";
 import { PermissionsSection } from "./PermissionsSection.tsx";
 import type { SectionProps } from "./SectionProps.ts";
@@ -31,6 +32,7 @@ export function ControlPanel({ device }: SectionProps): ReactNode {
         <CameraSection />
         <SecuritySection device={device} />
         <HardwareSection device={device} />
+        <LocationSection device={device} />
         <PermissionsSection device={device} />
         <NotificationsSection device={device} />
       </ScrollView>

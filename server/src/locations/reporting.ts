@@ -47,10 +47,10 @@ export function storeLocationReport(scope: Scope, device: DeviceRow, report: Loc
         .values(points)
         .onConflict((conflict) => conflict.doNothing())
         .execute();
-      // An open map polls for routine reports; announcing each would make it reload the whole fleet continuously.
-      if (!hasPoints || crossings.length > 0) {
-        transaction.publish({ kind: "change", orgId: device.orgId, topic: "locations", deviceId: device.id });
-      }
+    }
+    // An open map polls for routine reports; announcing each would make it reload the whole fleet continuously.
+    if (!hasPoints || crossings.length > 0) {
+      transaction.publish({ kind: "change", orgId: device.orgId, topic: "locations", deviceId: device.id });
     }
     await recordCrossings(transaction, device, crossings);
   });

@@ -3,6 +3,7 @@ import * as Clipboard from "expo-clipboard";
 import Constants from "expo-constants";
 import * as Device from "expo-device";
 import { AndroidHaptics, performAndroidHapticsAsync } from "expo-haptics";
+import * as Location from "expo-location";
 import * as SecureStore from "expo-secure-store";
 import { PermissionsAndroid, Share } from "react-native";
 import { deviceControlModule } from "../../../modules/device-agent/src/DeviceControlModule.ts";
@@ -17,6 +18,7 @@ import { createAndroidDeviceControl } from "./androidDeviceControl.ts";
 import { androidFilePicker } from "./androidFilePicker.ts";
 import { androidFileSharing } from "./androidFileSharing.ts";
 import { androidFileTransfer } from "./androidFileTransfer.ts";
+import { createAndroidLocationProvider, type AndroidLocationProvider } from "./androidLocationProvider.ts";
 import { androidNetwork } from "./androidNetwork.ts";
 import { androidNotifications } from "./androidNotifications.ts";
 import { createAndroidPermissions } from "./androidPermissions.ts";
@@ -24,7 +26,7 @@ import { type AndroidPushChannel, createAndroidPushChannel } from "./androidPush
 import { androidScanner } from "./androidScanner.tsx";
 import { createAndroidSharedStorage } from "./androidSharedStorage.ts";
 
-export type AndroidServices = Services & { pushChannel: AndroidPushChannel };
+export type AndroidServices = Services & { locationProvider: AndroidLocationProvider; pushChannel: AndroidPushChannel };
 
 /** Starts nothing and asks for no permission, so it is safe on a phone that only runs the console. */
 export function createAndroidServices(): AndroidServices {
@@ -54,6 +56,7 @@ export function createAndroidServices(): AndroidServices {
       signalSuccess: () => void performAndroidHapticsAsync(AndroidHaptics.Confirm),
       signalSelection: () => void performAndroidHapticsAsync(AndroidHaptics.Clock_Tick),
     },
+    locationProvider: createAndroidLocationProvider(Location),
     network: androidNetwork,
     notifications: androidNotifications,
     permissions: createAndroidPermissions(systemScreensModule, PermissionsAndroid, deviceControl),

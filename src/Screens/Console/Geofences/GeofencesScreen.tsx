@@ -19,7 +19,7 @@ import {
   listPoliciesWithGeofence,
 } from "../../../Model/geofenceText.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
-import { QueryErrorState, StaleDataNotice } from "../Devices/QueryStates.tsx";
+import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 
 export function GeofencesScreen({ navigation }: ConsoleScreenProps<"Geofences">): ReactNode {
   const query = useGeofences();

@@ -7,7 +7,7 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
-import { QueryErrorState, StaleDataNotice } from "../Devices/QueryStates.tsx";
+import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { FleetMap } from "./FleetMap.tsx";
 import { MapSkeleton } from "./MapSkeleton.tsx";
 

@@ -12,7 +12,7 @@ import { useBackHandler } from "../../../Components/useBackHandler.ts";
 import { formatCount } from "../../../Model/formatText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleTabProps } from "../../../Navigation/types.ts";
-import { QueryErrorState, StaleDataNotice } from "../Devices/QueryStates.tsx";
+import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { FleetMap } from "./FleetMap.tsx";
 import { MapSkeleton } from "./MapSkeleton.tsx";
 
@@ -64,7 +64,7 @@ export function MapScreen({ navigation }: ConsoleTabProps<"Map">): ReactNode {
               icon="map-marker-off-outline"
               title="No locations yet"
               message="Turn on location reporting in a policy, and its devices appear here."
-              action={{ label: "Open devices", onPress: () => navigation.navigate("Devices") }}
+              action={{ label: "Open policies", onPress: () => navigation.navigate("Policies") }}
             />
           </Card>
         )}

@@ -1,0 +1,258 @@
+import assert from "node:assert/strict";
+import { describe, test } from "node:test";
+import { CONFIRMATION_INTERVAL_MS, MAX_CONFIRMATION_FIX_COUNT } from "../../src/Agent/Location/locationTracking.ts";
+import { readData } from "../../src/Api/client.ts";
+import { MINUTE_MS } from "../../src/Model/formatTime.ts";
+import { offsetCoordinate } from "../../src/Model/geodesy.ts";
+import { DEFAULT_POSITION, setCapability } from "../Simulator/deviceState.ts";
+import { savePolicy, startEnrolledPhone } from "./fixtures.ts";
+
+const INTERVAL_MIN = 5;
+const INSIDE = 0;
+const OUTSIDE = 400;
+
+const getPath = (phone) => ({ params: { path: { id: phone.deviceId } } });
+const listPoints = async (phone) =>
+  (await readData(phone.admin.api.GET("/devices/{id}/locations", getPath(phone)))).items;
+const getStatus = (phone) => readData(phone.admin.api.GET("/devices/{id}/geofence-status", getPath(phone)));
+
+async function listCrossingActions(phone) {
+  const { items } = await phone.getAgent().listAudit();
+  return items
+    .map(({ action }) => action)
+    .filter((action) => action.startsWith("geofence."))
+    .reverse();
+}
+
+/** Moves the phone to each distance from the depot in turn, and advances its clock to the next fix. */
+async function deliverFixes(phone, distancesM, accuracyM = 10) {
+  for (const distanceM of distancesM) {
+    phone.store.setState({ position: { ...offsetCoordinate(DEFAULT_POSITION, distanceM, 90), accuracyM } });
+    phone.clock.advance(phone.store.getState().locationIntervalMs);
+    await phone.waitUntilIdle();
+  }
+}
+
+async function startReportingPhone() {
+  const phone = await startEnrolledPhone();
+  await savePolicy(phone.admin, { locationIntervalMin: INTERVAL_MIN });
+  await phone.synchronize();
+  return phone;
+}
+
+/** The phone is known to be inside a 50 m geofence. Its alternate policy blocks the camera and has reporting off. */
+async function startPhoneInGeofence(action) {
+  const phone = await startEnrolledPhone();
+  const { api } = phone.admin;
+  const body = { ...(await phone.admin.getDefaultPolicy()), name: "Off site", cameraAllowed: false };
+  const alternate = await readData(api.POST("/policies", { body }));
+  const altPolicyId = action === "altPolicy" ? alternate.id : null;
+  const geofence = await readData(
+    api.POST("/geofences", {
+      body: { name: "Depot", ...DEFAULT_POSITION, radiusM: 50, trigger: "exit", action, altPolicyId },
+    }),
+  );
+  await savePolicy(phone.admin, { locationIntervalMin: INTERVAL_MIN, geofenceIds: [geofence.id] });
+  await phone.synchronize();
+  await deliverFixes(phone, [INSIDE]);
+  return { ...phone, geofence, alternate };
+}
+
+async function restartAgent(phone) {
+  await phone.runner.restartAgent();
+  await phone.waitUntilIdle();
+}
+
+async function reconnectPhone(phone) {
+  phone.store.setState({ isOnline: true });
+  await phone.synchronize();
+}
+
+async function sendLocate(phone) {
+  const { id } = await phone.admin.sendCommand(phone.deviceId, { type: "locate", payload: {} });
+  await phone.synchronize();
+  return phone.admin.getCommand(id);
+}
+
+describe("reporting", () => {
+  test("asks for no fixes while the interval is 0", async () => {
+    assert.equal((await startEnrolledPhone()).store.getState().locationIntervalMs, 0);
+  });
+
+  test("sends a point at once and then at the policy's interval", async () => {
+    const phone = await startReportingPhone();
+    phone.clock.advance(INTERVAL_MIN * MINUTE_MS);
+    await phone.waitUntilIdle();
+    assert.equal((await listPoints(phone)).length, 2);
+  });
+
+  test("stops when a new version turns it off", async () => {
+    const phone = await startReportingPhone();
+    await savePolicy(phone.admin, { locationIntervalMin: 0 });
+    await phone.synchronize();
+    assert.equal(phone.store.getState().locationIntervalMs, 0);
+  });
+
+  test("follows the permission", async () => {
+    const phone = await startReportingPhone();
+    const intervalsMs = [];
+    for (const isGranted of [false, true]) {
+      setCapability(phone.store, "location", isGranted);
+      await phone.waitUntilIdle();
+      intervalsMs.push(phone.store.getState().locationIntervalMs);
+    }
+    assert.deepEqual(intervalsMs, [0, INTERVAL_MIN * MINUTE_MS]);
+  });
+
+  test("stops when the device is retired", async () => {
+    const phone = await startReportingPhone();
+    await phone.admin.api.POST("/devices/{id}/retire", getPath(phone));
+    await phone.synchronize();
+    assert.equal(phone.store.getState().locationIntervalMs, 0);
+  });
+
+  test("keeps the points of an offline phone across a restart", async () => {
+    const phone = await startReportingPhone();
+    phone.store.setState({ isOnline: false });
+    await deliverFixes(phone, [100, 200, 300]);
+    await restartAgent(phone);
+    await reconnectPhone(phone);
+    assert.equal((await listPoints(phone)).length, 4);
+  });
+});
+
+describe("Locate", () => {
+  test("stores the current position before it succeeds", async () => {
+    const phone = await startReportingPhone();
+    phone.store.setState({ position: { lat: 48.85, lng: 2.35, accuracyM: 5 } });
+    assert.equal((await sendLocate(phone)).state, "succeeded");
+    assert.equal((await listPoints(phone))[0].lat, 48.85);
+  });
+
+  test("fails with the reason when there is no signal", async () => {
+    const phone = await startReportingPhone();
+    phone.store.setState({ position: null });
+    assert.equal((await sendLocate(phone)).errorCode, "location_unavailable");
+  });
+
+  test("succeeds when it arrives with the version that turns reporting on", async () => {
+    const phone = await startEnrolledPhone();
+    await savePolicy(phone.admin, { locationIntervalMin: INTERVAL_MIN });
+    assert.equal((await sendLocate(phone)).state, "succeeded");
+  });
+});
+
+describe("a geofence that locks on exit", () => {
+  test("ignores an inaccurate fix and a precise outlier, and locks once for the real exit", async () => {
+    const phone = await startPhoneInGeofence("lock");
+    await deliverFixes(phone, [200], 900);
+    await deliverFixes(phone, [OUTSIDE, INSIDE]);
+    assert.equal(phone.store.getState().isLocked, false);
+
+    await deliverFixes(phone, [OUTSIDE, OUTSIDE, OUTSIDE, OUTSIDE]);
+
+    assert.equal(phone.store.getState().isLocked, true);
+    assert.deepEqual(await listCrossingActions(phone), ["geofence.locked"]);
+  });
+
+  test("locks offline and is audited after reconnecting", async () => {
+    const phone = await startPhoneInGeofence("lock");
+    phone.store.setState({ isOnline: false });
+    await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
+    assert.equal(phone.store.getState().isLocked, true);
+    await reconnectPhone(phone);
+    assert.deepEqual(await listCrossingActions(phone), ["geofence.locked"]);
+  });
+
+  test("detects an exit that spans a restart, and does not repeat it after another", async () => {
+    const phone = await startPhoneInGeofence("lock");
+    for (let restartCount = 0; restartCount < 3; restartCount++) {
+      await restartAgent(phone);
+      await deliverFixes(phone, [OUTSIDE]);
+    }
+    assert.deepEqual(await listCrossingActions(phone), ["geofence.locked"]);
+  });
+
+  test("does not take a moved geofence for an exit", async () => {
+    const phone = await startPhoneInGeofence("lock");
+    const { geofence } = phone;
+    await phone.admin.api.PUT("/geofences/{id}", { params: { path: geofence }, body: { ...geofence, lat: 10 } });
+    await phone.synchronize();
+    await deliverFixes(phone, [INSIDE, INSIDE, INSIDE]);
+    assert.equal(phone.store.getState().isLocked, false);
+  });
+
+  test("raises an alert when Android refuses to lock", async () => {
+    const phone = await startPhoneInGeofence("lock");
+    phone.store.setState({ faults: { lock: { code: "platform_error", message: "Refused." } } });
+    await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
+    assert.equal((await getStatus(phone)).latestAlert.outcome, "lockFailed");
+  });
+
+  test("asks for the confirming fix early, for a limited number of fixes", async () => {
+    const phone = await startPhoneInGeofence("lock");
+    await deliverFixes(phone, [OUTSIDE]);
+    assert.equal(phone.store.getState().locationIntervalMs, CONFIRMATION_INTERVAL_MS);
+    await deliverFixes(phone, Array(MAX_CONFIRMATION_FIX_COUNT).fill(OUTSIDE), 900);
+    assert.equal(phone.store.getState().locationIntervalMs, INTERVAL_MIN * MINUTE_MS);
+  });
+});
+
+describe("an alternate policy", () => {
+  const isCameraAllowed = (phone) => phone.store.getState().restrictions.cameraAllowed;
+
+  async function startPhoneOffSite() {
+    const phone = await startPhoneInGeofence("altPolicy");
+    await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
+    return phone;
+  }
+
+  test("applies offline and survives a restart", async () => {
+    const phone = await startPhoneInGeofence("altPolicy");
+    phone.store.setState({ isOnline: false });
+    await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
+    await restartAgent(phone);
+    assert.equal(isCameraAllowed(phone), false);
+  });
+
+  test("shows in the console without making the device out of date", async () => {
+    const phone = await startPhoneOffSite();
+    assert.equal((await getStatus(phone)).alternatePolicy.policyName, "Off site");
+    assert.deepEqual((await phone.getDetail()).violations, []);
+  });
+
+  test("is lifted by the opposite crossing, although it has reporting off itself", async () => {
+    const phone = await startPhoneOffSite();
+    await deliverFixes(phone, [INSIDE, INSIDE]);
+    assert.equal(isCameraAllowed(phone), true);
+    assert.equal((await getStatus(phone)).alternatePolicy, null);
+    assert.deepEqual(await listCrossingActions(phone), ["geofence.policyApplied", "geofence.policyLifted"]);
+  });
+
+  test("follows an edit while it is in force", async () => {
+    const phone = await startPhoneOffSite();
+    const { alternate } = phone;
+    await phone.admin.api.PUT("/policies/{id}", {
+      params: { path: alternate },
+      body: { ...alternate, lockTimeoutSec: 30 },
+    });
+    await phone.synchronize();
+    assert.equal(phone.store.getState().restrictions.lockTimeoutSec, 30);
+  });
+
+  test("is lifted when its geofence is deleted", async () => {
+    const phone = await startPhoneOffSite();
+    await phone.admin.api.DELETE("/geofences/{id}", { params: { path: phone.geofence } });
+    await phone.synchronize();
+    assert.equal(isCameraAllowed(phone), true);
+  });
+
+  test("is tried again after Android refused it", async () => {
+    const phone = await startPhoneInGeofence("altPolicy");
+    phone.store.setState({ faults: { setCameraAllowed: { code: "platform_error", message: "Refused." } } });
+    await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
+    phone.store.setState({ faults: {} });
+    await phone.synchronize();
+    assert.equal(isCameraAllowed(phone), false);
+  });
+});

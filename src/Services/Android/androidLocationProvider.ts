@@ -1,0 +1,68 @@
+import type * as Location from "expo-location";
+import { DeviceError } from "../DeviceError.ts";
+import type { LocationFix, LocationProvider } from "../LocationProvider.ts";
+
+export const LOCATION_TASK_NAME = "tetherline-location";
+
+/** Stands for an unknown accuracy. It is large enough never to decide a geofence crossing nearby. */
+const UNKNOWN_ACCURACY_M = 10_000;
+
+export type LocationModule = Pick<
+  typeof Location,
+  | "Accuracy"
+  | "getBackgroundPermissionsAsync"
+  | "getCurrentPositionAsync"
+  | "hasStartedLocationUpdatesAsync"
+  | "startLocationUpdatesAsync"
+  | "stopLocationUpdatesAsync"
+>;
+
+export type LocationTaskData = { locations: Location.LocationObject[] };
+
+export type AndroidLocationProvider = LocationProvider & {
+  /** The body of the background task named `LOCATION_TASK_NAME`. */
+  deliverLocations(data: LocationTaskData): void;
+};
+
+function toFix({ coords }: Location.LocationObject): LocationFix {
+  // Android reports 0 when a fix has no accuracy.
+  return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy || UNKNOWN_ACCURACY_M };
+}
+
+export function createAndroidLocationProvider(location: LocationModule): AndroidLocationProvider {
+  const listeners = new Set<(fix: LocationFix) => void>();
+
+  return {
+    // No `foregroundService` option: the agent has its own, and expo-location refuses to start one in the background.
+    startUpdates: (intervalMs) =>
+      location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+        accuracy: location.Accuracy.High,
+        timeInterval: intervalMs,
+        distanceInterval: 0,
+      }),
+    async stopUpdates() {
+      if (await location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
+        await location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+      }
+    },
+    onFix(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async getCurrentFix() {
+      if (!(await location.getBackgroundPermissionsAsync()).granted) {
+        throw new DeviceError("needs_location", "ACCESS_BACKGROUND_LOCATION is not granted.");
+      }
+      // `timeInterval` is the greatest age of a cached fix that Android may return.
+      const options = { accuracy: location.Accuracy.High, timeInterval: 0, mayShowUserSettingsDialog: false };
+      return location.getCurrentPositionAsync(options).then(toFix, (error: unknown) => {
+        throw new DeviceError("location_unavailable", String(error));
+      });
+    },
+    deliverLocations({ locations }) {
+      // The agent dates a fix by its arrival, so the earlier fixes of a batch would get a wrong time.
+      const latest = locations.at(-1);
+      if (latest) for (const listener of listeners) listener(toFix(latest));
+    },
+  };
+}

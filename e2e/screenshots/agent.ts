@@ -9,12 +9,11 @@ import {
   operateDevicePanel,
   PERMISSION_TITLES,
   presentQrCode,
-  pressButton,
   scanEnrollmentQr,
   toggleDeviceSwitches,
 } from "../support/agentPhone.ts";
 import { capture, expect, test } from "../support/fixtures.ts";
-import { getVisibleText } from "../support/steps.ts";
+import { getButton, getVisibleText } from "../support/steps.ts";
 
 const LONG_ORGANIZATION_NAME = "Northern Distribution and Cold Storage Cooperative, Region 4";
 const STRICT_SETTINGS = `name = 'Warehouse handhelds and vehicle terminals, night shift rules', passcode_min_length = 8,
@@ -33,15 +32,15 @@ async function captureWithText(page: Page, name: string, text: string): Promise<
 test("enrollment by QR code", async ({ openPhone, server, browserLog }) => {
   browserLog.allowStatus(400, 401, 403, 404);
   const page = await openPhone();
-  await pressButton(page, /^Agent/);
+  await getButton(page, /^Agent/).click();
   await captureWithText(page, "enroll", "Enroll this device");
-  await pressButton(page, "Scan QR code");
+  await getButton(page, "Scan QR code").click();
   await captureWithText(page, "scan", "Point the camera");
   await presentQrCode(page, "https://fieldops.example/menu");
   await captureWithText(page, "scan-foreign-code", "isn’t a Tetherline enrollment code");
   await presentQrCode(page, encodeEnrollmentQr({ serverUrl: server.url, code: "7K4MQ9XD" }));
   await captureWithText(page, "scan-confirm", "Enroll with this server?");
-  await pressButton(page, "Enroll");
+  await getButton(page, "Enroll").click();
   await captureWithText(page, "scan-token-invalid", "Token invalid or expired");
 });
 
@@ -49,35 +48,35 @@ test("enrollment without the camera", async ({ openPhone, browserLog }) => {
   browserLog.allowStatus(400, 401, 403, 404);
   const page = await openPhone();
   await operateDevicePanel(page, () => page.getByRole("radio", { name: "Denied" }).click());
-  await pressButton(page, /^Agent/);
-  await pressButton(page, "Scan QR code");
+  await getButton(page, /^Agent/).click();
+  await getButton(page, "Scan QR code").click();
   await captureWithText(page, "camera-denied", "Camera access is needed");
   await operateDevicePanel(page, () => page.getByRole("radio", { name: "Blocked" }).click());
-  await pressButton(page, "Allow camera");
+  await getButton(page, "Allow camera").click();
   await captureWithText(page, "camera-blocked", "Camera is blocked");
-  await pressButton(page, "Type the token instead");
+  await getButton(page, "Type the token instead").click();
   await page.getByRole("textbox", { name: "Token" }).fill("7k4m q9xd");
-  await pressButton(page, "Enroll");
+  await getButton(page, "Enroll").click();
   await captureWithText(page, "typed-token-invalid", "Token invalid or expired");
 });
 
 test("permission steps", async ({ openPhone, admin }) => {
   const page = await openPhone();
   const { code } = await admin.createEnrollmentToken();
-  await pressButton(page, /^Agent/);
+  await getButton(page, /^Agent/).click();
   await scanEnrollmentQr(page, encodeEnrollmentQr({ serverUrl: admin.serverUrl, code }));
   for (const [index, title] of PERMISSION_TITLES.entries()) {
     await expectHeading(page, title);
     await capture(page, `step-${index + 1}`);
     if (title === "Device administration") {
       await toggleDeviceSwitches(page, "Accept prompts");
-      await pressButton(page, "Grant");
+      await getButton(page, "Grant").click();
       await captureWithText(page, "step-restricted", "Not granted yet");
     }
-    await pressButton(page, "Skip for now");
+    await getButton(page, "Skip for now").click();
   }
   await captureWithText(page, "step-battery", "Stay reachable");
-  await pressButton(page, "Skip for now");
+  await getButton(page, "Skip for now").click();
   await captureWithText(page, "home-nothing-granted", "Non-compliant");
 });
 
@@ -89,17 +88,17 @@ test("managed home", async ({ openPhone, admin, server, browserLog }) => {
   await expectHeading(page, "Compliant");
   await admin.sendCommand(deviceId, { type: "lock", payload: {} });
   await captureWithText(page, "phone-locked", "lock screen");
-  await pressButton(page, "Unlock");
+  await getButton(page, "Unlock").click();
   await admin.sendCommand(deviceId, { type: "ring", payload: {} });
   await captureWithText(page, "ringing", "This device is ringing");
-  await pressButton(page, "Stop ringing");
+  await getButton(page, "Stop ringing").click();
   await captureWithText(page, "home", "Device was made to ring");
   await admin.sendCommand(deviceId, { type: "reboot", payload: {} });
-  await pressButton(page, "All actions");
+  await getButton(page, "All actions").click();
   await captureWithText(page, "actions", "Device was enrolled");
-  await pressButton(page, "Back");
+  await getButton(page, "Back").click();
   await toggleDeviceSwitches(page, "Network");
-  await pressButton(page, "Sync now");
+  await getButton(page, "Sync now").click();
   await captureWithText(page, "home-offline", "Offline");
   await toggleDeviceSwitches(page, "Network");
   await admin.api.POST("/devices/{id}/retire", { params: { path: { id: deviceId } } });
@@ -117,14 +116,14 @@ test("violations with long names", async ({ openPhone, admin, server, browserLog
   await operateDevicePanel(page, () => page.getByRole("radio", { name: "400 days old" }).click());
   const deviceId = await enrollPhone(page, admin, { skippedTitles: ["Accessibility service"] });
   await captureWithText(page, "home-violations", "Security update is too old");
-  await pressButton(page, /^Not fully managed/);
+  await getButton(page, /^Not fully managed/).click();
   await captureWithText(page, "not-fully-managed", "Full management needs");
-  await pressButton(page, "Done");
-  await pressButton(page, /^Warehouse handhelds/);
+  await getButton(page, "Done").click();
+  await getButton(page, /^Warehouse handhelds/).click();
   await captureWithText(page, "policy", "Not enforced on this device");
-  await pressButton(page, "Back");
+  await getButton(page, "Back").click();
   await server.pool.query("DELETE FROM devices WHERE id = $1", [deviceId]);
-  await pressButton(page, "Sync now");
+  await getButton(page, "Sync now").click();
   await captureWithText(page, "home-credential-rejected", "doesn’t recognize this device");
 });
 

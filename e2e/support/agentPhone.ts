@@ -15,10 +15,6 @@ export const PERMISSION_TITLES = [
   "Device administration",
 ];
 
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await getButton(page, name).click();
-}
-
 export async function expectHeading(page: Page, name: string): Promise<void> {
   await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
 }
@@ -50,9 +46,9 @@ export async function toggleDeviceSwitches(page: Page, ...names: string[]): Prom
 
 /** Starts on the Enroll screen and confirms the server. */
 export async function scanEnrollmentQr(page: Page, qrText: string): Promise<void> {
-  await pressButton(page, "Scan QR code");
+  await getButton(page, "Scan QR code").click();
   await presentQrCode(page, qrText);
-  await pressButton(page, "Enroll");
+  await getButton(page, "Enroll").click();
 }
 
 /** Grants each permission except those in `skippedTitles`, and the battery exemption. */
@@ -61,9 +57,9 @@ export async function completePermissionSteps(page: Page, skippedTitles: string[
   for (const title of PERMISSION_TITLES) {
     if (isFullyManaged && title === "Device administration") continue;
     await expectHeading(page, title);
-    await pressButton(page, skippedTitles.includes(title) ? "Skip for now" : "Grant");
+    await getButton(page, skippedTitles.includes(title) ? "Skip for now" : "Grant").click();
   }
-  await pressButton(page, "Allow");
+  await getButton(page, "Allow").click();
   await expect(page.getByText("manages this device")).toBeVisible();
 }
 
@@ -73,7 +69,7 @@ type EnrollmentOptions = { isFullyManaged?: boolean; skippedTitles?: string[] };
 export async function enrollPhone(page: Page, admin: AdminClient, options: EnrollmentOptions = {}): Promise<string> {
   const { code } = await admin.createEnrollmentToken();
   if (options.isFullyManaged) await toggleDeviceSwitches(page, "Fully managed");
-  else await pressButton(page, /^Agent/);
+  else await getButton(page, /^Agent/).click();
   const [response] = await Promise.all([
     page.waitForResponse((candidate) => candidate.url().endsWith("/enroll") && candidate.request().method() === "POST"),
     scanEnrollmentQr(page, encodeEnrollmentQr({ serverUrl: admin.serverUrl, code })),

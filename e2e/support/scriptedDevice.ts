@@ -1,16 +1,8 @@
 import { randomBytes, randomUUID } from "node:crypto";
+import { ALL_CAPABILITIES } from "../../dev/Simulator/deviceState.ts";
 import { createNodeApiClient, type AdminClient } from "../../dev/Stack/adminClient.ts";
 import { readData } from "../../src/Api/client.ts";
-import type { Capability, Schemas } from "../../src/Api/types.ts";
-
-export const ALL_CAPABILITIES: Capability[] = [
-  "notifications",
-  "location",
-  "allFiles",
-  "accessibility",
-  "deviceAdmin",
-  "deviceOwner",
-];
+import type { Schemas } from "../../src/Api/types.ts";
 
 type CheckInFields = Partial<Schemas["CheckInRequest"]>;
 

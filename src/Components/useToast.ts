@@ -39,7 +39,8 @@ const createStyles = (theme: Theme) =>
     toast: {
       ...typeScale.body,
       paddingHorizontal: spacing.lg,
-      paddingVertical: 14,
+      paddingVertical: spacing.md,
+      textAlign: "center",
       borderRadius: radii.card,
       color: theme.onInverseSurface,
       backgroundColor: theme.inverseSurface,

@@ -14,3 +14,7 @@ test("an empty name and an overlong name each have their message", () => {
   const messages = ["", "x".repeat(60), "x".repeat(61)].map(validateDeviceName);
   assert.deepEqual(messages, ["Enter a name.", null, "Use at most 60 characters."]);
 });
+
+test("matches a name whose invisible characters cannot be typed", () => {
+  assert.equal(matchesDeviceName("Van 7", "\u200EVan 7"), true);
+});

@@ -1,4 +1,5 @@
 import { constraints } from "../Api/constraints.ts";
+import { normalizeTypedText } from "./typedText.ts";
 
 /** Returns the message for an invalid trimmed `name`, or null. */
 export function validateDeviceName(name: string): string | null {
@@ -8,7 +9,7 @@ export function validateDeviceName(name: string): string | null {
 }
 
 function normalizeName(name: string): string {
-  return name.normalize("NFKC").replace(/[‘’]/g, "'").replace(/\s+/g, " ").trim().toLowerCase();
+  return normalizeTypedText(name).replace(/[‘’]/g, "'").replace(/\s+/g, " ").trim().toLowerCase();
 }
 
 /** Ignores what a phone keyboard changes by itself: letter case, spacing and the shape of apostrophes. */

@@ -1,10 +1,11 @@
+import { normalizeTypedText } from "./typedText.ts";
+
 const CODE_LENGTH = 8;
 
 /** Removes the spaces and dashes that people type, and folds letter case and full-width characters. */
 export function compactEnrollmentCode(typedCode: string): string {
-  return typedCode
-    .normalize("NFKC")
-    .replace(/[\s\u200B-\u2015\u2212-]/g, "")
+  return normalizeTypedText(typedCode)
+    .replace(/[\s\u2010-\u2015\u2212-]/g, "")
     .toUpperCase();
 }
 

@@ -1,4 +1,5 @@
 import { constraints } from "../Api/constraints.ts";
+import { normalizeTypedText } from "./typedText.ts";
 
 export type ServerAddressResult = { isValid: true; serverUrl: string } | { isValid: false; message: string };
 
@@ -6,8 +7,6 @@ const MAX_URL_LENGTH = constraints.EnrollmentTokenRequest.serverUrl.maxLength;
 const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):\/\//i;
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 const HOST_PATTERN = /^(\[[\da-f:.]+\]|[^.,;]+(\.[^.,;]+)*\.?)$/;
-/** Zero-width and directional characters, which come along when an address is copied from a message. */
-const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
 
 function rejectAddress(message: string): ServerAddressResult {
   return { isValid: false, message };
@@ -26,7 +25,7 @@ function parseUrl(text: string): URL | null {
  * host, which is the only kind that may use http.
  */
 export function parseServerAddress(input: string): ServerAddressResult {
-  const text = input.normalize("NFKC").replace(INVISIBLE_CHARACTERS, "").trim();
+  const text = normalizeTypedText(input).trim();
   if (text === "") return rejectAddress("Enter your server’s address.");
   if (/\s/.test(text)) return rejectAddress("A server address has no spaces.");
 

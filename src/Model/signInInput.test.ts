@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { extractSignInCode, validateEmail } from "./signInInput.ts";
+import { extractSignInCode, normalizeEmail, validateEmail } from "./signInInput.ts";
 
 for (const [input, code] of [
   ["04", "04"],
@@ -21,4 +21,8 @@ test("accepts an e-mail address with capitals and surrounding spaces", () => {
 
 test("rejects an e-mail address without a top-level domain", () => {
   assert.match(validateEmail("it@fieldops"), /complete address/);
+});
+
+test("removes the invisible characters of a copied e-mail address", () => {
+  assert.equal(normalizeEmail("\u2066it@fieldops.example\u200B\u2069"), "it@fieldops.example");
 });

@@ -1,7 +1,7 @@
 import { formatCount, formatList } from "./formatText.ts";
 
 /** The limit of Android's file systems, in UTF-8. */
-export const MAX_NAME_BYTES = 255;
+const MAX_NAME_BYTES = 255;
 /** The agent writes an upload under this name before it gives it the real one. */
 export const PARTIAL_FILE_NAME = ".tetherline-upload.part";
 

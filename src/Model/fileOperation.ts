@@ -24,7 +24,7 @@ export type FileFailure = {
   recovery: "resume" | "restart" | "resolveConflict" | "none";
 };
 
-export type FileOperationPhase =
+type FileOperationPhase =
   | "pending" // behind this phone's earlier operations
   | "sending" // the file goes from the phone to the server
   | "submitting" // the command goes to the server

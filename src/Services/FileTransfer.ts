@@ -9,7 +9,7 @@ export type TransferRequest = {
   onProgress(transferredBytes: number): void;
 };
 
-export type UploadResponse = { status: number; contentType: string | null; body: string };
+type UploadResponse = { status: number; contentType: string | null; body: string };
 
 /**
  * Streams local files to and from the server. `src/Api/fileStore.ts` adds verification and the API's errors.

@@ -23,10 +23,10 @@ type NodeFields = { name: string; modifiedAt: number };
 /** The content is a function, so that a fleet's large sample files take no memory. */
 export type FileNode = NodeFields & { type: "file"; sizeBytes: number; readContent(): Uint8Array<ArrayBuffer> };
 export type DirectoryNode = NodeFields & { type: "directory"; children: Map<string, TreeNode> };
-export type LinkNode = NodeFields & { type: "link"; targetPath: string };
+type LinkNode = NodeFields & { type: "link"; targetPath: string };
 export type TreeNode = FileNode | DirectoryNode | LinkNode;
 
-export function createDirectoryNode(name: string, modifiedAt: number): DirectoryNode {
+function createDirectoryNode(name: string, modifiedAt: number): DirectoryNode {
   return { type: "directory", name, modifiedAt, children: new Map() };
 }
 

@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
 import { beforeAll, describe, expect, test } from "vitest";
 import { routes } from "../../src/routes.ts";
 import { createAdmin, createDevice, createOwner, createUser } from "../support/factories.ts";
 import { useTestServer } from "../support/testServer.ts";
-import { operationCases, unscopedOperations } from "./operationCases.ts";
+import { callRoute, operationCases, unscopedOperations } from "./operationCases.ts";
 
 const server = useTestServer();
 let stranger, strangerDevice;
@@ -12,11 +11,6 @@ beforeAll(async () => {
   stranger = await createOwner(server);
   strangerDevice = await createDevice(stranger);
 });
-
-function callRoute(actor, route, { params = {}, query = {}, body, headers = {} } = {}) {
-  const path = route.path.replace(/:(\w+)/g, (_, name) => params[name] ?? randomUUID());
-  return actor[route.method](path, body).query(query).set(headers);
-}
 
 const listRoutes = (...accessLevels) => routes.filter(({ access }) => accessLevels.includes(access));
 const protectedRoutes = listRoutes("user", "admin", "owner", "device");

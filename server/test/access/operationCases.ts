@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 /**
  * Each *.cases.ts file here exports:
  * - `cases`: per operationId, a function of `{ owner, device }` that returns a request which succeeds for them, as
@@ -10,3 +12,8 @@ const caseFiles = Object.values(import.meta.glob("./*.cases.ts", { eager: true }
 export const operationCases = Object.assign({}, ...caseFiles.map((file) => file.cases));
 
 export const unscopedOperations = caseFiles.flatMap((file) => file.unscopedOperations ?? []);
+
+export function callRoute(actor, route, { params = {}, query = {}, body, headers = {} } = {}) {
+  const path = route.path.replace(/:(\w+)/g, (_, name) => params[name] ?? randomUUID());
+  return actor[route.method](path, body).query(query).set(headers);
+}

@@ -13,6 +13,7 @@ import { geofenceRoutes } from "./geofences/routes.ts";
 import { groupRoutes } from "./groups/routes.ts";
 import { healthRoutes } from "./http/health.ts";
 import type { Route } from "./http/route.ts";
+import { kioskRoutes } from "./kiosk/routes.ts";
 import { locationRoutes } from "./locations/routes.ts";
 import { organizationRoutes } from "./organizations/routes.ts";
 import { policyRoutes } from "./policies/routes.ts";
@@ -34,6 +35,7 @@ export const routes: Route[] = [
   ...fileStoreRoutes,
   ...policyRoutes,
   ...geofenceRoutes,
+  ...kioskRoutes,
   ...groupRoutes,
   ...auditRoutes,
 ];

@@ -50,6 +50,13 @@ const ACTIONS: Record<Exclude<AuditAction, CommandAction>, ActionText> = {
   "policy.updated": { icon: "shield-edit-outline", describe: (nameAndVersion) => `${nameAndVersion} was saved` },
   "policy.deleted": { icon: "shield-remove-outline", describe: (name) => `${name} was deleted` },
 
+  "kiosk.exited": {
+    icon: "lock-open-variant-outline",
+    tone: "warning",
+    describe: (delay) => `Kiosk mode was exited with the PIN ${delay}`.trimEnd(),
+  },
+  "kiosk.resumed": { icon: "cellphone-lock", describe: (delay) => `Kiosk mode was re-entered ${delay}`.trimEnd() },
+
   "geofence.created": { icon: "map-marker-plus-outline", describe: (name) => `Geofence ${name} was created` },
   "geofence.updated": { icon: "map-marker-radius-outline", describe: (name) => `Geofence ${name} was changed` },
   "geofence.deleted": { icon: "map-marker-remove-outline", describe: (name) => `Geofence ${name} was deleted` },

@@ -42,6 +42,10 @@ export const auditActionSchema = z
     "policy.updated", // the name and the new version
     "policy.deleted", // the name
 
+    // For both: the delay of the report, as in "3 hours earlier", or empty.
+    "kiosk.exited",
+    "kiosk.resumed",
+
     "geofence.created", // the name
     "geofence.updated", // the name
     "geofence.deleted", // the name

@@ -1,6 +1,5 @@
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { sql } from "kysely";
+import { describeDelay } from "../audit/delay.ts";
 import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
@@ -12,13 +11,10 @@ type Crossing = NonNullable<GeofenceStatus["latestAlert"]>;
 
 /** An action that failed needs an administrator as much as an alert does. */
 const ALERT_OUTCOMES: CrossingOutcome[] = ["alerted", "lockFailed", "policyFailed"];
-/** An audit entry has the time of the report, so a longer delay is stated in its text. */
-const STATED_DELAY_MIN = 2;
 
 function describeCrossing({ direction, geofenceName, occurredAt }: Crossing, now: Date): string {
   const movement = `${direction === "enter" ? "entered" : "left"} ${geofenceName}`;
-  const isDelayed = differenceInMinutes(now, occurredAt) >= STATED_DELAY_MIN;
-  return isDelayed ? `${movement} ${formatDistanceStrict(now, occurredAt)} earlier` : movement;
+  return `${movement} ${describeDelay(occurredAt, now)}`.trimEnd();
 }
 
 /** Stores and audits the crossings that were not reported before. */

@@ -1,0 +1,5 @@
+export const unscopedOperations = ["reportKioskEvents"];
+
+export const cases = {
+  getKioskStatus: ({ device }) => ({ params: device }),
+};

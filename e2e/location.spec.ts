@@ -43,7 +43,10 @@ async function getCentre(page: Page, label: string): Promise<{ x: number; y: num
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-test("acceptance 11: leaving a lock-on-exit geofence locks the device and adds an audit entry", async ({ van, consolePage: page }) => {
+test("acceptance 11: leaving a lock-on-exit geofence locks the device and adds an audit entry", async ({
+  van,
+  consolePage: page,
+}) => {
   await openTab(page, "Map");
   await getButton(page, "Geofences").click();
   await getButton(page, "New geofence").click();
@@ -74,7 +77,11 @@ test("acceptance 11: leaving a lock-on-exit geofence locks the device and adds a
   await expect(getVisibleText(page, "Device left Depot and was locked")).toHaveCount(1);
 });
 
-test("an alert appears in the open console and stays on the device until it is dismissed", async ({ admin, van, consolePage: page }) => {
+test("an alert appears in the open console and stays on the device until it is dismissed", async ({
+  admin,
+  van,
+  consolePage: page,
+}) => {
   await changeDefaultPolicy(admin, { geofenceIds: [(await createGeofence(admin, DEPOT)).id] });
   await van.synchronize();
   await expect(page.getByText("Van 7")).toBeVisible();

@@ -127,7 +127,12 @@ test("geofences in the policy editor", async ({ admin, depotId, consolePage: pag
   await captureWithText(page, "Airport cargo area", "policy-add-geofence");
 });
 
-test("a device with an alert and an alternate policy", async ({ server, admin, fleet: { van12 }, consolePage: page }) => {
+test("a device with an alert and an alternate policy", async ({
+  server,
+  admin,
+  fleet: { van12 },
+  consolePage: page,
+}) => {
   const body = { ...(await admin.getDefaultPolicy()), name: "On the road", geofenceIds: [] };
   const alternate = await readData(admin.api.POST("/policies", { body }));
   const yard = await createGeofence(admin, { ...DEPOT, name: "Yard", action: "altPolicy", altPolicyId: alternate.id });

@@ -26,7 +26,10 @@ export function createGeofence(
   return readData(admin.api.POST("/geofences", { body }));
 }
 
-export async function changeDefaultPolicy(admin: AdminClient, changes: Partial<Schemas["PolicySettings"]>): Promise<void> {
+export async function changeDefaultPolicy(
+  admin: AdminClient,
+  changes: Partial<Schemas["PolicySettings"]>,
+): Promise<void> {
   const policy = await admin.getDefaultPolicy();
   await admin.api.PUT("/policies/{id}", { params: { path: { id: policy.id } }, body: { ...policy, ...changes } });
 }

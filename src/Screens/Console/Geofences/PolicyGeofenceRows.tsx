@@ -50,7 +50,12 @@ export function PolicyGeofenceRows({ policyId }: { policyId: string | undefined 
         onPress={() => setIsAdding(true)}
       />
       <Sheet visible={isAdding} onClose={() => setIsAdding(false)} title="Add geofence" flush>
-        <GeofenceOptions policyId={policyId} attachedIds={geofenceIds} onAdd={(id) => onChange([...geofenceIds, id])} onDone={() => setIsAdding(false)} />
+        <GeofenceOptions
+          policyId={policyId}
+          attachedIds={geofenceIds}
+          onAdd={(id) => onChange([...geofenceIds, id])}
+          onDone={() => setIsAdding(false)}
+        />
       </Sheet>
     </>
   );
@@ -73,13 +78,22 @@ function AttachedGeofenceRow({ geofence, fallbackName, onRemove }: AttachedRowPr
   );
 }
 
-type OptionsProps = { policyId: string | undefined; attachedIds: string[]; onAdd: (geofenceId: string) => void; onDone: () => void };
+type OptionsProps = {
+  policyId: string | undefined;
+  attachedIds: string[];
+  onAdd: (geofenceId: string) => void;
+  onDone: () => void;
+};
 
 function GeofenceOptions({ policyId, attachedIds, onAdd, onDone }: OptionsProps): ReactNode {
   const navigation = useNavigation<ConsoleNavigation>();
   const query = useGeofences();
   if (!query.data) {
-    return query.isError ? <QueryErrorState query={query} compact /> : <SkeletonRows rowCount={2} label="Loading geofences" />;
+    return query.isError ? (
+      <QueryErrorState query={query} compact />
+    ) : (
+      <SkeletonRows rowCount={2} label="Loading geofences" />
+    );
   }
   return (
     <>

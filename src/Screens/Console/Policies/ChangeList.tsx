@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useGeofences } from "../../../Api/geofences.ts";
 import type { PolicyInput } from "../../../Api/policies.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Icon } from "../../../Components/Icon.tsx";
@@ -11,12 +12,13 @@ type Props = { before: PolicyInput; after: PolicyInput };
 
 /** One before-and-after row for each field of `POLICY_FIELDS` that differs. */
 export function ChangeList({ before, after }: Props): ReactNode {
+  const itemNames = Object.fromEntries((useGeofences().data ?? []).map(({ id, name }) => [id, name]));
   return (
     <View style={styles.list}>
       {listChangedFields(before, after).map((name) => {
         const { label, icon } = POLICY_FIELDS[name];
-        const oldText = formatPolicyField(name, before[name]);
-        const newText = formatPolicyField(name, after[name]);
+        const oldText = formatPolicyField(name, before[name], itemNames);
+        const newText = formatPolicyField(name, after[name], itemNames);
         const description = oldText ? `${label}: from ${oldText} to ${newText}` : `${label}: ${newText}`;
         return (
           <View key={name} accessible role="group" aria-label={description} style={styles.row}>

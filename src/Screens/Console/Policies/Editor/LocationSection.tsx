@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { PolicyInput } from "../../../../Api/policies.ts";
 import { Section } from "../../../../Components/Section.tsx";
+import { PolicyGeofenceRows } from "../../Geofences/PolicyGeofenceRows.tsx";
 import { QuantityRow } from "./QuantityRow.tsx";
 import { RequirementNote } from "./RequirementNote.tsx";
 import type { SectionProps } from "./SectionProps.ts";
@@ -14,6 +15,7 @@ export function LocationSection({ policy }: SectionProps): ReactNode {
     <>
       <Section title="Location">
         <QuantityRow name="locationIntervalMin" validate={validateInterval} />
+        <PolicyGeofenceRows policyId={policy?.id} />
       </Section>
       <RequirementNote name="location" policy={policy} />
     </>

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlertNotificationRoot } from "react-native-alert-notification";
-import { spacing, TOUCH_TARGET_SIZE } from "../Model/theme.ts";
 
 // `useToast` styles the text as the whole toast, so the library's square frame around it stays invisible.
 const FRAME_COLORS = {
@@ -14,8 +13,8 @@ const FRAME_COLORS = {
   info: "transparent",
 };
 
-/** A toast takes every touch across its width, so it stays between a header's Back arrow and its last action. */
-const HORIZONTAL_INSET = spacing.xs + TOUCH_TARGET_SIZE;
+/** A toast takes every touch across its width. This leaves a header's outer icons free and still covers its title. */
+const HORIZONTAL_INSET = 40;
 
 /** Shows the toasts of `useToast` above the siblings that precede it. It has no height of its own. */
 export function ToastHost(): ReactNode {

@@ -111,7 +111,7 @@ CREATE TABLE enrollment_tokens (
   expires_at timestamptz NOT NULL,
   revoked boolean NOT NULL DEFAULT false,
   used_at timestamptz,
-  device_id uuid REFERENCES devices ON DELETE SET NULL
+  device_id uuid REFERENCES devices ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED
 );
 CREATE INDEX enrollment_tokens_open_index ON enrollment_tokens (org_id, created_at, id)
   WHERE used_at IS NULL AND NOT revoked;

@@ -23,7 +23,7 @@ async function advanceCounter(
 ): Promise<number> {
   const { lastSuffix } = await database
     .insertInto("deviceNameCounters")
-    .values({ orgId, baseName: baseName.toLowerCase(), lastSuffix: 1 })
+    .values({ orgId, baseName: baseName.toLowerCase(), lastSuffix: 1 + increment })
     .onConflict((conflict) =>
       conflict
         .columns(["orgId", "baseName"])
@@ -45,12 +45,14 @@ function truncateName(name: string, maxLength: number): string {
 /** Returns `reportedName`, or "reportedName (2)" and so on if it is taken. Wipe is confirmed by name. */
 export async function reserveUniqueName(transaction: Scope, orgId: string, reportedName: string): Promise<string> {
   const baseName = truncateName(reportedName, MAX_DEVICE_NAME_LENGTH);
-  // The lock keeps two identical phones that enroll at once from both taking the plain name.
-  await advanceCounter(transaction, orgId, baseName, 0);
-  let name = baseName;
-  while (await isNameTaken(transaction, orgId, name)) {
-    const suffix = ` (${await advanceCounter(transaction, orgId, baseName, 1)})`;
-    name = truncateName(baseName, MAX_DEVICE_NAME_LENGTH - suffix.length) + suffix;
+  if (!(await isNameTaken(transaction, orgId, baseName))) {
+    // Checked again under the counter's lock, or two identical phones enrolling at once would both take the name.
+    await advanceCounter(transaction, orgId, baseName, 0);
+    if (!(await isNameTaken(transaction, orgId, baseName))) return baseName;
   }
-  return name;
+  for (;;) {
+    const suffix = ` (${await advanceCounter(transaction, orgId, baseName, 1)})`;
+    const name = truncateName(baseName, MAX_DEVICE_NAME_LENGTH - suffix.length) + suffix;
+    if (!(await isNameTaken(transaction, orgId, name))) return name;
+  }
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { recordAudit } from "../audit/record.ts";
 import { hashSecret } from "../auth/secrets.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
@@ -39,14 +40,28 @@ export function enrollDevice(scope: Scope, request: EnrollmentRequest): Promise<
     if (await isCredentialRetired(transaction, secretHash)) throw new Problem("device_secret_in_use");
 
     await supersedeDevices(transaction, orgId, hardwareId);
+    const deviceId = randomUUID();
+    await database.updateTable("enrollmentTokens").set({ usedAt: now, deviceId }).where("id", "=", token.id).execute();
+    // Identical phones wait for each other from here to the commit, so as little as possible follows.
     const name = await reserveUniqueName(transaction, orgId, request.name);
-    const { id: deviceId } = await database
+    await database
       .insertInto("devices")
-      .values({ orgId, groupId, policyId, secretHash, hardwareId, name, model, osVersion, formFactor, enrolledAt: now })
+      .values({
+        id: deviceId,
+        orgId,
+        groupId,
+        policyId,
+        secretHash,
+        hardwareId,
+        name,
+        model,
+        osVersion,
+        formFactor,
+        enrolledAt: now,
+      })
       .onConflict((conflict) => conflict.column("secretHash").doNothing())
       .returning("id")
       .executeTakeFirstOrThrow(() => new Problem("device_secret_in_use"));
-    await database.updateTable("enrollmentTokens").set({ usedAt: now, deviceId }).where("id", "=", token.id).execute();
     await recordAudit(transaction, { orgId, actor: "device", action: "device.enrolled", deviceId, detail: model });
     for (const topic of ["devices", "enrollmentTokens", "groups", "policies"] as const) {
       transaction.publish({ kind: "change", orgId, topic });

@@ -4,6 +4,7 @@ import type { DeviceIdentity, DeviceState, ProvisioningExtras } from "../../src/
 import type { LocationFix } from "../../src/Services/LocationProvider.ts";
 import type { Notice } from "../../src/Services/Notifications.ts";
 import type { SettingsScreen } from "../../src/Services/Permissions.ts";
+import { FACTORY_PACKAGE_STATE, type PackageState } from "./Apps/packageState.ts";
 import { simulatedCryptography } from "./simulatedCryptography.ts";
 
 /** Everything that the device user can grant, as on a phone that was enrolled from inside the app. */
@@ -33,6 +34,7 @@ export type Restrictions = {
 export type Fault = { code: CommandErrorCode; message: string } | "hang";
 
 export type SimulatedDeviceState = DeviceIdentity &
+  PackageState &
   DeviceState & {
     /** A PIN or a password; null if the screen has no lock. */
     passcode: string | null;
@@ -70,6 +72,7 @@ export const NO_RESTRICTIONS: Restrictions = {
 
 /** What a factory reset restores. */
 export const FACTORY_STATE = {
+  ...FACTORY_PACKAGE_STATE,
   capabilities: [],
   passcode: null,
   isLocked: false,

@@ -5,6 +5,7 @@ import { systemClock, type Clock } from "../../src/Services/Clock.ts";
 import type { KeyValueStorage } from "../../src/Services/KeyValueStorage.ts";
 import type { Permissions } from "../../src/Services/Permissions.ts";
 import type { PushChannel } from "../../src/Services/PushChannel.ts";
+import { createSimulatedPackages } from "./Apps/simulatedPackages.ts";
 import { createDefaultState, FACTORY_STATE, type DeviceStore, type SimulatedDeviceState } from "./deviceState.ts";
 import { createErasableStorage } from "./erasableStorage.ts";
 import { FileTree } from "./Files/fileTree.ts";
@@ -56,7 +57,7 @@ async function persistState(store: DeviceStore, storage: KeyValueStorage): Promi
   const saveState = (): Promise<void> =>
     runSerially(() => storage.setItem(STATE_KEY, JSON.stringify(store.getState())));
   const storedState = JSON.parse((await storage.getItem(STATE_KEY)) ?? "{}") as Partial<SimulatedDeviceState>;
-  store.setState({ ...storedState, isPoweredOn: true, isRinging: false });
+  store.setState({ ...storedState, isPoweredOn: true, isRinging: false, packagePrompt: null });
   store.subscribe(saveState);
   await saveState();
 }
@@ -101,6 +102,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions = {}): Sim
       locationProvider: createSimulatedLocationProvider(store, clock),
       network,
       notifications: createSimulatedNotifications(store),
+      packages: createSimulatedPackages(store, localFiles),
       permissions: createSimulatedPermissions(store),
       pushChannel: options.pushChannel ?? createStreamPushChannel({ clock, network }),
       secureStorage,

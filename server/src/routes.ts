@@ -1,5 +1,6 @@
 import { adminRoutes } from "./admins/routes.ts";
 import { agentRoutes } from "./agent/routes.ts";
+import { appRoutes } from "./apps/routes.ts";
 import { auditRoutes } from "./audit/routes.ts";
 import { authRoutes } from "./auth/routes.ts";
 import { bulkRoutes } from "./bulk/routes.ts";
@@ -33,6 +34,7 @@ export const routes: Route[] = [
   ...commandRoutes,
   ...fileBrowserRoutes,
   ...fileStoreRoutes,
+  ...appRoutes,
   ...policyRoutes,
   ...geofenceRoutes,
   ...kioskRoutes,

@@ -60,6 +60,13 @@ const PROBLEM_MESSAGES: Record<ProblemCode, string> = {
   file_expired: "The server’s copy of this file has expired.",
   file_store_full: "The server has no space left for files. Ask whoever runs it.",
 
+  apk_invalid: "This file isn’t an APK. App bundles (.aab) and split packages (.xapk, .apks) can’t be installed.",
+  package_mismatch: "The package name doesn’t match the installer file.",
+  package_in_catalog: "This app is already in the catalog. Open it there to publish a newer version.",
+  version_not_newer: "The catalog already has this version or a newer one.",
+  app_not_installed: "The app is no longer on this device.",
+  app_not_managed: "Only apps installed from the catalog can be uninstalled.",
+
   policy_version_conflict: "Someone else saved this policy while you were editing it.",
   policy_in_use: "This policy is still in use.",
 };

@@ -90,6 +90,11 @@ const ACTIONS: Record<Exclude<AuditAction, CommandAction>, ActionText> = {
     describe: (movement) => `Device ${movement}, which lifted the alternate policy`,
   },
 
+  "app.added": { icon: "package-variant-closed-plus", describe: (label) => `${label} was added to the catalog` },
+  "app.updated": { icon: "package-variant-closed", describe: (label) => `${label} was edited in the catalog` },
+  "app.published": { icon: "package-up", describe: (labelAndVersion) => `${labelAndVersion} was published` },
+  "app.removed": { icon: "package-variant-closed-minus", describe: (label) => `${label} was removed from the catalog` },
+
   "group.created": { icon: "folder-plus-outline", describe: (name) => `Group ${name} was created` },
   "group.renamed": { icon: "folder-edit-outline", describe: (names) => `Group was renamed: ${names}` },
   "group.deleted": { icon: "folder-remove-outline", describe: (name) => `Group ${name} was deleted` },

@@ -24,6 +24,17 @@ const COMMAND_ERRORS: Record<CommandErrorCode, string> = {
   file_too_large: "The file is larger than the 100 MB limit.",
   checksum_mismatch: "The file was damaged on its way and was discarded.",
   file_store_full: "The server has no space left for files.",
+  app_downgrade: "The device has a newer version, and Android doesn’t install an older one over it.",
+  app_signature_mismatch: "It is signed with a different key than the app on the device. Uninstall that one first.",
+  app_incompatible: "This app doesn’t run on the device’s model or Android version.",
+  app_invalid: "Android found the installer damaged, unsigned or incomplete.",
+  app_blocked: "Play Protect or a restriction on the device blocked it.",
+  app_not_installed: "The app isn’t on the device.",
+  app_config_invalid: "The app doesn’t accept one of the values.",
+  installer_timeout: "Android’s installer didn’t answer.",
+  store_unavailable: "The device has no app store.",
+  user_declined: "The device user declined.",
+  user_timeout: "The device user didn’t confirm within 10 minutes.",
 };
 
 /** Says why a command failed. A newer server may send a code that this app does not know. */

@@ -6,6 +6,7 @@ import type { KeyValueStorage } from "./KeyValueStorage.ts";
 import type { LocationProvider } from "./LocationProvider.ts";
 import type { Network } from "./Network.ts";
 import type { Notifications } from "./Notifications.ts";
+import type { Packages } from "./Packages.ts";
 import type { PushChannel } from "./PushChannel.ts";
 import type { SharedStorage } from "./SharedStorage.ts";
 
@@ -18,6 +19,7 @@ export type AgentServices = {
   locationProvider: LocationProvider;
   network: Network;
   notifications: Notifications;
+  packages: Packages;
   pushChannel: PushChannel;
   /** For credentials. Keys hold only letters, digits, ".", "-" and "_". */
   secureStorage: KeyValueStorage;

@@ -20,7 +20,7 @@ let latestReading: Promise<unknown> = Promise.resolve();
 function runReader(path: string): Promise<string> {
   return new Promise((resolve, reject) => {
     const readerArguments = [`--max-old-space-size=${READER_HEAP_MB}`, READER_PATH, path];
-    const options = { timeout: READER_TIMEOUT_MS, killSignal: "SIGKILL", env: {} } as const;
+    const options = { timeout: READER_TIMEOUT_MS, killSignal: "SIGKILL" } as const;
     execFile(process.execPath, readerArguments, options, (error, output) => {
       // Only a process that could not start is the server's failure. Any other still counts with what it printed.
       if (error?.syscall) reject(error);

@@ -59,6 +59,11 @@ export const auditActionSchema = z
     "geofence.policyFailed",
     "geofence.policyLifted",
 
+    "app.added", // the label
+    "app.updated", // the label
+    "app.published", // the label and the new version code
+    "app.removed", // the label
+
     "group.created", // the name
     "group.renamed", // the previous and the new name
     "group.deleted", // the name

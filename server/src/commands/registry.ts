@@ -1,3 +1,4 @@
+import { appCommands } from "../apps/commands.ts";
 import { fileCommands } from "../files/commands.ts";
 import { locateCommand } from "../locations/command.ts";
 import { applyPolicyCommand } from "../policies/command.ts";
@@ -8,6 +9,7 @@ import type { CommandType } from "./types.ts";
 export const commandDefinitions: CommandDefinition[] = [
   ...deviceActionCommands,
   ...fileCommands,
+  ...appCommands,
   locateCommand,
   applyPolicyCommand,
 ];

@@ -51,6 +51,17 @@ export const commandErrorCodeSchema = z
     "file_too_large",
     "checksum_mismatch",
     "file_store_full",
+    "app_downgrade",
+    "app_signature_mismatch",
+    "app_incompatible",
+    "app_invalid",
+    "app_blocked",
+    "app_not_installed",
+    "app_config_invalid",
+    "installer_timeout",
+    "store_unavailable",
+    "user_declined",
+    "user_timeout",
   ])
   .meta({ id: "CommandErrorCode" });
 

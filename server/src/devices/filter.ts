@@ -1,13 +1,8 @@
-import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely";
+import { expressionBuilder, type Expression, type SqlBool } from "kysely";
 import type { DB } from "../database/generatedTypes.ts";
+import { buildSearchCondition } from "../database/search.ts";
 import type { DeviceFilter } from "./schemas.ts";
 import { buildStatusExpression, compliantExpression } from "./status.ts";
-
-function buildSearchCondition(word: string): Expression<SqlBool> {
-  // Wildcards are escaped after folding, which turns the full-width "％" into "%".
-  const literal = sql`regexp_replace(fold_text(${word}), '([\\\\%_])', '\\\\\\1', 'g')`;
-  return sql`devices.search_text LIKE '%' || ${literal} || '%'`;
-}
 
 /** Matches the devices of `orgId` that the list shows for `filter`. Superseded records never match. */
 export function buildDeviceCondition(orgId: string, filter: DeviceFilter, now: Date): Expression<SqlBool> {
@@ -17,7 +12,7 @@ export function buildDeviceCondition(orgId: string, filter: DeviceFilter, now: D
     where("devices.orgId", "=", orgId),
     where("devices.supersededAt", "is", null),
   ];
-  if (search) conditions.push(...search.split(" ").map(buildSearchCondition));
+  if (search) conditions.push(buildSearchCondition("devices.searchText", search));
   if (status) conditions.push(where(buildStatusExpression(now), "=", status));
   if (groupId === "none") conditions.push(where("devices.groupId", "is", null));
   else if (groupId) conditions.push(where("devices.groupId", "=", groupId));

@@ -50,6 +50,13 @@ export const PROBLEM_TYPES = {
   file_expired: [404, "The stored file has expired or does not exist"],
   file_store_full: [507, "The file store has no space left"],
 
+  apk_invalid: [400, "The file is not an APK with a readable manifest"],
+  package_mismatch: [400, "packageName differs from the APK's package"],
+  package_in_catalog: [409, "The catalog already has the package"],
+  version_not_newer: [409, "versionCode is not greater than the catalog's"],
+  app_not_installed: [409, "The package is not in the device's inventory"],
+  app_not_managed: [409, "The package was not installed from the catalog"],
+
   policy_version_conflict: [409, "The policy has a newer version than the one edited"],
   policy_in_use: [409, "The policy is in use"],
 } as const satisfies Record<string, [number, string]>;

@@ -7,6 +7,7 @@ import * as Location from "expo-location";
 import * as SecureStore from "expo-secure-store";
 import { PermissionsAndroid, Share } from "react-native";
 import { deviceControlModule } from "../../../modules/device-agent/src/DeviceControlModule.ts";
+import { packagesModule } from "../../../modules/device-agent/src/PackagesModule.ts";
 import { pushChannelModule } from "../../../modules/device-agent/src/PushChannelModule.ts";
 import { sharedStorageModule } from "../../../modules/device-agent/src/SharedStorageModule.ts";
 import { systemScreensModule } from "../../../modules/device-agent/src/SystemScreensModule.ts";
@@ -21,6 +22,7 @@ import { androidFileTransfer } from "./androidFileTransfer.ts";
 import { createAndroidLocationProvider, type AndroidLocationProvider } from "./androidLocationProvider.ts";
 import { androidNetwork } from "./androidNetwork.ts";
 import { androidNotifications } from "./androidNotifications.ts";
+import { createAndroidPackages } from "./androidPackages.ts";
 import { createAndroidPermissions } from "./androidPermissions.ts";
 import { type AndroidPushChannel, createAndroidPushChannel } from "./androidPushChannel.ts";
 import { androidScanner } from "./androidScanner.tsx";
@@ -59,6 +61,7 @@ export function createAndroidServices(): AndroidServices {
     locationProvider: createAndroidLocationProvider(Location),
     network: androidNetwork,
     notifications: androidNotifications,
+    packages: createAndroidPackages(packagesModule),
     permissions: createAndroidPermissions(systemScreensModule, PermissionsAndroid, deviceControl),
     pushChannel: createAndroidPushChannel(pushChannelModule),
     scanner: androidScanner,

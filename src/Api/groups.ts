@@ -2,6 +2,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -30,5 +31,30 @@ export function useCreateGroup(): UseMutationResult<Schemas["Group"], Error, Sch
   return useMutation({
     mutationFn: (body) => readData(api.POST("/groups", { body })),
     onSuccess: () => invalidateTopic(queryClient, "groups"),
+  });
+}
+
+/** Devices and enrollment tokens carry the name of their group. */
+async function invalidateGroupNames(queryClient: QueryClient): Promise<void> {
+  void invalidateTopic(queryClient, "devices");
+  void invalidateTopic(queryClient, "enrollmentTokens");
+  await invalidateTopic(queryClient, "groups");
+}
+
+export function useRenameGroup(groupId: string): UseMutationResult<Schemas["Group"], Error, Schemas["GroupInput"]> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => readData(api.PATCH("/groups/{id}", { params: { path: { id: groupId } }, body })),
+    onSuccess: () => invalidateGroupNames(queryClient),
+  });
+}
+
+export function useDeleteGroup(groupId: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => readData(api.DELETE("/groups/{id}", { params: { path: { id: groupId } } })),
+    onSuccess: () => invalidateGroupNames(queryClient),
   });
 }

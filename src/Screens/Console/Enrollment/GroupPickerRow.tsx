@@ -1,40 +1,12 @@
 import { useState, type ReactNode } from "react";
-import { constraints } from "../../../Api/constraints.ts";
-import { describeError } from "../../../Api/describeError.ts";
-import { useCreateGroup, type GroupSummary } from "../../../Api/groups.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import type { GroupSummary } from "../../../Api/groups.ts";
 import { ListRow } from "../../../Components/ListRow.tsx";
-import { OptionSheet } from "../../../Components/OptionSheet.tsx";
-import { PromptSheet } from "../../../Components/PromptSheet.tsx";
-import { formatCount } from "../../../Model/formatText.ts";
+import { GroupPickerSheet } from "../Groups/GroupPickerSheet.tsx";
 
-const NAME_LIMITS = constraints.GroupInput.name;
+type Props = { group: GroupSummary | undefined; onSelect: (groupId: string | null) => void };
 
-type Props = { groups: GroupSummary[]; group: GroupSummary | undefined; onSelect: (groupId: string | null) => void };
-
-function validateName(name: string): string | null {
-  if (name === "") return "Enter a name.";
-  return name.length > NAME_LIMITS.maxLength ? `Use at most ${NAME_LIMITS.maxLength} characters.` : null;
-}
-
-export function GroupPickerRow({ groups, group, onSelect }: Props): ReactNode {
-  const isOffline = useIsOffline();
-  const createGroup = useCreateGroup();
-  const [sheet, setSheet] = useState<"options" | "newGroup" | null>(null);
-  const closeSheet = () => setSheet(null);
-  const startNewGroup = () => {
-    createGroup.reset();
-    setSheet("newGroup");
-  };
-  const selectNewGroup = ({ id }: { id: string }) => {
-    onSelect(id);
-    closeSheet();
-  };
-  const options = groups.map(({ id, name, deviceCount }) => ({
-    value: id,
-    label: name,
-    description: formatCount(deviceCount, "device"),
-  }));
+export function GroupPickerRow({ group, onSelect }: Props): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <ListRow
@@ -42,35 +14,15 @@ export function GroupPickerRow({ groups, group, onSelect }: Props): ReactNode {
         title={group?.name ?? "No group"}
         description="Group"
         chevron
-        onPress={() => setSheet("options")}
+        onPress={() => setIsOpen(true)}
       />
-      <OptionSheet<string | null>
-        visible={sheet === "options"}
-        onClose={closeSheet}
-        title="Group"
-        options={[{ value: null, label: "No group" }, ...options]}
-        value={group?.id ?? null}
-        onSelect={onSelect}
-      >
-        <ListRow
-          icon="plus"
-          iconColor="primary"
-          title="New group"
-          disabledReason={isOffline ? "Offline" : null}
-          onPress={startNewGroup}
+      {isOpen && (
+        <GroupPickerSheet
+          groupId={group?.id ?? null}
+          onSelect={(selected) => onSelect(selected?.id ?? null)}
+          onClose={() => setIsOpen(false)}
         />
-      </OptionSheet>
-      <PromptSheet
-        visible={sheet === "newGroup"}
-        onClose={closeSheet}
-        title="New group"
-        label="Group name"
-        submitLabel="Create"
-        validate={validateName}
-        onSubmit={(name) => createGroup.mutate({ name }, { onSuccess: selectNewGroup })}
-        pending={createGroup.isPending}
-        error={createGroup.error && describeError(createGroup.error)}
-      />
+      )}
     </>
   );
 }

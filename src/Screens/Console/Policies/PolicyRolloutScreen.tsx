@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePolicy, type PolicyDetail } from "../../../Api/policies.ts";
+import { Screen } from "../../../Components/Screen.tsx";
+import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
+import { SkeletonRows } from "../../../Components/Skeleton.tsx";
+import { joinDetails } from "../../../Model/formatText.ts";
+import { ROLLOUT_STATE_NAMES, ROLLOUT_STATES, selectUrgentState } from "../../../Model/policyRollout.ts";
+import { spacing } from "../../../Model/theme.ts";
+import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
+import { CountTile } from "../Devices/List/CountTile.tsx";
+import { QueryErrorState } from "../QueryStates.tsx";
+import { RolloutBar } from "./Rollout/RolloutBar.tsx";
+import { RolloutDeviceList } from "./Rollout/RolloutDeviceList.tsx";
+
+export function PolicyRolloutScreen({ navigation, route }: ConsoleScreenProps<"PolicyRollout">): ReactNode {
+  const query = usePolicy(route.params.policyId);
+  const policy = query.data;
+  const subtitle = policy && joinDetails(`Version ${policy.version}`, policy.name);
+  const header = <ScreenHeader title="Rollout" subtitle={subtitle} onBack={navigation.goBack} />;
+  if (policy === undefined) {
+    return (
+      <Screen scroll header={header}>
+        {query.isError ? <QueryErrorState query={query} /> : <SkeletonRows label="Loading rollout" />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <RolloutContent policy={policy} onRefresh={query.refetch} />
+    </Screen>
+  );
+}
+
+function RolloutContent({ policy, onRefresh }: { policy: PolicyDetail; onRefresh: () => Promise<unknown> }): ReactNode {
+  const { rollout } = policy;
+  const [selectedState, setSelectedState] = useState(() => selectUrgentState(rollout));
+  return (
+    <>
+      <View style={styles.summary}>
+        <RolloutBar rollout={rollout} />
+        <View style={styles.tiles}>
+          {ROLLOUT_STATE_NAMES.map((state) => (
+            <CountTile
+              key={state}
+              {...ROLLOUT_STATES[state]}
+              count={rollout[state]}
+              selected={state === selectedState}
+              onPress={() => setSelectedState(state)}
+            />
+          ))}
+        </View>
+      </View>
+      <RolloutDeviceList key={selectedState} policyId={policy.id} state={selectedState} onRefresh={onRefresh} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  tiles: { flexDirection: "row", gap: spacing.sm },
+});

@@ -30,7 +30,7 @@ export function createGroup(overrides: Partial<Schemas["GroupSummary"]> = {}): S
   return { id: randomUUID(), name: "Warehouse", deviceCount: 0, ...overrides };
 }
 
-export function createPolicy(overrides: Partial<Schemas["PolicySummary"]> = {}): Schemas["PolicySummary"] {
+export function createPolicy(overrides: Partial<Schemas["PolicyDetail"]> = {}): Schemas["PolicyDetail"] {
   return {
     id: randomUUID(),
     version: 1,
@@ -47,6 +47,8 @@ export function createPolicy(overrides: Partial<Schemas["PolicySummary"]> = {}):
     remoteControl: false,
     geofenceIds: [],
     rollout: { deviceCount: 0, applied: 0, waiting: 0, failed: 0 },
+    missingCapabilityCounts: { deviceAdmin: 0, deviceOwner: 0, location: 0, accessibility: 0 },
+    deletionBlocker: null,
     createdAt: createTimestamp(-7 * DAY_MS),
     updatedAt: createTimestamp(-7 * DAY_MS),
     ...overrides,

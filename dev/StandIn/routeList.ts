@@ -3,6 +3,7 @@ import { accountRoutes } from "./Routes/account.ts";
 import { adminRoutes } from "./Routes/admins.ts";
 import { agentRoutes } from "./Routes/agent.ts";
 import { auditRoutes } from "./Routes/audit.ts";
+import { bulkActionRoutes } from "./Routes/bulkActions.ts";
 import { commandRoutes } from "./Routes/commands.ts";
 import { deviceRoutes } from "./Routes/devices.ts";
 import { enrollmentTokenRoutes } from "./Routes/enrollmentTokens.ts";
@@ -17,6 +18,7 @@ export const routes: Route[] = [
   ...adminRoutes,
   ...agentRoutes,
   ...auditRoutes,
+  ...bulkActionRoutes,
   ...commandRoutes,
   ...deviceRoutes,
   ...enrollmentTokenRoutes,

@@ -10,6 +10,8 @@ export type StandInState = {
   admins: Schemas["Admin"][];
   agent: AgentRouteState;
   auditEntries: StoredAuditEntry[];
+  /** The answer to every bulk action. */
+  bulkOutcome: Schemas["BulkOutcome"];
   commands: Command[];
   devices: DeviceDetail[];
   enrollmentTokens: Schemas["EnrollmentToken"][];
@@ -20,7 +22,9 @@ export type StandInState = {
   invites: Schemas["Invite"][];
   /** By device ID. */
   locationPoints: Record<string, Schemas["LocationPoint"][]>;
-  policies: Schemas["PolicySummary"][];
+  policies: Schemas["PolicyDetail"][];
+  policyVersions: (Schemas["PolicyVersion"] & { policyId: string })[];
+  rolloutDevices: (Schemas["RolloutDevice"] & { rolloutState: Schemas["RolloutState"] })[];
   provisioningQrPayload: string | null;
   receivedInvites: Schemas["ReceivedInvite"][];
   /** The last code sent to each e-mail address. */
@@ -37,6 +41,7 @@ export function createInitialState(): StandInState {
     admins: [createAdmin()],
     agent: createAgentRouteState(),
     auditEntries: [],
+    bulkOutcome: { appliedCount: 0, skipped: [] },
     commands: [],
     devices: [],
     enrollmentTokens: [],
@@ -46,6 +51,8 @@ export function createInitialState(): StandInState {
     invites: [],
     locationPoints: {},
     policies: [createPolicy({ id: DEFAULT_POLICY_ID })],
+    policyVersions: [],
+    rolloutDevices: [],
     provisioningQrPayload: null,
     receivedInvites: [],
     signInCodes: {},

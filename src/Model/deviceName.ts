@@ -1,11 +1,10 @@
 import { constraints } from "../Api/constraints.ts";
+import { validateName } from "./validateName.ts";
 import { normalizeTypedText } from "./typedText.ts";
 
 /** Returns the message for an invalid trimmed `name`, or null. */
 export function validateDeviceName(name: string): string | null {
-  const { minLength, maxLength } = constraints.DeviceUpdate.name;
-  if (name.length < minLength) return "Enter a name.";
-  return name.length > maxLength ? `Use at most ${maxLength} characters.` : null;
+  return validateName(name, constraints.DeviceUpdate.name);
 }
 
 function normalizeName(name: string): string {

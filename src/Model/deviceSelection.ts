@@ -20,7 +20,11 @@ export function toggleDevice(selection: DeviceSelection | null, deviceId: string
 }
 
 /** `matchCount` devices match the filter. An excluded device that is no longer listed is not among them. */
-export function countSelectedDevices(selection: DeviceSelection, matchCount: number, listedDevices: { id: string }[]): number {
+export function countSelectedDevices(
+  selection: DeviceSelection,
+  matchCount: number,
+  listedDevices: { id: string }[],
+): number {
   if (selection.type === "devices") return selection.deviceIds.length;
   const excludedCount = listedDevices.filter(({ id }) => selection.excludedDeviceIds.includes(id)).length;
   return Math.max(0, matchCount - excludedCount);

@@ -1,6 +1,7 @@
 import { constraints } from "../Api/constraints.ts";
 import { formatCount } from "./formatText.ts";
 import { formatDuration, MINUTE_MS, SECOND_MS } from "./formatTime.ts";
+import { normalizeTypedText } from "./typedText.ts";
 import { POLICY_FIELDS } from "./policyFields.ts";
 
 export type QuantityName = "lockTimeoutSec" | "maxPatchAgeDays" | "locationIntervalMin";
@@ -69,7 +70,7 @@ export function parseQuantity(
   unit: QuantityUnit,
 ): { value: number } | { error: string } {
   const { minimum, maximum } = POLICY_QUANTITIES[name];
-  const normalizedText = text.normalize("NFKC").replace(/\s/g, "").replace(",", ".");
+  const normalizedText = normalizeTypedText(text).replace(/\s/g, "").replace(",", ".");
   // Three decimals are refused, because "1,000" may mean a thousand.
   if (!/^-?(\d+|\d*\.\d{1,2})$/.test(normalizedText)) return { error: "Enter a number, such as 45." };
   const value = Math.round(Number(normalizedText) * unit.size);

@@ -1,5 +1,5 @@
 import type { PolicyInput } from "../Api/policies.ts";
-import type { Schemas } from "../Api/types.ts";
+import type { Capability, Schemas } from "../Api/types.ts";
 import { formatCount } from "./formatText.ts";
 
 export type MissingCapabilityCounts = Schemas["MissingCapabilityCounts"];
@@ -59,4 +59,11 @@ export function listUnmetRequirements(
 ): RequirementName[] {
   const names = Object.keys(POLICY_REQUIREMENTS) as RequirementName[];
   return names.filter((name) => POLICY_REQUIREMENTS[name].isUsed(input) && countUnableDevices(name, counts) > 0);
+}
+
+/** Says which settings of `input` a device with `capabilities` cannot enforce. */
+export function listDeviceShortfalls(input: PolicyInput, capabilities: readonly Capability[]): string[] {
+  return Object.values(POLICY_REQUIREMENTS)
+    .filter(({ capability, isUsed }) => isUsed(input) && !capabilities.includes(capability))
+    .map(({ text }) => `${text} This device can’t enforce it.`);
 }

@@ -9,8 +9,11 @@ import { EnrollDeviceScreen } from "../Screens/Console/Enrollment/EnrollDeviceSc
 import { EnrollmentTokenScreen } from "../Screens/Console/Enrollment/EnrollmentTokenScreen.tsx";
 import { FilesScreen } from "../Screens/Console/Files/FilesScreen.tsx";
 import { useFileOperationToasts } from "../Screens/Console/Files/useFileOperationToasts.ts";
+import { GroupsScreen } from "../Screens/Console/Groups/GroupsScreen.tsx";
 import { NewPolicyScreen } from "../Screens/Console/Policies/NewPolicyScreen.tsx";
 import { PolicyEditorScreen } from "../Screens/Console/Policies/PolicyEditorScreen.tsx";
+import { PolicyHistoryScreen } from "../Screens/Console/Policies/PolicyHistoryScreen.tsx";
+import { PolicyRolloutScreen } from "../Screens/Console/Policies/PolicyRolloutScreen.tsx";
 import { GeofenceEditorScreen } from "../Screens/Console/Geofences/GeofenceEditorScreen.tsx";
 import { GeofencesScreen } from "../Screens/Console/Geofences/GeofencesScreen.tsx";
 import { useGeofenceAlertToasts } from "../Screens/Console/Geofences/useGeofenceAlertToasts.ts";
@@ -32,6 +35,9 @@ export function ConsoleStack(): ReactNode {
       <Stack.Screen name="Files" component={FilesScreen} />
       <Stack.Screen name="NewPolicy" component={NewPolicyScreen} />
       <Stack.Screen name="PolicyEditor" component={PolicyEditorScreen} />
+      <Stack.Screen name="PolicyHistory" component={PolicyHistoryScreen} />
+      <Stack.Screen name="PolicyRollout" component={PolicyRolloutScreen} />
+      <Stack.Screen name="Groups" component={GroupsScreen} />
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
       <Stack.Screen name="Admins" component={AdminsScreen} />
       <Stack.Screen name="DeviceLocation" component={DeviceLocationScreen} />

@@ -8,11 +8,15 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
 import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
+import { countSelectedDevices } from "../../../Model/deviceSelection.ts";
 import { formatCount, joinDetails } from "../../../Model/formatText.ts";
 import type { ConsoleTabProps } from "../../../Navigation/types.ts";
 import { DeviceFilters } from "./List/DeviceFilters.tsx";
 import { DeviceList } from "./List/DeviceList.tsx";
 import { DeviceListPlaceholder } from "./List/DeviceListPlaceholder.tsx";
+import { BulkActionBar } from "./Selection/BulkActionBar.tsx";
+import { SelectionHeader } from "./Selection/SelectionHeader.tsx";
+import { useDeviceSelection } from "./Selection/useDeviceSelection.ts";
 
 export function DevicesScreen({ navigation }: ConsoleTabProps<"Devices">): ReactNode {
   const { organization } = useMembership();
@@ -22,6 +26,10 @@ export function DevicesScreen({ navigation }: ConsoleTabProps<"Devices">): React
   const appliedFilter = { ...filter, search };
   const devices = useDevices(appliedFilter);
   const counts = useDeviceCounts();
+  const { selection, toggleSelected, selectAllMatches, clearSelection } = useDeviceSelection(appliedFilter);
+  // Outside selection mode this shares the query above, so that a search costs no second request.
+  const matchCount = useDeviceCounts(selection ? appliedFilter : {}).data?.total;
+  const selectedCount = selection ? countSelectedDevices(selection, matchCount ?? 0, devices.data ?? []) : 0;
 
   const totalCount = counts.data?.total;
   const isFiltered = Object.values(appliedFilter).some((value) => value !== undefined);
@@ -35,14 +43,29 @@ export function DevicesScreen({ navigation }: ConsoleTabProps<"Devices">): React
   return (
     <Screen
       header={
-        <TabHeader
-          title="Devices"
-          subtitle={joinDetails(organization.name, totalCount ? formatCount(totalCount, "device") : null)}
-          actions={<IconButton icon="history" label="Audit log" onPress={() => navigation.navigate("AuditLog")} />}
-        />
+        selection ? (
+          <SelectionHeader
+            selectedCount={selectedCount}
+            matchCount={matchCount}
+            isAllSelected={selection.type === "filter" && selectedCount === matchCount}
+            isFiltered={isFiltered}
+            onSelectAll={selectAllMatches}
+            onClose={clearSelection}
+          />
+        ) : (
+          <TabHeader
+            title="Devices"
+            subtitle={joinDetails(organization.name, totalCount ? formatCount(totalCount, "device") : null)}
+            actions={<IconButton icon="history" label="Audit log" onPress={() => navigation.navigate("AuditLog")} />}
+          />
+        )
+      }
+      footer={
+        selection && <BulkActionBar selection={selection} selectedCount={selectedCount} onFinished={clearSelection} />
       }
       fab={
-        hasControls && (
+        hasControls &&
+        !selection && (
           <Fab
             icon="plus"
             label={isOffline ? OFFLINE_REASON : "Enroll"}
@@ -56,6 +79,8 @@ export function DevicesScreen({ navigation }: ConsoleTabProps<"Devices">): React
         devices={devices}
         onRefresh={refreshAll}
         onOpenDevice={(deviceId) => navigation.navigate("DeviceDetail", { deviceId })}
+        selection={selection}
+        onToggleSelected={toggleSelected}
         controls={hasControls && <DeviceFilters filter={filter} onChange={setFilter} counts={counts.data} />}
         placeholder={
           <DeviceListPlaceholder

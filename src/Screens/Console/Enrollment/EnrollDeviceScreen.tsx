@@ -83,7 +83,7 @@ export function EnrollDeviceScreen({ navigation }: ConsoleScreenProps<"EnrollDev
         </View>
       </Card>
       <Section title="Assign the device to">
-        <GroupPickerRow groups={groups.data} group={group} onSelect={setGroupId} />
+        <GroupPickerRow group={group} onSelect={setGroupId} />
         <PolicyPickerRow policies={policies.data} policy={policy} onSelect={setPolicyId} />
       </Section>
       <OpenTokensSection onOpenToken={openToken} />

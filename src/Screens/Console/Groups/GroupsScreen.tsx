@@ -80,7 +80,12 @@ function GroupRow({ group, onOpenSheet }: { group: GroupSummary; onOpenSheet: (s
           label={`Actions for ${group.name}`}
           title={group.name}
           items={[
-            { label: "Rename", icon: "pencil-outline", disabledReason, onPress: () => onOpenSheet({ type: "rename", group }) },
+            {
+              label: "Rename",
+              icon: "pencil-outline",
+              disabledReason,
+              onPress: () => onOpenSheet({ type: "rename", group }),
+            },
             {
               label: "Delete",
               icon: "trash-can-outline",

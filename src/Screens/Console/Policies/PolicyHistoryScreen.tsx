@@ -18,7 +18,9 @@ export function PolicyHistoryScreen({ navigation, route }: ConsoleScreenProps<"P
   const refreshControl = useRefreshControl(query.refetch);
   const [versionToConfirm, setVersionToConfirm] = useState<PolicyVersion | null>(null);
   const versions = query.data;
-  const header = <ScreenHeader title="Version history" subtitle={versions?.[0]?.settings.name} onBack={navigation.goBack} />;
+  const header = (
+    <ScreenHeader title="Version history" subtitle={versions?.[0]?.settings.name} onBack={navigation.goBack} />
+  );
 
   const loadVersion = (versionToLoad: PolicyVersion) => {
     setVersionToConfirm(null);

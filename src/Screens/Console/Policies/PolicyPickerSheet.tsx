@@ -19,7 +19,11 @@ export function PolicyPickerSheet({ policyId, onSelect, onClose }: Props): React
       visible
       onClose={onClose}
       title="Policy"
-      options={policies.map((policy) => ({ value: policy.id, label: policy.name, description: summarizePolicy(policy) }))}
+      options={policies.map((policy) => ({
+        value: policy.id,
+        label: policy.name,
+        description: summarizePolicy(policy),
+      }))}
       value={policyId}
       onSelect={selectPolicy}
     >

@@ -8,6 +8,7 @@ import { SegmentedControl } from "../../../Components/SegmentedControl.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
 import { useSettingsStore, type ThemePreference } from "../../../Model/settingsStore.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
+import { GroupsSection } from "../Groups/GroupsSection.tsx";
 import { StaleDataNotice } from "../QueryStates.tsx";
 import { AccountSection } from "./AccountSection.tsx";
 import { OrganizationCard } from "./OrganizationCard.tsx";
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactNode {
       <StaleDataNotice query={account} />
       <OrganizationCard />
       <OrganizationSection />
+      <GroupsSection />
       <Section title="Theme" padded>
         <SegmentedControl label="Theme" options={THEME_OPTIONS} value={themePreference} onChange={setThemePreference} />
       </Section>

@@ -10,16 +10,23 @@ import { listDeviceShortfalls } from "../../../../Model/policyRequirements.ts";
 import { ChangeList } from "../../Policies/ChangeList.tsx";
 import { PolicyPickerSheet } from "../../Policies/PolicyPickerSheet.tsx";
 
-/** Picks a policy, then shows what it changes on the device. */
-export function ChangePolicySheet({ device, onClose }: { device: DeviceDetail; onClose: () => void }): ReactNode {
+type Props = { device: DeviceDetail; isPickerOpen: boolean; onClosePicker: () => void };
+
+/** Picks a policy, then shows what it changes on the device. It stays mounted, because the picker closes first. */
+export function ChangePolicySheet({ device, isPickerOpen, onClosePicker }: Props): ReactNode {
+  const [policy, setPolicy] = useState<Policy | null>(null);
+  if (isPickerOpen) {
+    const selectPolicy = (selected: Policy) => setPolicy(selected.id === device.policy.id ? null : selected);
+    return <PolicyPickerSheet policyId={device.policy.id} onSelect={selectPolicy} onClose={onClosePicker} />;
+  }
+  return policy && <AssignmentSheet device={device} policy={policy} onClose={() => setPolicy(null)} />;
+}
+
+type AssignmentSheetProps = { device: DeviceDetail; policy: Policy; onClose: () => void };
+
+function AssignmentSheet({ device, policy, onClose }: AssignmentSheetProps): ReactNode {
   const toast = useToast();
   const updateDevice = useUpdateDevice(device.id);
-  const [policy, setPolicy] = useState<Policy | null>(null);
-  if (policy === null) {
-    const selectPolicy = (selected: Policy) => (selected.id === device.policy.id ? onClose() : setPolicy(selected));
-    return <PolicyPickerSheet policyId={device.policy.id} onSelect={selectPolicy} onClose={onClose} />;
-  }
-
   const input = toPolicyInput(policy);
   const finishAssignment = () => {
     onClose();
@@ -39,7 +46,9 @@ export function ChangePolicySheet({ device, onClose }: { device: DeviceDetail; o
     >
       <ChangeList before={{ ...toPolicyInput(device.policy), name: policy.name }} after={input} />
       {device.lastSeenAt !== null &&
-        listDeviceShortfalls(input, device.capabilities).map((text) => <Notice key={text} tone="warning" message={text} />)}
+        listDeviceShortfalls(input, device.capabilities).map((text) => (
+          <Notice key={text} tone="warning" message={text} />
+        ))}
     </ConfirmSheet>
   );
 }

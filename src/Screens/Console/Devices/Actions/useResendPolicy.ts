@@ -7,7 +7,8 @@ import { useToast } from "../../../../Components/useToast.ts";
 export function useResendPolicy(device: Device): { send: () => void; isPending: boolean } {
   const toast = useToast();
   const sendCommand = useSendCommand(device.id);
-  const message = device.status === "active" ? `Policy sent to ${device.name}` : `The policy is waiting for ${device.name}`;
+  const message =
+    device.status === "active" ? `Policy sent to ${device.name}` : `The policy is waiting for ${device.name}`;
   const send = () =>
     sendCommand.mutate(
       { type: "applyPolicy", payload: {} },

@@ -54,8 +54,14 @@ function PolicyRow({ device }: Props): ReactNode {
         pending={resendPolicy.isPending}
         onPress={() => setSheet("menu")}
       />
-      <MenuSheet visible={sheet === "menu"} onClose={closeSheet} title={device.policy.name} subtitle={state} items={items} />
-      {sheet === "change" && <ChangePolicySheet device={device} onClose={closeSheet} />}
+      <MenuSheet
+        visible={sheet === "menu"}
+        onClose={closeSheet}
+        title={device.policy.name}
+        subtitle={state}
+        items={items}
+      />
+      <ChangePolicySheet device={device} isPickerOpen={sheet === "change"} onClosePicker={closeSheet} />
     </>
   );
 }
@@ -87,7 +93,9 @@ function GroupRow({ device }: Props): ReactNode {
         pending={updateDevice.isPending}
         onPress={() => setIsPickerOpen(true)}
       />
-      {isPickerOpen && <GroupPickerSheet groupId={device.groupId} onSelect={moveDevice} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <GroupPickerSheet groupId={device.groupId} onSelect={moveDevice} onClose={() => setIsPickerOpen(false)} />
+      )}
     </>
   );
 }

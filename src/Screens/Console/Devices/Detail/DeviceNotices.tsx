@@ -9,6 +9,7 @@ import { useNow } from "../../../../Components/useNow.ts";
 import { useToast } from "../../../../Components/useToast.ts";
 import { findDeviceAlert } from "../../../../Model/deviceAlerts.ts";
 import { describeViolationFix, VIOLATION_NAMES } from "../../../../Model/violations.ts";
+import { useResendPolicy } from "../Actions/useResendPolicy.ts";
 import { useUnavailableReason } from "../Actions/useUnavailableReason.ts";
 import { WipeSheet } from "../Actions/WipeSheet.tsx";
 
@@ -50,7 +51,16 @@ export function DeviceAlertNotice({ device }: { device: KnownDevice }): ReactNod
 
 export function ViolationNotices({ device }: { device: DeviceDetail }): ReactNode {
   const now = useNow();
+  const resendPolicy = useResendPolicy(device);
+  const resendReason = useUnavailableReason(device, "applyPolicy", "Sending a policy");
   if (device.compliant !== false) return null;
+  const resendAction = {
+    label: "Send again",
+    accessibilityLabel: "Send policy again",
+    onPress: resendPolicy.send,
+    pending: resendPolicy.isPending,
+    disabled: resendReason !== null,
+  };
   return device.violations.map((violation) => (
     <Notice
       key={violation}
@@ -58,6 +68,7 @@ export function ViolationNotices({ device }: { device: DeviceDetail }): ReactNod
       icon="shield-alert"
       title={`Non-compliant: ${VIOLATION_NAMES[violation]}`}
       message={describeViolationFix(violation, device, now)}
+      action={violation === "policy" ? resendAction : undefined}
     />
   ));
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { MAX_DEVICE_SEARCH_LENGTH, type DeviceFilter } from "../../../../Api/devices.ts";
@@ -10,6 +11,7 @@ import { SearchBar } from "../../../../Components/SearchBar.tsx";
 import { DEVICE_STATUSES, type DeviceStatus } from "../../../../Model/deviceStatus.ts";
 import { formatCount } from "../../../../Model/formatText.ts";
 import { spacing } from "../../../../Model/theme.ts";
+import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 import { CountTile } from "./CountTile.tsx";
 
 const STATUS_OPTIONS: Option<DeviceStatus>[] = Object.entries(DEVICE_STATUSES).map(
@@ -33,6 +35,7 @@ type Props = {
 };
 
 export function DeviceFilters({ filter, onChange, counts }: Props): ReactNode {
+  const navigation = useNavigation<ConsoleNavigation>();
   const groups = useGroups().data ?? [];
   const groupOptions: Option<string>[] = [
     ...groups.map((group) => ({
@@ -92,6 +95,7 @@ export function DeviceFilters({ filter, onChange, counts }: Props): ReactNode {
           options={groupOptions}
           value={filter.groupId}
           onChange={(groupId) => onChange({ ...filter, groupId })}
+          action={{ label: "Manage groups", icon: "folder-cog-outline", onPress: () => navigation.navigate("Groups") }}
         />
         <OptionFilter
           label="Compliance"

@@ -2,10 +2,12 @@ import { FlashList } from "@shopify/flash-list";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { DeviceSelection } from "../../../../Api/bulkActions.ts";
 import type { Device } from "../../../../Api/types.ts";
 import { FAB_CLEARANCE } from "../../../../Components/Fab.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../../Components/useRefreshControl.tsx";
+import { isDeviceSelected } from "../../../../Model/deviceSelection.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import { loadNextPage, PagingFooter, StaleDataNotice } from "../../QueryStates.tsx";
 import { DeviceRow } from "./DeviceRow.tsx";
@@ -18,9 +20,19 @@ type Props = {
   placeholder: ReactNode;
   onRefresh: () => Promise<unknown>;
   onOpenDevice: (deviceId: string) => void;
+  selection: DeviceSelection | null;
+  onToggleSelected: (deviceId: string) => void;
 };
 
-export function DeviceList({ devices, controls, placeholder, onRefresh, onOpenDevice }: Props): ReactNode {
+export function DeviceList({
+  devices,
+  controls,
+  placeholder,
+  onRefresh,
+  onOpenDevice,
+  selection,
+  onToggleSelected,
+}: Props): ReactNode {
   const now = useNow();
   const refreshControl = useRefreshControl(onRefresh);
   const [listHeight, setListHeight] = useState(0);
@@ -34,7 +46,15 @@ export function DeviceList({ devices, controls, placeholder, onRefresh, onOpenDe
       <FlashList
         data={devices.data}
         keyExtractor={(device) => device.id}
-        renderItem={({ item }) => <DeviceRow device={item} now={now} onOpen={onOpenDevice} />}
+        renderItem={({ item }) => (
+          <DeviceRow
+            device={item}
+            now={now}
+            isSelected={selection ? isDeviceSelected(selection, item.id) : undefined}
+            onOpen={onOpenDevice}
+            onToggleSelected={onToggleSelected}
+          />
+        )}
         ListHeaderComponent={<>{controls}</>}
         ListEmptyComponent={<View style={!controls && { minHeight: listHeight - FAB_CLEARANCE }}>{placeholder}</View>}
         ListFooterComponent={<PagingFooter query={devices} />}

@@ -18,15 +18,29 @@ import { capitalizeFirst, joinDetails } from "../../../../Model/formatText.ts";
 import { radii, spacing, type Theme } from "../../../../Model/theme.ts";
 import { summarizeViolations } from "../../../../Model/violations.ts";
 
-type Props = { device: Device; now: number; onOpen: (deviceId: string) => void };
+type Props = {
+  device: Device;
+  now: number;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onOpen: (deviceId: string) => void;
+  onToggleSelected: (deviceId: string) => void;
+};
 
 /** Memoized: the query cache keeps the identity of unchanged devices, so one device's update renders one row. */
-export const DeviceRow = memo(function DeviceRow({ device, now, onOpen }: Props): ReactNode {
+export const DeviceRow = memo(function DeviceRow({
+  device,
+  now,
+  isSelected,
+  onOpen,
+  onToggleSelected,
+}: Props): ReactNode {
   const styles = useStyles(createStyles);
   const status = DEVICE_STATUSES[device.status];
   const batteryPct = isManaged(device) ? device.batteryPct : null;
   const lastSeen = describeLastSeen(device, now);
   const violationSummary = summarizeViolations(device.violations);
+  const isSelecting = isSelected !== undefined;
   const label = joinDetails(
     device.name,
     device.model,
@@ -36,8 +50,26 @@ export const DeviceRow = memo(function DeviceRow({ device, now, onOpen }: Props)
     batteryPct !== null && `Battery ${batteryPct}%`,
   );
   return (
-    <Touchable label={label} onPress={() => onOpen(device.id)} style={styles.row}>
-      <IconTile icon={FORM_FACTOR_ICONS[device.formFactor]} tone={isManaged(device) ? "primary" : "neutral"} />
+    <Touchable
+      label={label}
+      role={isSelecting ? "checkbox" : "button"}
+      aria-checked={isSelected}
+      accessibilityHint={isSelecting ? undefined : "Long press to select"}
+      onPress={() => (isSelecting ? onToggleSelected : onOpen)(device.id)}
+      onLongPress={() => onToggleSelected(device.id)}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      {isSelecting ? (
+        <View style={styles.checkbox}>
+          <Icon
+            name={isSelected ? "check-circle" : "checkbox-blank-circle-outline"}
+            size={28}
+            color={isSelected ? "primary" : "outline"}
+          />
+        </View>
+      ) : (
+        <IconTile icon={FORM_FACTOR_ICONS[device.formFactor]} tone={isManaged(device) ? "primary" : "neutral"} />
+      )}
       <View style={styles.content}>
         <View style={styles.line}>
           <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
@@ -87,6 +119,8 @@ const createStyles = (theme: Theme) =>
       borderRadius: radii.card,
       backgroundColor: theme.surface,
     },
+    selected: { backgroundColor: theme.primaryContainer },
+    checkbox: { width: 40, height: 40, alignItems: "center", justifyContent: "center" },
     content: { flex: 1 },
     line: { flexDirection: "row", alignItems: "flex-start" },
     name: { flex: 1 },

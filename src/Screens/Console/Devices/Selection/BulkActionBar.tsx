@@ -38,8 +38,20 @@ export function BulkActionBar({ selection, selectedCount, onFinished }: Props): 
   return (
     <View>
       <View style={styles.bar}>
-        <BarButton icon="shield-check-outline" label="Policy" accessibilityLabel="Assign policy" disabled={disabled} onPress={() => setPicker("policy")} />
-        <BarButton icon="folder-account-outline" label="Group" accessibilityLabel="Move to group" disabled={disabled} onPress={() => setPicker("group")} />
+        <BarButton
+          icon="shield-check-outline"
+          label="Policy"
+          accessibilityLabel="Assign policy"
+          disabled={disabled}
+          onPress={() => setPicker("policy")}
+        />
+        <BarButton
+          icon="folder-account-outline"
+          label="Group"
+          accessibilityLabel="Move to group"
+          disabled={disabled}
+          onPress={() => setPicker("group")}
+        />
         {BULK_COMMAND_TYPES.map((type) => (
           <BarButton
             key={type}
@@ -55,8 +67,12 @@ export function BulkActionBar({ selection, selectedCount, onFinished }: Props): 
           {OFFLINE_REASON}
         </AppText>
       )}
-      {picker === "policy" && <PolicyPickerSheet onSelect={(policy) => confirmChoice(createPolicyChoice(policy))} onClose={closePicker} />}
-      {picker === "group" && <GroupPickerSheet onSelect={(group) => confirmChoice(createGroupChoice(group))} onClose={closePicker} />}
+      {picker === "policy" && (
+        <PolicyPickerSheet onSelect={(policy) => confirmChoice(createPolicyChoice(policy))} onClose={closePicker} />
+      )}
+      {picker === "group" && (
+        <GroupPickerSheet onSelect={(group) => confirmChoice(createGroupChoice(group))} onClose={closePicker} />
+      )}
       {choice && (
         <BulkActionSheet
           choice={choice}
@@ -70,7 +86,13 @@ export function BulkActionBar({ selection, selectedCount, onFinished }: Props): 
   );
 }
 
-type BarButtonProps = { icon: IconName; label: string; accessibilityLabel?: string; disabled: boolean; onPress: () => void };
+type BarButtonProps = {
+  icon: IconName;
+  label: string;
+  accessibilityLabel?: string;
+  disabled: boolean;
+  onPress: () => void;
+};
 
 function BarButton({ icon, label, accessibilityLabel, disabled, onPress }: BarButtonProps): ReactNode {
   return (

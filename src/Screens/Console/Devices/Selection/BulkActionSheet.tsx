@@ -49,7 +49,15 @@ export function BulkActionSheet({ choice, selection, selectedCount, onCancel, on
   );
 }
 
-function OutcomeSheet({ choice, outcome, onClose }: { choice: BulkChoice; outcome: BulkOutcome; onClose: () => void }): ReactNode {
+function OutcomeSheet({
+  choice,
+  outcome,
+  onClose,
+}: {
+  choice: BulkChoice;
+  outcome: BulkOutcome;
+  onClose: () => void;
+}): ReactNode {
   const { appliedCount, skipped } = outcome;
   const skippedCount = skipped.reduce((sum, { count }) => sum + count, 0);
   return (

@@ -13,7 +13,14 @@ type Props = {
   onClose: () => void;
 };
 
-export function SelectionHeader({ selectedCount, matchCount, isAllSelected, isFiltered, onSelectAll, onClose }: Props): ReactNode {
+export function SelectionHeader({
+  selectedCount,
+  matchCount,
+  isAllSelected,
+  isFiltered,
+  onSelectAll,
+  onClose,
+}: Props): ReactNode {
   const scope = isFiltered ? "All that match the filter" : "All devices";
   return (
     <ScreenHeader

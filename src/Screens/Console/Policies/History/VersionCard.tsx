@@ -28,7 +28,9 @@ export function VersionCard({ version, previous, isCurrent, onLoad }: Props): Re
       <View style={styles.heading}>
         <View style={styles.titles}>
           <AppText variant="rowTitle" role="heading">{`Version ${version.version}`}</AppText>
-          <AppText variant="secondary">{joinDetails(version.authorEmail, formatDateTime(version.createdAt, now))}</AppText>
+          <AppText variant="secondary">
+            {joinDetails(version.authorEmail, formatDateTime(version.createdAt, now))}
+          </AppText>
         </View>
         {isCurrent && <StatusChip label="Current" tone="success" icon="check" />}
       </View>
@@ -64,7 +66,13 @@ function VersionChanges({ version, previous }: Pick<Props, "version" | "previous
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm },
-  heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingHorizontal: 14, paddingVertical: spacing.md },
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
   titles: { flex: 1 },
   changes: { paddingHorizontal: 14, paddingVertical: spacing.md },
 });

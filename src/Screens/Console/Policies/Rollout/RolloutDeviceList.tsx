@@ -27,7 +27,11 @@ const EXPLANATIONS: Record<RolloutState, string> = {
 };
 
 const EMPTY_STATES: Record<RolloutState, { icon: IconName; title: string; message: string }> = {
-  applied: { icon: "shield-sync-outline", title: "Not applied yet", message: "A device appears here once it confirms this version." },
+  applied: {
+    icon: "shield-sync-outline",
+    title: "Not applied yet",
+    message: "A device appears here once it confirms this version.",
+  },
   waiting: { icon: "clock-check-outline", title: "Nothing is waiting", message: "Every assigned device has answered." },
   failed: { icon: "shield-check-outline", title: "No failures", message: "No device has refused this version." },
 };
@@ -39,7 +43,11 @@ export function RolloutDeviceList({ policyId, state, onRefresh }: Props): ReactN
   const refreshAll = () => Promise.all([query.refetch(), onRefresh()]);
   const refreshControl = useRefreshControl(refreshAll);
   const devices = query.data ?? [];
-  const placeholder = query.isError ? <QueryErrorState query={query} compact /> : <SkeletonRows label="Loading devices" />;
+  const placeholder = query.isError ? (
+    <QueryErrorState query={query} compact />
+  ) : (
+    <SkeletonRows label="Loading devices" />
+  );
   return (
     <FlashList
       data={devices}

@@ -1,0 +1,3 @@
+import { defineRoute } from "../route.ts";
+
+export const bulkActionRoutes = [defineRoute("post", "/bulk-actions", ({ standIn }) => standIn.state.bulkOutcome)];

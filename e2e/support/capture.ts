@@ -23,16 +23,40 @@ async function waitUntilIdle(page: Page): Promise<void> {
   );
 }
 
-/** Saves the page's current state in light and dark at both phone sizes. `name` is unique within the spec file. */
+/** Scales text but not icons, as Android's font size setting does, in place of any earlier scaling. */
+async function scaleText(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate((scale) => {
+    // An animation overrides a style without touching the attribute that React manages.
+    const id = "font-scale";
+    for (const animation of document.getAnimations()) if (animation.id === id) animation.cancel();
+    if (scale === 1) return;
+    const scaleLength = (length: string): string => (length === "normal" ? length : `${parseFloat(length) * scale}px`);
+    const texts = [...document.querySelectorAll("[dir=auto], input, textarea")].map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return {
+        element,
+        fontFamily,
+        keyframe: { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) },
+      };
+    });
+    for (const { element, fontFamily, keyframe } of texts) {
+      if (!/material/i.test(fontFamily)) element.animate(keyframe, { id, fill: "forwards" });
+    }
+  }, fontScale);
+}
+
+/** Saves the page's current state in every variant. `name` is unique within the spec file. */
 export async function capture(page: Page, name: string): Promise<void> {
   const testInfo = test.info();
   // The pointer would leave a hover tint on whatever was clicked last.
   await page.mouse.move(0, 0);
-  for (const { name: variantName, colorScheme, viewport } of VARIANTS) {
+  for (const { name: variantName, colorScheme, viewport, fontScale } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await waitUntilIdle(page);
+    if (fontScale !== 1) await scaleText(page, fontScale).then(() => waitUntilIdle(page));
     await page.screenshot({ path: getScreenshotPath(testInfo.file, name, variantName) });
+    await scaleText(page, 1);
   }
   testInfo.annotations.push({ type: "screenshot", description: name });
 }

@@ -8,6 +8,7 @@ import type { AgentStreams } from "./events/agentStreams.ts";
 import type { ConsoleStreams } from "./events/consoleStreams.ts";
 import type { EventBus } from "./events/eventBus.ts";
 import type { EventStreams } from "./events/eventStreams.ts";
+import type { SessionStreams } from "./sessions/relay.ts";
 
 export type Clock = { now(): Date };
 
@@ -26,4 +27,5 @@ export type Context = {
   eventStreams: EventStreams;
   agentStreams: AgentStreams;
   consoleStreams: ConsoleStreams;
+  sessionStreams: SessionStreams;
 };

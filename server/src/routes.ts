@@ -18,12 +18,14 @@ import { kioskRoutes } from "./kiosk/routes.ts";
 import { locationRoutes } from "./locations/routes.ts";
 import { organizationRoutes } from "./organizations/routes.ts";
 import { policyRoutes } from "./policies/routes.ts";
+import { sessionRoutes } from "./sessions/routes.ts";
 
 /** Express tries routes in order, so the fleet's frequent requests come first. */
 export const routes: Route[] = [
   ...agentRoutes,
   ...eventRoutes,
   ...locationRoutes,
+  ...sessionRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...organizationRoutes,

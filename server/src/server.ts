@@ -19,6 +19,7 @@ import { createEventStreams } from "./events/eventStreams.ts";
 import { createApp } from "./http/app.ts";
 import { scheduleJobs } from "./jobs/scheduler.ts";
 import { routes } from "./routes.ts";
+import { createSessionStreams } from "./sessions/relay.ts";
 
 /** Longer than the 60 s after which common proxies drop an idle connection, so the proxy always closes first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -61,6 +62,7 @@ async function createContext(config: Config, clock: Clock, logger: Logger): Prom
     eventStreams,
     agentStreams: createAgentStreams(eventBus),
     consoleStreams: createConsoleStreams(eventBus),
+    sessionStreams: createSessionStreams(eventBus),
   };
 }
 

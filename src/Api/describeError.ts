@@ -67,6 +67,9 @@ const PROBLEM_MESSAGES: Record<ProblemCode, string> = {
   app_not_installed: "The app is no longer on this device.",
   app_not_managed: "Only apps installed from the catalog can be uninstalled.",
 
+  session_in_progress: "This device is already in a remote session. Try again when it has ended.",
+  session_not_active: "The remote session has ended.",
+
   policy_version_conflict: "Someone else saved this policy while you were editing it.",
   policy_in_use: "This policy is still in use.",
 };

@@ -2,6 +2,7 @@ import type { AuditEntry, CommandType, Violation } from "../Api/types.ts";
 import { COMMAND_TYPES, getCommandTitle } from "./commandText.ts";
 import { formatList } from "./formatText.ts";
 import type { IconName } from "./iconName.ts";
+import { appendEndCause, describeEndedSession } from "./sessionText.ts";
 import type { Tone } from "./theme.ts";
 import { VIOLATION_NAMES } from "./violations.ts";
 
@@ -94,6 +95,20 @@ const ACTIONS: Record<Exclude<AuditAction, CommandAction>, ActionText> = {
   "app.updated": { icon: "package-variant-closed", describe: (label) => `${label} was edited in the catalog` },
   "app.published": { icon: "package-up", describe: (labelAndVersion) => `${labelAndVersion} was published` },
   "app.removed": { icon: "package-variant-closed-minus", describe: (label) => `${label} was removed from the catalog` },
+
+  "session.requested": { icon: "monitor-cellphone", describe: () => "Remote session was requested" },
+  "session.allowed": { icon: "monitor-eye", describe: () => "Remote session was allowed" },
+  "session.denied": { icon: "hand-back-left-outline", tone: "warning", describe: () => "Remote session was denied" },
+  "session.timedOut": {
+    icon: "timer-off-outline",
+    tone: "warning",
+    describe: (reason) => appendEndCause("Remote session timed out", reason),
+  },
+  "session.cancelled": {
+    icon: "monitor-off",
+    describe: (reason) => appendEndCause("Remote session did not start", reason),
+  },
+  "session.ended": { icon: "monitor-cellphone", describe: describeEndedSession },
 
   "group.created": { icon: "folder-plus-outline", describe: (name) => `Group ${name} was created` },
   "group.renamed": { icon: "folder-edit-outline", describe: (names) => `Group was renamed: ${names}` },

@@ -64,6 +64,13 @@ export const auditActionSchema = z
     "app.published", // the label and the new version code
     "app.removed", // the label
 
+    "session.requested", // empty
+    "session.allowed", // empty
+    "session.denied", // empty
+    "session.timedOut", // the SessionEndReason
+    "session.cancelled", // the SessionEndReason of a request that ended otherwise
+    "session.ended", // the SessionEndReason and the duration in seconds, separated by a comma
+
     "group.created", // the name
     "group.renamed", // the previous and the new name
     "group.deleted", // the name

@@ -41,7 +41,10 @@ function getSender({ adminId, adminEmail }: CommandSummary): Actor {
   return adminId && adminEmail ? { id: adminId, email: adminEmail } : "system";
 }
 
-/** Without `actor`, each entry names the command's sender. Directory listings change nothing and are not audited. */
+/**
+ * Without `actor`, each entry names the command's sender. Directory listings change nothing and are not audited, and
+ * remote sessions have entries of their own.
+ */
 export function auditCommands(
   transaction: Scope,
   action: Extract<AuditAction, `command.${string}`>,
@@ -49,7 +52,7 @@ export function auditCommands(
   actor?: Actor,
 ): Promise<void> {
   const entries = commands
-    .filter(({ type }) => type !== "listDir")
+    .filter(({ type }) => type !== "listDir" && type !== "startSession")
     .map((command) => ({
       orgId: command.orgId,
       actor: actor ?? getSender(command),

@@ -2,6 +2,7 @@ import { appCommands } from "../apps/commands.ts";
 import { fileCommands } from "../files/commands.ts";
 import { locateCommand } from "../locations/command.ts";
 import { applyPolicyCommand } from "../policies/command.ts";
+import { startSessionCommand } from "../sessions/command.ts";
 import type { CommandDefinition } from "./definition.ts";
 import { deviceActionCommands } from "./deviceActions.ts";
 import type { CommandType } from "./types.ts";
@@ -12,6 +13,7 @@ export const commandDefinitions: CommandDefinition[] = [
   ...appCommands,
   locateCommand,
   applyPolicyCommand,
+  startSessionCommand,
 ];
 
 export function getCommandDefinition(type: CommandType): CommandDefinition {

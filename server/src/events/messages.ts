@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { commandStateSchema, commandTypeSchema } from "../commands/types.ts";
 import { geofenceAlertEventSchema, type GeofenceAlertEvent } from "../geofences/schemas.ts";
+import { controlEventSchema, type ControlEvent } from "../sessions/schemas.ts";
 
 const topicSchema = z
   .enum([
@@ -16,7 +17,6 @@ const topicSchema = z
     "locations",
     "organization",
     "policies",
-    "sessions",
   ])
   .meta({ id: "Topic" });
 
@@ -39,7 +39,12 @@ const commandEventSchema = z
   });
 
 /** Event data is part of the API, though no operation's schema refers to it. */
-export const eventSchemas: z.ZodType[] = [changeEventSchema, commandEventSchema, geofenceAlertEventSchema];
+export const eventSchemas: z.ZodType[] = [
+  changeEventSchema,
+  commandEventSchema,
+  controlEventSchema,
+  geofenceAlertEventSchema,
+];
 
 export type Topic = z.output<typeof topicSchema>;
 export type Change = z.output<typeof changeSchema>;
@@ -49,6 +54,8 @@ export type BusMessage =
   | ({ kind: "change"; orgId: string } & Change)
   | { kind: "command"; orgId: string; adminId: string; event: z.output<typeof commandEventSchema> }
   | { kind: "geofenceAlert"; orgId: string; event: GeofenceAlertEvent }
+  | { kind: "sessionControl"; sessionId: string; event: ControlEvent }
+  | { kind: "sessionEnd"; sessionId: string }
   | { kind: "wakeDevice"; deviceId: string }
   | { kind: "disconnectDevice"; deviceId: string }
   | { kind: "disconnectToken"; tokenHash: string };

@@ -57,6 +57,9 @@ export const PROBLEM_TYPES = {
   app_not_installed: [409, "The package is not in the device's inventory"],
   app_not_managed: [409, "The package was not installed from the catalog"],
 
+  session_in_progress: [409, "The device already has an open remote session"],
+  session_not_active: [409, "The remote session has not been allowed or has ended"],
+
   policy_version_conflict: [409, "The policy has a newer version than the one edited"],
   policy_in_use: [409, "The policy is in use"],
 } as const satisfies Record<string, [number, string]>;

@@ -9,14 +9,18 @@ import { purgeRetiredDevices } from "../devices/retirement.ts";
 import { purgeEnrollmentTokens } from "../enrollment/tokens.ts";
 import { purgeFiles } from "../files/store.ts";
 import { purgeLocations } from "../locations/retention.ts";
+import { expireSessions } from "../sessions/ending.ts";
 
 const MINUTE_MS = 60_000;
+/** Bounds how long a consent prompt outlives its request. The query reads only open sessions. */
+const SESSION_INTERVAL_MS = 2_000;
 const PURGE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** A job is a function of `scope.now`. Every process runs every job, so each must tolerate running concurrently. */
 export type Job = { intervalMs: number; run(scope: Scope, context: Context): Promise<void> };
 
 export const jobs: Job[] = [
+  { intervalMs: SESSION_INTERVAL_MS, run: expireSessions },
   { intervalMs: MINUTE_MS, run: expireCommands },
   { intervalMs: MINUTE_MS, run: purgeFiles },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeCommands },

@@ -1,0 +1,87 @@
+import { subMilliseconds } from "date-fns/subMilliseconds";
+import { sql } from "kysely";
+import type { Scope } from "../database/scope.ts";
+import type { EventBus } from "../events/eventBus.ts";
+import type { EventStream } from "../events/eventStreams.ts";
+import { createInactiveProblem, getActiveSession, getSession, toSessionView, type SessionKey } from "./queries.ts";
+import type { ControlInput, Frame, SequencedFrame, SessionView } from "./schemas.ts";
+
+/** The agent sends a frame every 500 ms; the difference allows for jitter on the way. */
+const MIN_FRAME_INTERVAL_MS = 400;
+
+/** Replaces the latest frame. One that is unchanged or comes too early only shows that the device is reachable. */
+export async function storeFrame(scope: Scope, key: SessionKey, { jpegBase64, ...geometry }: Frame): Promise<void> {
+  const { database, now } = scope;
+  const { id } = await getActiveSession(scope, key);
+  const jpeg = jpegBase64 === null ? null : Buffer.from(jpegBase64, "base64");
+  await database.updateTable("sessions").set({ deviceSeenAt: now }).where("id", "=", id).execute();
+  await database
+    .updateTable("sessionFrames")
+    .set({ ...geometry, jpeg, sequence: sql`sequence + 1`, receivedAt: now })
+    .where("sessionId", "=", id)
+    .where((where) =>
+      where("receivedAt", "is", null).or(
+        where("receivedAt", "<=", subMilliseconds(now, MIN_FRAME_INTERVAL_MS)).and(
+          where("jpeg", "is distinct from", jpeg).or("rotation", "<>", geometry.rotation),
+        ),
+      ),
+    )
+    .execute();
+}
+
+async function findNewerFrame({ database }: Scope, id: string, afterSequence: number): Promise<SequencedFrame | null> {
+  const row = await database
+    .selectFrom("sessionFrames")
+    .selectAll()
+    .where("sessionId", "=", id)
+    .where("sequence", ">", afterSequence)
+    .executeTakeFirst();
+  return row ? { ...row, jpegBase64: row.jpeg?.toString("base64") ?? null } : null;
+}
+
+/** Answers the console's poll, which also shows that the console is reachable. */
+export async function viewSession(scope: Scope, key: SessionKey, afterSequence: number): Promise<SessionView> {
+  const { database, now } = scope;
+  const session = await getSession(scope, key);
+  if (session.endedAt) return toSessionView(session, now);
+  await database.updateTable("sessions").set({ consoleSeenAt: now }).where("id", "=", session.id).execute();
+  return toSessionView(session, now, await findNewerFrame(scope, session.id, afterSequence));
+}
+
+/** Input is never stored, so an event that misses the agent's stream cannot be replayed. */
+export async function sendControlInput(scope: Scope, key: SessionKey, input: ControlInput): Promise<void> {
+  const { id } = await getActiveSession(scope, key);
+  const { eventSequence } = await scope.database
+    .updateTable("sessions")
+    .set({ eventSequence: sql`event_sequence + 1` })
+    .where(({ and }) => and({ id, state: "active" }))
+    .returning("eventSequence")
+    .executeTakeFirstOrThrow(createInactiveProblem);
+  scope.publish({ kind: "sessionControl", sessionId: id, event: { sequence: eventSequence, input } });
+}
+
+export type SessionStreams = { add(sessionId: string, stream: EventStream): void };
+
+/** Holds the agent's stream of each session that is connected to this process. */
+export function createSessionStreams(eventBus: EventBus): SessionStreams {
+  const streamsBySession = new Map<string, EventStream>();
+
+  eventBus.onMessage((message) => {
+    if (message.kind === "sessionControl") streamsBySession.get(message.sessionId)?.send("control", message.event);
+    if (message.kind === "sessionEnd") {
+      const stream = streamsBySession.get(message.sessionId);
+      stream?.send("end", {});
+      stream?.close();
+    }
+  });
+
+  return {
+    add(sessionId, stream) {
+      streamsBySession.get(sessionId)?.close();
+      streamsBySession.set(sessionId, stream);
+      stream.onClose(() => {
+        if (streamsBySession.get(sessionId) === stream) streamsBySession.delete(sessionId);
+      });
+    },
+  };
+}

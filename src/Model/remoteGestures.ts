@@ -1,0 +1,36 @@
+import type { Schemas } from "../Api/types.ts";
+
+/** A finger that moves less than this, in dp, taps. Android's own touch slop is the same. */
+const TOUCH_SLOP = 8;
+/** Shorter strokes are ignored by some apps; longer ones would hold up the input behind them. */
+const MIN_DURATION_MS = 40;
+const MAX_DURATION_MS = 3_000;
+
+export type Size = { width: number; height: number };
+export type Point = { x: number; y: number };
+
+/** One touch on the displayed frame, in dp from its top left corner. */
+export type FrameTouch = { from: Point; to: Point; durationMs: number };
+
+function clampValue(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+/** Returns the largest size with the proportions of `frame` that fits in `area`. */
+export function fitFrame(frame: Size, area: Size): Size {
+  const scale = Math.min(area.width / frame.width, area.height / frame.height);
+  return { width: frame.width * scale, height: frame.height * scale };
+}
+
+/** A swipe that leaves the frame ends at its edge. */
+export function createGestureInput(touch: FrameTouch, displayedSize: Size, rotation: number): Schemas["ControlInput"] {
+  const { from, to } = touch;
+  const durationMs = Math.round(clampValue(touch.durationMs, MIN_DURATION_MS, MAX_DURATION_MS));
+  const normalizePoint = ({ x, y }: Point): Point => ({
+    x: clampValue(x / displayedSize.width, 0, 1),
+    y: clampValue(y / displayedSize.height, 0, 1),
+  });
+  return Math.hypot(to.x - from.x, to.y - from.y) < TOUCH_SLOP
+    ? { type: "tap", point: normalizePoint(from), durationMs, rotation }
+    : { type: "swipe", from: normalizePoint(from), to: normalizePoint(to), durationMs, rotation };
+}

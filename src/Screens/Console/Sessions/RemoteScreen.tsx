@@ -1,0 +1,116 @@
+import { useState, type ReactNode } from "react";
+import { Image, StyleSheet, View, type GestureResponderEvent } from "react-native";
+import type { Schemas } from "../../../Api/types.ts";
+import { EmptyState } from "../../../Components/EmptyState.tsx";
+import { useStyles } from "../../../Components/useTheme.ts";
+import { createGestureInput, fitFrame, type Point, type Size } from "../../../Model/remoteGestures.ts";
+import { radii, spacing, type Theme } from "../../../Model/theme.ts";
+
+const BEZEL_WIDTH = 4;
+const MARKER_SIZE = 36;
+
+type Frame = Schemas["SequencedFrame"];
+
+type ActiveTouch = { from: Point; to: Point; startPage: Point; startTime: number; rotation: number };
+
+type Props = { frame: Frame; label: string; onInput: (input: Schemas["ControlInput"]) => void };
+
+/** `locationX` is unreliable once the finger has left the view, so movement is measured in page coordinates. */
+function getTouchPoint({ from, startPage }: ActiveTouch, { nativeEvent }: GestureResponderEvent): Point {
+  return { x: from.x + nativeEvent.pageX - startPage.x, y: from.y + nativeEvent.pageY - startPage.y };
+}
+
+/** The device's screen, as large as fits. A touch is sent when the finger lifts. */
+export function RemoteScreen({ frame, label, onInput }: Props): ReactNode {
+  const styles = useStyles(createStyles);
+  const [area, setArea] = useState<Size>({ width: 0, height: 0 });
+  const [loadedFrame, setLoadedFrame] = useState(frame);
+  const [touch, setTouch] = useState<ActiveTouch | null>(null);
+  // An image is blank while it decodes, so the previous frame stays mounted below it until it has loaded.
+  const shownFrame = frame.jpegBase64 === null ? frame : loadedFrame;
+  const layers = shownFrame.sequence === frame.sequence ? [frame] : [shownFrame, frame];
+  const size = fitFrame(shownFrame, area);
+  if (frame.jpegBase64 === null && loadedFrame !== frame) setLoadedFrame(frame);
+
+  const startTouch = ({ nativeEvent: { locationX, locationY, pageX, pageY, timestamp } }: GestureResponderEvent) => {
+    const from = { x: locationX, y: locationY };
+    setTouch({ from, to: from, startPage: { x: pageX, y: pageY }, startTime: timestamp, rotation: shownFrame.rotation });
+  };
+  const finishTouch = (event: GestureResponderEvent) => {
+    setTouch(null);
+    if (!touch) return;
+    const durationMs = event.nativeEvent.timestamp - touch.startTime;
+    onInput(createGestureInput({ from: touch.from, to: getTouchPoint(touch, event), durationMs }, size, touch.rotation));
+  };
+
+  return (
+    <View testID="remote-screen-area" style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
+      <View style={styles.bezel}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          style={[styles.screen, size]}
+          onStartShouldSetResponder={() => true}
+          onResponderTerminationRequest={() => false}
+          onResponderGrant={startTouch}
+          onResponderMove={(event) => setTouch(touch && { ...touch, to: getTouchPoint(touch, event) })}
+          onResponderRelease={finishTouch}
+          onResponderTerminate={() => setTouch(null)}
+        >
+          <View style={styles.content}>
+            {shownFrame.jpegBase64 === null && (
+              <EmptyState
+                compact
+                icon="eye-off-outline"
+                tone="neutral"
+                title="Screen is hidden"
+                message="This app doesn’t let Android share it."
+              />
+            )}
+            {layers.map(
+              (layer) =>
+                layer.jpegBase64 !== null && (
+                  <Image
+                    key={layer.sequence}
+                    testID="remote-frame"
+                    source={{ uri: `data:image/jpeg;base64,${layer.jpegBase64}` }}
+                    resizeMode="stretch"
+                    fadeDuration={0}
+                    onLoad={() => setLoadedFrame((loaded) => (layer.sequence > loaded.sequence ? layer : loaded))}
+                    style={StyleSheet.absoluteFill}
+                  />
+                ),
+            )}
+            {touch && <View style={[styles.marker, { left: touch.to.x, top: touch.to.y }]} />}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    // The side margins keep a swipe from the device's edge clear of this phone's own Back gesture.
+    area: { flex: 1, alignItems: "center", justifyContent: "center", marginHorizontal: spacing.xl, marginVertical: 14 },
+    bezel: {
+      position: "absolute",
+      padding: BEZEL_WIDTH,
+      borderRadius: radii.card + BEZEL_WIDTH,
+      backgroundColor: theme.inverseSurface,
+    },
+    screen: { overflow: "hidden", borderRadius: radii.card, backgroundColor: theme.surface },
+    // Keeps the screen itself the target of every touch, so that locations are relative to it.
+    content: { flex: 1, pointerEvents: "none" },
+    marker: {
+      position: "absolute",
+      width: MARKER_SIZE,
+      height: MARKER_SIZE,
+      margin: -MARKER_SIZE / 2,
+      borderRadius: radii.pill,
+      borderWidth: 2,
+      borderColor: theme.onInverseSurface,
+      backgroundColor: theme.scrim,
+    },
+  });

@@ -8,6 +8,7 @@ import type { DemoFleet } from "./demoContent.ts";
 import { createDirectoryStorage } from "./directoryStorage.ts";
 import { DEMO_DEVICES, type DemoDeviceName } from "./fleet.ts";
 import { ensureAssignment, ensureOrganization, signInDemoOwner } from "./organization.ts";
+import { allowEverySession } from "./remoteSessions.ts";
 
 const DEVICE_ID_KEY = "demo.deviceId";
 
@@ -28,6 +29,7 @@ async function startDemoDevice(admin: AdminClient, name: DemoDeviceName, directo
   });
   // Simulated storage lasts only as long as the process, so every run starts with the same files.
   if (!device.store.getState().isWiped) addSampleFiles(device.fileTree, Date.now());
+  allowEverySession(device);
   const id =
     (await storage.getItem(DEVICE_ID_KEY)) ??
     (await enrollRunningDevice(admin, device, await ensureAssignment(admin, group)));

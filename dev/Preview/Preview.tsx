@@ -11,6 +11,7 @@ import type { Services } from "../../src/Services/Services.ts";
 import type { AgentRunner } from "../Simulator/agentRunner.ts";
 import type { SimulatedDevice } from "../Simulator/simulatedDevice.ts";
 import { ControlPanel } from "./Panel/ControlPanel.tsx";
+import { SessionBanner } from "./SessionBanner.tsx";
 import { SystemOverlay } from "./SystemOverlay.tsx";
 
 const paperTheme = createPaperTheme(darkTheme);
@@ -30,6 +31,7 @@ export function Preview({ device, services, booting }: Props): ReactNode {
       <ThemeContext value={darkTheme}>
         <PaperThemeProvider theme={paperTheme}>
           <SystemOverlay device={device} />
+          <SessionBanner screen={device.screen} />
           <ControlPanel device={device} />
         </PaperThemeProvider>
       </ThemeContext>

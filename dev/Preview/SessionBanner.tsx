@@ -32,7 +32,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: lightTheme.error,
   },
-  button: { width: 72, height: TOUCH_TARGET_SIZE, alignItems: "center", justifyContent: "center", borderRadius: radii.pill },
+  button: {
+    width: 72,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+  },
   text: { color: lightTheme.onError },
   buttonText: { fontWeight: "700" },
 });

@@ -13,6 +13,7 @@ import { createLocalFiles, type LocalFiles } from "./Files/localFiles.ts";
 import { createSimulatedFileTransfer } from "./Files/simulatedFileTransfer.ts";
 import { createSimulatedSharedStorage } from "./Files/simulatedSharedStorage.ts";
 import { createMemoryStorage } from "./memoryStorage.ts";
+import { createSimulatedScreen, type SimulatedScreen } from "./Screen/simulatedScreen.ts";
 import { simulatedCryptography } from "./simulatedCryptography.ts";
 import { createSimulatedDeviceControl } from "./simulatedDeviceControl.ts";
 import { createSimulatedLocationProvider } from "./simulatedLocationProvider.ts";
@@ -43,6 +44,8 @@ export type SimulatedDevice = {
   /** Shared storage and the app's own files. Both last only as long as the process. */
   fileTree: FileTree;
   localFiles: LocalFiles;
+  /** What a remote session sees and operates. */
+  screen: SimulatedScreen;
   /** Reads the state from `options.storage` and stores every later change there. Idempotent. */
   load(): Promise<void>;
   reboot(): void;
@@ -70,6 +73,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions = {}): Sim
   const network = createSimulatedNetwork(store, options.fetch ?? ((input, init) => fetch(input, init)));
   const fileTree = new FileTree(() => clock.now());
   const localFiles = createLocalFiles();
+  const screen = createSimulatedScreen(store);
   let loading: Promise<void> | undefined;
 
   function reboot(): void {
@@ -105,12 +109,14 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions = {}): Sim
       packages: createSimulatedPackages(store, localFiles),
       permissions: createSimulatedPermissions(store),
       pushChannel: options.pushChannel ?? createStreamPushChannel({ clock, network }),
+      screenSharing: screen.screenSharing,
       secureStorage,
       sharedStorage: createSimulatedSharedStorage(fileTree, localFiles, store),
       storage,
     },
     fileTree,
     localFiles,
+    screen,
     async load() {
       if (options.storage) await (loading ??= persistState(store, options.storage));
     },

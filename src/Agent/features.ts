@@ -3,12 +3,14 @@ import { createDeviceActions } from "./Commands/deviceActions.ts";
 import { createFileManagement } from "./Files/fileManagement.ts";
 import { createLocationTracking } from "./Location/locationTracking.ts";
 import { createRestrictions } from "./Policies/restrictions.ts";
+import { createRemoteSessions } from "./Sessions/remoteSessions.ts";
 
 /** Policies are enforced in this order and lifted in reverse. A feature may return more members for its screens. */
 const FEATURE_FACTORIES = {
   deviceActions: createDeviceActions,
   files: createFileManagement,
   location: createLocationTracking,
+  remoteSessions: createRemoteSessions,
   restrictions: createRestrictions,
 } satisfies Record<string, (context: FeatureContext) => AgentFeature>;
 

@@ -18,6 +18,7 @@ import { GeofenceEditorScreen } from "../Screens/Console/Geofences/GeofenceEdito
 import { GeofencesScreen } from "../Screens/Console/Geofences/GeofencesScreen.tsx";
 import { useGeofenceAlertToasts } from "../Screens/Console/Geofences/useGeofenceAlertToasts.ts";
 import { DeviceLocationScreen } from "../Screens/Console/Map/DeviceLocationScreen.tsx";
+import { RemoteSessionScreen } from "../Screens/Console/Sessions/RemoteSessionScreen.tsx";
 import { ConsoleTabs } from "./ConsoleTabs.tsx";
 import type { ConsoleStackParams } from "./types.ts";
 
@@ -43,6 +44,7 @@ export function ConsoleStack(): ReactNode {
       <Stack.Screen name="DeviceLocation" component={DeviceLocationScreen} />
       <Stack.Screen name="Geofences" component={GeofencesScreen} />
       <Stack.Screen name="GeofenceEditor" component={GeofenceEditorScreen} />
+      <Stack.Screen name="RemoteSession" component={RemoteSessionScreen} />
       <Stack.Screen name="EnrollDevice" component={EnrollDeviceScreen} />
       <Stack.Screen name="EnrollmentToken" component={EnrollmentTokenScreen} />
     </Stack.Navigator>

@@ -34,6 +34,7 @@ export type ConsoleStackParams = {
   DeviceLocation: { deviceId: string };
   Geofences: undefined;
   GeofenceEditor: { geofenceId?: string };
+  RemoteSession: { sessionId: string; deviceId: string; deviceName: string };
   EnrollDevice: undefined;
   EnrollmentToken: { tokenId: string };
 };

@@ -8,6 +8,7 @@ import type { Network } from "./Network.ts";
 import type { Notifications } from "./Notifications.ts";
 import type { Packages } from "./Packages.ts";
 import type { PushChannel } from "./PushChannel.ts";
+import type { ScreenSharing } from "./ScreenSharing.ts";
 import type { SharedStorage } from "./SharedStorage.ts";
 
 /** Everything platform-specific that the agent uses. */
@@ -21,6 +22,7 @@ export type AgentServices = {
   notifications: Notifications;
   packages: Packages;
   pushChannel: PushChannel;
+  screenSharing: ScreenSharing;
   /** For credentials. Keys hold only letters, digits, ".", "-" and "_". */
   secureStorage: KeyValueStorage;
   sharedStorage: SharedStorage;

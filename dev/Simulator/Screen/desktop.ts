@@ -50,10 +50,16 @@ function openApp(desktop: Desktop, app: number | undefined): Desktop {
 export function applyTap(desktop: Desktop, size: Size, x: number, y: number): Desktop {
   const isHit = (bounds: Rectangle): boolean => containsPoint(bounds, x, y);
   if (desktop.view === "home") {
-    return openApp(desktop, listIndexes(APP_COUNT).find((app) => isHit(getIconBounds(app, size))));
+    return openApp(
+      desktop,
+      listIndexes(APP_COUNT).find((app) => isHit(getIconBounds(app, size))),
+    );
   }
   if (desktop.view === "recents") {
-    return openApp(desktop, desktop.recentApps.find((_, position) => isHit(getRecentCardBounds(position, size))));
+    return openApp(
+      desktop,
+      desktop.recentApps.find((_, position) => isHit(getRecentCardBounds(position, size))),
+    );
   }
   const row = listIndexes(ROW_COUNT).find((candidate) => isHit(getRowBounds(candidate, desktop, size)));
   if (row === undefined || y < HEADER_HEIGHT) return desktop;

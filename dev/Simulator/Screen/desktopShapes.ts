@@ -21,11 +21,30 @@ const APP_COLORS = [0x2f9e62, 0x3f7be8, 0xe8913a, 0xd9534f, 0x8a63d2, 0x1aa3b0, 
 
 /** Each glyph is a list of `[x, y, width, height, radius]` within an icon of 56 dp. */
 const GLYPHS: [number, number, number, number, number][][] = [
-  [[15, 17, 26, 5, 3], [15, 26, 26, 5, 3], [15, 35, 16, 5, 3]],
-  [[15, 28, 7, 13, 2], [25, 15, 7, 26, 2], [35, 22, 7, 19, 2]],
-  [[22, 13, 13, 13, 7], [15, 29, 27, 13, 7]],
-  [[15, 15, 12, 12, 3], [30, 15, 12, 12, 3], [15, 30, 12, 12, 3], [30, 30, 12, 12, 6]],
-  [[25, 14, 6, 28, 3], [14, 25, 28, 6, 3]],
+  [
+    [15, 17, 26, 5, 3],
+    [15, 26, 26, 5, 3],
+    [15, 35, 16, 5, 3],
+  ],
+  [
+    [15, 28, 7, 13, 2],
+    [25, 15, 7, 26, 2],
+    [35, 22, 7, 19, 2],
+  ],
+  [
+    [22, 13, 13, 13, 7],
+    [15, 29, 27, 13, 7],
+  ],
+  [
+    [15, 15, 12, 12, 3],
+    [30, 15, 12, 12, 3],
+    [15, 30, 12, 12, 3],
+    [30, 30, 12, 12, 6],
+  ],
+  [
+    [25, 14, 6, 28, 3],
+    [14, 25, 28, 6, 3],
+  ],
 ];
 
 function getAppColor(app = 0): number {
@@ -40,7 +59,14 @@ function drawIcon(app: number, bounds: Rectangle): Shape[] {
   const glyph = GLYPHS[app % GLYPHS.length] ?? [];
   return [
     { ...bounds, radius: 18, color: getAppColor(app) },
-    ...glyph.map(([x, y, width, height, radius]) => ({ x: bounds.x + x, y: bounds.y + y, width, height, radius, color: WHITE })),
+    ...glyph.map(([x, y, width, height, radius]) => ({
+      x: bounds.x + x,
+      y: bounds.y + y,
+      width,
+      height,
+      radius,
+      color: WHITE,
+    })),
     createPill(bounds.x + 8, bounds.y + bounds.height + 9, 40, 6, TEXT),
   ];
 }
@@ -102,13 +128,23 @@ function drawRecents(desktop: Desktop, size: Size): Shape[] {
 function drawSystemBars({ width, height }: Size): Shape[] {
   return [
     createPill(24, 14, 36, 9, WHITE),
-    ...listIndexes(3).map((bar) => ({ x: width - 76 + bar * 6, y: 19 - bar * 3, width: 4, height: 5 + bar * 3, color: WHITE })),
+    ...listIndexes(3).map((bar) => ({
+      x: width - 76 + bar * 6,
+      y: 19 - bar * 3,
+      width: 4,
+      height: 5 + bar * 3,
+      color: WHITE,
+    })),
     { x: width - 48, y: 13, width: 22, height: 11, radius: 3, color: WHITE },
     createPill(width / 2 - 48, height - 14, 96, 4, TEXT),
   ];
 }
 
 export function drawDesktop(desktop: Desktop, size: Size): Shape[] {
-  const views = { home: () => drawHome(size), app: () => drawApp(desktop, size), recents: () => drawRecents(desktop, size) };
+  const views = {
+    home: () => drawHome(size),
+    app: () => drawApp(desktop, size),
+    recents: () => drawRecents(desktop, size),
+  };
   return [...views[desktop.view](), ...drawSystemBars(size)];
 }

@@ -64,7 +64,8 @@ export function createSimulatedScreen(deviceStore: DeviceStore): SimulatedScreen
 
   async function admitSharingCall(functionName: string): Promise<void> {
     await admitPlatformCall(deviceStore, functionName, "accessibility");
-    if (!store.getState().isBannerVisible) throw new DeviceError("platform_error", "The session banner is not showing.");
+    if (!store.getState().isBannerVisible)
+      throw new DeviceError("platform_error", "The session banner is not showing.");
   }
 
   const screenSharing: ScreenSharing = {

@@ -105,7 +105,8 @@ export function openRemoteSession(options: RemoteSessionOptions): RemoteSession 
     unsubscribe();
     await screenSharing.hideBanner().catch(logFailure);
     // If the report is lost, the server ends the session when its frames or its deadline run out.
-    if (endReason) await Promise.allSettled([api.POST("/agent/sessions/{id}/end", { params, body: { reason: endReason } })]);
+    if (endReason)
+      await Promise.allSettled([api.POST("/agent/sessions/{id}/end", { params, body: { reason: endReason } })]);
   }
 
   return { finished: runSession(), stop: () => endSession(null) };

@@ -16,7 +16,7 @@ export function createRemoteSessions(context: FeatureContext): RemoteSessions {
   let currentSession: RemoteSession | null = null;
 
   /** Resolves on consent, while the session goes on in the background. */
-  async function startSession(id: string, adminEmail: string): Promise<object> {
+  async function startSession(id: string, adminEmail: string): Promise<Record<string, never>> {
     // The server allows one session at a time, so an earlier one is over even if its end has not arrived.
     currentSession?.stop();
     await currentSession?.finished;

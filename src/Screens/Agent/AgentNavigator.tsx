@@ -15,6 +15,7 @@ import { PermissionStepsScreen } from "./Permissions/PermissionStepsScreen.tsx";
 import { PolicyScreen } from "./Policy/PolicyScreen.tsx";
 import { ReleasedScreen } from "./ReleasedScreen.tsx";
 import { RingingSheet } from "./RingingSheet.tsx";
+import { ConsentModal } from "./Sessions/ConsentModal.tsx";
 import { useForegroundEffect } from "./useForegroundEffect.ts";
 
 const Stack = createNativeStackNavigator<AgentStackParams>();
@@ -59,6 +60,7 @@ export function AgentNavigator(): ReactNode {
         {stage === "released" && <Stack.Screen name="Released" component={ReleasedScreen} />}
       </Stack.Navigator>
       <RingingSheet />
+      <ConsentModal />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { PermissionsAndroid, Share } from "react-native";
 import { deviceControlModule } from "../../../modules/device-agent/src/DeviceControlModule.ts";
 import { packagesModule } from "../../../modules/device-agent/src/PackagesModule.ts";
 import { pushChannelModule } from "../../../modules/device-agent/src/PushChannelModule.ts";
+import { screenSharingModule } from "../../../modules/device-agent/src/ScreenSharingModule.ts";
 import { sharedStorageModule } from "../../../modules/device-agent/src/SharedStorageModule.ts";
 import { systemScreensModule } from "../../../modules/device-agent/src/SystemScreensModule.ts";
 import { timerModule } from "../../../modules/device-agent/src/TimerModule.ts";
@@ -26,6 +27,7 @@ import { createAndroidPackages } from "./androidPackages.ts";
 import { createAndroidPermissions } from "./androidPermissions.ts";
 import { type AndroidPushChannel, createAndroidPushChannel } from "./androidPushChannel.ts";
 import { androidScanner } from "./androidScanner.tsx";
+import { createAndroidScreenSharing } from "./androidScreenSharing.ts";
 import { createAndroidSharedStorage } from "./androidSharedStorage.ts";
 
 export type AndroidServices = Services & { locationProvider: AndroidLocationProvider; pushChannel: AndroidPushChannel };
@@ -65,6 +67,7 @@ export function createAndroidServices(): AndroidServices {
     permissions: createAndroidPermissions(systemScreensModule, PermissionsAndroid, deviceControl),
     pushChannel: createAndroidPushChannel(pushChannelModule),
     scanner: androidScanner,
+    screenSharing: createAndroidScreenSharing(screenSharingModule),
     secureStorage: {
       getItem: (key) => SecureStore.getItemAsync(key),
       setItem: (key, value) => SecureStore.setItemAsync(key, value),

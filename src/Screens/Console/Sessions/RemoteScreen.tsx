@@ -34,13 +34,21 @@ export function RemoteScreen({ frame, label, onInput }: Props): ReactNode {
 
   const startTouch = ({ nativeEvent: { locationX, locationY, pageX, pageY, timestamp } }: GestureResponderEvent) => {
     const from = { x: locationX, y: locationY };
-    setTouch({ from, to: from, startPage: { x: pageX, y: pageY }, startTime: timestamp, rotation: shownFrame.rotation });
+    setTouch({
+      from,
+      to: from,
+      startPage: { x: pageX, y: pageY },
+      startTime: timestamp,
+      rotation: shownFrame.rotation,
+    });
   };
   const finishTouch = (event: GestureResponderEvent) => {
     setTouch(null);
     if (!touch) return;
     const durationMs = event.nativeEvent.timestamp - touch.startTime;
-    onInput(createGestureInput({ from: touch.from, to: getTouchPoint(touch, event), durationMs }, size, touch.rotation));
+    onInput(
+      createGestureInput({ from: touch.from, to: getTouchPoint(touch, event), durationMs }, size, touch.rotation),
+    );
   };
 
   return (

@@ -13,6 +13,7 @@ import { StaleDataNotice } from "../QueryStates.tsx";
 import { AccountSection } from "./AccountSection.tsx";
 import { OrganizationCard } from "./OrganizationCard.tsx";
 import { OrganizationSection } from "./OrganizationSection.tsx";
+import { RemoteControlSection } from "./RemoteControlSection.tsx";
 
 const THEME_OPTIONS: { value: ThemePreference; label: string }[] = [
   { value: "system", label: "System" },
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactNode {
       <OrganizationCard />
       <OrganizationSection />
       <GroupsSection />
+      <RemoteControlSection />
       <Section title="Theme" padded>
         <SegmentedControl label="Theme" options={THEME_OPTIONS} value={themePreference} onChange={setThemePreference} />
       </Section>

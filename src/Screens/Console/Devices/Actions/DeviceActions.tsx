@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { KnownDevice } from "../../../../Api/devices.ts";
 import { FilesTile } from "../../Files/FilesTile.tsx";
+import { RemoteSessionTile } from "../../Sessions/RemoteSessionTile.tsx";
 import { ActionGrid } from "./ActionGrid.tsx";
 import { InstantActionTile } from "./InstantActionTile.tsx";
 import { RebootTile } from "./RebootTile.tsx";
@@ -14,6 +15,7 @@ export function DeviceActions({ device }: { device: KnownDevice }): ReactNode {
       <InstantActionTile device={device} type="locate" />
       <RebootTile device={device} />
       <FilesTile device={device} />
+      <RemoteSessionTile device={device} />
     </ActionGrid>
   );
 }

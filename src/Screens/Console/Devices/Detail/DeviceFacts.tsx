@@ -10,6 +10,7 @@ import { CAPABILITIES, CAPABILITY_NAMES, describePartialManagement } from "../..
 import { DEVICE_STATUSES } from "../../../../Model/deviceStatus.ts";
 import { formatDate, formatDateTime } from "../../../../Model/formatTime.ts";
 import { spacing } from "../../../../Model/theme.ts";
+import { AccessibilityHelpRow } from "../../Sessions/AccessibilityHelpRow.tsx";
 
 export function InformationSection({ device }: { device: Device }): ReactNode {
   const now = useNow();
@@ -64,6 +65,7 @@ export function CapabilitiesSection({ device }: { device: DeviceDetail }): React
           }
         />
       ))}
+      {!device.capabilities.includes("accessibility") && <AccessibilityHelpRow />}
     </Section>
   );
 }

@@ -10,6 +10,7 @@ import { darkTheme } from "../../src/Model/theme.ts";
 import type { Services } from "../../src/Services/Services.ts";
 import type { AgentRunner } from "../Simulator/agentRunner.ts";
 import type { SimulatedDevice } from "../Simulator/simulatedDevice.ts";
+import { KioskOverlay } from "./KioskOverlay.tsx";
 import { ControlPanel } from "./Panel/ControlPanel.tsx";
 import { SessionBanner } from "./SessionBanner.tsx";
 import { SystemOverlay } from "./SystemOverlay.tsx";
@@ -30,6 +31,7 @@ export function Preview({ device, services, booting }: Props): ReactNode {
       <View style={styles.app}>{runner && <AppProcess runner={runner} services={services} />}</View>
       <ThemeContext value={darkTheme}>
         <PaperThemeProvider theme={paperTheme}>
+          <KioskOverlay device={device} />
           <SystemOverlay device={device} />
           <SessionBanner screen={device.screen} />
           <ControlPanel device={device} />

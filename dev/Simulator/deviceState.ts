@@ -51,6 +51,11 @@ export type SimulatedDeviceState = DeviceIdentity &
     /** How often the agent has asked for a fix; 0 if it has not. */
     locationIntervalMs: number;
     restrictions: Restrictions;
+    /** The allowlist of lock task mode; null outside it. */
+    lockTaskPackages: string[] | null;
+    /** The app that the kiosk launcher opened; null while Tetherline is in front. */
+    foregroundPackage: string | null;
+    homePressCount: number;
     notices: Notice[];
     /** Whether the simulated user accepts permission prompts. */
     acceptsPrompts: boolean;
@@ -79,6 +84,9 @@ export const FACTORY_STATE = {
   isRinging: false,
   restrictions: NO_RESTRICTIONS,
   locationIntervalMs: 0,
+  lockTaskPackages: null,
+  foregroundPackage: null,
+  homePressCount: 0,
   notices: [],
   isBatteryOptimizationExempt: false,
   lastOpenedSettings: null,

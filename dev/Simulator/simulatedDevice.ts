@@ -16,6 +16,7 @@ import { createMemoryStorage } from "./memoryStorage.ts";
 import { createSimulatedScreen, type SimulatedScreen } from "./Screen/simulatedScreen.ts";
 import { simulatedCryptography } from "./simulatedCryptography.ts";
 import { createSimulatedDeviceControl } from "./simulatedDeviceControl.ts";
+import { createSimulatedKiosk } from "./simulatedKiosk.ts";
 import { createSimulatedLocationProvider } from "./simulatedLocationProvider.ts";
 import {
   createSimulatedNetwork,
@@ -60,7 +61,7 @@ async function persistState(store: DeviceStore, storage: KeyValueStorage): Promi
   const saveState = (): Promise<void> =>
     runSerially(() => storage.setItem(STATE_KEY, JSON.stringify(store.getState())));
   const storedState = JSON.parse((await storage.getItem(STATE_KEY)) ?? "{}") as Partial<SimulatedDeviceState>;
-  store.setState({ ...storedState, isPoweredOn: true, isRinging: false, packagePrompt: null });
+  store.setState({ ...storedState, isPoweredOn: true, foregroundPackage: null, isRinging: false, packagePrompt: null });
   store.subscribe(saveState);
   await saveState();
 }
@@ -77,7 +78,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions = {}): Sim
   let loading: Promise<void> | undefined;
 
   function reboot(): void {
-    store.setState({ isPoweredOn: false, isRinging: false });
+    store.setState({ isPoweredOn: false, foregroundPackage: null, isRinging: false });
     store.setState(({ rebootCount, passcode }) => ({
       isPoweredOn: true,
       isLocked: passcode !== null,
@@ -103,6 +104,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions = {}): Sim
       cryptography: simulatedCryptography,
       deviceControl: createSimulatedDeviceControl(store, clock, { reboot, wipe }),
       fileTransfer: createSimulatedFileTransfer(localFiles, network),
+      kiosk: createSimulatedKiosk(store),
       locationProvider: createSimulatedLocationProvider(store, clock),
       network,
       notifications: createSimulatedNotifications(store),

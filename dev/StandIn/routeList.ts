@@ -9,6 +9,7 @@ import { deviceRoutes } from "./Routes/devices.ts";
 import { enrollmentTokenRoutes } from "./Routes/enrollmentTokens.ts";
 import { fileRoutes } from "./Routes/files.ts";
 import { groupRoutes } from "./Routes/groups.ts";
+import { kioskRoutes } from "./Routes/kiosk.ts";
 import { locationRoutes } from "./Routes/locations.ts";
 import { policyRoutes } from "./Routes/policies.ts";
 
@@ -25,5 +26,6 @@ export const routes: Route[] = [
   ...fileRoutes,
   ...groupRoutes,
   ...locationRoutes,
+  ...kioskRoutes,
   ...policyRoutes,
 ];

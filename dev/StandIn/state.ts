@@ -22,6 +22,7 @@ export type StandInState = {
   invites: Schemas["Invite"][];
   /** By device ID. */
   locationPoints: Record<string, Schemas["LocationPoint"][]>;
+  kioskStatus: Schemas["KioskStatus"];
   policies: Schemas["PolicyDetail"][];
   policyVersions: (Schemas["PolicyVersion"] & { policyId: string })[];
   rolloutDevices: (Schemas["RolloutDevice"] & { rolloutState: Schemas["RolloutState"] })[];
@@ -50,6 +51,7 @@ export function createInitialState(): StandInState {
     groups: [],
     invites: [],
     locationPoints: {},
+    kioskStatus: { exitedAt: null },
     policies: [createPolicy({ id: DEFAULT_POLICY_ID })],
     policyVersions: [],
     rolloutDevices: [],

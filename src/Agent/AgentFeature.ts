@@ -10,8 +10,11 @@ import type { PersistedStore, ReadonlyStore } from "./persistedStore.ts";
 export type PolicyEnforcer = {
   /** The enforcer is skipped while the device lacks this capability and runs as soon as it appears. */
   requiredCapability?: Capability;
-  /** Also lifts what an earlier policy restricted and `policy` allows. */
-  apply(policy: AgentPolicy): Promise<void>;
+  /**
+   * Also lifts what an earlier policy restricted and `policy` allows. `isNewDelivery` is true for an `applyPolicy`
+   * command, even one that repeats the applied version.
+   */
+  apply(policy: AgentPolicy, cause: { isNewDelivery: boolean }): Promise<void>;
   lift(): Promise<void>;
 };
 

@@ -1,6 +1,7 @@
 import type { AgentFeature, FeatureContext } from "./AgentFeature.ts";
 import { createDeviceActions } from "./Commands/deviceActions.ts";
 import { createFileManagement } from "./Files/fileManagement.ts";
+import { createKioskMode } from "./Kiosk/kioskMode.ts";
 import { createLocationTracking } from "./Location/locationTracking.ts";
 import { createRestrictions } from "./Policies/restrictions.ts";
 import { createRemoteSessions } from "./Sessions/remoteSessions.ts";
@@ -9,6 +10,7 @@ import { createRemoteSessions } from "./Sessions/remoteSessions.ts";
 const FEATURE_FACTORIES = {
   deviceActions: createDeviceActions,
   files: createFileManagement,
+  kiosk: createKioskMode,
   location: createLocationTracking,
   remoteSessions: createRemoteSessions,
   restrictions: createRestrictions,

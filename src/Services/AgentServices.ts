@@ -3,6 +3,7 @@ import type { Cryptography } from "./Cryptography.ts";
 import type { DeviceControl } from "./DeviceControl.ts";
 import type { FileTransfer } from "./FileTransfer.ts";
 import type { KeyValueStorage } from "./KeyValueStorage.ts";
+import type { Kiosk } from "./Kiosk.ts";
 import type { LocationProvider } from "./LocationProvider.ts";
 import type { Network } from "./Network.ts";
 import type { Notifications } from "./Notifications.ts";
@@ -17,6 +18,7 @@ export type AgentServices = {
   cryptography: Cryptography;
   deviceControl: DeviceControl;
   fileTransfer: FileTransfer;
+  kiosk: Kiosk;
   locationProvider: LocationProvider;
   network: Network;
   notifications: Notifications;

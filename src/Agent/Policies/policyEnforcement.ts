@@ -39,14 +39,14 @@ export function createPolicyEnforcement(options: PolicyEnforcementOptions): Poli
   let isInForce = true;
 
   /** Lifts everything if `policy` is null. One failure does not keep the other enforcers from running. */
-  async function runEnforcers(policy: AgentPolicy | null): Promise<void> {
+  async function runEnforcers(policy: AgentPolicy | null, isNewDelivery = false): Promise<void> {
     const { capabilities } = await services.deviceControl.readState();
     enforcedCapabilities = capabilities.join();
     const errors: unknown[] = [];
     for (const enforcer of policy ? enforcers : [...enforcers].reverse()) {
       if (enforcer.requiredCapability && !capabilities.includes(enforcer.requiredCapability)) continue;
       if (signal.aborted) throw new Error("The agent stopped during policy enforcement.");
-      const task = policy ? enforcer.apply(policy) : enforcer.lift();
+      const task = policy ? enforcer.apply(policy, { isNewDelivery }) : enforcer.lift();
       await limitDuration(task, { clock: services.clock, timeoutMs: ENFORCER_TIMEOUT_MS, signal }).catch((error) =>
         errors.push(error),
       );
@@ -69,7 +69,7 @@ export function createPolicyEnforcement(options: PolicyEnforcementOptions): Poli
     return runSerially(async () => {
       if (store.getState().isRetiring) throw new Error("A retired device takes no policy.");
       try {
-        await runEnforcers(selectEnforcedPolicy({ ...store.getState(), ...selection }));
+        await runEnforcers(selectEnforcedPolicy({ ...store.getState(), ...selection }), "appliedPolicy" in selection);
       } catch (error) {
         await restoreStoredPolicy();
         throw error;

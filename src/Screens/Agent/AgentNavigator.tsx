@@ -9,6 +9,8 @@ import { ProvisioningScreen } from "./Enroll/ProvisioningScreen.tsx";
 import { ScanScreen } from "./Enroll/ScanScreen.tsx";
 import { TypeTokenScreen } from "./Enroll/TypeTokenScreen.tsx";
 import { HomeScreen } from "./Home/HomeScreen.tsx";
+import { KioskScreen } from "./Kiosk/KioskScreen.tsx";
+import { useIsKioskActive } from "./Kiosk/useKiosk.ts";
 import type { AgentStackParams } from "./navigationTypes.ts";
 import { GrantScreen } from "./Permissions/GrantScreen.tsx";
 import { PermissionStepsScreen } from "./Permissions/PermissionStepsScreen.tsx";
@@ -20,9 +22,11 @@ import { useForegroundEffect } from "./useForegroundEffect.ts";
 
 const Stack = createNativeStackNavigator<AgentStackParams>();
 
-function useStage(): "provisioning" | "enrollment" | "setup" | "managed" | "released" {
+function useStage(): "provisioning" | "enrollment" | "setup" | "managed" | "kiosk" | "released" {
   const { enrollment, isSetupFinished, retiredBy, isEnrolling, provisioningError } = useAgentState();
   const isModeChosen = useSettingsStore((settings) => settings.mode === "agent");
+  const isKioskActive = useIsKioskActive();
+  if (isKioskActive) return "kiosk";
   if (enrollment !== null) return isSetupFinished ? "managed" : "setup";
   if (retiredBy !== null) return "released";
   // Provisioning enrolls before any mode is chosen.
@@ -57,6 +61,7 @@ export function AgentNavigator(): ReactNode {
             <Stack.Screen name="TypeToken" component={TypeTokenScreen} />
           </>
         )}
+        {stage === "kiosk" && <Stack.Screen name="Kiosk" component={KioskScreen} />}
         {stage === "released" && <Stack.Screen name="Released" component={ReleasedScreen} />}
       </Stack.Navigator>
       <RingingSheet />

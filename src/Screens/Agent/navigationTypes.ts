@@ -11,6 +11,7 @@ export type AgentStackParams = {
   Grant: { permission: Permission };
   Policy: undefined;
   Activity: undefined;
+  Kiosk: undefined;
   Released: undefined;
 };
 

@@ -7,6 +7,7 @@ import * as Location from "expo-location";
 import * as SecureStore from "expo-secure-store";
 import { PermissionsAndroid, Share } from "react-native";
 import { deviceControlModule } from "../../../modules/device-agent/src/DeviceControlModule.ts";
+import { kioskModule } from "../../../modules/device-agent/src/KioskModule.ts";
 import { packagesModule } from "../../../modules/device-agent/src/PackagesModule.ts";
 import { pushChannelModule } from "../../../modules/device-agent/src/PushChannelModule.ts";
 import { screenSharingModule } from "../../../modules/device-agent/src/ScreenSharingModule.ts";
@@ -20,6 +21,7 @@ import { createAndroidDeviceControl } from "./androidDeviceControl.ts";
 import { androidFilePicker } from "./androidFilePicker.ts";
 import { androidFileSharing } from "./androidFileSharing.ts";
 import { androidFileTransfer } from "./androidFileTransfer.ts";
+import { createAndroidKiosk } from "./androidKiosk.ts";
 import { createAndroidLocationProvider, type AndroidLocationProvider } from "./androidLocationProvider.ts";
 import { androidNetwork } from "./androidNetwork.ts";
 import { androidNotifications } from "./androidNotifications.ts";
@@ -60,6 +62,7 @@ export function createAndroidServices(): AndroidServices {
       signalSuccess: () => void performAndroidHapticsAsync(AndroidHaptics.Confirm),
       signalSelection: () => void performAndroidHapticsAsync(AndroidHaptics.Clock_Tick),
     },
+    kiosk: createAndroidKiosk(kioskModule),
     locationProvider: createAndroidLocationProvider(Location),
     network: androidNetwork,
     notifications: androidNotifications,

@@ -5,6 +5,7 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
 import type { AgentScreenProps } from "../navigationTypes.ts";
 import { useAgentState, useOrganizationName } from "../AgentContext.ts";
+import { ResumeKioskNotice } from "../Kiosk/ResumeKioskNotice.tsx";
 import { ConnectionNotice } from "./ConnectionNotice.tsx";
 import { DeviceIssues } from "./DeviceIssues.tsx";
 import { PartialManagementRow } from "./PartialManagementRow.tsx";
@@ -35,6 +36,7 @@ export function HomeScreen({ navigation }: AgentScreenProps<"Home">): ReactNode 
         isRetrying={isSyncing}
         onEnrollAgain={() => navigation.navigate("Scan")}
       />
+      <ResumeKioskNotice />
       <StatusCard
         violations={isCredentialRejected || lastSyncAt === null ? null : violations}
         lastSyncAt={lastSyncAt}

@@ -1,16 +1,14 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { MAX_DEVICE_SEARCH_LENGTH, useDevices } from "../../../Api/devices.ts";
 import type { Device } from "../../../Api/types.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { FilterChip } from "../../../Components/FilterChip.tsx";
 import { OptionRow } from "../../../Components/OptionSheet.tsx";
-import { SearchBar } from "../../../Components/SearchBar.tsx";
-import { Sheet } from "../../../Components/Sheet.tsx";
+import { SearchSheet } from "../../../Components/SearchSheet.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
-import { useStyles } from "../../../Components/useTheme.ts";
-import { radii, spacing, type Theme } from "../../../Model/theme.ts";
+import { spacing } from "../../../Model/theme.ts";
 import { PagingFooter, QueryErrorState } from "../QueryStates.tsx";
 
 export type NamedDevice = Pick<Device, "id" | "name">;
@@ -27,28 +25,24 @@ export function DeviceFilter({ value, onChange }: Props): ReactNode {
   return (
     <>
       <FilterChip label="Device" valueLabel={value?.name} onPress={() => setIsOpen(true)} />
-      <Sheet visible={isOpen} onClose={() => setIsOpen(false)} title="Device" flush>
-        <DeviceOptions value={value} onChange={selectDevice} />
-      </Sheet>
+      {isOpen && <DeviceSheet value={value} onChange={selectDevice} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
 
-function DeviceOptions({ value, onChange }: Props): ReactNode {
-  const styles = useStyles(createStyles);
+function DeviceSheet({ value, onChange, onClose }: Props & { onClose: () => void }): ReactNode {
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim() || undefined);
   const devices = useDevices({ search });
   return (
-    <View style={styles.options}>
-      <View style={styles.search}>
-        <SearchBar
-          placeholder="Search name or model"
-          value={searchText}
-          maxLength={MAX_DEVICE_SEARCH_LENGTH}
-          onChangeText={setSearchText}
-        />
-      </View>
+    <SearchSheet
+      title="Device"
+      placeholder="Search name or model"
+      value={searchText}
+      maxLength={MAX_DEVICE_SEARCH_LENGTH}
+      onChangeText={setSearchText}
+      onClose={onClose}
+    >
       {search === undefined && (
         <OptionRow label="All" isSelected={value === undefined} onPress={() => onChange(undefined)} />
       )}
@@ -69,20 +63,8 @@ function DeviceOptions({ value, onChange }: Props): ReactNode {
       {devices.data === undefined &&
         (devices.isError ? <QueryErrorState query={devices} compact /> : <SkeletonRows label="Loading devices" />)}
       <PagingFooter query={devices} />
-    </View>
+    </SearchSheet>
   );
 }
 
-const createStyles = (theme: Theme) =>
-  StyleSheet.create({
-    // Keeps the search field from jumping while the results narrow.
-    options: { minHeight: 340 },
-    search: {
-      marginHorizontal: spacing.md,
-      marginBottom: spacing.sm,
-      borderWidth: 1,
-      borderColor: theme.outline,
-      borderRadius: radii.pill,
-    },
-    empty: { padding: spacing.xl },
-  });
+const styles = StyleSheet.create({ empty: { padding: spacing.xl } });

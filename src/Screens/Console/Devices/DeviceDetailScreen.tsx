@@ -18,6 +18,7 @@ import { AssignmentCard } from "./Detail/AssignmentCard.tsx";
 import { CapabilitiesSection, InformationSection } from "./Detail/DeviceFacts.tsx";
 import { DeviceHeader } from "./Detail/DeviceHeader.tsx";
 import { DeviceAlertNotice, ViolationNotices } from "./Detail/DeviceNotices.tsx";
+import { KioskExitNotice } from "./Detail/KioskExitNotice.tsx";
 
 export function DeviceDetailScreen({ navigation, route }: ConsoleScreenProps<"DeviceDetail">): ReactNode {
   const { deviceId } = route.params;
@@ -64,6 +65,7 @@ export function DeviceDetailScreen({ navigation, route }: ConsoleScreenProps<"De
         onRetry={refreshAll}
       />
       <DeviceAlertNotice device={device} />
+      {detail && <KioskExitNotice device={detail} />}
       {detail && <ViolationNotices device={detail} />}
       {isManaged(device) && <GeofenceNotices deviceId={deviceId} />}
       {isManaged(device) && <DeviceActions device={device} />}

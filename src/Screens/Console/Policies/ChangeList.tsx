@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useGeofences } from "../../../Api/geofences.ts";
+import { useAppLabels } from "../../../Api/kiosk.ts";
 import type { PolicyInput } from "../../../Api/policies.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Icon } from "../../../Components/Icon.tsx";
@@ -12,7 +13,9 @@ type Props = { before: PolicyInput; after: PolicyInput };
 
 /** One before-and-after row for each field of `POLICY_FIELDS` that differs. */
 export function ChangeList({ before, after }: Props): ReactNode {
-  const itemNames = Object.fromEntries((useGeofences().data ?? []).map(({ id, name }) => [id, name]));
+  const appLabels = useAppLabels([...before.kioskPackages, ...after.kioskPackages]);
+  const geofenceNames = Object.fromEntries((useGeofences().data ?? []).map(({ id, name }) => [id, name]));
+  const itemNames = { ...appLabels, ...geofenceNames };
   return (
     <View style={styles.list}>
       {listChangedFields(before, after).map((name) => {

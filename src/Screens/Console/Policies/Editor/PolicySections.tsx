@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { HardwareSection } from "./HardwareSection.tsx";
+import { KioskSection } from "./Kiosk/KioskSection.tsx";
 import { LocationSection } from "./LocationSection.tsx";
 import type { SectionProps } from "./SectionProps.ts";
 import { SecuritySection } from "./SecuritySection.tsx";
@@ -11,6 +12,7 @@ export function PolicySections({ policy }: SectionProps): ReactNode {
     <>
       <SecuritySection policy={policy} />
       <HardwareSection policy={policy} />
+      <KioskSection policy={policy} />
       <LocationSection policy={policy} />
       <SupportSection policy={policy} />
     </>

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { useCommandHistory, useSendCommand } from "../../../../Api/commands.ts";
+import { describeError } from "../../../../Api/describeError.ts";
+import { useKioskStatus } from "../../../../Api/kiosk.ts";
+import type { DeviceDetail } from "../../../../Api/types.ts";
+import { Notice } from "../../../../Components/Notice.tsx";
+import { useNow } from "../../../../Components/useNow.ts";
+import { useToast } from "../../../../Components/useToast.ts";
+import { isCommandOpen } from "../../../../Model/commandState.ts";
+import { isManaged } from "../../../../Model/deviceStatus.ts";
+import { formatRelativeTime } from "../../../../Model/formatTime.ts";
+import { useUnavailableReason } from "../Actions/useUnavailableReason.ts";
+
+/** Shown from an exit with the PIN until the device is in kiosk mode again. */
+export function KioskExitNotice({ device }: { device: DeviceDetail }): ReactNode {
+  const isOutsideKiosk = isManaged(device) && device.policy.kioskMode !== "off" && !device.kioskActive;
+  return isOutsideKiosk && <ExitNotice device={device} />;
+}
+
+function ExitNotice({ device }: { device: DeviceDetail }): ReactNode {
+  const now = useNow();
+  const toast = useToast();
+  const exitedAt = useKioskStatus(device.id).data?.exitedAt;
+  const commands = useCommandHistory(device.id).data ?? [];
+  const sendCommand = useSendCommand(device.id);
+  const unavailableReason = useUnavailableReason(device, "applyPolicy", "Re-apply");
+  if (!exitedAt) return null;
+
+  const notice = { tone: "warning", icon: "lock-open-variant-outline", title: "Kiosk mode was exited" } as const;
+  const exitText = `Someone entered the exit PIN ${formatRelativeTime(exitedAt, now)}.`;
+  if (commands.some((command) => command.type === "applyPolicy" && isCommandOpen(command))) {
+    return <Notice {...notice} message={`${exitText} Kiosk mode returns when the device receives its policy.`} />;
+  }
+  const reapplyPolicy = () =>
+    sendCommand.mutate(
+      { type: "applyPolicy", payload: {} },
+      { onError: (error) => toast.showError(describeError(error)) },
+    );
+  return (
+    <Notice
+      {...notice}
+      message={unavailableReason ? `${exitText} ${unavailableReason}` : exitText}
+      action={{
+        label: "Re-apply",
+        accessibilityLabel: "Re-apply the policy",
+        onPress: reapplyPolicy,
+        pending: sendCommand.isPending,
+        disabled: unavailableReason !== null,
+      }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useKnownApps } from "../../../../../Api/kiosk.ts";
+import { AppText } from "../../../../../Components/AppText.tsx";
+import { ListRow } from "../../../../../Components/ListRow.tsx";
+import { SearchSheet } from "../../../../../Components/SearchSheet.tsx";
+import { SkeletonRows } from "../../../../../Components/Skeleton.tsx";
+import { useDebouncedValue } from "../../../../../Components/useDebouncedValue.ts";
+import { isPackageName } from "../../../../../Model/kioskPackages.ts";
+import { spacing } from "../../../../../Model/theme.ts";
+import { PagingFooter, QueryErrorState } from "../../../QueryStates.tsx";
+
+/** The server refuses a longer search. */
+const MAX_SEARCH_LENGTH = 100;
+
+type Props = { addedPackageNames: string[]; onPick: (packageName: string) => void; onClose: () => void };
+
+/** One field searches the known apps and takes the package name of any other. */
+export function AppPickerSheet({ addedPackageNames, onPick, onClose }: Props): ReactNode {
+  const [searchText, setSearchText] = useState("");
+  const typedText = searchText.normalize("NFKC").trim();
+  const knownApps = useKnownApps(useDebouncedValue(typedText || undefined));
+  const apps = knownApps.data;
+  const isUnknownPackage = isPackageName(typedText) && !apps?.some(({ packageName }) => packageName === typedText);
+
+  const getRowProps = (packageName: string) => ({
+    disabledReason: addedPackageNames.includes(packageName) ? "Already added" : null,
+    onPress: () => onPick(packageName),
+  });
+  return (
+    <SearchSheet
+      title="Kiosk app"
+      placeholder="App or package name"
+      value={searchText}
+      maxLength={MAX_SEARCH_LENGTH}
+      onChangeText={setSearchText}
+      onClose={onClose}
+    >
+      {apps?.map(({ packageName, label }) => (
+        <ListRow
+          key={packageName}
+          icon="application-outline"
+          title={label}
+          description={packageName}
+          {...getRowProps(packageName)}
+        />
+      ))}
+      <PagingFooter query={knownApps} />
+      {isUnknownPackage && (
+        <ListRow
+          icon="plus"
+          iconColor="primary"
+          title={`Use ${typedText}`}
+          description="Not a known app. Check its spelling and letter case."
+          {...getRowProps(typedText)}
+        />
+      )}
+      {apps?.length === 0 && !isUnknownPackage && (
+        <AppText color="onSurfaceVariant" centered style={styles.empty}>
+          No app found in the catalog or on your devices. Type its full package name, such as com.example.app.
+        </AppText>
+      )}
+      {apps === undefined &&
+        (knownApps.isError ? <QueryErrorState query={knownApps} compact /> : <SkeletonRows label="Loading apps" />)}
+    </SearchSheet>
+  );
+}
+
+const styles = StyleSheet.create({ empty: { padding: spacing.xl } });

@@ -1,0 +1,66 @@
+import { Fragment, useState, type ReactNode } from "react";
+import { useAppLabels } from "../../../../../Api/kiosk.ts";
+import { Divider } from "../../../../../Components/Card.tsx";
+import { IconButton } from "../../../../../Components/IconButton.tsx";
+import { ListRow } from "../../../../../Components/ListRow.tsx";
+import { MAX_KIOSK_PACKAGE_COUNT } from "../../../../../Model/kioskPackages.ts";
+import { AppPickerSheet } from "./AppPickerSheet.tsx";
+
+type Props = {
+  isSingleApp: boolean;
+  packageNames: string[];
+  onChange: (packageNames: string[]) => void;
+  error: string | undefined;
+};
+
+export function KioskAppRows({ isSingleApp, packageNames, onChange, error }: Props): ReactNode {
+  const labels = useAppLabels(packageNames);
+  const [isPicking, setIsPicking] = useState(false);
+  const isFull = !isSingleApp && packageNames.length >= MAX_KIOSK_PACKAGE_COUNT;
+  const singleAppAction = packageNames.length === 0 ? "Choose app" : "Change app";
+
+  const addPackage = (packageName: string) => {
+    setIsPicking(false);
+    onChange(isSingleApp ? [packageName] : [...packageNames, packageName]);
+  };
+  return (
+    <>
+      {packageNames.map((packageName) => {
+        const label = labels[packageName];
+        return (
+          <Fragment key={packageName}>
+            <ListRow
+              icon="application-outline"
+              title={label ?? packageName}
+              description={label && packageName}
+              action={
+                <IconButton
+                  icon="close"
+                  label={`Remove ${label ?? packageName}`}
+                  onPress={() => onChange(packageNames.filter((other) => other !== packageName))}
+                />
+              }
+            />
+            <Divider />
+          </Fragment>
+        );
+      })}
+      <ListRow
+        icon={isSingleApp && packageNames.length > 0 ? "swap-horizontal" : "plus"}
+        iconColor="primary"
+        title={isSingleApp ? singleAppAction : "Add app"}
+        description={error}
+        descriptionColor={error ? "error" : undefined}
+        disabledReason={isFull ? `A kiosk has at most ${MAX_KIOSK_PACKAGE_COUNT} apps.` : null}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <AppPickerSheet
+          addedPackageNames={isSingleApp ? [] : packageNames}
+          onPick={addPackage}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

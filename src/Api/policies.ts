@@ -40,6 +40,17 @@ export function usePolicy(policyId: string): UseQueryResult<PolicyDetail> {
   });
 }
 
+const NO_MISSING_CAPABILITIES = { deviceAdmin: 0, deviceOwner: 0, location: 0, accessibility: 0 };
+
+/** Returns the list's copy of a policy, without the detail's warnings, to show before that loads or while offline. */
+export function useListedPolicy(policyId: string): { policy: PolicyDetail; updatedAt: number } | undefined {
+  const list = useQueryClient().getQueryState<PolicySummary[]>(POLICY_LIST_KEY);
+  const summary = list?.data?.find(({ id }) => id === policyId);
+  if (!list || !summary) return undefined;
+  const policy = { ...summary, missingCapabilityCounts: NO_MISSING_CAPABILITIES, deletionBlocker: null };
+  return { policy, updatedAt: list.dataUpdatedAt };
+}
+
 /** Newest first. */
 export function usePolicyVersions(policyId: string): UseInfiniteQueryResult<PolicyVersion[]> {
   const api = useApi();

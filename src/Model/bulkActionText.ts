@@ -17,9 +17,9 @@ export type BulkChoice = {
 };
 
 const COMMAND_CONSEQUENCES = {
-  lock: "Their screens lock at once.",
-  ring: "They ring at full volume.",
-  reboot: "They restart without warning, and their users lose unsaved work.",
+  lock: "Each screen locks at once.",
+  ring: "Each device rings, so that it can be found.",
+  reboot: "Each device restarts without warning, and its user loses unsaved work.",
 };
 
 export type BulkCommandType = keyof typeof COMMAND_CONSEQUENCES;
@@ -41,7 +41,7 @@ export function createPolicyChoice({ id, name }: { id: string; name: string }): 
     action: { type: "assignPolicy", policyId: id },
     icon: "shield-check-outline",
     verb: "Assign",
-    consequence: `${name} replaces their current policy. An offline device gets it when it connects.`,
+    consequence: `${name} replaces each device’s current policy. An offline device gets it when it connects.`,
     formatQuestion: (devices) => `Assign a policy to ${devices}?`,
     formatResult: (devices) => `${name} assigned to ${devices}`,
   };
@@ -53,7 +53,7 @@ export function createGroupChoice(group: Schemas["Group"] | null): BulkChoice {
     action: { type: "moveToGroup", groupId: group?.id ?? null },
     icon: "folder-account-outline",
     verb: "Move",
-    consequence: `${group ? `They move to ${group.name}` : "They leave their groups"}. Their policies stay the same.`,
+    consequence: `Each device ${group ? `moves to ${group.name}` : "leaves its group"} and keeps its policy.`,
     formatQuestion: (devices) => `Move ${devices}?`,
     formatResult: (devices) => (group ? `${devices} moved to ${group.name}` : `${devices} removed from groups`),
   };

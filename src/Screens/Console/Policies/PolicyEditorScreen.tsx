@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { hasProblemCode } from "../../../Api/errors.ts";
-import { usePolicy } from "../../../Api/policies.ts";
+import { useListedPolicy, usePolicy } from "../../../Api/policies.ts";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
@@ -12,15 +12,17 @@ import { PolicyEditor } from "./Editor/PolicyEditor.tsx";
 export function PolicyEditorScreen({ navigation, route }: ConsoleScreenProps<"PolicyEditor">): ReactNode {
   const { policyId, versionToLoad } = route.params;
   const query = usePolicy(policyId);
+  const listed = useListedPolicy(policyId);
+  const policy = query.data ?? listed?.policy;
   const isDeleted = hasProblemCode(query.error, "not_found");
 
-  if (query.data !== undefined && !isDeleted) {
+  if (policy !== undefined && !isDeleted) {
     return (
       <PolicyEditor
         key={policyId}
-        policy={query.data}
+        policy={policy}
         versionToLoad={versionToLoad}
-        staleDataNotice={<StaleDataNotice query={query} />}
+        staleDataNotice={<StaleDataNotice query={query} updatedAt={query.dataUpdatedAt || listed?.updatedAt} />}
         onRefresh={query.refetch}
       />
     );

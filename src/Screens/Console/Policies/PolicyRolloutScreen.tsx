@@ -1,11 +1,18 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePolicy, type PolicyDetail } from "../../../Api/policies.ts";
+import { AppText } from "../../../Components/AppText.tsx";
+import { Card } from "../../../Components/Card.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { joinDetails } from "../../../Model/formatText.ts";
-import { ROLLOUT_STATE_NAMES, ROLLOUT_STATES, selectUrgentState } from "../../../Model/policyRollout.ts";
+import {
+  describeRolloutProgress,
+  ROLLOUT_STATE_NAMES,
+  ROLLOUT_STATES,
+  selectUrgentState,
+} from "../../../Model/policyRollout.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { CountTile } from "../Devices/List/CountTile.tsx";
@@ -38,7 +45,10 @@ function RolloutContent({ policy, onRefresh }: { policy: PolicyDetail; onRefresh
   return (
     <>
       <View style={styles.summary}>
-        <RolloutBar rollout={rollout} />
+        <Card padded>
+          <AppText variant="rowTitle">{describeRolloutProgress(rollout)}</AppText>
+          <RolloutBar rollout={rollout} />
+        </Card>
         <View style={styles.tiles}>
           {ROLLOUT_STATE_NAMES.map((state) => (
             <CountTile
@@ -57,6 +67,6 @@ function RolloutContent({ policy, onRefresh }: { policy: PolicyDetail; onRefresh
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  summary: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   tiles: { flexDirection: "row", gap: spacing.sm },
 });

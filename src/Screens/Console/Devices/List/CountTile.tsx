@@ -26,7 +26,7 @@ export function CountTile({ label, count, tone, selected, onPress }: Props): Rea
       role="checkbox"
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor }]}
+      style={[styles.tile, { backgroundColor }, selected && [styles.selected, { outlineColor: theme[tone] }]]}
     >
       <View style={[styles.strip, { backgroundColor: theme[tone] }]} />
       <View style={styles.content}>
@@ -46,6 +46,8 @@ export function CountTile({ label, count, tone, selected, onPress }: Props): Rea
 
 const styles = StyleSheet.create({
   tile: { flex: 1, borderRadius: radii.tile },
+  // The neutral tint alone barely differs from the page.
+  selected: { outlineWidth: 1, outlineOffset: -1, outlineStyle: "solid" },
   strip: { height: 4 },
   content: { paddingLeft: spacing.md, paddingRight: 6, paddingVertical: 10 },
   countLine: { flexDirection: "row", alignItems: "center" },

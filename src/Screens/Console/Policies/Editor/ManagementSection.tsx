@@ -77,7 +77,7 @@ function DuplicateSheet({ policy, onClose }: { policy: Policy; onClose: () => vo
       label="Name of the copy"
       initialValue={`${policy.name} copy`}
       helper={`It gets the settings of version ${policy.version} and no devices.`}
-      submitLabel="Duplicate"
+      submitLabel="Create copy"
       validate={(name) => validateName(name, constraints.PolicyInput.name)}
       onSubmit={(name) => duplicatePolicy.mutate({ name }, { onSuccess: openCopy })}
       pending={duplicatePolicy.isPending}

@@ -36,8 +36,10 @@ export function ReviewSheet({ policy, draft, onClose }: Props): ReactNode {
     setFormErrors(draft.form, saveError, { name_taken: "name" });
     onClose();
   };
-  const saveDraft = () =>
+  const sendDraft = () =>
     updatePolicy.mutate({ ...values, version: base.version }, { onSuccess: finishSave, onError: showFieldErrors });
+  // Two valid sets of changes can combine into an invalid one; the editor then shows the field.
+  const saveDraft = () => void draft.form.handleSubmit(sendDraft, onClose)();
   const keepDraft = () => {
     updatePolicy.reset();
     draft.rebaseOnLatest();

@@ -25,16 +25,16 @@ export function VersionCard({ version, previous, isCurrent, onLoad }: Props): Re
   const now = useNow();
   return (
     <Card divided style={styles.card}>
-      <View style={styles.heading}>
-        <View style={styles.titles}>
+      <View style={styles.block}>
+        <View style={styles.titleLine}>
           <AppText variant="rowTitle" role="heading">{`Version ${version.version}`}</AppText>
-          <AppText variant="secondary">
-            {joinDetails(version.authorEmail, formatDateTime(version.createdAt, now))}
-          </AppText>
+          {isCurrent && <StatusChip label="Current" tone="success" icon="check" />}
         </View>
-        {isCurrent && <StatusChip label="Current" tone="success" icon="check" />}
+        <AppText variant="secondary">
+          {joinDetails(version.authorEmail, formatDateTime(version.createdAt, now))}
+        </AppText>
       </View>
-      <View style={styles.changes}>
+      <View style={styles.block}>
         <VersionChanges version={version} previous={previous} />
       </View>
       {!isCurrent && (
@@ -66,13 +66,6 @@ function VersionChanges({ version, previous }: Pick<Props, "version" | "previous
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm },
-  heading: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
-  },
-  titles: { flex: 1 },
-  changes: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  block: { gap: 2, paddingHorizontal: 14, paddingVertical: spacing.md },
+  titleLine: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 });

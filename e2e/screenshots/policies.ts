@@ -1,0 +1,110 @@
+import { readData } from "../../src/Api/client.ts";
+import { capture, expect, test } from "../support/fixtures.ts";
+import { createPolicy, getSwitch, openPolicy, openTab, saveDefaultPolicy } from "../support/policySteps.ts";
+import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
+import { getButton, getVisibleText } from "../support/steps.ts";
+
+const LONG_POLICY_NAME = "Northern distribution centre handhelds, night shift and hire";
+
+/** Leaves version 3 applied on three devices, failed on one and waiting on two. */
+async function arrangeRollout(server, admin) {
+  const fleet = await enrollScriptedFleet(server, admin);
+  await saveDefaultPolicy(admin, { lockTimeoutSec: 60 });
+  await saveDefaultPolicy(admin, { lockTimeoutSec: 120, usbTransferAllowed: false });
+  for (const device of [fleet.scanner, fleet.van12, fleet.kiosk]) await device.checkIn({ appliedPolicyVersion: 3 });
+  const { items } = await readData(
+    admin.api.GET("/devices/{id}/commands", { params: { path: { id: fleet.longName.id } } }),
+  );
+  await fleet.longName.reportCommand(items[0].id, { state: "running" });
+  await fleet.longName.reportCommand(items[0].id, { state: "failed", errorCode: "platform_error", error: "Refused." });
+  await createPolicy(admin, {
+    name: LONG_POLICY_NAME,
+    cameraAllowed: false,
+    locationIntervalMin: 15,
+    remoteControl: true,
+  });
+}
+
+test("the list, the rollout and the history", async ({ server, admin, openConsole }) => {
+  await arrangeRollout(server, admin);
+  const page = await openConsole();
+  await openTab(page, "Policies");
+  await expect(page.getByText("3 applied")).toBeVisible();
+  await capture(page, "list");
+
+  await openPolicy(page, "Warehouse policy");
+  await getButton(page, /^Applied on/).click();
+  await expect(page.getByText("Android refused the request.")).toBeVisible();
+  await capture(page, "rollout-failed");
+  await page.getByRole("checkbox", { name: "2 Waiting" }).click();
+  await expect(getButton(page, /^Van 7, /)).toBeVisible();
+  await capture(page, "rollout-waiting");
+
+  await getButton(page, "Back").click();
+  await getButton(page, "Version history").click();
+  await expect(page.getByText("Current")).toBeVisible();
+  await capture(page, "history");
+});
+
+test("the editor, the review and a conflict", async ({ server, admin, openConsole }) => {
+  await arrangeRollout(server, admin);
+  const page = await openConsole();
+  await openPolicy(page, "Warehouse policy");
+  await getButton(page, "Increase passcode length").click();
+  await getSwitch(page, "Camera").click();
+  await capture(page, "editor");
+
+  await getButton(page, /^Screen lock timeout/).click();
+  await capture(page, "presets");
+  await getButton(page, /^Custom/).click();
+  await page.getByRole("textbox", { name: "Minutes" }).fill("45");
+  await getButton(page, "Set").click();
+  await capture(page, "out-of-range");
+  await getButton(page, "Cancel").click();
+
+  await getButton(page, "Review and save").click();
+  await capture(page, "review");
+  await saveDefaultPolicy(admin, { passcodeMinLength: 6, locationIntervalMin: 30 });
+  await expect(page.getByText(`${admin.email} saved version 4`)).toBeVisible();
+  await capture(page, "conflict");
+  await page.keyboard.press("Escape");
+  await capture(page, "conflict-notice");
+
+  await getButton(page, /^Delete/).scrollIntoViewIfNeeded();
+  await capture(page, "deletion-blocked");
+  await getButton(page, "Back").click();
+  await capture(page, "discard");
+});
+
+test("a new policy, a long name, deletion and airplane mode", async ({ admin, consolePage: page }) => {
+  await createPolicy(admin, { name: LONG_POLICY_NAME });
+  await openTab(page, "Policies");
+  await getButton(page, "New policy").click();
+  await getButton(page, "Create policy").click();
+  await capture(page, "new-invalid");
+  await getButton(page, "Back").click();
+
+  await openPolicy(page, LONG_POLICY_NAME);
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, /^Offline · Last updated/)).toBeVisible();
+  await capture(page, "long-name-offline");
+  await page.context().setOffline(false);
+  await getButton(page, "Delete").click();
+  await capture(page, "delete");
+});
+
+test("the list while it loads and after it failed", async ({ consolePage: page, browserLog }) => {
+  browserLog.allowStatus(500);
+  const failure = Promise.withResolvers();
+  await page.route(/\/policies\?/, async (route) => {
+    await failure.promise;
+    const json = { status: 500, code: "internal_error", title: "Internal error" };
+    await route.fulfill({ status: 500, contentType: "application/problem+json", json });
+  });
+  await openTab(page, "Policies");
+  await capture(page, "loading");
+
+  failure.resolve(undefined);
+  await expect(page.getByText("The server had a problem. Try again.")).toBeVisible();
+  await capture(page, "error");
+});

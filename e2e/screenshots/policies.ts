@@ -57,7 +57,7 @@ test("the editor, the review and a conflict", async ({ server, admin, openConsol
   await getButton(page, /^Screen lock timeout/).click();
   await capture(page, "presets");
   await getButton(page, /^Custom/).click();
-  await page.getByRole("textbox", { name: "Minutes" }).fill("45");
+  await page.getByRole("textbox", { name: "Number of minutes" }).fill("45");
   await getButton(page, "Set").click();
   await capture(page, "out-of-range");
   await getButton(page, "Cancel").click();

@@ -34,7 +34,7 @@ describe("editing", () => {
     await pressButton(/^Screen lock timeout/);
     await pressButton(/^Custom/);
 
-    await replaceText("Minutes", "45");
+    await replaceText("Number of minutes", "45");
     await pressButton("Set");
 
     expect(screen.getByText("Screen lock timeout must be from 15 seconds to 30 minutes.")).toBeVisible();

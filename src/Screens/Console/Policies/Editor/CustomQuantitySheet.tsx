@@ -39,7 +39,7 @@ export function CustomQuantitySheet({ name, value, onSubmit, onClose }: Props): 
         />
       )}
       <TextField
-        label={unit.label}
+        label={`Number of ${unit.label.toLowerCase()}`}
         value={text}
         onChangeText={setText}
         helper={`From ${formatQuantityRange(name)}`}

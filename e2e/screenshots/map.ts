@@ -64,6 +64,8 @@ test("the fleet at several zoom levels", async ({ fleet: _, consolePage }) => {
   await capture(page, "region");
   await zoomOut(page, 2);
   await capture(page, "continent");
+  await zoomOut(page, 3);
+  await capture(page, "world");
 });
 
 test("a device's history", async ({ fleet: _, consolePage }) => {
@@ -78,7 +80,8 @@ test("a device's history", async ({ fleet: _, consolePage }) => {
   await captureWithText(page, /^Offline · Last updated/, "offline");
 });
 
-test("the map without locations", async ({ consolePage: page }) => {
+test("the map without locations", async ({ browserLog, consolePage: page }) => {
+  browserLog.allowStatus(500);
   const { promise: isReleased, resolve: release } = Promise.withResolvers<undefined>();
   await page.route("**/locations", async (route) => {
     await isReleased;

@@ -65,7 +65,7 @@ function Geography({ scene, colors }: { scene: Scene; colors: MapColors }): Reac
       <Path d={layers.urbanAreas} fill={colors.urbanArea} fillOpacity={scene.geographyOpacity} />
       <Path d={layers.lakes} fill={colors.water} fillOpacity={scene.geographyOpacity} />
       <G fill="none" strokeLinejoin="round" strokeLinecap="round" strokeOpacity={scene.lineOpacity}>
-        <Path d={layers.stateBorders} stroke={colors.stateBorder} strokeWidth={0.7} />
+        <Path d={layers.stateBorders} stroke={colors.stateBorder} strokeWidth={scene.stateBorderWidth} />
         <Path d={layers.roads} stroke={colors.road} strokeWidth={scene.roadWidth} />
         <Path d={layers.countryBorders} stroke={colors.countryBorder} />
       </G>

@@ -14,7 +14,7 @@ export type Label = Point & { kind: LabelKind; text: string; dot?: Point };
 /** A rectangle by its centre. */
 export type Box = Point & Size;
 
-/** Bounds the number of SVG elements: a label takes two, its halo and its text. */
+/** Keeps the map below 400 SVG elements on a screen of any size. */
 export const MAX_LABEL_COUNT = 64;
 const LABEL_GAP = { x: 14, y: 10 };
 const MAX_CITY_RANK = 4;

@@ -8,6 +8,8 @@ import type { DeltaPath, LineLayer, PolygonLayer, PositionedTile } from "./tiles
 
 /** Keeps the stroke along a clipped edge outside the canvas. */
 const CLIP_MARGIN = 8;
+/** In dp. Closer vertices add no visible detail, and each one costs time on the JavaScript thread. */
+const MIN_VERTEX_SPACING = 2;
 const CIRCLE_SEGMENT_COUNTS = { minimum: 16, maximum: 720 };
 
 function getClipBox({ width, height }: Size): BoundingBox {
@@ -34,10 +36,16 @@ function createLinePath(vertices: Vertex[], size: Size): string {
 function decodeVertices(path: DeltaPath, { origin, scale }: PositionedTile): Vertex[] {
   const vertices: Vertex[] = [];
   let { x, y } = origin;
+  let skippedDistance = Infinity;
   for (let index = 0; index < path.length; index += 2) {
-    x += (path[index] ?? 0) * scale;
-    y += (path[index + 1] ?? 0) * scale;
+    const stepX = (path[index] ?? 0) * scale;
+    const stepY = (path[index + 1] ?? 0) * scale;
+    x += stepX;
+    y += stepY;
+    skippedDistance += Math.abs(stepX) + Math.abs(stepY);
+    if (skippedDistance < MIN_VERTEX_SPACING && index + 2 < path.length) continue;
     vertices.push([x, y]);
+    skippedDistance = 0;
   }
   return vertices;
 }

@@ -1,6 +1,6 @@
 import { offsetCoordinate, toAccuracyCircle, type Coordinate, type GeoCircle } from "../geodesy.ts";
 import type { Tone } from "../theme.ts";
-import { locateOnScreen, type Size, type Viewport } from "./camera.ts";
+import { locateOnScreen, toScreenPoint, type Size, type Viewport } from "./camera.ts";
 import { createGrid } from "./grid.ts";
 import { listTileLabels, placeLabels, type Box, type Label, type LabelCandidate } from "./labels.ts";
 import type { Marker } from "./markers.ts";
@@ -31,6 +31,7 @@ export type Scene = {
   geographyOpacity: number;
   lineOpacity: number;
   roadWidth: number;
+  stateBorderWidth: number;
   majorGrid: string;
   minorGrid: string;
   zones: string;
@@ -51,7 +52,7 @@ export const CANVAS_MARGIN = 112;
 const FADE_ZOOMS = { start: 10.5, end: 13 };
 const MIN_GEOGRAPHY_OPACITY = 0.45;
 const GRID_MIN_ZOOM = 10.5;
-const MIN_ZOOMS = { stateBorders: 3.5, roads: 4.5, urbanAreas: 4.5 };
+const MIN_ZOOMS = { stateBorders: 3.5, roads: 5.25, urbanAreas: 4.5 };
 /** A smaller circle would be hidden by a pin. */
 const MIN_CIRCLE_RADIUS = 6;
 const MIN_NAMED_ZONE_RADIUS = 24;
@@ -83,6 +84,21 @@ function createZoneLabel(zone: MapZone, canvas: Viewport): LabelCandidate {
   return { kind: "geofence", text: zone.name, anchors };
 }
 
+/** As obstacles, they keep a label from being cut by the edge of the view. */
+function listViewEdges({ width, height }: Size): Box[] {
+  return [
+    ...[CANVAS_MARGIN, width - CANVAS_MARGIN].map((x) => ({ x, y: height / 2, width: 0, height })),
+    ...[CANVAS_MARGIN, height - CANVAS_MARGIN].map((y) => ({ x: width / 2, y, width, height: 0 })),
+  ];
+}
+
+/** The projection ends at 85° south, and Antarctica would otherwise seem to have a southern coast. */
+function createPolarLandPath(canvas: Viewport): string {
+  const { width, height } = canvas.size;
+  const top = Math.floor(toScreenPoint({ x: 0, y: 1 }, canvas).y);
+  return top < height ? `M0 ${top}L${width} ${top}L${width} ${height}L0 ${height}Z` : "";
+}
+
 /** `canvas` comes from `getCanvasViewport`. */
 export function createScene(source: TileSource, canvas: Viewport, overlays: Overlays): Scene {
   const { size, camera } = canvas;
@@ -102,15 +118,15 @@ export function createScene(source: TileSource, canvas: Viewport, overlays: Over
   }));
   const candidates = [
     ...namedZones.map((zone) => createZoneLabel(zone, canvas)),
-    ...(fade < 1 ? listTileLabels(tiles, canvas, markerBoxes) : []),
+    ...listTileLabels(tiles, canvas, markerBoxes),
     ...(grid?.labels ?? []),
   ];
-  const labels = placeLabels(candidates, markerBoxes, size);
+  const labels = placeLabels(candidates, [...markerBoxes, ...listViewEdges(size)], size);
 
   return {
     size,
     layers: {
-      land: createPolygonLayerPath(tiles, "land", size),
+      land: createPolygonLayerPath(tiles, "land", size) + createPolarLandPath(canvas),
       lakes: createPolygonLayerPath(tiles, "lakes", size),
       urbanAreas: zoom >= MIN_ZOOMS.urbanAreas ? createPolygonLayerPath(tiles, "urbanAreas", size) : "",
       countryBorders: createLineLayerPath(tiles, "countryBorders", size),
@@ -120,6 +136,7 @@ export function createScene(source: TileSource, canvas: Viewport, overlays: Over
     geographyOpacity: 1 - fade * (1 - MIN_GEOGRAPHY_OPACITY),
     lineOpacity: 1 - fade,
     roadWidth: Math.min(0.7 + Math.max(zoom - MIN_ZOOMS.roads, 0) * 0.45, 3.5),
+    stateBorderWidth: zoom < 6 ? 0.45 : 0.8,
     majorGrid: grid?.majorPath ?? "",
     minorGrid: grid?.minorPath ?? "",
     zones: zones.map((zone) => createCirclePath(zone, canvas)).join(""),
@@ -132,4 +149,14 @@ export function createScene(source: TileSource, canvas: Viewport, overlays: Over
     ),
     labels,
   };
+}
+
+/** The canvas, its groups and one path for each kind of shape. */
+const FIXED_ELEMENT_COUNT = 20;
+/** A halo and a text, each of which Android wraps around a span. */
+const ELEMENTS_PER_LABEL = 4;
+
+/** The number of native SVG views that draw `scene`. */
+export function countSceneElements(scene: Scene): number {
+  return FIXED_ELEMENT_COUNT + scene.accuracyCircles.length + ELEMENTS_PER_LABEL * scene.labels.length;
 }

@@ -3,11 +3,12 @@ import { useController, useWatch, type Control, type UseFormReturn } from "react
 import { StyleSheet, View } from "react-native";
 import { describeError } from "../../../Api/describeError.ts";
 import { useDeviceLocations } from "../../../Api/locations.ts";
+import { AppText } from "../../../Components/AppText.tsx";
 import { Card, Divider } from "../../../Components/Card.tsx";
+import { Icon } from "../../../Components/Icon.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { MapView } from "../../../Components/Map/MapView.tsx";
-import { Notice } from "../../../Components/Notice.tsx";
 import { SectionTitle } from "../../../Components/Section.tsx";
 import { TextField } from "../../../Components/TextField.tsx";
 import { toAccuracyCircle, type Coordinate } from "../../../Model/geodesy.ts";
@@ -64,23 +65,20 @@ export function AreaSection({ form }: { form: UseFormReturn<GeofenceFormValues> 
     <View>
       <SectionTitle title="Area" />
       <Card>
-        <View>
-          <MapView
-            style={styles.map}
-            focus={focus}
-            fitLabel={centre ? "Fit to geofence" : "Fit to devices"}
-            pins={locations.map(toPin)}
-            zones={zones}
-            point={centre}
-            onPressCoordinate={placeCentre}
-          />
-          {!centre && (
-            <View style={styles.hint}>
-              <Notice icon="gesture-tap" message="Tap the map to place the centre" />
-            </View>
-          )}
-        </View>
+        <MapView
+          style={styles.map}
+          focus={focus}
+          fitLabel={centre ? "Fit to geofence" : "Fit to devices"}
+          pins={locations.map(toPin)}
+          zones={zones}
+          point={centre}
+          onPressCoordinate={placeCentre}
+        />
         <View style={styles.fields}>
+          <View style={styles.hint}>
+            <Icon name="gesture-tap" size={18} color="primary" />
+            <AppText variant="secondary">Tap the map to {centre ? "move" : "place"} the centre</AppText>
+          </View>
           <RadiusField control={control} />
           <View style={styles.row}>
             <DegreesField control={control} axis="lat" label="Latitude" onPastePair={setCentre} />
@@ -188,7 +186,7 @@ function RadiusField({ control }: { control: Control<GeofenceFormValues> }): Rea
 
 const styles = StyleSheet.create({
   map: { height: MAP_HEIGHT },
-  hint: { position: "absolute", top: spacing.sm, left: spacing.sm, right: spacing.sm, pointerEvents: "none" },
+  hint: { flexDirection: "row", alignItems: "center", gap: 6 },
   fields: { gap: spacing.md, padding: 14 },
   row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
   field: { flex: 1 },

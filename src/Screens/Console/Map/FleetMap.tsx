@@ -20,11 +20,9 @@ type Props = {
   /** Absent when the selection cannot change. */
   onSelect?: (deviceId: string | null) => void;
   onOpenDevice?: (deviceId: string) => void;
-  /** Lies over the map. */
-  children?: ReactNode;
 };
 
-export function FleetMap({ locations, selected, onSelect, onOpenDevice, children }: Props): ReactNode {
+export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props): ReactNode {
   const geofences = useGeofences().data;
   const history = useLocationHistory(selected?.id);
   const [height, setHeight] = useState(0);
@@ -39,10 +37,7 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice, children
   }
 
   function getFocus() {
-    if (!selected) {
-      const circles = locations.length > 0 ? locations.map(toAccuracyCircle) : (geofences ?? []);
-      return { key: circles.length > 0 ? `fleet:${locations.length > 0}` : null, circles };
-    }
+    if (!selected) return { key: "fleet", circles: locations.map(toAccuracyCircle) };
     if (point) return { key: point.id, circles: [toAccuracyCircle(point)] };
     return { key: `${selected.id}:${history.isPending}`, circles: [selected, ...(track ?? [])].map(toAccuracyCircle) };
   }
@@ -62,7 +57,6 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice, children
         onPressPin={(pin) => selectDevice(pin.id)}
         onPressCoincidentPins={(pins) => setCoincidentIds(new Set(pins.map((pin) => pin.id)))}
       />
-      {children}
       {selected && (
         <HistorySheet
           location={selected}

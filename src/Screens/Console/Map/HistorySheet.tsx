@@ -41,7 +41,13 @@ export function HistorySheet({ location, height, onOpenDevice, onClose, ...listP
           titleLineCount={1}
           description={joinDetails(statusText, `located ${formatRelativeTime(location.recordedAt, now)}`)}
           accessibilityLabel={`Open ${location.name}`}
-          chevron={onOpenDevice !== undefined}
+          trailing={
+            onOpenDevice && (
+              <AppText variant="label" color="primary">
+                Open
+              </AppText>
+            )
+          }
           onPress={onOpenDevice}
           action={onClose && <IconButton icon="close" label="Close history" onPress={onClose} />}
         />

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { useGeofences } from "../../../Api/geofences.ts";
 import { useDeviceLocations } from "../../../Api/locations.ts";
 import { Button } from "../../../Components/Button.tsx";
-import { Card } from "../../../Components/Card.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
@@ -51,29 +50,23 @@ export function MapScreen({ navigation }: ConsoleTabProps<"Map">): ReactNode {
       <View style={styles.notice}>
         <StaleDataNotice query={query} onRetry={refreshAll} spaced />
       </View>
-      <FleetMap
-        locations={locations}
-        selected={selected}
-        onSelect={setSelectedId}
-        onOpenDevice={(deviceId) => navigation.navigate("DeviceDetail", { deviceId })}
-      >
-        {locations.length === 0 && (
-          <Card style={styles.empty}>
-            <EmptyState
-              compact
-              icon="map-marker-off-outline"
-              title="No locations yet"
-              message="Turn on location reporting in a policy, and its devices appear here."
-              action={{ label: "Open policies", onPress: () => navigation.navigate("Policies") }}
-            />
-          </Card>
-        )}
-      </FleetMap>
+      {locations.length === 0 ? (
+        <EmptyState
+          icon="map-marker-off-outline"
+          title="No locations yet"
+          message="Turn on location reporting in a policy, and its devices appear here."
+          action={{ label: "Open policies", onPress: () => navigation.navigate("Policies") }}
+        />
+      ) : (
+        <FleetMap
+          locations={locations}
+          selected={selected}
+          onSelect={setSelectedId}
+          onOpenDevice={(deviceId) => navigation.navigate("DeviceDetail", { deviceId })}
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.md },
-  empty: { position: "absolute", top: spacing.md, left: spacing.md, right: spacing.md },
-});
+const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.md } });

@@ -1,17 +1,33 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Skeleton, SkeletonGroup } from "../../../Components/Skeleton.tsx";
-import { radii } from "../../../Model/theme.ts";
+import { StyleSheet, View } from "react-native";
+import { Spinner } from "../../../Components/Spinner.tsx";
+import { useStyles } from "../../../Components/useTheme.ts";
+import { radii, spacing, TOUCH_TARGET_SIZE, type Theme } from "../../../Model/theme.ts";
 
+/** The shapes of the map and of its buttons. */
 export function MapSkeleton(): ReactNode {
-  const { height } = useWindowDimensions();
+  const styles = useStyles(createStyles);
   return (
-    <View style={styles.frame}>
-      <SkeletonGroup label="Loading map">
-        <Skeleton height={height} radius={radii.card} />
-      </SkeletonGroup>
+    <View accessible role="progressbar" aria-label="Loading map" style={styles.map}>
+      <Spinner size={32} />
+      <View style={styles.controls}>
+        <View style={[styles.control, { height: TOUCH_TARGET_SIZE }]} />
+        <View style={[styles.control, { height: 2 * TOUCH_TARGET_SIZE }]} />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, overflow: "hidden" } });
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    map: {
+      flex: 1,
+      alignItems: "center",
+      justifyContent: "center",
+      borderTopLeftRadius: radii.card,
+      borderTopRightRadius: radii.card,
+      backgroundColor: theme.neutralContainer,
+    },
+    controls: { position: "absolute", right: spacing.md, bottom: spacing.md, gap: spacing.sm },
+    control: { width: TOUCH_TARGET_SIZE, borderRadius: radii.card, backgroundColor: theme.outlineVariant },
+  });

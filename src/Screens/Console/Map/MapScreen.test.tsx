@@ -1,0 +1,110 @@
+import { expect, test } from "@jest/globals";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { createDevice, createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
+import { createLocationPoint } from "../../../../dev/StandIn/locationFixtures.ts";
+import { openDevice } from "../../../../dev/Testing/openDevice.ts";
+import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
+import { DAY_MS } from "../../../Model/formatTime.ts";
+
+const van = createDevice({ name: "Van 7" });
+const vanPoints = [createLocationPoint(), createLocationPoint({ lat: 52.1, recordedAt: createTimestamp(-DAY_MS) })];
+const ALERT = { id: "alert", geofenceName: "Depot", direction: "exit", outcome: "alerted" };
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
+
+async function openMapTab(options) {
+  const app = await renderApp(options);
+  await userEvent.press(await screen.findByRole("tab", { name: "Map" }));
+  return app;
+}
+
+async function openMap(state = { devices: [van], locationPoints: { [van.id]: vanPoints } }) {
+  const app = await openMapTab({ state });
+  await fireEvent(await screen.findByTestId("map"), "layout", { nativeEvent: { layout: { width: 390, height: 700 } } });
+  return app;
+}
+
+async function openDeviceWithStatus(status) {
+  const app = await openDevice();
+  app.standIn.state.geofenceStatuses[app.device.id] = {
+    alternatePolicy: null,
+    latestAlert: null,
+    alertCount: 0,
+    ...status,
+  };
+  await act(async () => app.standIn.publishChange("devices", app.device.id));
+}
+
+test("a map without locations says how to get them", async () => {
+  await openMapTab();
+
+  expect(await screen.findByText(/Turn on location reporting in a policy/)).toBeOnTheScreen();
+});
+
+test("a failed load can be retried", async () => {
+  let restoreRoute;
+  await openMapTab({ prepare: ({ standIn }) => void (restoreRoute = standIn.failRoute("get", "/locations")) });
+  await screen.findByRole("button", { name: "Retry" });
+  restoreRoute();
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("No locations yet")).toBeOnTheScreen();
+});
+
+test("a pin opens its history by day", async () => {
+  await openMap();
+
+  await pressButton("Van 7, Active");
+
+  expect(await screen.findByRole("heading", { name: "Yesterday" })).toBeOnTheScreen();
+  expect(screen.getByText("Moved 1.11 km · within 12 m")).toBeOnTheScreen();
+});
+
+test("the history links to the device", async () => {
+  await openMap();
+  await pressButton("Van 7, Active");
+
+  await pressButton("Open Van 7");
+
+  expect(await screen.findByRole("button", { name: "Locate" })).toBeOnTheScreen();
+});
+
+test("devices at one position are offered in a list", async () => {
+  const scanner = createDevice({ name: "Dock 3 scanner", compliant: false });
+  await openMap({ devices: [van, scanner], locationPoints: { [van.id]: vanPoints, [scanner.id]: vanPoints } });
+
+  await pressButton("2 devices, 1 non-compliant");
+
+  expect(screen.getByRole("button", { name: /^Dock 3 scanner, Just now/ })).toBeOnTheScreen();
+});
+
+test("the pins stay while offline", async () => {
+  const app = await openMap();
+
+  await app.setConnected(false);
+
+  expect(screen.getByText(/^Offline · Last updated/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Van 7, Active" })).toBeOnTheScreen();
+});
+
+test("Locate is disabled with the reason while reporting is off", async () => {
+  await openDevice({ blockedCommands: [{ type: "locate", reason: "location_reporting_off" }] });
+
+  expect(screen.getByRole("button", { name: "Locate" })).toBeDisabled();
+  expect(screen.getByText(/Location reporting is off/)).toBeOnTheScreen();
+});
+
+test("a device shows its latest alert and counts the earlier ones", async () => {
+  await openDeviceWithStatus({ latestAlert: { ...ALERT, occurredAt: createTimestamp() }, alertCount: 3 });
+
+  expect(await screen.findByText("Left Depot")).toBeOnTheScreen();
+  expect(screen.getByText("Today, 10:00 · 2 earlier alerts")).toBeOnTheScreen();
+});
+
+test("a device shows the alternate policy that it enforces", async () => {
+  await openDeviceWithStatus({ alternatePolicy: { policyName: "Off site", geofenceName: "Depot", trigger: "exit" } });
+
+  expect(await screen.findByText("Off site is in force")).toBeOnTheScreen();
+  expect(screen.getByText("It applies while the device is outside Depot.")).toBeOnTheScreen();
+});

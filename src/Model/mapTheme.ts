@@ -13,6 +13,7 @@ const lightMapColors = {
   labelHalo: "#F5F4EE",
   zone: "#6A3FC0",
   markerOutline: "#FFFFFF",
+  controlOutline: "#FFFFFF",
 };
 
 export type MapColors = typeof lightMapColors;
@@ -30,6 +31,7 @@ const darkMapColors: MapColors = {
   labelHalo: "#1C212A",
   zone: "#CDB4FF",
   markerOutline: "#11141A",
+  controlOutline: "#414A5A",
 };
 
 export function getMapColors(theme: Theme): MapColors {

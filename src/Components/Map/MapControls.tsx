@@ -76,5 +76,11 @@ const createStyles = (theme: Theme) =>
     },
     scaleBar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: theme.onSurface },
     buttons: { gap: spacing.sm },
-    group: { borderRadius: radii.card, backgroundColor: theme.surface, boxShadow: `0 1px 4px ${theme.shadow}` },
+    group: {
+      borderRadius: radii.card,
+      borderWidth: 1,
+      borderColor: getMapColors(theme).controlOutline,
+      backgroundColor: theme.surface,
+      boxShadow: `0 1px 4px ${theme.shadow}`,
+    },
   });

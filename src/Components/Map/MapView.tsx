@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { Coordinate, GeoCircle } from "../../Model/geodesy.ts";
@@ -8,6 +8,7 @@ import {
   projectCoordinate,
   unprojectPoint,
   zoomCamera,
+  type Camera,
   type Size,
 } from "../../Model/Map/camera.ts";
 import { createMarkerIndex, type Cluster, type Marker, type Pin } from "../../Model/Map/markers.ts";
@@ -22,11 +23,19 @@ import { useMapCamera } from "./useMapCamera.ts";
 
 const NONE: readonly never[] = [];
 
+/** What the map shows at first, and what its fit button returns to. */
+export type MapFocus = {
+  /** The map moves to `circles` whenever this changes, except to null. */
+  key: string | null;
+  /** Names the fit button. */
+  label: string;
+  circles: readonly GeoCircle[];
+  /** When it is replaced by a focus that is not temporary, the map returns to where the user had left it. */
+  isTemporary?: boolean;
+};
+
 type Props = {
-  /** The map moves to show `circles` at first and whenever `key` changes. A null key leaves the map where it is. */
-  focus: { key: string | null; circles: readonly GeoCircle[] };
-  /** Names the button that returns to `focus`. */
-  fitLabel: string;
+  focus: MapFocus;
   pins?: readonly Pin[];
   selectedPinId?: string;
   zones?: readonly MapZone[];
@@ -68,10 +77,14 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactNode {
   );
 
   const fitFocus = () => moveCamera(fitCamera(focus.circles, size, bottomInset));
-  const onFocusChange = useEffectEvent(fitFocus);
-  useEffect(() => {
-    if (focus.key !== null) onFocusChange();
-  }, [focus.key]);
+  const cameraToRestore = useRef<Camera | null>(null);
+  const followFocus = useEffectEvent(() => {
+    const previousCamera = cameraToRestore.current;
+    cameraToRestore.current = focus.isTemporary ? (previousCamera ?? drawnCamera) : null;
+    if (previousCamera && !focus.isTemporary) moveCamera(previousCamera);
+    else if (focus.key !== null) fitFocus();
+  });
+  useEffect(() => followFocus(), [focus.key]);
 
   // Clustering thousands of pins must never repeat for a camera move, whichever values the compiler groups together.
   const markerIndex = useMemo(() => createMarkerIndex(pins), [pins]);
@@ -124,7 +137,7 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactNode {
       <MapControls
         camera={drawnCamera}
         bottomInset={bottomInset}
-        fitLabel={props.fitLabel}
+        fitLabel={focus.label}
         onFit={focus.circles.length > 0 ? fitFocus : undefined}
         onZoom={changeZoom}
       />

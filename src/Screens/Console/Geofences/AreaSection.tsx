@@ -39,9 +39,10 @@ export function AreaSection({ form }: { form: UseFormReturn<GeofenceFormValues> 
   // The map follows a typed centre or radius, but stays still under a finger that has just placed the centre.
   const area = [lat, lng, radiusText].join();
   const focus = centre
-    ? { key: area === tappedArea || zones.length === 0 ? null : area, circles: zones }
+    ? { key: area === tappedArea || zones.length === 0 ? null : area, label: "Fit to geofence", circles: zones }
     : {
         key: lat === "" && lng === "" ? `fleet:${locations.length > 0}` : null,
+        label: "Fit to devices",
         circles: locations.map(toAccuracyCircle),
       };
 
@@ -68,7 +69,6 @@ export function AreaSection({ form }: { form: UseFormReturn<GeofenceFormValues> 
         <MapView
           style={styles.map}
           focus={focus}
-          fitLabel={centre ? "Fit to geofence" : "Fit to devices"}
           pins={locations.map(toPin)}
           zones={zones}
           point={centre}

@@ -42,8 +42,8 @@ export function GeofenceNotices({ deviceId }: { deviceId: string }): ReactNode {
       {alternatePolicy && (
         <Notice
           icon="shield-sync-outline"
-          title={`${alternatePolicy.policyName} is in force`}
-          message={`It applies while the device is ${alternatePolicy.trigger === "exit" ? "outside" : "inside"} ${alternatePolicy.geofenceName}.`}
+          title={`Switched to ${alternatePolicy.policyName}`}
+          message={`This policy applies while the device is ${alternatePolicy.trigger === "exit" ? "outside" : "inside"} ${alternatePolicy.geofenceName}.`}
         />
       )}
     </>

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useGeofences } from "../../../Api/geofences.ts";
-import { useLocationHistory, type DeviceLocation, type LocationPoint } from "../../../Api/locations.ts";
-import { MapView } from "../../../Components/Map/MapView.tsx";
+import { useLocationHistory, type DeviceLocation } from "../../../Api/locations.ts";
+import { MapView, type MapFocus } from "../../../Components/Map/MapView.tsx";
 import { formatCount } from "../../../Model/formatText.ts";
 import { toAccuracyCircle } from "../../../Model/geodesy.ts";
 import { toPin } from "../../../Model/locationHistory.ts";
@@ -12,6 +12,8 @@ import { HistorySheet } from "./HistorySheet.tsx";
 
 /** The history sheet's share of the height. The rest keeps the track in view. */
 const SHEET_HEIGHT_SHARE = 0.48;
+/** The radius that is shown around a point of the history. */
+const POINT_SURROUNDINGS_M = 300;
 
 type Props = {
   locations: DeviceLocation[];
@@ -26,20 +28,29 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
   const geofences = useGeofences().data;
   const history = useLocationHistory(selected?.id);
   const [height, setHeight] = useState(0);
-  const [point, setPoint] = useState<LocationPoint | null>(null);
+  const [pointId, setPointId] = useState<string | null>(null);
   const [coincidentIds, setCoincidentIds] = useState(new Set<string>());
   const sheetHeight = selected ? Math.round(height * SHEET_HEIGHT_SHARE) : 0;
   const track = history.data;
+  const point = track?.find(({ id }) => id === pointId);
 
   function selectDevice(deviceId: string | null): void {
-    setPoint(null);
+    setPointId(null);
     onSelect?.(deviceId);
   }
 
-  function getFocus() {
-    if (!selected) return { key: "fleet", circles: locations.map(toAccuracyCircle) };
-    if (point) return { key: point.id, circles: [toAccuracyCircle(point)] };
-    return { key: `${selected.id}:${history.isPending}`, circles: [selected, ...(track ?? [])].map(toAccuracyCircle) };
+  function getFocus(): MapFocus {
+    if (!selected) return { key: null, label: "Fit to devices", circles: locations.map(toAccuracyCircle) };
+    if (point) {
+      const circle = { ...point, radiusM: Math.max(point.accuracyM, POINT_SURROUNDINGS_M) };
+      return { key: point.id, label: "Fit to position", circles: [circle], isTemporary: true };
+    }
+    return {
+      key: [selected.id, history.isPending, sheetHeight].join(),
+      label: "Fit to history",
+      circles: [selected, ...(track ?? [])].map(toAccuracyCircle),
+      isTemporary: true,
+    };
   }
 
   return (
@@ -47,12 +58,11 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
       <MapView
         style={StyleSheet.absoluteFill}
         focus={getFocus()}
-        fitLabel={selected ? "Fit to history" : "Fit to devices"}
         pins={selected ? [toPin(selected)] : locations.map(toPin)}
         selectedPinId={selected?.id}
         zones={geofences}
         track={track}
-        point={selected && point}
+        point={point?.id === track?.[0]?.id ? null : point}
         bottomInset={sheetHeight}
         onPressPin={(pin) => selectDevice(pin.id)}
         onPressCoincidentPins={(pins) => setCoincidentIds(new Set(pins.map((pin) => pin.id)))}
@@ -63,7 +73,7 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
           history={history}
           height={sheetHeight}
           selectedPointId={point?.id}
-          onSelectPoint={(pressedPoint) => setPoint(pressedPoint.id === point?.id ? null : pressedPoint)}
+          onSelectPoint={({ id }) => setPointId(id === pointId ? null : id)}
           onOpenDevice={onOpenDevice && (() => onOpenDevice(selected.id))}
           onClose={onSelect && (() => selectDevice(null))}
         />

@@ -105,6 +105,6 @@ test("a device shows its latest alert and counts the earlier ones", async () => 
 test("a device shows the alternate policy that it enforces", async () => {
   await openDeviceWithStatus({ alternatePolicy: { policyName: "Off site", geofenceName: "Depot", trigger: "exit" } });
 
-  expect(await screen.findByText("Off site is in force")).toBeOnTheScreen();
-  expect(screen.getByText("It applies while the device is outside Depot.")).toBeOnTheScreen();
+  expect(await screen.findByText("Switched to Off site")).toBeOnTheScreen();
+  expect(screen.getByText("This policy applies while the device is outside Depot.")).toBeOnTheScreen();
 });

@@ -33,6 +33,7 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
   const sheetHeight = selected ? Math.round(height * SHEET_HEIGHT_SHARE) : 0;
   const track = history.data;
   const point = track?.find(({ id }) => id === pointId);
+  const isPointUnderPin = point === track?.at(0);
 
   function selectDevice(deviceId: string | null): void {
     setPointId(null);
@@ -62,7 +63,7 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
         selectedPinId={selected?.id}
         zones={geofences}
         track={track}
-        point={point?.id === track?.[0]?.id ? null : point}
+        point={isPointUnderPin ? null : point}
         bottomInset={sheetHeight}
         onPressPin={(pin) => selectDevice(pin.id)}
         onPressCoincidentPins={(pins) => setCoincidentIds(new Set(pins.map((pin) => pin.id)))}

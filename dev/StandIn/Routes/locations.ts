@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Schemas } from "../../../src/Api/types.ts";
 import { createPage, defineRoute, findById } from "../route.ts";
 
-export const NO_GEOFENCE_STATUS: Schemas["GeofenceStatus"] = {
+const NO_GEOFENCE_STATUS: Schemas["GeofenceStatus"] = {
   alternatePolicy: null,
   latestAlert: null,
   alertCount: 0,

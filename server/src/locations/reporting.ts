@@ -1,3 +1,4 @@
+import type { SqlBool } from "kysely";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import type { DeviceRow } from "../devices/queries.ts";
 import { recordCrossings } from "../geofences/crossings.ts";
@@ -13,7 +14,7 @@ function toServerTime(deviceTimeMs: number, report: LocationReport, now: Date): 
 function getReportingState(
   { database }: Scope,
   device: DeviceRow,
-): Promise<{ intervalMin: number; hasPoints: unknown }> {
+): Promise<{ intervalMin: number; hasPoints: SqlBool }> {
   return database
     .selectFrom("policies")
     .select(({ exists, selectFrom }) => [

@@ -22,6 +22,8 @@ import { ClusterMarker, MapAnchor, PinMarker, PointMarker } from "./MapMarkers.t
 import { useMapCamera } from "./useMapCamera.ts";
 
 const NONE: readonly never[] = [];
+/** Keeps a fitted pin from lying under the scale bar. */
+const SCALE_BAR_CLEARANCE = 20;
 
 /** What the map shows at first, and what its fit button returns to. */
 export type MapFocus = {
@@ -69,14 +71,14 @@ export function MapView({ style, ...props }: Props): ReactNode {
 
 function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactNode {
   const { size, focus, pins = NONE, zones = NONE, track = NONE, point, bottomInset = 0, onPressCoordinate } = props;
-  const [initialCamera] = useState(() => fitCamera(focus.circles, size, bottomInset));
+  const [initialCamera] = useState(() => fitCamera(focus.circles, size, bottomInset + SCALE_BAR_CLEARANCE));
   const { liveCamera, drawnCamera, gesture, moveCamera } = useMapCamera(
     initialCamera,
     size,
     onPressCoordinate && ((worldPoint) => onPressCoordinate(unprojectPoint(worldPoint))),
   );
 
-  const fitFocus = () => moveCamera(fitCamera(focus.circles, size, bottomInset));
+  const fitFocus = () => moveCamera(fitCamera(focus.circles, size, bottomInset + SCALE_BAR_CLEARANCE));
   const cameraToRestore = useRef<Camera | null>(null);
   const followFocus = useEffectEvent(() => {
     const previousCamera = cameraToRestore.current;

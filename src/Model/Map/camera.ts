@@ -21,7 +21,7 @@ const FIT_PADDING = { x: 72, y: 44 };
 /** A lone precise fix is shown with some surroundings. */
 const MAX_FIT_ZOOM = 17;
 
-export const WORLD_CAMERA: Camera = { x: 0.52, y: 0.42, zoom: 0.6 };
+const WORLD_CAMERA: Camera = { x: 0.52, y: 0.42, zoom: 0.6 };
 
 // The functions marked "worklet" also run on the UI thread. Each must be declared before the worklets that call it.
 
@@ -30,7 +30,7 @@ function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-export function getWorldSize(zoom: number): number {
+function getWorldSize(zoom: number): number {
   "worklet";
   return WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
 }

@@ -15,7 +15,7 @@ export type Label = Point & { kind: LabelKind; text: string; dot?: Point };
 export type Box = Point & Size;
 
 /** Keeps the map below 400 SVG elements on a screen of any size. */
-export const MAX_LABEL_COUNT = 64;
+const MAX_LABEL_COUNT = 64;
 const LABEL_GAP = { x: 14, y: 10 };
 const MAX_CITY_RANK = 4;
 const COUNTRY_ZOOMS = { minimum: 1.5, maximum: 6.5 };

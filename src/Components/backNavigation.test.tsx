@@ -31,13 +31,13 @@ function GuardedScreen({ hasEdits, navigation }) {
   );
 }
 
-/** Shows `Component` as the route "Subject", above "Home". */
+/** Opens `Component` as the route "Subject", from "Home". */
 async function renderStack(Component, props) {
   const navigation = createNavigationContainerRef();
   await render(
     <SafeAreaProvider>
       <ThemeProvider>
-        <NavigationContainer ref={navigation} initialState={{ routes: [{ name: "Home" }, { name: "Subject" }] }}>
+        <NavigationContainer ref={navigation}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={BlankScreen} />
             <Stack.Screen name="Subject">{(screenProps) => <Component {...screenProps} {...props} />}</Stack.Screen>
@@ -47,6 +47,7 @@ async function renderStack(Component, props) {
       </ThemeProvider>
     </SafeAreaProvider>,
   );
+  await act(async () => navigation.navigate("Subject"));
   return navigation;
 }
 

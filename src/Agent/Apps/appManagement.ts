@@ -1,0 +1,78 @@
+import { MINUTE_MS } from "../../Model/formatTime.ts";
+import { DeviceError } from "../../Services/DeviceError.ts";
+import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
+import { installApp } from "./installation.ts";
+import { createInventory } from "./inventory.ts";
+import { INSTALLER_TIMEOUT_MS, runPackageOperation, USER_TIMEOUT_MS } from "./packageOperation.ts";
+
+/** Longer than both of an operation's own timeouts, whose failures name the cause. */
+const OPERATION_TIMEOUT_MS = INSTALLER_TIMEOUT_MS + USER_TIMEOUT_MS + MINUTE_MS;
+/** The server's own limit for one request. */
+const DOWNLOAD_TIMEOUT_MS = 60 * MINUTE_MS;
+const CONFIG_TIMEOUT_MS = 2 * MINUTE_MS;
+
+export function createAppManagement(context: FeatureContext): AgentFeature {
+  const { clock, deviceControl, packages } = context.services;
+  const inventory = createInventory(context);
+  let stopWatchingPackages = (): void => undefined;
+
+  /** Precedes a command's result, so that the console shows both together. A failed upload is retried on its own. */
+  async function publishInventory(): Promise<void> {
+    inventory.invalidate();
+    const upload = inventory.synchronize();
+    context.runInBackground(() => upload);
+    await Promise.allSettled([upload]);
+  }
+
+  return {
+    commandHandlers: {
+      installApp: {
+        queue: "apps",
+        timeoutMs: DOWNLOAD_TIMEOUT_MS + OPERATION_TIMEOUT_MS,
+        async execute(payload, execution) {
+          const result = await installApp({ context, inventory, payload, execution });
+          await publishInventory();
+          return result;
+        },
+      },
+      uninstallApp: {
+        queue: "apps",
+        timeoutMs: OPERATION_TIMEOUT_MS,
+        async execute({ packageName }, execution) {
+          if (await inventory.findPackage(packageName)) {
+            await runPackageOperation(clock, execution, (operation) => packages.uninstall(packageName, operation));
+          }
+          await publishInventory();
+          return {};
+        },
+      },
+      setAppConfig: {
+        queue: "apps",
+        timeoutMs: CONFIG_TIMEOUT_MS,
+        async execute({ packageName, managedConfig }) {
+          if (!(await inventory.findPackage(packageName))) {
+            throw new DeviceError("app_not_installed", `${packageName} is not installed.`);
+          }
+          await packages.setManagedConfig(packageName, managedConfig);
+          await inventory.updateRecord(packageName, { managedConfig });
+          await publishInventory();
+          return {};
+        },
+      },
+    },
+
+    async onStart() {
+      inventory.invalidate();
+      stopWatchingPackages = packages.onChange(() => context.runInBackground(publishInventory));
+    },
+    onSync: inventory.synchronize,
+    async onUnenroll() {
+      const { capabilities } = await deviceControl.readState();
+      if (!capabilities.includes("deviceOwner")) return;
+      for (const { packageName, managedConfig } of inventory.listRecords()) {
+        if (managedConfig.length > 0) await packages.setManagedConfig(packageName, []);
+      }
+    },
+    onStop: () => stopWatchingPackages(),
+  };
+}

@@ -1,0 +1,58 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from "@tanstack/react-query";
+import { readData } from "./client.ts";
+import { invalidateTopic, type TopicKey } from "./invalidation.ts";
+import { cursorPaging, flattenPages } from "./pagination.ts";
+import type { Schemas } from "./types.ts";
+import { useApi } from "./useApi.ts";
+
+export type CatalogApp = Schemas["CatalogApp"];
+
+/** The longest search that the server accepts. */
+export const MAX_APP_SEARCH_LENGTH = 100;
+
+/** The catalog by label. The previous search's results stay while the next ones load. */
+export function useCatalog(search: string | undefined): UseInfiniteQueryResult<CatalogApp[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ["catalog", "list", { search }] satisfies TopicKey,
+    queryFn: ({ pageParam }) => readData(api.GET("/catalog-apps", { params: { query: { search, cursor: pageParam } } })),
+    ...cursorPaging,
+    select: flattenPages,
+    placeholderData: keepPreviousData,
+    meta: { persist: search === undefined },
+  });
+}
+
+function useCatalogMutation<Result, Input>(
+  mutationFn: (input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const queryClient = useQueryClient();
+  return useMutation({ mutationFn, onSuccess: () => invalidateTopic(queryClient, "catalog") });
+}
+
+export type CatalogChange =
+  | { id?: undefined; input: Schemas["CatalogAppInput"] }
+  | { id: string; update: Schemas["CatalogAppUpdate"] };
+
+/** Adds an app, or with `id` changes one. */
+export function useSaveCatalogApp(): UseMutationResult<CatalogApp, Error, CatalogChange> {
+  const api = useApi();
+  return useCatalogMutation((change: CatalogChange) =>
+    change.id === undefined
+      ? readData(api.POST("/catalog-apps", { body: change.input }))
+      : readData(api.PATCH("/catalog-apps/{id}", { params: { path: { id: change.id } }, body: change.update })),
+  );
+}
+
+/** Takes the app's ID. */
+export function useRemoveCatalogApp(): UseMutationResult<unknown, Error, string> {
+  const api = useApi();
+  return useCatalogMutation((id: string) => api.DELETE("/catalog-apps/{id}", { params: { path: { id } } }));
+}

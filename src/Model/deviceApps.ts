@@ -1,0 +1,94 @@
+import type { CommandOfType, Schemas } from "../Api/types.ts";
+import { describeCommandSituation, isCommandOpen } from "./commandState.ts";
+
+export type AppCommand = CommandOfType<"installApp" | "uninstallApp" | "setAppConfig">;
+
+/** An installed app, or one that a command is installing or failed to install. */
+export type DeviceAppItem = {
+  packageName: string;
+  label: string;
+  app: Schemas["DeviceApp"] | null;
+  /** The latest command for the package, if it is open or ended in a way that needs attention. */
+  command: AppCommand | null;
+};
+
+export type AppActivity = { text: string; tone: "primary" | "warning" | "error"; progress: number | null };
+
+/** The version's name, or its code for an app that has no name for it. */
+export function formatAppVersion(app: { versionName: string | null; versionCode: number }): string {
+  return `Version ${app.versionName || app.versionCode}`;
+}
+
+function needsAttention(command: AppCommand): boolean {
+  if (command.state === "succeeded") return command.type === "installApp" && Boolean(command.result?.configErrorCode);
+  return command.state !== "cancelled";
+}
+
+function rankItem({ app }: DeviceAppItem): number {
+  return app === null || app.managed ? 0 : 1;
+}
+
+/** Lists the apps from the catalog first, then the others, each by label. */
+export function listDeviceAppItems({ apps, commands }: Schemas["DeviceApps"]): DeviceAppItem[] {
+  const items = new Map<string, DeviceAppItem>(
+    apps.map((app) => [
+      app.packageName,
+      { packageName: app.packageName, label: app.label || app.packageName, app, command: null },
+    ]),
+  );
+  for (const command of (commands as AppCommand[]).filter(needsAttention)) {
+    const { packageName } = command.payload;
+    const item = items.get(packageName);
+    if (item) item.command = command;
+    else if (command.type === "installApp" && command.state !== "succeeded") {
+      items.set(packageName, { packageName, label: command.subject ?? packageName, app: null, command });
+    }
+  }
+  return [...items.values()].sort(
+    (first, second) => rankItem(first) - rankItem(second) || first.label.localeCompare(second.label),
+  );
+}
+
+function foldText(text: string): string {
+  return text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}
+
+/** Every word must occur in the label or the package name, whatever its case and accents. */
+export function searchDeviceApps(items: DeviceAppItem[], search: string): DeviceAppItem[] {
+  const words = foldText(search).split(/\s+/);
+  return items.filter(({ label, packageName }) => {
+    const text = foldText(`${label} ${packageName}`);
+    return words.every((word) => text.includes(word));
+  });
+}
+
+export function isAppBusy(item: DeviceAppItem | undefined): boolean {
+  return item?.command ? isCommandOpen(item.command) : false;
+}
+
+function getActionWords({ type }: AppCommand, isInstalled: boolean): { noun: string; participle: string } {
+  if (type === "uninstallApp") return { noun: "Uninstall", participle: "Uninstalling" };
+  if (type === "setAppConfig") return { noun: "Configuration", participle: "Configuring" };
+  return isInstalled ? { noun: "Update", participle: "Updating" } : { noun: "Install", participle: "Installing" };
+}
+
+/** Says what `command` is doing to its app, or why it came to nothing. */
+export function describeAppActivity(command: AppCommand, isInstalled: boolean, now: number): AppActivity {
+  const { noun, participle } = getActionWords(command, isInstalled);
+  const situation = describeCommandSituation(command, now) ?? "";
+  if (command.state === "failed") return { text: `${noun} failed. ${situation}`, tone: "error", progress: null };
+  if (command.state === "expired") return { text: `${noun} expired. ${situation}`, tone: "warning", progress: null };
+  if (command.state === "succeeded") return { text: situation, tone: "warning", progress: null };
+  if (command.state !== "running") return { text: `${noun} waiting for the device`, tone: "primary", progress: null };
+  if (command.cancelRequested) return { text: situation, tone: "primary", progress: null };
+
+  const { phase, transferredBytes = 0, totalBytes = 0 } = command.progress ?? {};
+  if (phase === "waitingForUser") return { text: situation, tone: "warning", progress: null };
+  if (phase === "transferring" && totalBytes > 0) {
+    return { text: `Downloading · ${situation}`, tone: "primary", progress: transferredBytes / totalBytes };
+  }
+  return { text: `${participle}…`, tone: "primary", progress: null };
+}

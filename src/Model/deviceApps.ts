@@ -92,3 +92,9 @@ export function describeAppActivity(command: AppCommand, isInstalled: boolean, n
   }
   return { text: `${participle}…`, tone: "primary", progress: null };
 }
+
+const SUCCESS_PARTICIPLES = { installApp: "installed", uninstallApp: "uninstalled", setAppConfig: "configured" };
+
+export function describeAppSuccess({ type, subject }: AppCommand): string {
+  return `${subject || "App"} ${SUCCESS_PARTICIPLES[type]}`;
+}

@@ -7,7 +7,7 @@ import { idParamsSchema } from "../http/validation.ts";
 import { inspectApk } from "./apk.ts";
 import { addCatalogApp, removeCatalogApp, updateCatalogApp } from "./catalog.ts";
 import { compareWithCatalog, listLatestAppCommands, readInventory, storeInventory } from "./inventory.ts";
-import { getCatalogApp, listCatalogApps, listKnownApps } from "./queries.ts";
+import { listCatalogApps, listKnownApps } from "./queries.ts";
 import {
   apkDetailsSchema,
   appSearchSchema,
@@ -56,17 +56,6 @@ const postCatalogApp = defineRoute({
   maxBodyBytes: MAX_CATALOG_BODY_BYTES,
   result: catalogAppSchema,
   handle: ({ scope, context, admin, body }) => addCatalogApp(scope, context.config, admin, body),
-});
-
-const getOneCatalogApp = defineRoute({
-  method: "get",
-  path: "/catalog-apps/:id",
-  operationId: "getCatalogApp",
-  summary: "Returns a catalog app",
-  access: "admin",
-  params: idParamsSchema,
-  result: catalogAppSchema,
-  handle: ({ scope, admin, params }) => getCatalogApp(scope, admin.orgId, params.id),
 });
 
 const patchCatalogApp = defineRoute({
@@ -142,7 +131,6 @@ export const appRoutes = [
   getApkDetails,
   getCatalog,
   postCatalogApp,
-  getOneCatalogApp,
   patchCatalogApp,
   deleteCatalogApp,
   getKnownApps,

@@ -1,0 +1,143 @@
+import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { useForm, useFormState, useWatch } from "react-hook-form";
+import { useSaveCatalogApp } from "../../../../Api/catalog.ts";
+import { setFormErrors } from "../../../../Api/formErrors.ts";
+import { useInstallerUpload, type Installer } from "../../../../Api/installerUpload.ts";
+import { useIsOffline } from "../../../../Api/useApi.ts";
+import { Button } from "../../../../Components/Button.tsx";
+import { Notice } from "../../../../Components/Notice.tsx";
+import { Screen } from "../../../../Components/Screen.tsx";
+import { ScreenHeader } from "../../../../Components/ScreenHeader.tsx";
+import { useDiscardGuard } from "../../../../Components/useDiscardGuard.tsx";
+import { useToast } from "../../../../Components/useToast.ts";
+import { createCatalogInput, createCatalogUpdate, createFormValues } from "../../../../Model/catalogAppForm.ts";
+import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
+import type { ConsoleScreenProps } from "../../../../Navigation/types.ts";
+import type { LocalFile } from "../../../../Services/FilePicker.ts";
+import { ConfigSection } from "../ConfigSection.tsx";
+import { CatalogAppFields } from "./CatalogAppFields.tsx";
+import { InstallerCard } from "./InstallerCard.tsx";
+import { RemoveAppButton } from "./RemoveAppButton.tsx";
+import { useInstallerPicker } from "./useInstallerPicker.ts";
+
+const FIELDS_BY_PROBLEM = { package_mismatch: "packageName", version_not_newer: "versionCode" } as const;
+
+function getSubmitLabel(isNewApp: boolean, hasNewFile: boolean): string {
+  if (isNewApp) return "Add to catalog";
+  return hasNewFile ? "Publish version" : "Save";
+}
+
+/** Edits `app`, adds the installer `file`, or with neither adds a store reference. */
+export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps<"CatalogAppEditor">): ReactNode {
+  const { app, file: initialFile } = route.params;
+  const toast = useToast();
+  const isOffline = useIsOffline();
+  const upload = useInstallerUpload();
+  const saveApp = useSaveCatalogApp();
+  const form = useForm({ defaultValues: createFormValues(app) });
+  const { errors, isDirty } = useFormState({ control: form.control });
+  const managedConfig = useWatch({ control: form.control, name: "managedConfig" });
+  const hasEdits = isDirty || upload.isPending || upload.installer !== undefined;
+  const { discardSheet, allowLeaving } = useDiscardGuard(hasEdits);
+
+  const isStoreApp = app ? app.sizeBytes === null : initialFile === undefined;
+  const apk = upload.installer?.apk;
+  const refusal =
+    app && apk && apk.packageName !== app.packageName
+      ? `This file is another app: its package is ${apk.packageName}, not ${app.packageName}.`
+      : null;
+  const isFileUsable = apk !== undefined && refusal === null;
+  const hasFields = app !== undefined || isStoreApp || isFileUsable;
+  const canSubmit = hasFields && (upload.file === undefined || isFileUsable) && (!app || hasEdits);
+
+  const fillFields = ({ apk: { packageName, label, versionCode } }: Installer) => {
+    if (app && packageName !== app.packageName) return;
+    if (!app) form.setValue("packageName", packageName);
+    if (!app) form.setValue("label", label ?? "");
+    form.setValue("versionCode", String(versionCode), { shouldValidate: app !== undefined });
+  };
+  const cancelUpload = () => {
+    upload.cancel();
+    form.resetField("versionCode");
+  };
+  const startUpload = (file: LocalFile) => {
+    form.clearErrors();
+    upload.start(file, fillFields);
+  };
+  const pickInstaller = useInstallerPicker(startUpload);
+  const uploadInitialFile = useEffectEvent(() => initialFile && startUpload(initialFile));
+  useEffect(() => uploadInitialFile(), []);
+
+  const leaveEditor = () => {
+    allowLeaving();
+    navigation.goBack();
+  };
+  const submitApp = form.handleSubmit((values) => {
+    const fileId = upload.installer?.fileId;
+    const change = app
+      ? { id: app.id, update: createCatalogUpdate(app, values, fileId) }
+      : { input: createCatalogInput(values, fileId) };
+    saveApp.mutate(change, {
+      onSuccess: ({ label, versionCode }) => {
+        leaveEditor();
+        if (!app) toast.showSuccess(`${label} added`);
+        else toast.showSuccess(versionCode > app.versionCode ? `New version of ${label} published` : `${label} saved`);
+      },
+      onError: (error) => setFormErrors(form, error, FIELDS_BY_PROBLEM),
+    });
+  });
+
+  return (
+    <Screen
+      scroll
+      header={
+        <ScreenHeader
+          title={app?.label ?? "Add app"}
+          subtitle={app?.packageName ?? (isStoreApp ? "From Google Play" : "From an installer file")}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        <>
+          {errors.root && <Notice tone="error" message={errors.root.message} />}
+          <Button
+            label={isOffline ? OFFLINE_REASON : getSubmitLabel(!app, upload.file !== undefined)}
+            onPress={submitApp}
+            pending={saveApp.isPending}
+            disabled={isOffline || !canSubmit}
+          />
+        </>
+      }
+    >
+      {isStoreApp ? (
+        <Notice icon="google-play" message="Installing this app opens its Google Play listing for the device user." />
+      ) : (
+        <InstallerCard
+          upload={{ ...upload, cancel: cancelUpload }}
+          app={app}
+          refusal={refusal}
+          onPick={pickInstaller}
+          onRetry={startUpload}
+        />
+      )}
+      {hasFields && (
+        <>
+          <CatalogAppFields
+            control={form.control}
+            app={app}
+            apk={isFileUsable ? apk : undefined}
+            isStoreApp={isStoreApp}
+          />
+          <ConfigSection
+            title="Default configuration"
+            footnote="Applied when the app is installed on a fully managed device that has no settings for it yet."
+            entries={managedConfig}
+            onChange={(entries) => form.setValue("managedConfig", entries, { shouldDirty: true })}
+          />
+        </>
+      )}
+      {app && <RemoveAppButton app={app} onRemoved={leaveEditor} />}
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import type { Control } from "react-hook-form";
+import type { CatalogApp } from "../../../../Api/catalog.ts";
+import type { Schemas } from "../../../../Api/types.ts";
+import { FormTextField } from "../../../../Components/FormTextField.tsx";
+import { Section } from "../../../../Components/Section.tsx";
+import { validateAppLabel, validatePackageName, validateVersionCode, type CatalogAppValues } from "../../../../Model/catalogAppForm.ts";
+
+type Props = {
+  control: Control<CatalogAppValues>;
+  /** Undefined for a new app. */
+  app: CatalogApp | undefined;
+  /** What was read from the file that is about to be saved. */
+  apk: Schemas["ApkDetails"] | undefined;
+  isStoreApp: boolean;
+};
+
+export function CatalogAppFields({ control, app, apk, isStoreApp }: Props): ReactNode {
+  return (
+    <Section title="Details" padded>
+      <FormTextField
+        control={control}
+        name="label"
+        rules={{ validate: (label) => validateAppLabel(label) ?? true }}
+        label="Name"
+        autoCapitalize="words"
+      />
+      {!app && (
+        <FormTextField
+          control={control}
+          name="packageName"
+          rules={{ validate: (text) => validatePackageName(text, apk?.packageName) ?? true }}
+          label={isStoreApp ? "Google Play link or package name" : "Package name"}
+          helper={isStoreApp ? "In Google Play, open the app and choose Share." : undefined}
+          autoCapitalize="none"
+          autoCorrect={false}
+          inputMode="url"
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="versionCode"
+        rules={{ validate: (text) => validateVersionCode(text, apk && app?.versionCode) ?? true }}
+        label="Version code"
+        helper={
+          isStoreApp
+            ? "Devices with a lower code show an update. Keep 1 to accept any version."
+            : "Devices with a lower code show an update."
+        }
+        inputMode="numeric"
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { KnownDevice } from "../../../../Api/devices.ts";
+import { AppText } from "../../../../Components/AppText.tsx";
+import { Icon } from "../../../../Components/Icon.tsx";
+import { ProgressBar } from "../../../../Components/ProgressBar.tsx";
+import { StatusChip } from "../../../../Components/StatusChip.tsx";
+import { describeAppActivity, formatAppVersion, isAppBusy, type DeviceAppItem } from "../../../../Model/deviceApps.ts";
+import { joinDetails } from "../../../../Model/formatText.ts";
+import { spacing } from "../../../../Model/theme.ts";
+import { AppRow } from "../AppRow.tsx";
+import { InstallButton } from "./InstallButton.tsx";
+
+const ACTIVITY_ICONS = { primary: "progress-clock", warning: "alert-outline", error: "alert-circle-outline" } as const;
+
+type Props = { device: KnownDevice; item: DeviceAppItem; now: number; onOpen: () => void };
+
+export function DeviceAppRow({ device, item, now, onOpen }: Props): ReactNode {
+  const { label, packageName, app, command } = item;
+  const activity = command && describeAppActivity(command, app !== null, now);
+  const update = isAppBusy(item) ? null : app?.update;
+  const version = app && formatAppVersion(app);
+  return (
+    <AppRow
+      label={label}
+      packageName={packageName}
+      isFromCatalog={app?.managed ?? true}
+      summary={joinDetails(version, app?.managed && "Managed", update && "Update available", activity?.text)}
+      onPress={onOpen}
+      action={update && <InstallButton device={device} catalogAppId={update.catalogAppId} verb="Update" appLabel={label} />}
+    >
+      {version !== null && (
+        <View style={styles.chips}>
+          {app?.managed && <StatusChip label="Managed" icon="shield-check" tone="primary" />}
+          <StatusChip label={version} icon="tag-outline" outlined />
+        </View>
+      )}
+      {activity && (
+        <View style={styles.activity}>
+          <View style={styles.line}>
+            <Icon name={ACTIVITY_ICONS[activity.tone]} size={16} color={activity.tone} />
+            <AppText variant="secondary" color={activity.tone} style={styles.activityText}>
+              {activity.text}
+            </AppText>
+          </View>
+          {activity.progress !== null && <ProgressBar label={`Download of ${label}`} progress={activity.progress} />}
+        </View>
+      )}
+    </AppRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
+  activity: { gap: 6, marginTop: 6 },
+  line: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xs },
+  activityText: { flex: 1 },
+});

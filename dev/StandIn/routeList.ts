@@ -2,6 +2,7 @@ import type { Route } from "./route.ts";
 import { accountRoutes } from "./Routes/account.ts";
 import { adminRoutes } from "./Routes/admins.ts";
 import { agentRoutes } from "./Routes/agent.ts";
+import { appRoutes } from "./Routes/apps.ts";
 import { auditRoutes } from "./Routes/audit.ts";
 import { bulkActionRoutes } from "./Routes/bulkActions.ts";
 import { commandRoutes } from "./Routes/commands.ts";
@@ -18,6 +19,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...adminRoutes,
   ...agentRoutes,
+  ...appRoutes,
   ...auditRoutes,
   ...bulkActionRoutes,
   ...commandRoutes,

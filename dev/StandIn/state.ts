@@ -2,6 +2,7 @@ import type { Command, DeviceDetail, Schemas } from "../../src/Api/types.ts";
 import { ADMIN_EMAIL, ADMIN_ID, createOrganization, createPolicy, DEFAULT_POLICY_ID } from "./fixtures.ts";
 import { createAdmin } from "./Routes/admins.ts";
 import { createAgentRouteState, type AgentRouteState } from "./Routes/agent.ts";
+import { createAppRouteState, type AppRouteState } from "./Routes/apps.ts";
 import type { StoredAuditEntry } from "./Routes/audit.ts";
 
 /** What the stand-in stores. Tests read and change it directly; lists are in the order that the API returns. */
@@ -9,6 +10,7 @@ export type StandInState = {
   account: Schemas["Account"];
   admins: Schemas["Admin"][];
   agent: AgentRouteState;
+  apps: AppRouteState;
   auditEntries: StoredAuditEntry[];
   /** The answer to every bulk action. */
   bulkOutcome: Schemas["BulkOutcome"];
@@ -41,6 +43,7 @@ export function createInitialState(): StandInState {
     },
     admins: [createAdmin()],
     agent: createAgentRouteState(),
+    apps: createAppRouteState(),
     auditEntries: [],
     bulkOutcome: { appliedCount: 0, skipped: [] },
     commands: [],

@@ -1,4 +1,5 @@
 import type { AgentFeature, FeatureContext } from "./AgentFeature.ts";
+import { createAppManagement } from "./Apps/appManagement.ts";
 import { createDeviceActions } from "./Commands/deviceActions.ts";
 import { createFileManagement } from "./Files/fileManagement.ts";
 import { createKioskMode } from "./Kiosk/kioskMode.ts";
@@ -8,6 +9,7 @@ import { createRemoteSessions } from "./Sessions/remoteSessions.ts";
 
 /** Policies are enforced in this order and lifted in reverse. A feature may return more members for its screens. */
 const FEATURE_FACTORIES = {
+  apps: createAppManagement,
   deviceActions: createDeviceActions,
   files: createFileManagement,
   kiosk: createKioskMode,

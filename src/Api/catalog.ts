@@ -22,7 +22,8 @@ export function useCatalog(search: string | undefined): UseInfiniteQueryResult<C
   const api = useApi();
   return useInfiniteQuery({
     queryKey: ["catalog", "list", { search }] satisfies TopicKey,
-    queryFn: ({ pageParam }) => readData(api.GET("/catalog-apps", { params: { query: { search, cursor: pageParam } } })),
+    queryFn: ({ pageParam }) =>
+      readData(api.GET("/catalog-apps", { params: { query: { search, cursor: pageParam } } })),
     ...cursorPaging,
     select: flattenPages,
     placeholderData: keepPreviousData,
@@ -38,8 +39,7 @@ function useCatalogMutation<Result, Input>(
 }
 
 export type CatalogChange =
-  | { id?: undefined; input: Schemas["CatalogAppInput"] }
-  | { id: string; update: Schemas["CatalogAppUpdate"] };
+  { id?: undefined; input: Schemas["CatalogAppInput"] } | { id: string; update: Schemas["CatalogAppUpdate"] };
 
 /** Adds an app, or with `id` changes one. */
 export function useSaveCatalogApp(): UseMutationResult<CatalogApp, Error, CatalogChange> {

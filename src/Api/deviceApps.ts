@@ -11,7 +11,8 @@ export function useDeviceApps(deviceId: string): UseQueryResult<Schemas["DeviceA
   useConsoleEvents((event) => {
     if (event.name !== "change") return;
     const isAffected = event.changes.some(
-      (change) => change.topic === "catalog" || (change.topic === "deviceApps" && (change.deviceId ?? deviceId) === deviceId),
+      (change) =>
+        change.topic === "catalog" || (change.topic === "deviceApps" && (change.deviceId ?? deviceId) === deviceId),
     );
     if (isAffected) void invalidateTopic(queryClient, "commands", deviceId);
   });

@@ -20,7 +20,7 @@ export const COMMAND_STATES: Record<CommandState, StateAppearance> = {
 export const UNCONFIRMED_WIPE_TEXT = "Wipe started, unconfirmed";
 
 /** The agent can stop these while they run. */
-const INTERRUPTIBLE_TYPES: CommandType[] = ["upload", "download"];
+const INTERRUPTIBLE_TYPES: CommandType[] = ["upload", "download", "installApp"];
 
 export function isCommandOpen({ state }: Pick<Command, "state">): boolean {
   return state === "queued" || state === "delivered" || state === "running";
@@ -60,6 +60,10 @@ export function describeCommandSituation(command: Command, now: number): string 
       if (command.cancelRequested) return "Stopping";
       return command.progress && describeProgress(command.progress);
     case "succeeded":
+      if (command.type === "installApp" && command.result?.configErrorCode) {
+        const reason = describeCommandError({ errorCode: command.result.configErrorCode });
+        return `Installed without its default configuration. ${reason}`;
+      }
       return command.type === "lock" && command.result?.hasPasscode === false
         ? "No passcode is set, so anyone can unlock it."
         : null;

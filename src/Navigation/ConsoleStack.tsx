@@ -2,6 +2,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useLiveUpdates } from "../Api/useLiveUpdates.ts";
 import { AdminsScreen } from "../Screens/Console/Admins/AdminsScreen.tsx";
+import { CatalogAppEditorScreen } from "../Screens/Console/Apps/Catalog/CatalogAppEditorScreen.tsx";
+import { AppConfigScreen } from "../Screens/Console/Apps/Device/AppConfigScreen.tsx";
+import { DeviceAppsScreen } from "../Screens/Console/Apps/Device/DeviceAppsScreen.tsx";
+import { InstallAppScreen } from "../Screens/Console/Apps/Device/InstallAppScreen.tsx";
 import { AuditLogScreen } from "../Screens/Console/Audit/AuditLogScreen.tsx";
 import { CommandHistoryScreen } from "../Screens/Console/Devices/CommandHistoryScreen.tsx";
 import { DeviceDetailScreen } from "../Screens/Console/Devices/DeviceDetailScreen.tsx";
@@ -34,6 +38,10 @@ export function ConsoleStack(): ReactNode {
       <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
       <Stack.Screen name="CommandHistory" component={CommandHistoryScreen} />
       <Stack.Screen name="Files" component={FilesScreen} />
+      <Stack.Screen name="DeviceApps" component={DeviceAppsScreen} />
+      <Stack.Screen name="InstallApp" component={InstallAppScreen} />
+      <Stack.Screen name="AppConfig" component={AppConfigScreen} />
+      <Stack.Screen name="CatalogAppEditor" component={CatalogAppEditorScreen} />
       <Stack.Screen name="NewPolicy" component={NewPolicyScreen} />
       <Stack.Screen name="PolicyEditor" component={PolicyEditorScreen} />
       <Stack.Screen name="PolicyHistory" component={PolicyHistoryScreen} />

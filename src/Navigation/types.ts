@@ -1,8 +1,11 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { CatalogApp } from "../Api/catalog.ts";
 import type { PolicyVersion } from "../Api/policies.ts";
 import type { SignInTarget } from "../Api/signIn.ts";
+import type { Schemas } from "../Api/types.ts";
+import type { LocalFile } from "../Services/FilePicker.ts";
 
 export type RootStackParams = {
   ModeChoice: undefined;
@@ -15,6 +18,7 @@ export type RootStackParams = {
 export type ConsoleTabParams = {
   Devices: undefined;
   Policies: undefined;
+  Apps: undefined;
   Map: undefined;
   Settings: undefined;
 };
@@ -24,6 +28,10 @@ export type ConsoleStackParams = {
   DeviceDetail: { deviceId: string };
   CommandHistory: { deviceId: string };
   Files: { deviceId: string };
+  DeviceApps: { deviceId: string };
+  InstallApp: { deviceId: string };
+  AppConfig: { deviceId: string; packageName: string; label: string; entries: Schemas["ConfigEntry"][] };
+  CatalogAppEditor: { app?: CatalogApp; file?: LocalFile };
   NewPolicy: undefined;
   PolicyEditor: { policyId: string; versionToLoad?: PolicyVersion };
   PolicyHistory: { policyId: string; hasDraft: boolean };

@@ -53,7 +53,10 @@ export function AppRow({ label, packageName, isFromCatalog, summary, onPress, ac
   );
 }
 
-export function CatalogAppRow({ app, ...rowProps }: { app: CatalogApp } & Pick<Props, "onPress" | "action">): ReactNode {
+export function CatalogAppRow({
+  app,
+  ...rowProps
+}: { app: CatalogApp } & Pick<Props, "onPress" | "action">): ReactNode {
   const source = app.sizeBytes === null ? "Google Play" : formatByteSize(app.sizeBytes);
   const version = formatAppVersion(app);
   const settingCount = app.managedConfig.length > 0 ? formatCount(app.managedConfig.length, "setting") : null;

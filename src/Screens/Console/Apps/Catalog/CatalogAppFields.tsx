@@ -4,7 +4,12 @@ import type { CatalogApp } from "../../../../Api/catalog.ts";
 import type { Schemas } from "../../../../Api/types.ts";
 import { FormTextField } from "../../../../Components/FormTextField.tsx";
 import { Section } from "../../../../Components/Section.tsx";
-import { validateAppLabel, validatePackageName, validateVersionCode, type CatalogAppValues } from "../../../../Model/catalogAppForm.ts";
+import {
+  validateAppLabel,
+  validatePackageName,
+  validateVersionCode,
+  type CatalogAppValues,
+} from "../../../../Model/catalogAppForm.ts";
 
 type Props = {
   control: Control<CatalogAppValues>;

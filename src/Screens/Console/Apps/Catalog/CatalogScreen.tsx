@@ -31,7 +31,9 @@ export function CatalogScreen({ navigation }: ConsoleTabProps<"Apps">): ReactNod
       fab={hasApps && <Fab {...addAction} />}
     >
       <CatalogList
-        renderRow={(app) => <CatalogAppRow app={app} onPress={() => navigation.navigate("CatalogAppEditor", { app })} />}
+        renderRow={(app) => (
+          <CatalogAppRow app={app} onPress={() => navigation.navigate("CatalogAppEditor", { app })} />
+        )}
         emptyState={
           <EmptyState
             icon="apps"

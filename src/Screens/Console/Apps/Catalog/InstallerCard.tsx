@@ -61,7 +61,11 @@ export function InstallerCard({ upload, app, refusal, onPick, onRetry }: Props):
               description={describeUpload(upload, file)}
               action={
                 (isPending || app) && (
-                  <IconButton icon="close" label={isPending ? "Cancel upload" : "Discard file"} onPress={upload.cancel} />
+                  <IconButton
+                    icon="close"
+                    label={isPending ? "Cancel upload" : "Discard file"}
+                    onPress={upload.cancel}
+                  />
                 )
               }
             />

@@ -13,7 +13,13 @@ import { Sheet } from "../../../../Components/Sheet.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { findUnavailableReason, OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import { canCancelCommand } from "../../../../Model/commandState.ts";
-import { describeAppActivity, formatAppVersion, isAppBusy, type AppCommand, type DeviceAppItem } from "../../../../Model/deviceApps.ts";
+import {
+  describeAppActivity,
+  formatAppVersion,
+  isAppBusy,
+  type AppCommand,
+  type DeviceAppItem,
+} from "../../../../Model/deviceApps.ts";
 import { formatCount, joinDetails } from "../../../../Model/formatText.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
@@ -59,7 +65,13 @@ export function AppActionsSheet({ device, item, onClose }: Props): ReactNode {
     navigation.navigate("AppConfig", { deviceId: device.id, packageName, label, entries: getEditedConfig(item) });
   };
   return (
-    <Sheet visible flush onClose={onClose} title={label} subtitle={joinDetails(packageName, app && formatAppVersion(app))}>
+    <Sheet
+      visible
+      flush
+      onClose={onClose}
+      title={label}
+      subtitle={joinDetails(packageName, app && formatAppVersion(app))}
+    >
       {(activity || error) && (
         <View style={styles.notices}>
           {activity && <Notice tone={activity.tone} message={activity.text} />}

@@ -27,7 +27,9 @@ export function DeviceAppRow({ device, item, now, onOpen }: Props): ReactNode {
       isFromCatalog={app?.managed ?? true}
       summary={joinDetails(version, app?.managed && "Managed", update && "Update available", activity?.text)}
       onPress={onOpen}
-      action={update && <InstallButton device={device} catalogAppId={update.catalogAppId} verb="Update" appLabel={label} />}
+      action={
+        update && <InstallButton device={device} catalogAppId={update.catalogAppId} verb="Update" appLabel={label} />
+      }
     >
       {version !== null && (
         <View style={styles.chips}>

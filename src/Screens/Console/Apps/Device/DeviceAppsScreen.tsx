@@ -79,7 +79,9 @@ export function DeviceAppsScreen({ navigation, route }: ConsoleScreenProps<"Devi
           />
         }
       />
-      {device && openItem && <AppActionsSheet device={device} item={openItem} onClose={() => setOpenPackageName(null)} />}
+      {device && openItem && (
+        <AppActionsSheet device={device} item={openItem} onClose={() => setOpenPackageName(null)} />
+      )}
     </Screen>
   );
 }

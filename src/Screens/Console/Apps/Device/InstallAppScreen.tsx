@@ -29,7 +29,9 @@ export function InstallAppScreen({ navigation, route }: ConsoleScreenProps<"Inst
     if (item?.app?.managed && !item.app.update) return <StatusChip label="Installed" icon="check" tone="success" />;
     const verb = item?.app?.update ? "Update" : "Install";
     return (
-      device && <InstallButton device={device} catalogAppId={id} verb={verb} appLabel={label} onSent={returnToDeviceApps} />
+      device && (
+        <InstallButton device={device} catalogAppId={id} verb={verb} appLabel={label} onSent={returnToDeviceApps} />
+      )
     );
   }
 

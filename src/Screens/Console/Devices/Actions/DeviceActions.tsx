@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { KnownDevice } from "../../../../Api/devices.ts";
+import { AppsTile } from "../../Apps/Device/AppsTile.tsx";
 import { FilesTile } from "../../Files/FilesTile.tsx";
 import { RemoteSessionTile } from "../../Sessions/RemoteSessionTile.tsx";
 import { ActionGrid } from "./ActionGrid.tsx";
@@ -15,6 +16,7 @@ export function DeviceActions({ device }: { device: KnownDevice }): ReactNode {
       <InstantActionTile device={device} type="locate" />
       <RebootTile device={device} />
       <FilesTile device={device} />
+      <AppsTile device={device} />
       <RemoteSessionTile device={device} />
     </ActionGrid>
   );

@@ -13,6 +13,7 @@ import { groupRoutes } from "./Routes/groups.ts";
 import { kioskRoutes } from "./Routes/kiosk.ts";
 import { locationRoutes } from "./Routes/locations.ts";
 import { policyRoutes } from "./Routes/policies.ts";
+import { sessionRoutes } from "./Routes/sessions.ts";
 
 /** The first route that matches a request answers it. */
 export const routes: Route[] = [
@@ -30,4 +31,5 @@ export const routes: Route[] = [
   ...locationRoutes,
   ...kioskRoutes,
   ...policyRoutes,
+  ...sessionRoutes,
 ];

@@ -29,6 +29,7 @@ export type StandInState = {
   policyVersions: (Schemas["PolicyVersion"] & { policyId: string })[];
   rolloutDevices: (Schemas["RolloutDevice"] & { rolloutState: Schemas["RolloutState"] })[];
   provisioningQrPayload: string | null;
+  sessions: Schemas["RemoteSession"][];
   receivedInvites: Schemas["ReceivedInvite"][];
   /** The last code sent to each e-mail address. */
   signInCodes: Record<string, string>;
@@ -60,6 +61,7 @@ export function createInitialState(): StandInState {
     rolloutDevices: [],
     provisioningQrPayload: null,
     receivedInvites: [],
+    sessions: [],
     signInCodes: {},
   };
 }

@@ -1,0 +1,48 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { convertToStroke, createControlEventHandler } from "./controlInput.ts";
+
+const LANDSCAPE_DISPLAY = { width: 2400, height: 1080, rotation: 1 };
+
+function createKeyRecorder(signal = new AbortController().signal) {
+  const pressedKeys = [];
+  const handleEvent = createControlEventHandler({ pressKey: async (key) => void pressedKeys.push(key) }, signal);
+  return { pressedKeys, sendKey: (sequence, key) => handleEvent({ sequence, input: { type: "key", key } }) };
+}
+
+test("scales a swipe to the display's pixels and keeps its end on the display", () => {
+  const swipe = { type: "swipe", from: { x: 0.25, y: 0.5 }, to: { x: 1, y: 1 }, durationMs: 200, rotation: 1 };
+
+  assert.deepEqual(convertToStroke(swipe, LANDSCAPE_DISPLAY), {
+    fromX: 600,
+    fromY: 540,
+    toX: 2399,
+    toY: 1079,
+    durationMs: 200,
+  });
+});
+
+test("drops a tap that was made before the display rotated", () => {
+  const tap = { type: "tap", point: { x: 0.5, y: 0.5 }, durationMs: 50, rotation: 0 };
+
+  assert.equal(convertToStroke(tap, LANDSCAPE_DISPLAY), null);
+});
+
+test("drops an event that a later one has overtaken", async () => {
+  const { pressedKeys, sendKey } = createKeyRecorder();
+
+  await Promise.all([sendKey(2, "home"), sendKey(1, "back")]);
+
+  assert.deepEqual(pressedKeys, ["home"]);
+});
+
+test("drops waiting input when the session ends", async () => {
+  const controller = new AbortController();
+  const { pressedKeys, sendKey } = createKeyRecorder(controller.signal);
+
+  const sending = sendKey(1, "home");
+  controller.abort();
+  await sending;
+
+  assert.deepEqual(pressedKeys, []);
+});

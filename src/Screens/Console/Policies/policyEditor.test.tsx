@@ -1,5 +1,5 @@
 import { describe, expect, test } from "@jest/globals";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { storePolicyVersion } from "../../../../dev/StandIn/Routes/policies.ts";
 import { openPolicy } from "../../../../dev/Testing/openPolicy.ts";
@@ -46,6 +46,15 @@ describe("editing", () => {
     expect(
       await screen.findByText("Blocking hardware needs a fully managed device. 3 assigned devices can’t enforce it."),
     ).toBeVisible();
+  });
+
+  test("Back asks before discarding a draft", async () => {
+    await openPolicy();
+    await blockCamera();
+
+    await pressButton("Back");
+
+    expect(await screen.findByText("Discard changes?")).toBeVisible();
   });
 
   test("offline, the draft stays and cannot be saved", async () => {
@@ -148,7 +157,8 @@ describe("a version saved elsewhere", () => {
   test("is not saved over when the combination is invalid", async () => {
     const app = await openPolicy({ locationIntervalMin: 15 });
     await pressButton(/^Location reporting/);
-    await pressControl("radio", "Off");
+    // The sheet's option follows the kiosk section's, which has the same name.
+    await userEvent.press(screen.getAllByRole("radio", { name: "Off" }).at(-1));
     saveElsewhere(app, { geofenceIds: ["depot"] });
 
     await pressButton("Compare");

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { constraints } from "../../../../Api/constraints.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import { useDeletePolicy, useDuplicatePolicy, type PolicyDetail } from "../../../../Api/policies.ts";
@@ -35,8 +36,10 @@ export function ManagementSection({ policy, onDeleted }: Props): ReactNode {
   const blockerReason = policy.deletionBlocker && DELETION_BLOCKERS[policy.deletionBlocker](policy);
   return (
     <>
-      <SectionTitle title="This policy" />
-      <NameField />
+      <View>
+        <SectionTitle title="This policy" />
+        <NameField />
+      </View>
       <Card divided>
         <ListRow
           icon="content-copy"

@@ -6,6 +6,7 @@ import { useBackHandler } from "../../../Components/useBackHandler.ts";
 import { useToast } from "../../../Components/useToast.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
 import { useAgentState } from "../AgentContext.ts";
+import { useConsentPrompt } from "../Sessions/useConsentPrompt.ts";
 import { ExitPinView } from "./ExitPinView.tsx";
 import { LauncherView } from "./LauncherView.tsx";
 import { useDelayedCall } from "./useDelayedCall.ts";
@@ -46,5 +47,6 @@ function useIsUnobstructed(): boolean {
   const isForeground = useIsForeground();
   const isFocused = useIsFocused();
   const { isRinging } = useAgentState();
-  return isForeground && isFocused && !isRinging;
+  const consentPrompt = useConsentPrompt();
+  return isForeground && isFocused && !isRinging && consentPrompt === null;
 }

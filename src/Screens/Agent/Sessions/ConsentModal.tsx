@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 import type { ConsentPrompt } from "../../../Agent/Sessions/consentPrompt.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
@@ -12,12 +11,13 @@ import { useNow } from "../../../Components/useNow.ts";
 import { SECOND_MS } from "../../../Model/formatTime.ts";
 import { CONSENT_TIMEOUT_MS } from "../../../Model/sessionText.ts";
 import { spacing } from "../../../Model/theme.ts";
-import { useAgent, useOrganizationName } from "../AgentContext.ts";
+import { useOrganizationName } from "../AgentContext.ts";
 import { PointRow } from "../PointRow.tsx";
+import { useConsentPrompt } from "./useConsentPrompt.ts";
 
 /** Covers whatever the agent shows while an administrator waits for an answer. Android Back denies. */
 export function ConsentModal(): ReactNode {
-  const { prompt } = useStore(useAgent().features.remoteSessions.promptStore);
+  const prompt = useConsentPrompt();
   if (prompt === null) return null;
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => prompt.answer("denied")}>

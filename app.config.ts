@@ -82,6 +82,7 @@ const config: ExpoConfig = {
       },
     ],
     "./plugins/withDataProtection.ts",
+    "./plugins/withPersistentRuntime.ts",
   ],
 };
 

@@ -6,12 +6,15 @@ import { SYNC_TASK_NAME } from "./modules/device-agent/src/PushChannelModule.ts"
 import { createAgent } from "./src/Agent/agent.ts";
 import { logFailure } from "./src/Agent/errors.ts";
 import { App } from "./src/App.tsx";
+import { deleteExpiredTemporaryFiles } from "./src/Services/Android/androidFileTransfer.ts";
 import { LOCATION_TASK_NAME, type LocationTaskData } from "./src/Services/Android/androidLocationProvider.ts";
 import { createAndroidServices } from "./src/Services/Android/createAndroidServices.ts";
 
 // The screens and the headless task run in one JavaScript runtime, so they share this agent and its journal.
 const services = createAndroidServices();
 const agent = createAgent(services);
+
+deleteExpiredTemporaryFiles().catch(logFailure);
 
 /** Android keeps the device awake until this resolves. After a boot it is the only code that starts the agent. */
 async function runSyncTask(): Promise<void> {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { createHash, randomBytes } from "node:crypto";
 import { beforeEach, describe, test } from "node:test";
+import { setImmediate } from "node:timers/promises";
 import { PARTIAL_FILE_NAME } from "../../src/Model/fileName.ts";
 import { server, startEnrolledPhone } from "./fixtures.ts";
 
@@ -21,13 +22,32 @@ async function runCommand(type, payload) {
   return phone.admin.getCommand(id);
 }
 
-async function upload(name, text, onConflict) {
+async function createUploadPayload(name, text, onConflict) {
   const body = Buffer.from(text);
   const response = await callServer(`/files?sizeBytes=${body.length}&sha256=${computeSha256(body)}`, {
     method: "POST",
     body,
   });
-  return runCommand("upload", { directoryPath: "Documents", name, fileId: (await response.json()).id, onConflict });
+  return { directoryPath: "Documents", name, fileId: (await response.json()).id, onConflict };
+}
+
+async function upload(name, text, onConflict) {
+  return runCommand("upload", await createUploadPayload(name, text, onConflict));
+}
+
+/** Resolves when an upload has written part of its file and hangs. `delivery` is the push message that started it. */
+async function startStalledUpload(context) {
+  const { promise: stalled, resolve: reportStall } = Promise.withResolvers();
+  context.mock.method(phone.services.sharedStorage, "importFile", (_fileUri, path) => {
+    tree.addFile(path, "ne");
+    reportStall();
+    return new Promise(() => {});
+  });
+  const payload = await createUploadPayload("prices.csv", "new");
+  await phone.admin.sendCommand(phone.deviceId, { type: "upload", payload });
+  const delivery = phone.services.pushChannel.deliverMessage();
+  await stalled;
+  return { delivery };
 }
 
 async function download(name) {
@@ -153,6 +173,23 @@ test("removes the partial file of an upload that a power loss interrupted", asyn
   await upload("prices.csv", "new");
 
   assert.deepEqual(tree.listNames("Documents"), ["prices.csv"]);
+});
+
+test("removes a partial file when the agent restarts, without another upload", async (context) => {
+  await startStalledUpload(context);
+
+  await phone.runner.restartAgent();
+  await phone.waitUntilIdle();
+
+  assert.deepEqual(tree.listNames("Documents"), []);
+});
+
+test("keeps the device awake for as long as a transfer may take", async (context) => {
+  const { delivery } = await startStalledUpload(context);
+
+  phone.clock.advance(59 * 60_000);
+
+  assert.equal(await Promise.race([delivery.then(() => "released"), setImmediate("held")]), "held");
 });
 
 for (const [path, errorCode] of [

@@ -77,6 +77,15 @@ describe("generated Android project", () => {
     );
   });
 
+  test("replaces the app loader that would destroy the agent after a location task", () => {
+    const loader = application["meta-data"].find(({ $ }) => $["android:name"].endsWith("#react-native-headless"));
+
+    assert.partialDeepStrictEqual(loader.$, {
+      "android:value": `${KOTLIN_PACKAGE}.PersistentAppLoader`,
+      "tools:replace": "android:value",
+    });
+  });
+
   test("turns backup off", () => {
     assert.equal(application.$["android:allowBackup"], "false");
   });

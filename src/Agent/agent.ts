@@ -14,8 +14,8 @@ import { createRuntime } from "./runtime.ts";
 import { createSerialExecutor } from "./serialExecutor.ts";
 import { openSession, type Session } from "./session.ts";
 
-/** Covers a 100 MB transfer on a fair connection, and bounds the wake lock when a platform call hangs. */
-const DEFAULT_IDLE_TIMEOUT_MS = 9 * 60_000;
+/** Exceeds the longest command, a 60-minute transfer, and bounds the wake lock when a platform call hangs. */
+export const DEFAULT_IDLE_TIMEOUT_MS = 62 * 60_000;
 
 export type AuditPage = { items: AuditEntry[]; nextCursor: string | null };
 

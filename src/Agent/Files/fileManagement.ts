@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "../../Model/formatTime.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import { createDirectory, deleteEntry, listDirectory, renameEntry } from "./storageOperations.ts";
-import { receiveFile, sendFile } from "./transfers.ts";
+import { receiveFile, removePartialFile, sendFile, type UploadState } from "./transfers.ts";
 
 /** Android's FUSE layer is slow in directories with tens of thousands of entries. */
 const OPERATION_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -12,7 +12,12 @@ const TRANSFER_TIMEOUT_MS = 60 * MINUTE_MS;
 
 export function createFileManagement(context: FeatureContext): AgentFeature {
   const { sharedStorage } = context.services;
+  const uploadStore = context.createStore<UploadState>("files", { partialPath: null });
   return {
+    async onStart() {
+      const { capabilities } = context.agentStore.getState();
+      if (capabilities.includes("allFiles")) await removePartialFile(sharedStorage, uploadStore);
+    },
     commandHandlers: {
       listDir: {
         timeoutMs: OPERATION_TIMEOUT_MS,
@@ -37,7 +42,7 @@ export function createFileManagement(context: FeatureContext): AgentFeature {
       upload: {
         queue: "files",
         timeoutMs: TRANSFER_TIMEOUT_MS,
-        execute: (payload, execution) => receiveFile(context, payload, execution),
+        execute: (payload, execution) => receiveFile(context, uploadStore, payload, execution),
       },
       download: {
         queue: "downloads",

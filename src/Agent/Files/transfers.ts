@@ -6,20 +6,35 @@ import { DeviceError } from "../../Services/DeviceError.ts";
 import type { SharedStorage } from "../../Services/SharedStorage.ts";
 import type { FeatureContext } from "../AgentFeature.ts";
 import type { CommandExecution } from "../Commands/CommandHandler.ts";
+import type { PersistedStore } from "../persistedStore.ts";
 import { fetchCommandFile, storeCommandFile } from "./commandFile.ts";
 import { requireEntry, resolveAccessiblePath, resolveTarget, type NewEntry } from "./pathResolution.ts";
 import type { EntryResult } from "./storageOperations.ts";
 
+/** Where the latest upload wrote its partial file, which remains if the process ends during the write. */
+export type UploadState = { partialPath: string | null };
+
+type UploadStore = PersistedStore<UploadState>;
+
+export async function removePartialFile(storage: SharedStorage, uploadStore: UploadStore): Promise<void> {
+  const { partialPath } = uploadStore.getState();
+  if (partialPath === null) return;
+  await uploadStore.save({ partialPath: null });
+  await storage.remove(partialPath);
+}
+
 /** The file appears complete or not at all, and one that it replaces stays intact until then. */
 async function placeFile(
   storage: SharedStorage,
+  uploadStore: UploadStore,
   fileUri: string,
   newEntry: NewEntry,
   signal: AbortSignal,
 ): Promise<string> {
   const { path, shouldReplace } = await resolveTarget(storage, newEntry);
   const partialPath = joinPath(getParentPath(path), PARTIAL_FILE_NAME);
-  // An earlier process may have left one behind.
+  await uploadStore.save({ partialPath });
+  // A link of that name would redirect the write.
   await storage.remove(partialPath);
   try {
     await storage.importFile(fileUri, partialPath);
@@ -35,6 +50,7 @@ async function placeFile(
 /** Executes `upload`: from the server into shared storage. */
 export async function receiveFile(
   context: FeatureContext,
+  uploadStore: UploadStore,
   payload: CommandOfType<"upload">["payload"],
   execution: CommandExecution,
 ): Promise<EntryResult> {
@@ -49,7 +65,7 @@ export async function receiveFile(
 
   const fileUri = await fetchCommandFile(context, execution, payload);
   try {
-    const path = await placeFile(sharedStorage, fileUri, newEntry, execution.signal);
+    const path = await placeFile(sharedStorage, uploadStore, fileUri, newEntry, execution.signal);
     return { entry: await requireEntry(sharedStorage, path) };
   } finally {
     await fileTransfer.deleteTemporaryFile(fileUri);

@@ -4,6 +4,7 @@ import {
   isInProgress,
   isOnThisPhone,
   locateRequest,
+  wouldBreakDownload,
   type FileCommand,
   type FileFailure,
   type FileOperation,
@@ -13,7 +14,7 @@ import type { Connection } from "../connection.ts";
 import { invalidateTopic } from "../invalidation.ts";
 import { isCurrentSession, useSessionStore } from "../sessionStore.ts";
 import { applyToCachedDirectory, requestListing } from "./directories.ts";
-import { convertError, convertOutcome } from "./operationFailures.ts";
+import { convertError, convertOutcome, DOWNLOAD_IN_PROGRESS_FAILURE } from "./operationFailures.ts";
 import { followCommand, receiveDownload, submitCommand, submitUpload, type StepContext } from "./operationSteps.ts";
 
 type OperationInput = Pick<FileOperation, "deviceId" | "request"> & Partial<FileOperation>;
@@ -28,6 +29,8 @@ export class FileOperationRunner {
   readonly #controllers = new Map<string, AbortController>();
   /** Also holds the IDs of operations that ended, which an outdated list of open commands must not bring back. */
   readonly #knownIds = new Set<string>();
+  /** Kept after Dismiss, since an app that received one from the share sheet may read it later. */
+  readonly #downloadUris = new Set<string>();
   /** Uploads take turns, and so do the other requests, which therefore never wait behind a large file. */
   readonly #lastSubmissions = { upload: Promise.resolve(), other: Promise.resolve() };
 
@@ -37,6 +40,8 @@ export class FileOperationRunner {
       if (isCurrentSession(connection.session)) return;
       unsubscribe();
       for (const operation of this.store.getState().operations) this.dismiss(operation);
+      const { fileTransfer } = connection.services;
+      void Promise.allSettled([...this.#downloadUris].map((uri) => fileTransfer.deleteTemporaryFile(uri)));
     });
   }
 
@@ -53,8 +58,15 @@ export class FileOperationRunner {
   }
 
   start(input: OperationInput): void {
+    // Changes and downloads have separate queues on the device, so a deletion could overtake the download of its file.
+    if (this.#listInProgress(input.deviceId).some((other) => wouldBreakDownload(input.request, other))) {
+      return void this.#add({ ...input, phase: "failed", failure: DOWNLOAD_IN_PROGRESS_FAILURE });
+    }
     const context = this.#add(input);
-    void this.#run(context, this.#submitInTurn(context));
+    const submission = this.#submitInTurn(context);
+    // If only the response was lost, the command is queued, and `followUnknown` must show it again.
+    submission.catch(() => this.#knownIds.delete(context.operation.id));
+    void this.#run(context, submission);
   }
 
   /** Shows an operation that is refused before anything is sent. */
@@ -65,7 +77,9 @@ export class FileOperationRunner {
   /** Continues with an existing command: one that is open, or a finished download to fetch again. */
   follow(command: FileCommand): void {
     const { id, deviceId, type, payload } = command;
-    const context = this.#add({ id, deviceId, request: { type, payload } as FileRequest });
+    const { localFile = null, totalBytes = 0 } = this.#find(id) ?? {};
+    this.#remove(id);
+    const context = this.#add({ id, deviceId, request: { type, payload } as FileRequest, localFile, totalBytes });
     void this.#run(context, Promise.resolve(command));
   }
 
@@ -81,15 +95,22 @@ export class FileOperationRunner {
   }
 
   /** Rejects if the server refuses, for example because the device has started the change. */
-  async cancel(operation: FileOperation): Promise<void> {
+  async cancel({ id }: FileOperation): Promise<void> {
+    // The row that was tapped can still show a phase from before the command was submitted.
+    const operation = this.#find(id);
+    if (!operation) return;
     if (isOnThisPhone(operation)) return this.dismiss(operation);
-    await this.#connection.api.POST("/commands/{id}/cancel", { params: { path: { id: operation.id } } });
+    await this.#connection.api.POST("/commands/{id}/cancel", { params: { path: { id } } });
     await invalidateTopic(this.#connection.queryClient, "commands", operation.deviceId);
   }
 
   dismiss({ id }: FileOperation): void {
     this.#controllers.get(id)?.abort();
     this.#remove(id);
+  }
+
+  #find(id: string): FileOperation | undefined {
+    return this.store.getState().operations.find((operation) => operation.id === id);
   }
 
   #listInProgress(deviceId: string): FileOperation[] {
@@ -147,7 +168,9 @@ export class FileOperationRunner {
 
   async #finish(context: StepContext, command: FileCommand): Promise<OperationOutcome["state"]> {
     if (command.type === "download" && command.result) {
-      context.update({ localFile: await receiveDownload(context, command.result), phase: "ready" });
+      const localFile = await receiveDownload(context, command.result);
+      this.#downloadUris.add(localFile.uri);
+      context.update({ localFile, phase: "ready" });
       return "succeeded";
     }
     if (command.state === "succeeded") applyToCachedDirectory(this.#connection, command);

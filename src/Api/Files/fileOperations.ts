@@ -31,8 +31,9 @@ export function useFileOperations(predicate: (operation: FileOperation) => boole
 /** Shows the device's open file commands as operations, so that they are still pending after the app restarts. */
 export function useOpenFileCommands(deviceId: string): void {
   const runner = useFileOperationRunner();
-  const { data: openCommands } = useQuery(createOpenCommandsQuery(useConnection(), deviceId));
+  const { data: openCommands, dataUpdatedAt } = useQuery(createOpenCommandsQuery(useConnection(), deviceId));
+  // An unchanged list counts too: it can name a command whose submission has failed since the last fetch.
   useEffect(() => {
     if (openCommands) runner.followUnknown(openCommands);
-  }, [runner, openCommands]);
+  }, [runner, openCommands, dataUpdatedAt]);
 }

@@ -14,6 +14,11 @@ const LOCAL_ERRORS: Partial<Record<CommandErrorCode, string>> = {
   path_not_found: "The file is no longer on this phone.",
 };
 
+export const DOWNLOAD_IN_PROGRESS_FAILURE: FileFailure = {
+  message: "A download still needs this. Retry when it has finished.",
+  recovery: "resume",
+};
+
 /** Returns why a file of `sizeBytes` cannot be transferred, or null. */
 export function describeSizeProblem(sizeBytes: number): string | null {
   if (sizeBytes <= MAX_FILE_BYTES) return null;

@@ -96,5 +96,9 @@ export async function receiveDownload(context: StepContext, expected: FileDigest
     signal,
     onProgress: (transferredBytes) => update({ transferredBytes }),
   });
+  if (signal.aborted) {
+    await connection.services.fileTransfer.deleteTemporaryFile(uri);
+    throw new Error("The download was cancelled during its verification.");
+  }
   return { uri, name, sizeBytes: expected.sizeBytes };
 }

@@ -1,5 +1,6 @@
 import { Directory, File, FileMode } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import type { LocalFile } from "../FilePicker.ts";
 import type { FileSharing } from "../FileSharing.ts";
 
 const CHUNK_BYTES = 1024 * 1024;
@@ -18,6 +19,19 @@ async function copyContent(source: File, target: File): Promise<void> {
   }
 }
 
+async function saveFile({ uri, name }: LocalFile, directory: Directory): Promise<void> {
+  const source = new File(uri);
+  // The document provider numbers a name that is in use, and needs the type to keep the extension last.
+  const target = directory.createFile(name, source.type || "application/octet-stream");
+  try {
+    await copyContent(source, target);
+  } catch (error) {
+    // A truncated file under the real name would pass for the download.
+    target.delete();
+    throw error;
+  }
+}
+
 async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
@@ -33,10 +47,7 @@ export const androidFileSharing: FileSharing = {
   async saveFiles(files) {
     const directory = await pickDirectory();
     if (directory === null) return false;
-    for (const { uri, name } of files) {
-      // The document provider numbers a name that is in use.
-      await copyContent(new File(uri), directory.createFile(name, "application/octet-stream"));
-    }
+    for (const file of files) await saveFile(file, directory);
     return true;
   },
 };

@@ -7,8 +7,12 @@ import type { FileTransfer } from "../FileTransfer.ts";
 /** An app that received a file from the share sheet may read it much later, so it cannot be deleted at once. */
 const TEMPORARY_FILE_LIFETIME_MS = DAY_MS;
 
-/** Each file has a directory of its own, named after its creation time, so that it keeps its original name. */
-function deleteOldFiles(transfersDirectory: Directory): void {
+/** Each file has a subdirectory of its own, named after its creation time, so that it keeps its original name. */
+const TRANSFERS_DIRECTORY_NAME = "transfers";
+
+export async function deleteExpiredTemporaryFiles(): Promise<void> {
+  const transfersDirectory = new Directory(Paths.cache, TRANSFERS_DIRECTORY_NAME);
+  if (!transfersDirectory.exists) return;
   for (const directory of transfersDirectory.list()) {
     if (Date.now() - Number.parseInt(directory.name) > TEMPORARY_FILE_LIFETIME_MS) directory.delete();
   }
@@ -16,10 +20,11 @@ function deleteOldFiles(transfersDirectory: Directory): void {
 
 export const androidFileTransfer: FileTransfer = {
   async reserveTemporaryFile(name) {
-    const directory = new Directory(Paths.cache, "transfers", `${Date.now()}-${randomUUID()}`);
+    await deleteExpiredTemporaryFiles();
+    const directory = new Directory(Paths.cache, TRANSFERS_DIRECTORY_NAME, `${Date.now()}-${randomUUID()}`);
     directory.create({ intermediates: true });
-    deleteOldFiles(directory.parentDirectory);
-    return new File(directory, name).uri;
+    // expo-file-system leaves brackets unescaped, and its Kotlin side then rejects them in `URI.create`.
+    return Paths.join(directory, name).replace(/[[\]^`{|}]/g, encodeURIComponent);
   },
 
   async deleteTemporaryFile(fileUri) {

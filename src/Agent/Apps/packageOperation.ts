@@ -11,18 +11,18 @@ export const USER_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /**
  * Runs `operate`, which may never settle, and says in the command's progress or failure whom it is waiting for.
- * The command's signal aborts when the command ends, which withdraws a prompt that is still open.
+ * Cancel takes effect only while the device user is being asked, because Android completes a silent install anyway.
  */
-export function runPackageOperation(
+export async function runPackageOperation(
   clock: Clock,
   { signal, reportProgress }: CommandExecution,
   operate: (operation: PackageOperation) => Promise<void>,
 ): Promise<void> {
+  const controller = new AbortController();
   let cancelTimeout = (): void => undefined;
+
   const outcome = new Promise<void>((resolve, reject) => {
     const handleAbort = (): void => reject(new DeviceError("interrupted", "The package operation was aborted."));
-    if (signal.aborted) return handleAbort();
-    signal.addEventListener("abort", handleAbort);
 
     function restartTimeout(code: "installer_timeout" | "user_timeout", timeoutMs: number): void {
       cancelTimeout();
@@ -32,12 +32,22 @@ export function runPackageOperation(
     }
 
     function onWaitingForUser(): void {
+      if (signal.aborted) return handleAbort();
+      signal.addEventListener("abort", handleAbort);
       reportProgress({ phase: "waitingForUser" });
       restartTimeout("user_timeout", USER_TIMEOUT_MS);
     }
 
+    if (signal.aborted) return handleAbort();
     restartTimeout("installer_timeout", INSTALLER_TIMEOUT_MS);
-    operate({ signal, onWaitingForUser }).then(resolve, reject);
+    operate({ signal: controller.signal, onWaitingForUser }).then(resolve, reject);
   });
-  return outcome.finally(() => cancelTimeout());
+
+  try {
+    await outcome;
+  } finally {
+    cancelTimeout();
+    // Withdraws a prompt that is still open.
+    controller.abort();
+  }
 }

@@ -1,0 +1,159 @@
+import type { Page } from "@playwright/test";
+import { createPackage } from "../../dev/Simulator/Apps/packageState.ts";
+import { putPackage } from "../../dev/Simulator/Apps/simulatedPackages.ts";
+import { GRANTABLE_CAPABILITIES } from "../../dev/Simulator/deviceState.ts";
+import type { AdminClient } from "../../dev/Stack/adminClient.ts";
+import { addInstallerApp, addStoreApp, publishVersion, sendInstall, STOCK_COUNT } from "../../dev/Stack/catalog.ts";
+import { createApk } from "../../server/test/support/apk.ts";
+import { addSetting, chooseFile, chooseInstaller, getAppRow, openCatalog, openDeviceApps } from "../support/appSteps.ts";
+import { capture, expect, test } from "../support/fixtures.ts";
+import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
+import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
+import { getButton, getVisibleText } from "../support/steps.ts";
+
+const STOCK_COUNT_APK = { ...STOCK_COUNT, paddingBytes: 2_400_000 };
+const ROUTE_PLANNER_APK = { packageName: "com.fieldops.routes", label: "Route Planner", versionCode: 2 };
+const LONG_NAME_APK = {
+  packageName: "com.fieldops.logistics.coldchain.temperaturemonitoring.enterprise",
+  label: "Cold Chain Temperature Monitoring and Compliance Reporter II",
+  versionCode: 20270110,
+  versionName: "2027.01.10-enterprise-release-candidate.4",
+};
+
+async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await capture(page, name);
+}
+
+async function fillCatalog(admin: AdminClient) {
+  return {
+    stockCount: await addInstallerApp(admin, STOCK_COUNT_APK, [
+      { key: "server_url", value: "https://stock.fieldops.example" },
+      { key: "scan_sound", value: "true" },
+    ]),
+    routePlanner: await addInstallerApp(admin, { ...ROUTE_PLANNER_APK, paddingBytes: 900_000 }),
+    longName: await addInstallerApp(admin, LONG_NAME_APK),
+    firefox: await addStoreApp(admin, "org.mozilla.firefox", "Firefox"),
+  };
+}
+
+test("adding an installer file", async ({ browserLog, consolePage: page }) => {
+  browserLog.allowStatus(400);
+  await openCatalog(page);
+  await captureWithText(page, "No apps yet", "catalog-empty");
+
+  await chooseInstaller(page, "price-list.pdf", Buffer.from("%PDF-1.7"));
+  await captureWithText(page, "isn’t an APK", "add-not-apk");
+
+  const release = Promise.withResolvers<void>();
+  await page.route("**/files?*", (route) => release.promise.then(() => route.continue()));
+  await chooseFile(page, getButton(page, "Choose another file"), "stock-count-4.0.apk", createApk(STOCK_COUNT_APK));
+  await captureWithText(page, "Sending to server", "add-uploading");
+
+  release.resolve();
+  await page.getByRole("textbox", { name: "Package name" }).fill("com.fieldops.stok");
+  await getButton(page, "Add to catalog").click();
+  await captureWithText(page, "doesn’t match", "add-package-mismatch");
+
+  await getButton(page, "Add setting").click();
+  await captureWithText(page, "Exactly as", "setting");
+});
+
+test("the catalog", async ({ admin, consolePage: page }) => {
+  await fillCatalog(admin);
+  await openCatalog(page);
+  await captureWithText(page, "Firefox", "catalog");
+
+  await getButton(page, "Add app").click();
+  await captureWithText(page, "Installer file", "add-source");
+  await page.getByRole("menuitem", { name: /^Google Play app/ }).click();
+  await captureWithText(page, "From Google Play", "add-store");
+  await getButton(page, "Back").click();
+
+  await getAppRow(page, "Stock Count").click();
+  await captureWithText(page, "Publish a newer version", "edit");
+  const newerApk = createApk({ ...STOCK_COUNT_APK, versionCode: 5 });
+  await chooseFile(page, getButton(page, "Publish a newer version"), "stock-count-5.0.apk", newerApk);
+  await captureWithText(page, "Version 5.0", "publish");
+  await getButton(page, "Remove from catalog").click();
+  await captureWithText(page, "Remove Stock Count?", "remove");
+});
+
+test("a catalog that loads, fails and has no match", async ({ admin, browserLog, consolePage: page }) => {
+  browserLog.allowStatus(500);
+  await addStoreApp(admin, "org.mozilla.firefox", "Firefox");
+  const release = Promise.withResolvers<void>();
+  const problem = { status: 500, code: "internal_error", title: "The server failed" };
+  await page.route("**/catalog-apps*", async (route) => {
+    await release.promise;
+    await route.fulfill({ status: 500, contentType: "application/problem+json", json: problem });
+  });
+  await openCatalog(page);
+  await capture(page, "catalog-loading");
+
+  release.resolve();
+  await captureWithText(page, "The server had a problem", "catalog-error");
+
+  await page.unroute("**/catalog-apps*");
+  await getButton(page, "Retry").click();
+  await page.getByRole("searchbox", { name: "Search name or package" }).fill("payroll");
+  await captureWithText(page, "No results", "catalog-no-results");
+});
+
+test("the apps of a fully managed device", async ({ admin, enrollDevice, openConsole }) => {
+  const { stockCount, routePlanner, longName } = await fillCatalog(admin);
+  const device = await enrollDevice({ name: "Dock 3 scanner" });
+  putPackage(device.store, createPackage(ROUTE_PLANNER_APK.packageName, "Route Planner", { signer: "other" }));
+  for (const app of [stockCount, longName, routePlanner]) await sendInstall(admin, device.id, app);
+  await publishVersion(admin, stockCount, { ...STOCK_COUNT_APK, versionCode: 5 });
+  const page = await openConsole();
+  await openDeviceApps(page, "Dock 3 scanner");
+  await captureWithText(page, "different key", "device");
+
+  await getButton(page, "Install").click();
+  await captureWithText(page, "Firefox", "install");
+  await getButton(page, "Back").click();
+
+  await getAppRow(page, "Route Planner").click();
+  await captureWithText(page, "Try again", "actions-failed");
+  await getButton(page, "Close sheet").click();
+  await getAppRow(page, "Stock Count").click();
+  await captureWithText(page, "2 settings", "actions");
+  await getButton(page, "Uninstall").click();
+  await captureWithText(page, "Uninstall Stock Count?", "uninstall");
+  await getButton(page, "Cancel").click();
+
+  await getAppRow(page, "Stock Count").click();
+  await getButton(page, /^Managed configuration/).click();
+  await addSetting(page, "allowed_warehouses", "North, South, Harbour, Airport, ".repeat(4));
+  await captureWithText(page, "allowed_warehouses", "config");
+  await getButton(page, "Send to device").click();
+  await expect(getButton(page, "Update Stock Count")).toBeVisible();
+
+  await page.context().setOffline(true);
+  await captureWithText(page, "Last updated", "device-offline");
+});
+
+test("installs that are under way", async ({ admin, openConsole }) => {
+  const { stockCount, routePlanner, longName, firefox } = await fillCatalog(admin);
+  const device = await enrollScriptedDevice(admin, { name: LONG_DEVICE_NAME, model: "Zebra TC58" });
+  await device.checkIn({ capabilities: GRANTABLE_CAPABILITIES });
+  const page = await openConsole();
+  await openDeviceApps(page, LONG_DEVICE_NAME);
+  await captureWithText(page, "No apps reported yet", "device-empty");
+
+  const progressByApp = [
+    [stockCount, { phase: "transferring", transferredBytes: 1_500_000, totalBytes: 2_400_000 }],
+    [routePlanner, { phase: "installing" }],
+    [firefox, { phase: "waitingForUser" }],
+  ] as const;
+  for (const [app, progress] of progressByApp) {
+    const { id } = await sendInstall(admin, device.id, app);
+    await device.reportCommand(id, { state: "running", progress });
+  }
+  await sendInstall(admin, device.id, longName);
+  await captureWithText(page, "Install waiting for the device", "device-progress");
+
+  await getAppRow(page, "Firefox").click();
+  await captureWithText(page, "Cancel command", "actions-waiting");
+});

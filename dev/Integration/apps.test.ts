@@ -166,7 +166,10 @@ describe("a refused install", () => {
     await phone.synchronize();
 
     assert.equal((await phone.admin.getCommand(laterCommand.id)).state, "succeeded");
-    assert.partialDeepStrictEqual(await phone.admin.getCommand(id), { state: "failed", errorCode: "installer_timeout" });
+    assert.partialDeepStrictEqual(await phone.admin.getCommand(id), {
+      state: "failed",
+      errorCode: "installer_timeout",
+    });
   });
 
   test("fails if the installer reports success and the package is absent", async () => {

@@ -5,7 +5,14 @@ import { GRANTABLE_CAPABILITIES } from "../../dev/Simulator/deviceState.ts";
 import type { AdminClient } from "../../dev/Stack/adminClient.ts";
 import { addInstallerApp, addStoreApp, publishVersion, sendInstall, STOCK_COUNT } from "../../dev/Stack/catalog.ts";
 import { createApk } from "../../server/test/support/apk.ts";
-import { addSetting, chooseFile, chooseInstaller, getAppRow, openCatalog, openDeviceApps } from "../support/appSteps.ts";
+import {
+  addSetting,
+  chooseFile,
+  chooseInstaller,
+  getAppRow,
+  openCatalog,
+  openDeviceApps,
+} from "../support/appSteps.ts";
 import { capture, expect, test } from "../support/fixtures.ts";
 import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
 import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";

@@ -1,5 +1,6 @@
 import type { CommandOfType, Schemas } from "../Api/types.ts";
 import { describeCommandSituation, isCommandOpen } from "./commandState.ts";
+import { foldForSearch } from "./searchText.ts";
 
 export type AppCommand = CommandOfType<"installApp" | "uninstallApp" | "setAppConfig">;
 
@@ -49,18 +50,11 @@ export function listDeviceAppItems({ apps, commands }: Schemas["DeviceApps"]): D
   );
 }
 
-function foldText(text: string): string {
-  return text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
-
 /** Every word must occur in the label or the package name, whatever its case and accents. */
 export function searchDeviceApps(items: DeviceAppItem[], search: string): DeviceAppItem[] {
-  const words = foldText(search).split(/\s+/);
+  const words = foldForSearch(search).split(/\s+/);
   return items.filter(({ label, packageName }) => {
-    const text = foldText(`${label} ${packageName}`);
+    const text = foldForSearch(`${label} ${packageName}`);
     return words.every((word) => text.includes(word));
   });
 }

@@ -4,6 +4,7 @@ import { formatByteSize, joinDetails } from "./formatText.ts";
 import { formatDateTime, formatDay } from "./formatTime.ts";
 import type { IconName } from "./iconName.ts";
 import type { ColorName } from "./theme.ts";
+import { foldForSearch } from "./searchText.ts";
 
 export type FileEntry = Schemas["FileEntry"];
 
@@ -11,13 +12,6 @@ export type SortOrder = { field: "name" | "size" | "date"; isDescending: boolean
 
 /** Wide enough for a timestamp in microseconds. */
 const SORTED_NUMBER_WIDTH = 20;
-
-/** Without letter case and accents. */
-function foldForSearch(text: string): string {
-  // Hermes normalizes through Java, which is slow for 10,000 names and needless for ASCII.
-  const isAscii = /^[ -~]*$/.test(text);
-  return (isAscii ? text : text.normalize("NFKD").replace(/[\u0300-\u036f]/g, "")).toLowerCase();
-}
 
 /** Orders "scan 2" before "scan 10". One key for each name is far cheaper on Hermes than `Intl.Collator`. */
 function createSortKey(name: string): string {

@@ -13,7 +13,8 @@ beforeEach(async () => {
 
 const requestAddition = (fields) => owner.post("/catalog-apps", { ...STOCK_COUNT, fileId: null, ...fields });
 const requestUpdate = (app, update) => owner.patch(`/catalog-apps/${app.id}`, update);
-const listLabels = async (path, query = {}) => (await owner.get(path).query(query)).body.items.map(({ label }) => label);
+const listLabels = async (path, query = {}) =>
+  (await owner.get(path).query(query)).body.items.map(({ label }) => label);
 
 async function purgeUnusedFiles() {
   server.advanceClock({ hours: 3 });

@@ -59,6 +59,11 @@ describe("native module declarations", () => {
     assert.deepEqual(findCaptures(grants, /"(\w+)" to/g).sort(), components.schemas.Capability.enum.sort());
   });
 
+  // Without "->" the lambda also fits the overload with one parameter, which makes the call ambiguous.
+  test("every coroutine function states its parameter list, even an empty one", () => {
+    assert.deepEqual(findCaptures(kotlinSource, /"(\w+)"\) Coroutine \{(?![\w\s:<>,.?]*->)/g), []);
+  });
+
   test("both sides know the same system screens", () => {
     const [declaration] = readFiles(`${MODULE_DIRECTORY}/src/SystemScreensModule.ts`);
     const [definition] = readFiles(`${MODULE_DIRECTORY}/android/**/SystemScreen.kt`);

@@ -13,6 +13,8 @@ const TRANSFORMED_PACKAGES = [
   "lineclip",
 ];
 
+const [babelJest, babelOptions] = preset.transform["\\.[jt]sx?$"];
+
 module.exports = {
   preset: "jest-expo/android",
   // Reanimated runs its JavaScript implementation in tests.
@@ -22,6 +24,13 @@ module.exports = {
   testMatch: ["**/*.test.tsx"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/dev/Testing/jestSetup.ts"],
+  // As on the phone, the React Compiler memoizes the app's components. Libraries keep the preset's transform.
+  transform: {
+    "^(?!.*node_modules).+\\.tsx?$": [
+      babelJest,
+      { ...babelOptions, caller: { ...babelOptions.caller, supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${TRANSFORMED_PACKAGES.join("|")}|`),
   ),

@@ -65,7 +65,7 @@ test("a server that stops reads as Offline without any action", async () => {
 test("recovers and refetches when the server is back", async () => {
   const app = await openSettings();
   app.standIn.setReachable(false);
-  await screen.findByText(/^Offline/);
+  await screen.findByText(/^Offline · Last updated/);
   renameOrganization(app, "Depot");
 
   app.standIn.setReachable(true);

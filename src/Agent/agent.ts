@@ -14,7 +14,7 @@ import { createRuntime } from "./runtime.ts";
 import { createSerialExecutor } from "./serialExecutor.ts";
 import { openSession, type Session } from "./session.ts";
 
-/** Exceeds the longest command, a 60-minute transfer, and bounds the wake lock when a platform call hangs. */
+/** Covers a 60-minute transfer, and bounds the wake lock when a platform call hangs. Each poll starts a new wait. */
 export const DEFAULT_IDLE_TIMEOUT_MS = 62 * 60_000;
 
 export type AuditPage = { items: AuditEntry[]; nextCursor: string | null };

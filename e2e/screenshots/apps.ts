@@ -52,12 +52,12 @@ test("adding an installer file", async ({ browserLog, consolePage: page }) => {
   await chooseInstaller(page, "price-list.pdf", Buffer.from("%PDF-1.7"));
   await captureWithText(page, "isn’t an APK", "add-not-apk");
 
-  const release = Promise.withResolvers<void>();
+  const release = Promise.withResolvers<null>();
   await page.route("**/files?*", (route) => release.promise.then(() => route.continue()));
   await chooseFile(page, getButton(page, "Choose another file"), "stock-count-4.0.apk", createApk(STOCK_COUNT_APK));
   await captureWithText(page, "Sending to server", "add-uploading");
 
-  release.resolve();
+  release.resolve(null);
   await page.getByRole("textbox", { name: "Package name" }).fill("com.fieldops.stok");
   await getButton(page, "Add to catalog").click();
   await captureWithText(page, "doesn’t match", "add-package-mismatch");
@@ -89,7 +89,7 @@ test("the catalog", async ({ admin, consolePage: page }) => {
 test("a catalog that loads, fails and has no match", async ({ admin, browserLog, consolePage: page }) => {
   browserLog.allowStatus(500);
   await addStoreApp(admin, "org.mozilla.firefox", "Firefox");
-  const release = Promise.withResolvers<void>();
+  const release = Promise.withResolvers<null>();
   const problem = { status: 500, code: "internal_error", title: "The server failed" };
   await page.route("**/catalog-apps*", async (route) => {
     await release.promise;
@@ -98,7 +98,7 @@ test("a catalog that loads, fails and has no match", async ({ admin, browserLog,
   await openCatalog(page);
   await capture(page, "catalog-loading");
 
-  release.resolve();
+  release.resolve(null);
   await captureWithText(page, "The server had a problem", "catalog-error");
 
   await page.unroute("**/catalog-apps*");

@@ -25,7 +25,7 @@ const COMMAND_ERRORS: Record<CommandErrorCode, string> = {
   checksum_mismatch: "The file was damaged on its way and was discarded.",
   file_store_full: "The server has no space left for files.",
   app_downgrade: "The device has a newer version, and Android doesn’t install an older one over it.",
-  app_signature_mismatch: "It is signed with a different key than the app on the device. Uninstall that one first.",
+  app_signature_mismatch: "It is signed with a different key than the app on the device, so Android won’t replace it.",
   app_incompatible: "This app doesn’t run on the device’s model or Android version.",
   app_invalid: "Android found the installer damaged, unsigned or incomplete.",
   app_blocked: "Play Protect or a restriction on the device blocked it.",

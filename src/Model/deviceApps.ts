@@ -25,11 +25,12 @@ function needsAttention(command: AppCommand): boolean {
   return command.state !== "cancelled";
 }
 
-function rankItem({ app }: DeviceAppItem): number {
-  return app === null || app.managed ? 0 : 1;
+function rankItem({ app, command }: DeviceAppItem): number {
+  if (app === null) return 0;
+  return app.managed || command !== null ? 1 : 2;
 }
 
-/** Lists the apps from the catalog first, then the others, each by label. */
+/** Lists new installs, then apps that are managed or have a command, then the rest, each by label. */
 export function listDeviceAppItems({ apps, commands }: Schemas["DeviceApps"]): DeviceAppItem[] {
   const items = new Map<string, DeviceAppItem>(
     apps.map((app) => [

@@ -41,6 +41,15 @@ test("cuts a label to the length that the catalog accepts", async () => {
   expect((await inspectContent(createApk({ ...STOCK_COUNT, label: "a".repeat(100) }))).label).toHaveLength(60);
 });
 
+test("refuses a manifest on which the parser never ends", { timeout: 60_000 }, async () => {
+  const manifest = readManifest();
+  const stringPoolSize = manifest.readUInt32LE(12);
+  // A chunk of an unknown type and of size 0 leaves the parser's cursor where it was.
+  Buffer.from([0xff, 0xff, 8, 0, 0, 0, 0, 0]).copy(manifest, 8 + stringPoolSize);
+
+  expect((await inspectContent(zipManifest(manifest))).code).toBe("apk_invalid");
+});
+
 test.each([
   ["an empty file", () => Buffer.alloc(0)],
   ["a PDF", () => Buffer.from("%PDF-1.7")],

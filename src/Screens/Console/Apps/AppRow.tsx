@@ -58,7 +58,8 @@ export function CatalogAppRow({
   ...rowProps
 }: { app: CatalogApp } & Pick<Props, "onPress" | "action">): ReactNode {
   const source = app.sizeBytes === null ? "Google Play" : formatByteSize(app.sizeBytes);
-  const version = formatAppVersion(app);
+  // Version code 1 on a store reference accepts whatever the store has.
+  const version = app.sizeBytes === null && app.versionCode === 1 ? "Any version" : formatAppVersion(app);
   const settingCount = app.managedConfig.length > 0 ? formatCount(app.managedConfig.length, "setting") : null;
   return (
     <AppRow

@@ -8,6 +8,7 @@ import { Button } from "../../../../Components/Button.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Screen } from "../../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../../Components/ScreenHeader.tsx";
+import { SkeletonRows } from "../../../../Components/Skeleton.tsx";
 import { useDiscardGuard } from "../../../../Components/useDiscardGuard.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
 import { createCatalogInput, createCatalogUpdate, createFormValues } from "../../../../Model/catalogAppForm.ts";
@@ -120,6 +121,7 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
           onRetry={startUpload}
         />
       )}
+      {!hasFields && upload.isPending && <SkeletonRows rowCount={3} label="Loading the app’s details" />}
       {hasFields && (
         <>
           <CatalogAppFields

@@ -56,7 +56,13 @@ export function InstallerCard({ upload, app, refusal, onPick, onRetry }: Props):
         {file && (
           <View>
             <ListRow
-              leading={<IconTile icon="android" tone={error ? "error" : "primary"} pending={isPending} />}
+              leading={
+                <IconTile
+                  icon={error ? "file-alert-outline" : "android"}
+                  tone={error ? "error" : "primary"}
+                  pending={isPending}
+                />
+              }
               title={file.name}
               description={describeUpload(upload, file)}
               action={
@@ -78,8 +84,7 @@ export function InstallerCard({ upload, app, refusal, onPick, onRetry }: Props):
         )}
         {!isPending && (
           <ListRow
-            icon="file-upload-outline"
-            iconColor="primary"
+            leading={<IconTile icon="file-upload-outline" disabled={offlineReason !== null} />}
             title={file ? "Choose another file" : pickLabel}
             onPress={onPick}
             disabledReason={offlineReason}

@@ -73,7 +73,7 @@ export function RemoteScreen({ frame, label, onInput }: Props): ReactNode {
                 icon="eye-off-outline"
                 tone="neutral"
                 title="Screen is hidden"
-                message="This app doesn’t let Android share it."
+                message="The app that is open doesn’t allow screen sharing."
               />
             )}
             {layers.map(

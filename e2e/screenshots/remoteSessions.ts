@@ -1,0 +1,100 @@
+import type { Page } from "@playwright/test";
+import { INITIAL_DESKTOP } from "../../dev/Simulator/Screen/desktop.ts";
+import { enrollPhone } from "../support/agentPhone.ts";
+import { capture, expect, test } from "../support/fixtures.ts";
+import {
+  allowRemoteControl,
+  answerPrompt,
+  requestSession,
+  setRemoteControlSwitch,
+  startSession,
+} from "../support/remoteSessions.ts";
+import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
+import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
+import { getButton, getVisibleText, openDevice } from "../support/steps.ts";
+
+async function captureWithText(page: Page, name: string, text: string | RegExp) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await capture(page, name);
+}
+
+test.beforeEach(({ admin }) => allowRemoteControl(admin));
+
+test("a live session", async ({ enrollDevice, consolePage: page }) => {
+  const device = await enrollDevice({ name: "Dock 3 scanner" });
+  await requestSession(page, "Dock 3 scanner");
+  await capture(page, "waiting");
+  await answerPrompt(device, "allowed");
+  await expect(getButton(page, "Home on the device")).toBeEnabled();
+  await capture(page, "live");
+  device.screen.store.setState({ desktop: { ...INITIAL_DESKTOP, view: "app" } });
+  await getButton(page, "Back").click();
+  await captureWithText(page, "confirm-end", "End this session?");
+  await getButton(page, "Stay").click();
+  device.screen.store.setState({ isSecure: true });
+  await captureWithText(page, "protected", "Screen is hidden");
+  device.screen.pressStop();
+  await captureWithText(page, "stopped", "Session ended");
+});
+
+test("a tablet with a long name, close to the time limit", async ({ server, enrollDevice, consolePage: page }) => {
+  const device = await enrollDevice({ name: LONG_DEVICE_NAME, formFactor: "tablet" });
+  device.screen.store.setState({ desktop: { ...INITIAL_DESKTOP, view: "app" } });
+  await startSession(page, device);
+  await server.pool.query("UPDATE sessions SET expires_at = now() + '110 s' WHERE device_id = $1", [device.id]);
+  await captureWithText(page, "live-tablet", /^1:\d\d left/);
+  await page.context().setOffline(true);
+  await captureWithText(page, "reconnecting", "Reconnecting");
+});
+
+test("requests that do not start a session", async ({ admin, enrollDevice, advanceTime, consolePage: page }) => {
+  const device = await enrollDevice({ name: "Van 12" });
+  await requestSession(page, "Van 12");
+  await answerPrompt(device, "denied");
+  await captureWithText(page, "denied", "Request denied");
+  await getButton(page, "Ask again").click();
+  await expect(getVisibleText(page, "Waiting for an answer")).toBeVisible();
+  await advanceTime(60_000);
+  await captureWithText(page, "timed-out", "Request timed out");
+  device.store.setState({ isOnline: false });
+  await getButton(page, "Ask again").click();
+  await captureWithText(page, "contacting", "Contacting the device");
+  await setRemoteControlSwitch(admin, false);
+  await captureWithText(page, "withdrawn", "Request cancelled");
+});
+
+test("the switch and the accessibility service", async ({ admin, openConsole }) => {
+  const device = await enrollScriptedDevice(admin, { name: "Van 7", model: "Pixel 8a" });
+  await device.checkIn({ capabilities: ["notifications", "location", "allFiles", "deviceAdmin", "deviceOwner"] });
+  const page = await openConsole();
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await captureWithText(page, "settings", "Allow remote control");
+  await page.getByRole("tab", { name: "Devices" }).click();
+  await openDevice(page, "Van 7");
+  await captureWithText(page, "button-disabled", "Remote session needs");
+  await getButton(page, "How to turn on the accessibility service").click();
+  await captureWithText(page, "accessibility-help", "Android lets only the device user");
+});
+
+test("the device user's side", async ({ admin, openPhone, openConsole }) => {
+  const phone = await openPhone();
+  await enrollPhone(phone, admin);
+  await requestSession(await openConsole(), "Pixel 8a");
+  await captureWithText(phone, "consent", "Share your screen?");
+  await getButton(phone, "Allow").click();
+  await captureWithText(phone, "banner", "Screen is being viewed");
+});
+
+test("a session without a frame yet", async ({ enrollDevice, consolePage: page }) => {
+  const device = await enrollDevice({ name: "Van 12", faults: { captureFrame: "hang" } });
+  await requestSession(page, "Van 12");
+  await answerPrompt(device, "allowed");
+  await captureWithText(page, "first-frame", "Waiting for the first picture");
+});
+
+test("the switch for an administrator who is not the owner", async ({ admin, server, openConsole }) => {
+  await server.pool.query("UPDATE admins SET role = 'admin' WHERE email = $1", [admin.email]);
+  const page = await openConsole();
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await captureWithText(page, "settings-not-owner", "Only the owner can change this");
+});

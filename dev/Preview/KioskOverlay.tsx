@@ -15,7 +15,7 @@ export function KioskOverlay({ device: { store } }: { device: SimulatedDevice })
   return (
     <>
       {app && (
-        <View style={[StyleSheet.absoluteFill, styles.app]}>
+        <View testID="foreground-app" style={[StyleSheet.absoluteFill, styles.app]}>
           <EmptyState icon="application-outline" tone="neutral" title={app.label} message="This app is open." />
         </View>
       )}

@@ -1,0 +1,37 @@
+import type { Page } from "@playwright/test";
+import { simulatedCryptography } from "../../dev/Simulator/simulatedCryptography.ts";
+import type { AdminClient } from "../../dev/Stack/adminClient.ts";
+import { hashPin } from "../../src/Model/kioskPin.ts";
+import { expectHeading } from "./agentPhone.ts";
+import { getButton } from "./steps.ts";
+
+export const EXIT_PIN = "4071";
+
+/** Turns the default policy into a kiosk whose exit PIN is `EXIT_PIN`. */
+export async function saveKioskPolicy(
+  admin: AdminClient,
+  kioskMode: "single" | "multi",
+  kioskPackages: string[],
+): Promise<void> {
+  const policy = await admin.getDefaultPolicy();
+  const kioskExitPinHash = await hashPin(simulatedCryptography, EXIT_PIN);
+  const body = { ...policy, kioskMode, kioskPackages, kioskExitPinHash };
+  await admin.api.PUT("/policies/{id}", { params: { path: { id: policy.id } }, body });
+}
+
+export async function openKioskEditor(page: Page): Promise<void> {
+  await page.getByRole("tab", { name: "Policies" }).click();
+  await getButton(page, /^Default policy/).click();
+  await page.getByRole("radiogroup", { name: "Kiosk mode" }).scrollIntoViewIfNeeded();
+}
+
+/** The presses are one input sequence, so that a slow machine does not stretch the pauses between them. */
+export async function openPinPad(page: Page): Promise<void> {
+  await getButton(page, "Home").click({ clickCount: 5 });
+  await expectHeading(page, "Exit kiosk mode");
+}
+
+export async function enterPin(page: Page, pin: string): Promise<void> {
+  for (const digit of pin) await getButton(page, digit).click();
+  await getButton(page, "Enter").click();
+}

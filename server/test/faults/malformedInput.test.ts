@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
 import * as fc from "fast-check";
-import { beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { routes } from "../../src/routes.ts";
 import { callRoute, operationCases } from "../access/operationCases.ts";
 import { createDevice, createEnrollmentRequest, createOwner, createPolicyInput } from "../support/factories.ts";
@@ -35,13 +36,9 @@ const SAMPLE_BODIES = {
 };
 
 const server = useTestServer();
-let owner;
-
-beforeAll(async () => {
-  owner = await createOwner(server);
-});
 
 async function arrangeRequest(route) {
+  const owner = await createOwner(server);
   const device = await createDevice(owner);
   const request = (await operationCases[route.operationId]?.({ owner, device })) ?? {
     body: SAMPLE_BODIES[route.operationId],
@@ -92,7 +89,7 @@ test.each(routes.filter(({ query }) => query))("$operationId rejects a malformed
 
 test.each(routes.filter(({ query }) => query?.shape.cursor))("$operationId rejects a forged cursor", async (route) => {
   const { request, caller } = await arrangeRequest(route);
-  const sortKey = fc.constantFrom(null, {}, [], 1e308, 0.5, "a\0b", ["a\0b", owner.id], ["a", "b"], [[[]]]);
+  const sortKey = fc.constantFrom(null, {}, [], 1e308, 0.5, "a\0b", ["a\0b", randomUUID()], ["a", 7], [[[]]]);
 
   await checkRejections(sortKey, (key) => {
     const cursor = Buffer.from(JSON.stringify(key)).toString("base64url");

@@ -51,6 +51,21 @@ describe("delivery", () => {
     expect(await listDeliveredVersions()).toEqual([3]);
   });
 
+  test("does not send the previous policy when an assignment overtakes a check-in", async () => {
+    const staleRow = await server.database
+      .selectFrom("devices")
+      .selectAll()
+      .where("id", "=", device.id)
+      .executeTakeFirst();
+    await owner.patch(`/devices/${device.id}`, { policyId: (await createPolicy(owner)).id }).expect(200);
+    await device.report((await device.checkIn()).commands[0], "succeeded");
+    const report = { ...device.state, isCharging: false, appliedPolicyId: null };
+
+    const { commands } = await server.context.fleetOperations.checkIn({ device: staleRow, report });
+
+    expect(commands).toEqual([]);
+  });
+
   test("sends nothing to a device that is waiting for a wipe", async () => {
     await sendCommand(owner, device, "wipe");
 

@@ -1,7 +1,7 @@
 import { deliverCommands } from "../commands/delivery.ts";
 import type { AgentCommand } from "../commands/schemas.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
-import type { DeviceRow } from "../devices/queries.ts";
+import { lockDevice, type DeviceRow } from "../devices/queries.ts";
 import { restoreSupersededDevice } from "../enrollment/supersession.ts";
 import { Problem } from "../http/problem.ts";
 import { findViolations, isPolicyApplied } from "../policies/compliance.ts";
@@ -40,7 +40,11 @@ async function addPolicyIfDue(
     !isPolicyApplied(policy, state) &&
     !commands.some(({ type }) => type === "applyPolicy" || type === "wipe");
   if (!needsPolicy || !(await isPolicyRetryDue(scope, policy, device.id))) return commands;
-  await runTransaction(scope, (transaction) => queuePolicy(transaction, policy, null, [device.id]));
+  await runTransaction(scope, async (transaction) => {
+    // An administrator may have assigned another policy since the request began, and its command must stay.
+    const { policyId } = await lockDevice(transaction, device.orgId, device.id);
+    if (policyId === policy.id) await queuePolicy(transaction, policy, null, [device.id]);
+  });
   return (await deliverCommands(scope, [device.id])).get(device.id) ?? [];
 }
 

@@ -13,7 +13,7 @@ export async function openCatalog(page: Page): Promise<void> {
 export async function openDeviceApps(page: Page, deviceName: string): Promise<void> {
   await openDevice(page, deviceName);
   await getButton(page, "Apps").click();
-  await expect(page.getByRole("heading", { name: "Apps" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Apps", exact: true })).toBeVisible();
 }
 
 /** Presses `control`, which opens the document picker, and chooses a file with `content`. */

@@ -5,7 +5,7 @@ import { AppText } from "../../../../Components/AppText.tsx";
 import { Icon } from "../../../../Components/Icon.tsx";
 import { ProgressBar } from "../../../../Components/ProgressBar.tsx";
 import { StatusChip } from "../../../../Components/StatusChip.tsx";
-import { describeAppActivity, formatAppVersion, isAppBusy, type DeviceAppItem } from "../../../../Model/deviceApps.ts";
+import { describeAppActivity, formatAppVersion, type DeviceAppItem } from "../../../../Model/deviceApps.ts";
 import { joinDetails } from "../../../../Model/formatText.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import { AppRow } from "../AppRow.tsx";
@@ -18,7 +18,8 @@ type Props = { device: KnownDevice; item: DeviceAppItem; now: number; onOpen: ()
 export function DeviceAppRow({ device, item, now, onOpen }: Props): ReactNode {
   const { label, packageName, app, command } = item;
   const activity = command && describeAppActivity(command, app !== null, now);
-  const update = isAppBusy(item) ? null : app?.update;
+  // Progress or a failure needs the row's width. The app's sheet then offers the next step.
+  const update = command && command.state !== "succeeded" ? null : app?.update;
   const version = app && formatAppVersion(app);
   return (
     <AppRow

@@ -15,7 +15,7 @@ test("an invited address joins from its e-mail, and loses access when the owner 
   await getButton(ownerPage, "Invite").click();
   await ownerPage.getByRole("textbox", { name: "E-mail address" }).fill(` ${email.toUpperCase()} `);
   await getButton(ownerPage, "Send invite").click();
-  await expect(ownerPage.getByText(/^Expires in/)).toBeVisible();
+  await expect(ownerPage.getByText(/^Expires on/)).toBeVisible();
   expect(server.mail.getLastMail(email)).toMatchObject({
     subject: "Join Field Ops on Tetherline",
     text: expect.stringContaining(`Server address: ${server.url}`),

@@ -21,7 +21,7 @@ test("the editor's section", async ({ consolePage: page, enrollDevice }) => {
   await getButton(page, /^Add app/).click();
   await page.getByRole("searchbox", { name: "App or package name" }).fill(MISSING_APP);
   await capture(page, "app-typed");
-  await getButton(page, /^Use com/).click();
+  await getButton(page, /^Use this package name/).click();
 
   await getButton(page, /^Exit PIN/).click();
   await page.getByRole("textbox", { name: "New PIN" }).fill(EXIT_PIN);

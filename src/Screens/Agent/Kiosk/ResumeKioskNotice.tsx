@@ -22,7 +22,7 @@ export function ResumeKioskNotice(): ReactNode {
       tone="warning"
       icon="lock-open-variant-outline"
       title="Kiosk mode is paused"
-      message="Every app can be used until it is re-entered."
+      message="Every app can be used for now."
       action={{
         label: "Re-enter",
         accessibilityLabel: "Re-enter kiosk mode",

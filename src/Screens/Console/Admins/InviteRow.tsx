@@ -10,7 +10,7 @@ import { Menu, type MenuItem } from "../../../Components/Menu.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useToast } from "../../../Components/useToast.ts";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
-import { formatDate, formatTimeLeft, toEpochMs } from "../../../Model/formatTime.ts";
+import { formatDate, toEpochMs } from "../../../Model/formatTime.ts";
 
 export function InviteRow({ invite }: { invite: Invite }): ReactNode {
   const now = useNow();
@@ -57,7 +57,7 @@ export function InviteRow({ invite }: { invite: Invite }): ReactNode {
         description={
           isExpired
             ? `Expired on ${formatDate(invite.expiresAt, now)}`
-            : `Expires in ${formatTimeLeft(invite.expiresAt, now)}`
+            : `Expires on ${formatDate(invite.expiresAt, now)}`
         }
         descriptionColor={isExpired ? "warning" : undefined}
         pending={sendInvite.isPending}

@@ -75,7 +75,7 @@ describe("the owner", () => {
 
     await chooseAction(invite.email, "Send again");
 
-    expect(await screen.findByText("Expires in 7 days")).toBeOnTheScreen();
+    expect(await screen.findByText("Expires on 18 Jan")).toBeOnTheScreen();
   });
 
   test.each([

@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 14 },
   texts: { flex: 1 },
   values: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, maxWidth: "100%" },
 });

@@ -16,7 +16,7 @@ export function InviteCheckNotice(): ReactNode {
   };
   return (
     <Notice
-      tone={invites.isError ? "warning" : "neutral"}
+      tone={invites.isError ? "warning" : "primary"}
       icon="account-multiple-outline"
       title={invites.isError ? "Couldn’t check for an invite" : "Joining an existing one?"}
       message={invites.isError ? describeError(invites.error) : `Ask its owner to invite ${email}.`}

@@ -12,8 +12,7 @@ import { Notice } from "../../../Components/Notice.tsx";
 import { OptionRow } from "../../../Components/OptionSheet.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
-import { joinDetails } from "../../../Model/formatText.ts";
-import { formatTimeLeft } from "../../../Model/formatTime.ts";
+import { formatDate } from "../../../Model/formatTime.ts";
 import { SetupScreen } from "./SetupScreen.tsx";
 
 type Props = { invites: [ReceivedInvite, ...ReceivedInvite[]]; onCreateOrganization: () => void };
@@ -33,13 +32,13 @@ export function JoinOrganizationScreen({ invites, onCreateOrganization }: Props)
   const [selectedId, setSelectedId] = useState<string>();
   const selectedInvite = invites.find(({ id }) => id === selectedId) ?? invites[0];
   const describeInvite = ({ inviterEmail, expiresAt }: ReceivedInvite) =>
-    joinDetails(`From ${inviterEmail}`, `expires in ${formatTimeLeft(expiresAt, now)}`);
+    `From ${inviterEmail}\nExpires on ${formatDate(expiresAt, now)}`;
 
   return (
     <SetupScreen
       emblem={<IconTile icon="email-open-outline" size={64} />}
       title="You’re invited"
-      message={`Join as an administrator to manage the organization’s devices. ${email} can belong to one organization.`}
+      message={`Join as an administrator with ${email}. An address can belong to only one organization.`}
       footer={
         <>
           <Button

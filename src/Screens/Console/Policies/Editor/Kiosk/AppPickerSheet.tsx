@@ -50,8 +50,8 @@ export function AppPickerSheet({ addedPackageNames, onPick, onClose }: Props): R
         <ListRow
           icon="plus"
           iconColor="primary"
-          title={`Use ${typedText}`}
-          description="Not a known app. Check its spelling and letter case."
+          title="Use this package name"
+          description={`${typedText} isn’t a known app. Check its spelling and letter case.`}
           {...getRowProps(typedText)}
         />
       )}

@@ -59,7 +59,7 @@ test("an unknown package can be typed, and the saved PIN is kept", async () => {
   const app = await openEditor(MULTI_APP_KIOSK, "Multi-app");
   await pressButton("Add app");
   await userEvent.paste(screen.getByRole("searchbox", { name: "App or package name" }), " com.fieldops.stock ");
-  await pressButton(/^Use com.fieldops.stock/);
+  await pressButton(/^Use this package name/);
 
   expect(await saveDraft(app)).toMatchObject({
     kioskPackages: [...MULTI_APP_KIOSK.kioskPackages, "com.fieldops.stock"],

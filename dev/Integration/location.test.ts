@@ -1,11 +1,12 @@
 import assert from "node:assert/strict";
-import { describe, test } from "node:test";
-import { CONFIRMATION_INTERVAL_MS, MAX_CONFIRMATION_FIX_COUNT } from "../../src/Agent/Location/locationTracking.ts";
+import { describe, mock, test } from "node:test";
+import { MAX_INCONCLUSIVE_FIX_COUNT } from "../../src/Agent/Location/geofenceEvaluation.ts";
+import { CONFIRMATION_INTERVAL_MS } from "../../src/Agent/Location/locationTracking.ts";
 import { readData } from "../../src/Api/client.ts";
 import { MINUTE_MS } from "../../src/Model/formatTime.ts";
 import { offsetCoordinate } from "../../src/Model/geodesy.ts";
 import { DEFAULT_POSITION, setCapability } from "../Simulator/deviceState.ts";
-import { savePolicy, startEnrolledPhone } from "./fixtures.ts";
+import { savePolicy, startEnrolledPhone, waitForState } from "./fixtures.ts";
 
 const INTERVAL_MIN = 5;
 const INSIDE = 0;
@@ -63,6 +64,17 @@ async function restartAgent(phone) {
   await phone.waitUntilIdle();
 }
 
+/** Returns a function that hands the agent a fix with the given time of measurement. */
+async function captureFixListener(phone) {
+  const onFix = mock.method(phone.services.locationProvider, "onFix", () => () => undefined);
+  await restartAgent(phone);
+  const [listener] = onFix.mock.calls[0].arguments;
+  return (distanceM, measuredAtMs) => {
+    listener({ ...offsetCoordinate(DEFAULT_POSITION, distanceM, 90), accuracyM: 10, measuredAtMs });
+    return phone.waitUntilIdle();
+  };
+}
+
 async function reconnectPhone(phone) {
   phone.store.setState({ isOnline: true });
   await phone.synchronize();
@@ -109,6 +121,34 @@ describe("reporting", () => {
     await phone.admin.api.POST("/devices/{id}/retire", getPath(phone));
     await phone.synchronize();
     assert.equal(phone.store.getState().locationIntervalMs, 0);
+  });
+
+  test("queues no fix that arrives after the retirement", async () => {
+    const phone = await startReportingPhone();
+    const [request, fix] = [Promise.withResolvers(), Promise.withResolvers()];
+    mock.method(phone.services.locationProvider, "getCurrentFix", () => {
+      request.resolve();
+      return fix.promise;
+    });
+    await phone.admin.sendCommand(phone.deviceId, { type: "locate", payload: {} });
+    await phone.getAgent().synchronize();
+    await request.promise;
+    await phone.admin.api.POST("/devices/{id}/retire", getPath(phone));
+    await phone.getAgent().synchronize();
+    await waitForState(phone.getAgent().store, ({ enrollment }) => enrollment === null);
+
+    fix.resolve({ ...DEFAULT_POSITION, accuracyM: 10, measuredAtMs: phone.clock.now() });
+    await phone.synchronize();
+
+    assert.equal(await phone.services.storage.getItem("agent.features.locationPoints"), null);
+  });
+
+  test("asks for a fix at a check-in when Android has stopped delivering updates", async () => {
+    const phone = await startReportingPhone();
+    await phone.services.locationProvider.stopUpdates();
+    phone.clock.advance(3 * INTERVAL_MIN * MINUTE_MS);
+    await phone.synchronize();
+    assert.equal((await listPoints(phone)).length, 2);
   });
 
   test("keeps the points of an offline phone across a restart", async () => {
@@ -173,6 +213,33 @@ describe("a geofence that locks on exit", () => {
     assert.deepEqual(await listCrossingActions(phone), ["geofence.locked"]);
   });
 
+  test("does not count a cached outlier that Android delivers twice", async () => {
+    const phone = await startPhoneInGeofence("lock");
+    const deliverFix = await captureFixListener(phone);
+    const measuredAtMs = phone.clock.now() + MINUTE_MS;
+    for (let deliveryCount = 0; deliveryCount < 2; deliveryCount++) {
+      phone.clock.advance(MINUTE_MS);
+      await deliverFix(OUTSIDE, measuredAtMs);
+    }
+    assert.equal(phone.store.getState().isLocked, false);
+  });
+
+  test("locks for delayed fixes that arrive together", async () => {
+    const phone = await startPhoneInGeofence("lock");
+    const deliverFix = await captureFixListener(phone);
+    phone.clock.advance(9 * MINUTE_MS);
+    for (const ageMin of [5, 0]) await deliverFix(OUTSIDE, phone.clock.now() - ageMin * MINUTE_MS);
+    assert.equal(phone.store.getState().isLocked, true);
+  });
+
+  test("asks for the confirming fix early after a long time indoors", async () => {
+    const phone = await startPhoneInGeofence("lock");
+    await deliverFixes(phone, [OUTSIDE]);
+    await deliverFixes(phone, Array(MAX_INCONCLUSIVE_FIX_COUNT).fill(INSIDE), 900);
+    await deliverFixes(phone, [OUTSIDE]);
+    assert.equal(phone.store.getState().locationIntervalMs, CONFIRMATION_INTERVAL_MS);
+  });
+
   test("does not take a moved geofence for an exit", async () => {
     const phone = await startPhoneInGeofence("lock");
     const { geofence } = phone;
@@ -193,7 +260,7 @@ describe("a geofence that locks on exit", () => {
     const phone = await startPhoneInGeofence("lock");
     await deliverFixes(phone, [OUTSIDE]);
     assert.equal(phone.store.getState().locationIntervalMs, CONFIRMATION_INTERVAL_MS);
-    await deliverFixes(phone, Array(MAX_CONFIRMATION_FIX_COUNT).fill(OUTSIDE), 900);
+    await deliverFixes(phone, Array(MAX_INCONCLUSIVE_FIX_COUNT).fill(OUTSIDE), 900);
     assert.equal(phone.store.getState().locationIntervalMs, INTERVAL_MIN * MINUTE_MS);
   });
 });
@@ -245,6 +312,14 @@ describe("an alternate policy", () => {
     await phone.admin.api.DELETE("/geofences/{id}", { params: { path: phone.geofence } });
     await phone.synchronize();
     assert.equal(isCameraAllowed(phone), true);
+  });
+
+  test("raises an alert on a device that lacks the capability for one of its rules", async () => {
+    const phone = await startPhoneInGeofence("altPolicy");
+    setCapability(phone.store, "deviceOwner", false);
+    await phone.waitUntilIdle();
+    await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
+    assert.equal((await getStatus(phone)).latestAlert?.outcome, "policyFailed");
   });
 
   test("is tried again after Android refused it", async () => {

@@ -1,12 +1,12 @@
 import type { Clock } from "../../src/Services/Clock.ts";
 import { DeviceError } from "../../src/Services/DeviceError.ts";
-import type { LocationFix, LocationProvider } from "../../src/Services/LocationProvider.ts";
+import type { LocationProvider, MeasuredFix } from "../../src/Services/LocationProvider.ts";
 import { listCapabilities, type DeviceStore } from "./deviceState.ts";
 import { admitPlatformCall } from "./platformCall.ts";
 
 /** Like Android, it delivers a fix when updates start, and none without the permission or a signal. */
 export function createSimulatedLocationProvider(store: DeviceStore, clock: Clock): LocationProvider {
-  const listeners = new Set<(fix: LocationFix) => void>();
+  const listeners = new Set<(fix: MeasuredFix) => void>();
   let cancelNextFix: (() => void) | undefined;
 
   function deliverFixes(intervalMs: number): void {
@@ -16,7 +16,7 @@ export function createSimulatedLocationProvider(store: DeviceStore, clock: Clock
     cancelNextFix = clock.schedule(intervalMs, () => deliverFixes(intervalMs));
     const state = store.getState();
     if (!state.position || !listCapabilities(state).includes("location")) return;
-    for (const listener of listeners) listener(state.position);
+    for (const listener of listeners) listener({ ...state.position, measuredAtMs: clock.now() });
   }
 
   return {
@@ -40,7 +40,7 @@ export function createSimulatedLocationProvider(store: DeviceStore, clock: Clock
       await admitPlatformCall(store, "getCurrentFix", "location");
       const { position } = store.getState();
       if (!position) throw new DeviceError("location_unavailable", "The device has no signal.");
-      return position;
+      return { ...position, measuredAtMs: clock.now() };
     },
   };
 }

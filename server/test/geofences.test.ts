@@ -147,6 +147,13 @@ describe("an active alternate policy", () => {
   });
 });
 
+test("a retired device no longer shows its alternate policy", async () => {
+  const { geofence, device } = await createAlternateSetup();
+  await device.checkIn({ activeGeofenceId: geofence.id });
+  await owner.post(`/devices/${device.id}/retire`).expect(200);
+  expect((await getStatus(device)).alternatePolicy).toBeNull();
+});
+
 describe("crossings", () => {
   let device;
 

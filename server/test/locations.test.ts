@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { beforeEach, describe, expect, test } from "vitest";
 import { openEventStream } from "./support/eventStream.ts";
-import { createDevice, createOwner, requestCommand, sendCommand } from "./support/factories.ts";
+import { createDevice, createOwner, requestCommand, sendCommand, updatePolicy } from "./support/factories.ts";
 import {
   createLocationReport,
   createPoint,
@@ -77,6 +77,12 @@ describe("the fleet's locations", () => {
     expect(await listLocations()).toEqual([]);
   });
 
+  test("leave out a device whose policy has reporting turned off", async () => {
+    await sendLocationReport(device, { points: [createPoint(server)] });
+    await updatePolicy(owner, { locationIntervalMin: 0 }, device.policy.id);
+    expect(await listLocations()).toEqual([]);
+  });
+
   test("continue on the next page", async () => {
     const devices = [device, await createReportingDevice(owner)];
     for (const each of devices) await sendLocationReport(each, { points: [createPoint(server)] });
@@ -91,6 +97,12 @@ describe("history", () => {
     const points = [8, 6, 1].map((dayCount) => createOldPoint(dayCount * millisecondsInDay, { lat: dayCount }));
     await sendLocationReport(device, { points });
     expect((await listHistory()).map(({ lat }) => lat)).toEqual([1, 6]);
+  });
+
+  test("is empty for a retired device", async () => {
+    await sendLocationReport(device, { points: [createPoint(server)] });
+    await owner.post(`/devices/${device.id}/retire`).expect(200);
+    expect(await listHistory()).toEqual([]);
   });
 
   test("pages through points that have the same time", async () => {

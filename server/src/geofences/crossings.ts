@@ -50,11 +50,13 @@ export async function recordCrossings(transaction: Scope, device: DeviceRow, cro
 export async function getGeofenceStatus(scope: Scope, orgId: string, deviceId: string): Promise<GeofenceStatus> {
   const { database } = scope;
   const device = await getDevice(scope, orgId, deviceId);
+  // A device that is retired or wiped never reports that it has lifted the policy.
+  const activeGeofenceId = device.managementState === "enrolled" ? device.activeGeofenceId : null;
   const alternatePolicy = await database
     .selectFrom("geofences")
     .innerJoin("policies", "policies.id", "geofences.altPolicyId")
     .select(["policies.id as policyId", "policies.name as policyName", "geofences.name as geofenceName", "trigger"])
-    .where("geofences.id", "=", device.activeGeofenceId)
+    .where("geofences.id", "=", activeGeofenceId)
     .where("geofences.orgId", "=", orgId)
     .executeTakeFirst();
   const latestAlert = await database

@@ -10,7 +10,7 @@ const HISTORY_HOURS = 7 * 24;
 
 const pointSortKeySchema = z.tuple([z.iso.datetime(), z.int()]);
 
-/** The managed devices that have a point, each with its latest one. */
+/** The managed devices whose policy has reporting on and that have a point, each with its latest one. */
 export async function listDeviceLocations(
   { database, now }: Scope,
   orgId: string,
@@ -32,7 +32,10 @@ export async function listDeviceLocations(
     .selectAll("latest")
     .select(["id", "name", "formFactor", buildStatusExpression(now).as("status"), compliantExpression.as("compliant")])
     .where("orgId", "=", orgId)
-    .where(isManagedExpression);
+    .where(isManagedExpression)
+    .where("policyId", "in", ({ selectFrom }) =>
+      selectFrom("policies").select("id").where("orgId", "=", orgId).where("locationIntervalMin", ">", 0),
+    );
   if (cursor) selection = selection.where("id", ">", decodeCursor(cursor, z.uuid()));
   const rows = await selection
     .orderBy("id")

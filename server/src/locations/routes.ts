@@ -20,7 +20,7 @@ const getDeviceLocations = defineRoute({
   method: "get",
   path: "/locations",
   operationId: "listDeviceLocations",
-  summary: "Lists the managed devices that have reported a location, each with its latest point",
+  summary: "Lists the managed devices that report their location, each with its latest point",
   access: "admin",
   query: locationPageQuerySchema,
   result: createPageSchema(deviceLocationSchema),
@@ -31,13 +31,15 @@ const getLocationHistory = defineRoute({
   method: "get",
   path: "/devices/:id/locations",
   operationId: "listLocationHistory",
-  summary: "Lists a device's points of the last 7 days, newest first",
+  summary: "Lists a device's points of the last 7 days, newest first; none for a retired device",
   access: "admin",
   params: idParamsSchema,
   query: locationPageQuerySchema,
   result: createPageSchema(locationPointSchema),
   async handle({ scope, admin, params, query }) {
     const device = await getDevice(scope, admin.orgId, params.id);
+    // A retired device is back in its user's hands. A wiped one may be lost, so its history stays.
+    if (device.managementState === "retired") return { items: [], nextCursor: null };
     return listLocationHistory(scope, device.id, query);
   },
 });

@@ -2,7 +2,13 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import { offsetCoordinate } from "../../Model/geodesy.ts";
-import { advancePresence, classifyFix, findCrossingDirection, UNKNOWN_PRESENCE } from "./geofenceEvaluation.ts";
+import {
+  advancePresence,
+  classifyFix,
+  findCrossingDirection,
+  MAX_INCONCLUSIVE_FIX_COUNT,
+  UNKNOWN_PRESENCE,
+} from "./geofenceEvaluation.ts";
 
 const CIRCLE = { lat: 52.09, lng: 5.12, radiusM: 50 };
 
@@ -33,6 +39,11 @@ test("a device that stays outside crosses once", () => {
 
 test("isolated outliers never cross", () => {
   assert.deepEqual(listCrossings([INSIDE, INSIDE, OUTSIDE, INSIDE, OUTSIDE, INSIDE]), []);
+});
+
+test("two outliers with a long run of inaccurate fixes between them do not cross", () => {
+  const indoorFixes = Array(MAX_INCONCLUSIVE_FIX_COUNT).fill(createFix(0, 80));
+  assert.deepEqual(listCrossings([INSIDE, INSIDE, OUTSIDE, ...indoorFixes, OUTSIDE]), []);
 });
 
 test("an inaccurate fix between two precise ones does not delay the crossing", () => {

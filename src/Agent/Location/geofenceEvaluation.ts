@@ -9,9 +9,17 @@ export type Presence = {
   side: Side | null;
   /** The side of the latest conclusive fix, while it differs from `side`. */
   unconfirmedSide: Side | null;
+  /** The inconclusive fixes since the latest conclusive one, up to `MAX_INCONCLUSIVE_FIX_COUNT`. */
+  inconclusiveFixCount: number;
 };
 
-export const UNKNOWN_PRESENCE: Presence = { side: null, unconfirmedSide: null };
+/**
+ * After this many an unconfirmed side is dropped. Indoors few fixes are conclusive, so two outliers that are hours
+ * apart would otherwise confirm each other, and asking for more fixes would drain the battery.
+ */
+export const MAX_INCONCLUSIVE_FIX_COUNT = 6;
+
+export const UNKNOWN_PRESENCE: Presence = { side: null, unconfirmedSide: null, inconclusiveFixCount: 0 };
 
 /**
  * Returns null for a fix that is too inaccurate to tell. The band between the two conditions also keeps a device that
@@ -26,9 +34,15 @@ export function classifyFix(circle: GeoCircle, fix: LocationFix): Side | null {
 /** A side counts once two conclusive fixes in a row show it, so a single outlier changes nothing. */
 export function advancePresence(presence: Presence, circle: GeoCircle, fix: LocationFix): Presence {
   const observedSide = classifyFix(circle, fix);
-  if (observedSide === null) return presence;
+  if (observedSide === null) {
+    const inconclusiveFixCount = Math.min(presence.inconclusiveFixCount + 1, MAX_INCONCLUSIVE_FIX_COUNT);
+    const unconfirmedSide = inconclusiveFixCount < MAX_INCONCLUSIVE_FIX_COUNT ? presence.unconfirmedSide : null;
+    return { side: presence.side, unconfirmedSide, inconclusiveFixCount };
+  }
   const isConfirmed = observedSide === presence.side || observedSide === presence.unconfirmedSide;
-  return isConfirmed ? { side: observedSide, unconfirmedSide: null } : { ...presence, unconfirmedSide: observedSide };
+  return isConfirmed
+    ? { side: observedSide, unconfirmedSide: null, inconclusiveFixCount: 0 }
+    : { side: presence.side, unconfirmedSide: observedSide, inconclusiveFixCount: 0 };
 }
 
 /** Learning the side for the first time is not a crossing. */
@@ -37,6 +51,6 @@ export function findCrossingDirection(before: Presence, after: Presence): "enter
   return after.side === "inside" ? "enter" : "exit";
 }
 
-export function isPresenceSettled({ side, unconfirmedSide }: Presence): boolean {
-  return side !== null && unconfirmedSide === null;
+export function isAwaitingFix({ side, unconfirmedSide, inconclusiveFixCount }: Presence): boolean {
+  return (side === null || unconfirmedSide !== null) && inconclusiveFixCount < MAX_INCONCLUSIVE_FIX_COUNT;
 }

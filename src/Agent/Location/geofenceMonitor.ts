@@ -1,11 +1,12 @@
 import type { AgentPolicy, Schemas } from "../../Api/types.ts";
+import { listDeviceShortfalls } from "../../Model/policyRequirements.ts";
 import type { LocationFix } from "../../Services/LocationProvider.ts";
 import type { FeatureContext } from "../AgentFeature.ts";
 import { logFailure } from "../errors.ts";
 import {
   advancePresence,
   findCrossingDirection,
-  isPresenceSettled,
+  isAwaitingFix,
   UNKNOWN_PRESENCE,
   type Presence,
 } from "./geofenceEvaluation.ts";
@@ -93,6 +94,15 @@ export function createGeofenceMonitor(
     if (JSON.stringify(duePolicy) !== JSON.stringify(alternatePolicy)) await context.setAlternatePolicy(duePolicy);
   }
 
+  /** Enforcement skips a rule whose capability is missing, and the assigned policy's compliance would not show it. */
+  function canEnforceAlternate(): boolean {
+    const { alternatePolicy, capabilities } = agentStore.getState();
+    // Remote control is not among the rules that an alternate sets.
+    return (
+      !alternatePolicy || listDeviceShortfalls({ ...alternatePolicy, remoteControl: false }, capabilities).length === 0
+    );
+  }
+
   async function respondToCrossing(
     response: DetectedCrossing["response"],
     isPolicyEnforced: boolean,
@@ -100,7 +110,8 @@ export function createGeofenceMonitor(
     if (response === "alert") return "alerted";
     if (response === "lock") return (await didSucceed(services.deviceControl.lock())) ? "locked" : "lockFailed";
     if (!isPolicyEnforced) return "policyFailed";
-    return response === "altPolicy" ? "policyApplied" : "policyLifted";
+    if (response === "liftPolicy") return "policyLifted";
+    return canEnforceAlternate() ? "policyApplied" : "policyFailed";
   }
 
   async function reconcileState(): Promise<void> {
@@ -138,7 +149,7 @@ export function createGeofenceMonitor(
   return {
     evaluateFix,
     reconcileState,
-    needsFix: () => !listGeofences().map(getPresence).every(isPresenceSettled),
+    needsFix: () => listGeofences().map(getPresence).some(isAwaitingFix),
     getActiveGeofenceId() {
       const geofence = findEnforcingGeofence();
       const { alternatePolicy } = agentStore.getState();

@@ -2,7 +2,7 @@ import { constraints } from "../../Api/constraints.ts";
 import type { Schemas } from "../../Api/types.ts";
 import { MINUTE_MS, SECOND_MS } from "../../Model/formatTime.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
-import type { LocationFix } from "../../Services/LocationProvider.ts";
+import type { MeasuredFix } from "../../Services/LocationProvider.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import { logFailure } from "../errors.ts";
 import { createSerialExecutor } from "../serialExecutor.ts";
@@ -11,25 +11,25 @@ import { createGeofenceMonitor } from "./geofenceMonitor.ts";
 
 /** While a crossing awaits its second fix, the next one comes this soon and not after the policy's interval. */
 export const CONFIRMATION_INTERVAL_MS = 20 * SECOND_MS;
-/** Indoors no fix may be conclusive, and the short interval would drain the battery. */
-export const MAX_CONFIRMATION_FIX_COUNT = 6;
 /** Fixes that are closer in time share their error, so the second is no evidence for the first. */
 const MIN_FIX_SPACING_MS = 15 * SECOND_MS;
 /** A cold GPS start takes about 30 seconds. */
 const LOCATE_TIMEOUT_MS = 90 * SECOND_MS;
+/** Android delivers a fix somewhat after its interval, so one missed interval is normal. */
+const MAX_SILENT_INTERVAL_COUNT = 2;
 /** Two weeks at the shortest interval, and about 600 kB. */
 const MAX_QUEUED_POINT_COUNT = 4000;
 const MAX_QUEUED_CROSSING_COUNT = 1000;
+
+/** `receivedAtMs` is on the device's clock. */
+type FixTimes = { measuredAtMs: number; receivedAtMs: number };
 
 /** Reports the position at the policy's interval and on Locate, and evaluates geofences with each fix. */
 export function createLocationTracking(context: FeatureContext): AgentFeature {
   const { agentStore, runInBackground } = context;
   const { clock, cryptography, locationProvider } = context.services;
   const runSerially = createSerialExecutor();
-  const store = context.createStore<{ lastFixAt: number | null; unsettledFixCount: number }>("location", {
-    lastFixAt: null,
-    unsettledFixCount: 0,
-  });
+  const store = context.createStore<{ lastFix: FixTimes | null }>("location", { lastFix: null });
   const points = createUploadQueue<Schemas["ReportedPoint"]>(context, {
     name: "locationPoints",
     maxLength: MAX_QUEUED_POINT_COUNT,
@@ -61,8 +61,7 @@ export function createLocationTracking(context: FeatureContext): AgentFeature {
   /** A failure is retried at the next check-in. */
   async function requestUpdates(): Promise<void> {
     const policyIntervalMs = getPolicyIntervalMs();
-    const isConfirming = monitor.needsFix() && store.getState().unsettledFixCount < MAX_CONFIRMATION_FIX_COUNT;
-    const intervalMs = isConfirming ? Math.min(CONFIRMATION_INTERVAL_MS, policyIntervalMs) : policyIntervalMs;
+    const intervalMs = monitor.needsFix() ? Math.min(CONFIRMATION_INTERVAL_MS, policyIntervalMs) : policyIntervalMs;
     if (intervalMs === requestedIntervalMs) return;
     try {
       await (intervalMs > 0 ? locationProvider.startUpdates(intervalMs) : locationProvider.stopUpdates());
@@ -78,17 +77,32 @@ export function createLocationTracking(context: FeatureContext): AgentFeature {
     await requestUpdates();
   }
 
-  async function recordFix(fix: LocationFix, source: "interval" | "locate"): Promise<void> {
+  async function recordFix({ measuredAtMs, ...fix }: MeasuredFix, source: "interval" | "locate"): Promise<void> {
+    const { enrollment, isRetiring } = agentStore.getState();
+    // A fix can arrive after the retirement. If it were queued, the next organization would receive it.
+    if (!enrollment || isRetiring) return;
     const now = clock.now();
-    const { lastFixAt, unsettledFixCount } = store.getState();
+    const { lastFix } = store.getState();
+    // Android may deliver a cached fix again, or several delayed ones at once, so the time of arrival says nothing.
     // The absolute value allows for a clock that was set back.
-    const isIndependent = lastFixAt === null || Math.abs(now - lastFixAt) >= MIN_FIX_SPACING_MS;
-    if (isIndependent || source === "locate")
+    const isIndependent = !lastFix || Math.abs(measuredAtMs - lastFix.measuredAtMs) >= MIN_FIX_SPACING_MS;
+    if (isIndependent || source === "locate") {
       await points.addItem({ ...fix, id: cryptography.createUuid(), deviceTimeMs: now });
+    }
     if (!isIndependent) return;
+    await store.save({ lastFix: { measuredAtMs, receivedAtMs: now } });
     await monitor.evaluateFix(fix);
-    await store.save({ lastFixAt: now, unsettledFixCount: monitor.needsFix() ? unsettledFixCount + 1 : 0 });
     await requestUpdates();
+  }
+
+  /** After the clock is set back, expo-location drops every update until the clock passes that of the last one. */
+  async function requestOverdueFix(): Promise<void> {
+    const { lastFix } = store.getState();
+    const intervalMs = getPolicyIntervalMs();
+    if (!lastFix || intervalMs === 0) return;
+    if (Math.abs(clock.now() - lastFix.receivedAtMs) <= MAX_SILENT_INTERVAL_COUNT * intervalMs) return;
+    const fix = await locationProvider.getCurrentFix();
+    await runSerially(() => recordFix(fix, "interval"));
   }
 
   async function locateDevice(): Promise<Record<string, never>> {
@@ -114,7 +128,6 @@ export function createLocationTracking(context: FeatureContext): AgentFeature {
         }),
         agentStore.subscribe(({ appliedPolicy, capabilities }, previous) => {
           const isNewPolicy = appliedPolicy !== previous.appliedPolicy;
-          if (isNewPolicy) store.setState({ unsettledFixCount: 0 });
           if (isNewPolicy || capabilities.join() !== previous.capabilities.join()) {
             runInBackground(() => runSerially(reconcileState));
           }
@@ -125,6 +138,7 @@ export function createLocationTracking(context: FeatureContext): AgentFeature {
     async onSync() {
       await runSerially(reconcileState);
       await Promise.all([points.flushItems(), crossings.flushItems()]);
+      await requestOverdueFix().catch(logFailure);
     },
     async onUnenroll() {
       await runSerially(() => locationProvider.stopUpdates());

@@ -2,13 +2,14 @@ import assert from "node:assert/strict";
 import { mock, test } from "node:test";
 import { createAndroidLocationProvider, LOCATION_TASK_NAME } from "./androidLocationProvider.ts";
 
-const createLocation = (latitude, accuracy = 8) => ({ coords: { latitude, longitude: 5.12, accuracy }, timestamp: 0 });
+const createLocation = (latitude, accuracy = 8) => ({ coords: { latitude, longitude: 5.12, accuracy }, timestamp: 7 });
 
 function createProvider(overrides = {}) {
   const module = {
     Accuracy: { High: 4 },
     getBackgroundPermissionsAsync: async () => ({ granted: true }),
     getCurrentPositionAsync: async () => createLocation(52),
+    hasServicesEnabledAsync: async () => true,
     hasStartedLocationUpdatesAsync: async () => false,
     startLocationUpdatesAsync: mock.fn(async () => undefined),
     stopLocationUpdatesAsync: mock.fn(async () => undefined),
@@ -24,6 +25,11 @@ test("requests updates at the interval, also for a device that does not move", a
   assert.deepEqual(module.startLocationUpdatesAsync.mock.calls[0].arguments, [LOCATION_TASK_NAME, expectedOptions]);
 });
 
+test("refuses to start updates while the Location setting is off", async () => {
+  const { provider } = createProvider({ hasServicesEnabledAsync: async () => false });
+  await assert.rejects(provider.startUpdates(300_000), { code: "location_unavailable" });
+});
+
 test("does not stop a task that was never started", async () => {
   const { module, provider } = createProvider();
   await provider.stopUpdates();
@@ -35,7 +41,7 @@ test("delivers the latest fix of a batch", () => {
   const fixes = [];
   provider.onFix((fix) => fixes.push(fix));
   provider.deliverLocations({ locations: [createLocation(51), createLocation(52)] });
-  assert.deepEqual(fixes, [{ lat: 52, lng: 5.12, accuracyM: 8 }]);
+  assert.deepEqual(fixes, [{ lat: 52, lng: 5.12, accuracyM: 8, measuredAtMs: 7 }]);
 });
 
 test("does not take a missing accuracy for a perfect one", async () => {

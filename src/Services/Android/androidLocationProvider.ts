@@ -1,6 +1,6 @@
 import type * as Location from "expo-location";
 import { DeviceError } from "../DeviceError.ts";
-import type { LocationFix, LocationProvider } from "../LocationProvider.ts";
+import type { LocationProvider, MeasuredFix } from "../LocationProvider.ts";
 
 export const LOCATION_TASK_NAME = "tetherline-location";
 
@@ -12,6 +12,7 @@ export type LocationModule = Pick<
   | "Accuracy"
   | "getBackgroundPermissionsAsync"
   | "getCurrentPositionAsync"
+  | "hasServicesEnabledAsync"
   | "hasStartedLocationUpdatesAsync"
   | "startLocationUpdatesAsync"
   | "stopLocationUpdatesAsync"
@@ -24,22 +25,28 @@ export type AndroidLocationProvider = LocationProvider & {
   deliverLocations(data: LocationTaskData): void;
 };
 
-function toFix({ coords }: Location.LocationObject): LocationFix {
+function toFix({ coords, timestamp }: Location.LocationObject): MeasuredFix {
   // Android reports 0 when a fix has no accuracy.
-  return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy || UNKNOWN_ACCURACY_M };
+  const accuracyM = coords.accuracy || UNKNOWN_ACCURACY_M;
+  return { lat: coords.latitude, lng: coords.longitude, accuracyM, measuredAtMs: timestamp };
 }
 
 export function createAndroidLocationProvider(location: LocationModule): AndroidLocationProvider {
-  const listeners = new Set<(fix: LocationFix) => void>();
+  const listeners = new Set<(fix: MeasuredFix) => void>();
 
   return {
-    // No `foregroundService` option: the agent has its own, and expo-location refuses to start one in the background.
-    startUpdates: (intervalMs) =>
-      location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+    async startUpdates(intervalMs) {
+      // expo-location would resolve without requesting updates, and not request them when the setting is turned on.
+      if (!(await location.hasServicesEnabledAsync())) {
+        throw new DeviceError("location_unavailable", "No location provider is enabled.");
+      }
+      // No `foregroundService` option: the agent has its own, and expo-location refuses to start one in the background.
+      await location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
         accuracy: location.Accuracy.High,
         timeInterval: intervalMs,
         distanceInterval: 0,
-      }),
+      });
+    },
     async stopUpdates() {
       if (await location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
         await location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);

@@ -1,11 +1,14 @@
 import { readData } from "../Api/client.ts";
+import type { Page } from "../Api/pagination.ts";
 import type { AuditEntry } from "../Api/types.ts";
+import { MINUTE_MS } from "../Model/formatTime.ts";
 import type { AgentServices } from "../Services/AgentServices.ts";
 import type { AgentFeature } from "./AgentFeature.ts";
 import type { AgentState } from "./agentState.ts";
 import { enrollDevice, enrollFromProvisioning, type EnrollmentTarget } from "./enrollment.ts";
 import { convertToError } from "./errors.ts";
 import { createFeatures, type AgentFeatures } from "./features.ts";
+import { TRANSFER_TIMEOUT_MS } from "./Files/commandFile.ts";
 import { updateNotices } from "./notices.ts";
 import type { ReadonlyStore } from "./persistedStore.ts";
 import { createPolicyEnforcement } from "./Policies/policyEnforcement.ts";
@@ -14,10 +17,8 @@ import { createRuntime } from "./runtime.ts";
 import { createSerialExecutor } from "./serialExecutor.ts";
 import { openSession, type Session } from "./session.ts";
 
-/** Covers a 60-minute transfer, and bounds the wake lock when a platform call hangs. Each poll starts a new wait. */
-export const DEFAULT_IDLE_TIMEOUT_MS = 62 * 60_000;
-
-export type AuditPage = { items: AuditEntry[]; nextCursor: string | null };
+/** Covers the longest transfer, and bounds the wake lock when a platform call hangs. Each poll starts a new wait. */
+export const DEFAULT_IDLE_TIMEOUT_MS = TRANSFER_TIMEOUT_MS + 2 * MINUTE_MS;
 
 export type Agent = {
   store: ReadonlyStore<AgentState>;
@@ -38,7 +39,7 @@ export type Agent = {
   dismissRetirementNotice(): Promise<void>;
   stopRinging(): Promise<void>;
   /** Returns a page of the actions taken on this device, newest first. */
-  listAudit(query?: { cursor?: string; limit?: number }): Promise<AuditPage>;
+  listAudit(query?: { cursor?: string; limit?: number }): Promise<Page<AuditEntry>>;
 };
 
 export function createAgent(services: AgentServices): Agent {

@@ -1,13 +1,9 @@
-import { ApiError, hasProblemCode, NetworkError } from "../Api/errors.ts";
+import { ApiError, hasProblemCode, isRequestError } from "../Api/errors.ts";
 import type { Schemas } from "../Api/types.ts";
 import { DeviceError } from "../Services/DeviceError.ts";
 
 export function convertToError(thrown: unknown): Error {
   return thrown instanceof Error ? thrown : new Error(String(thrown));
-}
-
-export function isRequestError(error: unknown): error is ApiError | NetworkError {
-  return error instanceof ApiError || error instanceof NetworkError;
 }
 
 /** Whether the server refused the request's content, so that sending it again can never succeed. */

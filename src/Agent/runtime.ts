@@ -1,11 +1,11 @@
 import { createApiClient } from "../Api/client.ts";
-import { hasProblemCode } from "../Api/errors.ts";
+import { hasProblemCode, isRequestError } from "../Api/errors.ts";
 import type { AgentServices } from "../Services/AgentServices.ts";
 import type { AgentCredential } from "../Services/PushChannel.ts";
 import type { FeatureContext } from "./AgentFeature.ts";
 import { INITIAL_AGENT_STATE, selectStoredState, type AgentState } from "./agentState.ts";
 import { selectStoredJournal, type JournalState } from "./Commands/journal.ts";
-import { isRequestError, logFailure } from "./errors.ts";
+import { logFailure } from "./errors.ts";
 import { createPersistedStore, type PersistedStore } from "./persistedStore.ts";
 import { createSyncLoop, type SyncLoop } from "./syncLoop.ts";
 import { createTaskTracker, type TaskTracker } from "./taskTracker.ts";

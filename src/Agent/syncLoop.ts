@@ -1,9 +1,10 @@
 import { computeBackoffDelay, type Backoff } from "../Model/backoff.ts";
+import { MINUTE_MS, SECOND_MS } from "../Model/formatTime.ts";
 import type { Clock } from "../Services/Clock.ts";
 import type { TaskTracker } from "./taskTracker.ts";
 
 /** A reconnect also starts a pass, so long delays only matter while the server itself is failing. */
-const RETRY_BACKOFF: Backoff = { firstDelayMs: 2_000, maxDelayMs: 5 * 60_000 };
+const RETRY_BACKOFF: Backoff = { firstDelayMs: 2 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
 
 export type SyncLoop = {
   /** Resolves when a pass that started after this call has ended. Calls during a pass share the next one. */

@@ -7,10 +7,11 @@ import {
 } from "@tanstack/react-query";
 import { ACCOUNT_KEY } from "./account.ts";
 import { readData } from "./client.ts";
-import { invalidateTopic, type TopicKey } from "./invalidation.ts";
+import type { TopicKey } from "./invalidation.ts";
 import { fetchAllPages } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
 import { useApi, useSession } from "./useApi.ts";
+import { useTopicMutation } from "./useTopicMutation.ts";
 
 export type Admin = Schemas["Admin"];
 export type Invite = Schemas["Invite"];
@@ -38,31 +39,19 @@ export function useInvites(): UseQueryResult<Invite[]> {
 export function useSendInvite(): UseMutationResult<Invite, Error, string> {
   const api = useApi();
   const { serverUrl } = useSession();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (email) => readData(api.POST("/invites", { body: { email, serverUrl } })),
-    onSuccess: () => invalidateTopic(queryClient, "admins"),
-  });
+  return useTopicMutation(["admins"], (email) => readData(api.POST("/invites", { body: { email, serverUrl } })));
 }
 
 /** Takes the invite's ID. */
 export function useRevokeInvite(): UseMutationResult<unknown, Error, string> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (id) => api.DELETE("/invites/{id}", { params: { path: { id } } }),
-    onSuccess: () => invalidateTopic(queryClient, "admins"),
-  });
+  return useTopicMutation(["admins"], (id) => api.DELETE("/invites/{id}", { params: { path: { id } } }));
 }
 
 /** Takes the administrator's ID. */
 export function useRemoveAdmin(): UseMutationResult<unknown, Error, string> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (id) => api.DELETE("/admins/{id}", { params: { path: { id } } }),
-    onSuccess: () => invalidateTopic(queryClient, "admins"),
-  });
+  return useTopicMutation(["admins"], (id) => api.DELETE("/admins/{id}", { params: { path: { id } } }));
 }
 
 /** The invites that the signed-in user can accept, newest first. */

@@ -1,16 +1,15 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
-  useMutation,
-  useQueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import { invalidateTopic, type TopicKey } from "./invalidation.ts";
+import type { TopicKey } from "./invalidation.ts";
 import { cursorPaging, flattenPages } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
 import { useApi } from "./useApi.ts";
+import { useTopicMutation } from "./useTopicMutation.ts";
 
 export type CatalogApp = Schemas["CatalogApp"];
 
@@ -31,20 +30,13 @@ export function useCatalog(search: string | undefined): UseInfiniteQueryResult<C
   });
 }
 
-function useCatalogMutation<Result, Input>(
-  mutationFn: (input: Input) => Promise<Result>,
-): UseMutationResult<Result, Error, Input> {
-  const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSuccess: () => invalidateTopic(queryClient, "catalog") });
-}
-
 export type CatalogChange =
   { id?: undefined; input: Schemas["CatalogAppInput"] } | { id: string; update: Schemas["CatalogAppUpdate"] };
 
 /** Adds an app, or with `id` changes one. */
 export function useSaveCatalogApp(): UseMutationResult<CatalogApp, Error, CatalogChange> {
   const api = useApi();
-  return useCatalogMutation((change: CatalogChange) =>
+  return useTopicMutation(["catalog"], (change: CatalogChange) =>
     change.id === undefined
       ? readData(api.POST("/catalog-apps", { body: change.input }))
       : readData(api.PATCH("/catalog-apps/{id}", { params: { path: { id: change.id } }, body: change.update })),
@@ -54,5 +46,5 @@ export function useSaveCatalogApp(): UseMutationResult<CatalogApp, Error, Catalo
 /** Takes the app's ID. */
 export function useRemoveCatalogApp(): UseMutationResult<unknown, Error, string> {
   const api = useApi();
-  return useCatalogMutation((id: string) => api.DELETE("/catalog-apps/{id}", { params: { path: { id } } }));
+  return useTopicMutation(["catalog"], (id: string) => api.DELETE("/catalog-apps/{id}", { params: { path: { id } } }));
 }

@@ -1,11 +1,12 @@
 import createClient, { type Client } from "openapi-fetch";
+import { SECOND_MS } from "../Model/formatTime.ts";
 import type { Clock } from "../Services/Clock.ts";
-import type { Network } from "../Services/Network.ts";
-import { createResponseError, NetworkError } from "./errors.ts";
+import type { Network, TextResponse } from "../Services/Network.ts";
+import { assertJsonResponse, NetworkError } from "./errors.ts";
 import type { paths } from "./schema.ts";
 
 /** Long enough for a slow mobile connection. The platform's `fetch` has no timeout of its own. */
-const DEFAULT_TIMEOUT_MS = 20_000;
+export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 
 export type ApiClient = Client<paths>;
 
@@ -17,11 +18,9 @@ export type ApiClientOptions = {
   services: { clock: Clock; network: Network };
 };
 
-type ReceivedResponse = { status: number; contentType: string | null; body: string };
-
 /** The timeout covers the body too, since a connection can stall after the headers. */
-async function sendRequest(request: Request, options: ApiClientOptions): Promise<ReceivedResponse> {
-  const { services, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+async function sendRequest(request: Request, options: ApiClientOptions): Promise<TextResponse> {
+  const { services, timeoutMs = REQUEST_TIMEOUT_MS } = options;
   const controller = new AbortController();
   const cancelTimeout = services.clock.schedule(timeoutMs, () => controller.abort());
   try {
@@ -40,19 +39,16 @@ async function sendRequest(request: Request, options: ApiClientOptions): Promise
   }
 }
 
-/** A client for the JSON operations. Its calls reject with `ApiError` or `NetworkError`. */
+/** A client for the JSON operations. Its calls reject with `ApiError` or `NetworkError` and take no `signal`. */
 export function createApiClient(options: ApiClientOptions): ApiClient {
   return createClient<paths>({
     baseUrl: options.serverUrl,
     headers: options.token ? { Authorization: `Bearer ${options.token}` } : {},
     async fetch(request) {
-      const { status, contentType, body } = await sendRequest(request, options);
-      if (status === 204) return new Response(null, { status });
-      // A captive portal answers 200 with a web page.
-      if (status !== 200 || !contentType?.startsWith("application/json")) {
-        throw createResponseError(status, contentType, body);
-      }
-      return new Response(body, { status });
+      const response = await sendRequest(request, options);
+      if (response.status === 204) return new Response(null, { status: 204 });
+      assertJsonResponse(response);
+      return new Response(response.body, { status: response.status });
     },
   });
 }

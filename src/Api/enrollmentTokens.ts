@@ -17,8 +17,8 @@ export type EnrollmentToken = Schemas["EnrollmentToken"];
 export type TokenAssignment = Pick<EnrollmentToken, "policyId" | "groupId">;
 
 const OPEN_TOKENS_KEY = ["enrollmentTokens", "open"] satisfies TopicKey;
-const createTokenKey = (tokenId: string): TopicKey => ["enrollmentTokens", "detail", tokenId];
-const createSecretKey = (tokenId: string): TopicKey => ["enrollmentTokens", "secret", tokenId];
+const getTokenKey = (tokenId: string): TopicKey => ["enrollmentTokens", "detail", tokenId];
+const getSecretKey = (tokenId: string): TopicKey => ["enrollmentTokens", "secret", tokenId];
 
 /** The open tokens, newest first. Fetching them also removes the stored codes of tokens that have closed. */
 export function useOpenEnrollmentTokens(): UseQueryResult<EnrollmentToken[]> {
@@ -41,7 +41,7 @@ export function useEnrollmentToken(tokenId: string): UseQueryResult<EnrollmentTo
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: createTokenKey(tokenId),
+    queryKey: getTokenKey(tokenId),
     queryFn: () => readData(api.GET("/enrollment-tokens/{id}", { params: { path: { id: tokenId } } })),
     initialData: () => queryClient.getQueryData<EnrollmentToken[]>(OPEN_TOKENS_KEY)?.find(({ id }) => id === tokenId),
     initialDataUpdatedAt: () => queryClient.getQueryState(OPEN_TOKENS_KEY)?.dataUpdatedAt,
@@ -52,7 +52,7 @@ export function useEnrollmentToken(tokenId: string): UseQueryResult<EnrollmentTo
 export function useTokenSecret(tokenId: string): UseQueryResult<TokenSecret | null> {
   const { secureStorage } = useServices();
   return useQuery({
-    queryKey: createSecretKey(tokenId),
+    queryKey: getSecretKey(tokenId),
     queryFn: async () => (await readTokenSecrets(secureStorage))[tokenId] ?? null,
     // A code never changes, and it must not reach the unencrypted cache.
     staleTime: "static",
@@ -74,7 +74,7 @@ export function useCreateEnrollmentToken(): UseMutationResult<EnrollmentToken, E
     },
     onSuccess(token) {
       void invalidateTopic(queryClient, "enrollmentTokens");
-      queryClient.setQueryData(createTokenKey(token.id), token);
+      queryClient.setQueryData(getTokenKey(token.id), token);
     },
   });
 }

@@ -1,3 +1,4 @@
+import type { TextResponse } from "../Services/Network.ts";
 import type { Problem, ProblemCode } from "./types.ts";
 
 /** The server answered with problem details. */
@@ -22,6 +23,10 @@ export class NetworkError extends Error {
   }
 }
 
+export function isRequestError(error: unknown): error is ApiError | NetworkError {
+  return error instanceof ApiError || error instanceof NetworkError;
+}
+
 export function hasProblemCode(error: unknown, code: ProblemCode): error is ApiError {
   return error instanceof ApiError && error.problem.code === code;
 }
@@ -31,4 +36,11 @@ export function createResponseError(status: number, contentType: string | null, 
   return contentType?.startsWith("application/problem+json")
     ? new ApiError(JSON.parse(body) as Problem)
     : new NetworkError("unexpectedResponse", `Status ${status} came without problem details.`);
+}
+
+/** Checks the content type too, because a captive portal answers 200 with a web page. */
+export function assertJsonResponse({ status, contentType, body }: TextResponse): void {
+  if (status !== 200 || !contentType?.startsWith("application/json")) {
+    throw createResponseError(status, contentType, body);
+  }
 }

@@ -1,14 +1,14 @@
 import { createParser } from "eventsource-parser";
 import { computeBackoffDelay, type Backoff } from "../Model/backoff.ts";
+import { SECOND_MS } from "../Model/formatTime.ts";
 import type { Clock } from "../Services/Clock.ts";
 import type { Network } from "../Services/Network.ts";
-import { ApiError, createResponseError, NetworkError } from "./errors.ts";
+import { REQUEST_TIMEOUT_MS } from "./client.ts";
+import { ApiError, createResponseError, isRequestError, NetworkError } from "./errors.ts";
 
-/** The same limit as for any other request. */
-const CONNECT_TIMEOUT_MS = 20_000;
 /** Two of the server's 45 s heartbeats, plus time for the second one to arrive. */
-const IDLE_TIMEOUT_MS = 2 * 45_000 + 5_000;
-const RECONNECT_BACKOFF: Backoff = { firstDelayMs: 1_000, maxDelayMs: 30_000 };
+const IDLE_TIMEOUT_MS = (2 * 45 + 5) * SECOND_MS;
+const RECONNECT_BACKOFF: Backoff = { firstDelayMs: SECOND_MS, maxDelayMs: 30 * SECOND_MS };
 
 /** `data` is the event's parsed JSON. */
 export type ServerEvent = { name: string; data: unknown };
@@ -88,13 +88,10 @@ export function connectEventStream(options: EventStreamOptions): () => void {
       restartTimeout(IDLE_TIMEOUT_MS);
     }
 
-    restartTimeout(CONNECT_TIMEOUT_MS);
+    restartTimeout(REQUEST_TIMEOUT_MS);
     readEvents(options, signal, recordActivity).then(
       () => disconnect(null),
-      (error: unknown) => {
-        const isKnownError = error instanceof ApiError || error instanceof NetworkError;
-        disconnect(isKnownError ? error : new NetworkError("unreachable", String(error)));
-      },
+      (error: unknown) => disconnect(isRequestError(error) ? error : new NetworkError("unreachable", String(error))),
     );
   }
 

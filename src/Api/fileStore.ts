@@ -1,7 +1,7 @@
 import { DeviceError } from "../Services/DeviceError.ts";
 import type { FileDigest, FileTransfer, TransferRequest } from "../Services/FileTransfer.ts";
 import { constraints } from "./constraints.ts";
-import { createResponseError, NetworkError } from "./errors.ts";
+import { assertJsonResponse, NetworkError } from "./errors.ts";
 import type { Schemas } from "./types.ts";
 
 export const MAX_FILE_BYTES = constraints.StoredFile.sizeBytes.maximum;
@@ -20,7 +20,7 @@ export function assertFileSize(sizeBytes: number): void {
   }
 }
 
-async function runTransfer<Response>(transfer: () => Promise<Response>): Promise<Response> {
+async function runTransfer<Result>(transfer: () => Promise<Result>): Promise<Result> {
   try {
     return await transfer();
   } catch (error) {
@@ -33,11 +33,9 @@ export async function uploadFile(fileTransfer: FileTransfer, request: TransferRe
   const { sizeBytes, sha256 } = await fileTransfer.computeDigest(request.fileUri);
   assertFileSize(sizeBytes);
   const url = `${request.url}?sizeBytes=${sizeBytes}&sha256=${sha256}`;
-  const { status, contentType, body } = await runTransfer(() => fileTransfer.upload({ ...request, url }));
-  if (status !== 200 || !contentType?.startsWith("application/json")) {
-    throw createResponseError(status, contentType, body);
-  }
-  return JSON.parse(body) as Schemas["StoredFile"];
+  const response = await runTransfer(() => fileTransfer.upload({ ...request, url }));
+  assertJsonResponse(response);
+  return JSON.parse(response.body) as Schemas["StoredFile"];
 }
 
 export type DownloadRequest = Omit<TransferRequest, "fileUri"> & { name: string; expected: FileDigest };

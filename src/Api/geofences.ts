@@ -6,10 +6,11 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import { invalidateTopic, type TopicKey } from "./invalidation.ts";
+import { invalidateTopic, type Topic, type TopicKey } from "./invalidation.ts";
 import { fetchAllPages } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
 import { useApi } from "./useApi.ts";
+import { useTopicMutation } from "./useTopicMutation.ts";
 
 export type Geofence = Schemas["Geofence"];
 export type GeofenceInput = Schemas["GeofenceInput"];
@@ -24,31 +25,23 @@ export function useGeofences(): UseQueryResult<Geofence[]> {
 }
 
 /** A change to a geofence also gives the policies that use it a new version. */
-function useInvalidateGeofences(): () => Promise<unknown> {
-  const queryClient = useQueryClient();
-  return () => Promise.all([invalidateTopic(queryClient, "geofences"), invalidateTopic(queryClient, "policies")]);
-}
+const AFFECTED_TOPICS: Topic[] = ["geofences", "policies"];
 
 /** Creates a geofence if `geofenceId` is undefined. */
 export function useSaveGeofence(geofenceId: string | undefined): UseMutationResult<Geofence, Error, GeofenceInput> {
   const api = useApi();
-  const invalidateGeofences = useInvalidateGeofences();
-  return useMutation({
-    mutationFn: (body) =>
-      geofenceId === undefined
-        ? readData(api.POST("/geofences", { body }))
-        : readData(api.PUT("/geofences/{id}", { params: { path: { id: geofenceId } }, body })),
-    onSuccess: invalidateGeofences,
-  });
+  return useTopicMutation(AFFECTED_TOPICS, (body) =>
+    geofenceId === undefined
+      ? readData(api.POST("/geofences", { body }))
+      : readData(api.PUT("/geofences/{id}", { params: { path: { id: geofenceId } }, body })),
+  );
 }
 
 export function useDeleteGeofence(geofenceId: string): UseMutationResult<unknown, Error, void> {
   const api = useApi();
-  const invalidateGeofences = useInvalidateGeofences();
-  return useMutation({
-    mutationFn: () => api.DELETE("/geofences/{id}", { params: { path: { id: geofenceId } } }),
-    onSuccess: invalidateGeofences,
-  });
+  return useTopicMutation(AFFECTED_TOPICS, () =>
+    api.DELETE("/geofences/{id}", { params: { path: { id: geofenceId } } }),
+  );
 }
 
 export function useGeofenceStatus(deviceId: string): UseQueryResult<Schemas["GeofenceStatus"]> {

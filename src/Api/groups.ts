@@ -11,6 +11,7 @@ import { invalidateTopic, type TopicKey } from "./invalidation.ts";
 import { fetchAllPages } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
 import { useApi } from "./useApi.ts";
+import { useTopicMutation } from "./useTopicMutation.ts";
 
 export type GroupSummary = Schemas["GroupSummary"];
 
@@ -27,11 +28,7 @@ export function useGroups(): UseQueryResult<GroupSummary[]> {
 
 export function useCreateGroup(): UseMutationResult<Schemas["Group"], Error, Schemas["GroupInput"]> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => readData(api.POST("/groups", { body })),
-    onSuccess: () => invalidateTopic(queryClient, "groups"),
-  });
+  return useTopicMutation(["groups"], (body) => readData(api.POST("/groups", { body })));
 }
 
 /** Devices and enrollment tokens carry the name of their group. */

@@ -52,7 +52,7 @@ export function useInstallerUpload(): InstallerUpload {
         signal,
         onProgress: setTransferredBytes,
       });
-      return { fileId: id, apk: await readData(api.GET("/files/{id}/apk", { params: { path: { id } }, signal })) };
+      return { fileId: id, apk: await readData(api.GET("/files/{id}/apk", { params: { path: { id } } })) };
     },
   });
 

@@ -8,7 +8,7 @@ import {
 } from "@tanstack/react-query";
 import { readData } from "./client.ts";
 import type { TopicKey } from "./invalidation.ts";
-import { cursorPaging } from "./pagination.ts";
+import { concatenatePages, cursorPaging } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
 import { useApi } from "./useApi.ts";
 
@@ -29,7 +29,7 @@ export function useKnownApps(search: string | undefined): UseInfiniteQueryResult
     queryKey: ["catalog", "knownApps", search] satisfies TopicKey,
     queryFn: ({ pageParam }) => readData(api.GET("/known-apps", { params: { query: { search, cursor: pageParam } } })),
     ...cursorPaging,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: concatenatePages,
     placeholderData: keepPreviousData,
     // No event announces an app that a device newly reports.
     staleTime: 0,

@@ -1,8 +1,8 @@
-import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+import type { UseMutationResult } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import { invalidateTopic } from "./invalidation.ts";
 import type { Schemas } from "./types.ts";
 import { useApi } from "./useApi.ts";
+import { useTopicMutation } from "./useTopicMutation.ts";
 
 /** Only the owner may call it. The mutation stays pending until the account holds the change. */
 export function useUpdateOrganization(): UseMutationResult<
@@ -11,9 +11,5 @@ export function useUpdateOrganization(): UseMutationResult<
   Schemas["OrganizationUpdate"]
 > {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => readData(api.PATCH("/organization", { body })),
-    onSuccess: () => invalidateTopic(queryClient, "organization"),
-  });
+  return useTopicMutation(["organization"], (body) => readData(api.PATCH("/organization", { body })));
 }

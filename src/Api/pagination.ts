@@ -11,10 +11,14 @@ export const cursorPaging = {
   getNextPageParam: (page: { nextCursor: string | null }): string | undefined => page.nextCursor ?? undefined,
 };
 
+/** The `select` of an infinite query whose items have no `id`. */
+export function concatenatePages<Item>(data: InfiniteData<Page<Item>>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
 /** The `select` of an infinite query. An item that moved to a later page between two requests appears once. */
 export function flattenPages<Item extends { id: string | number }>(data: InfiniteData<Page<Item>>): Item[] {
-  const items = data.pages.flatMap((page) => page.items);
-  return [...new Map(items.map((item) => [item.id, item])).values()];
+  return [...new Map(concatenatePages(data).map((item) => [item.id, item])).values()];
 }
 
 /** For a list that is short and needed whole, such as the options of a picker. */

@@ -9,7 +9,7 @@ import {
 } from "@tanstack/react-query";
 import { readData } from "./client.ts";
 import { invalidateTopic, type TopicKey } from "./invalidation.ts";
-import { cursorPaging, fetchAllPages, flattenPages } from "./pagination.ts";
+import { concatenatePages, cursorPaging, fetchAllPages, flattenPages } from "./pagination.ts";
 import type { Policy, Schemas } from "./types.ts";
 import { useApi } from "./useApi.ts";
 
@@ -61,7 +61,7 @@ export function usePolicyVersions(policyId: string): UseInfiniteQueryResult<Poli
         api.GET("/policies/{id}/versions", { params: { path: { id: policyId }, query: { cursor: pageParam } } }),
       ),
     ...cursorPaging,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: concatenatePages,
   });
 }
 

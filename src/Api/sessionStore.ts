@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { PLACEHOLDER_STORAGE } from "../Model/placeholderStorage.ts";
 import type { KeyValueStorage } from "../Services/KeyValueStorage.ts";
 
 export type Session = {
@@ -24,8 +25,7 @@ export const useSessionStore = create<SessionState>()(
   persist(() => SIGNED_OUT_STATE, {
     name: "console.session",
     version: 1,
-    // The middleware requires a storage at creation; `loadSession` replaces this empty one.
-    storage: { getItem: () => null, setItem: () => undefined, removeItem: () => undefined },
+    storage: PLACEHOLDER_STORAGE,
     skipHydration: true,
     merge: (stored) => ({ ...SIGNED_OUT_STATE, ...(stored as SessionState | undefined) }),
   }),

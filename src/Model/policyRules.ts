@@ -1,7 +1,6 @@
-import { millisecondsInMinute, millisecondsInSecond } from "date-fns/constants";
 import type { AgentPolicy, Capability, Violation } from "../Api/types.ts";
 import { formatCount } from "./formatText.ts";
-import { formatDuration } from "./formatTime.ts";
+import { formatDuration, MINUTE_MS, SECOND_MS } from "./formatTime.ts";
 import type { IconName } from "./iconName.ts";
 
 type RuleDefinition = {
@@ -26,7 +25,7 @@ const RULE_DEFINITIONS: RuleDefinition[] = [
     icon: "timer-lock-outline",
     capability: "deviceAdmin",
     describe: ({ lockTimeoutSec }) =>
-      `The screen locks after ${formatDuration(lockTimeoutSec * millisecondsInSecond)} without use`,
+      `The screen locks after ${formatDuration(lockTimeoutSec * SECOND_MS)} without use`,
   },
   {
     icon: "update",
@@ -55,7 +54,7 @@ const RULE_DEFINITIONS: RuleDefinition[] = [
     capability: "location",
     describe: ({ locationIntervalMin }) =>
       locationIntervalMin > 0
-        ? `The location is reported every ${formatDuration(locationIntervalMin * millisecondsInMinute)}`
+        ? `The location is reported every ${formatDuration(locationIntervalMin * MINUTE_MS)}`
         : null,
   },
   {

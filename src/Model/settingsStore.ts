@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import type { KeyValueStorage } from "../Services/KeyValueStorage.ts";
+import { PLACEHOLDER_STORAGE } from "./placeholderStorage.ts";
 
 export type ThemePreference = "system" | "light" | "dark";
 export type AppMode = "console" | "agent";
@@ -28,8 +29,7 @@ export const useSettingsStore = create<SettingsStore>()(
     {
       name: "settings",
       version: 1,
-      // The middleware requires a storage at creation; `loadSettings` replaces this empty one.
-      storage: { getItem: () => null, setItem: () => undefined, removeItem: () => undefined },
+      storage: PLACEHOLDER_STORAGE,
       skipHydration: true,
       merge: (stored, current) => ({ ...current, ...DEFAULT_SETTINGS, ...(stored as Partial<Settings> | undefined) }),
     },

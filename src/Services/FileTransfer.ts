@@ -1,3 +1,5 @@
+import type { TextResponse } from "./Network.ts";
+
 export type FileDigest = { sizeBytes: number; sha256: string };
 
 export type TransferRequest = {
@@ -8,8 +10,6 @@ export type TransferRequest = {
   signal: AbortSignal;
   onProgress(transferredBytes: number): void;
 };
-
-type UploadResponse = { status: number; contentType: string | null; body: string };
 
 /**
  * Streams local files to and from the server. `src/Api/fileStore.ts` adds verification and the API's errors.
@@ -22,7 +22,7 @@ export type FileTransfer = {
   deleteTemporaryFile(fileUri: string): Promise<void>;
   computeDigest(fileUri: string): Promise<FileDigest>;
   /** POSTs the file and resolves with any response. */
-  upload(request: TransferRequest): Promise<UploadResponse>;
+  upload(request: TransferRequest): Promise<TextResponse>;
   /** GETs `url` and resolves with the response's status. The file is written only if that is 200. */
   download(request: TransferRequest): Promise<number>;
 };

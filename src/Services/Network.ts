@@ -1,3 +1,6 @@
+/** A response whose body has been read to its end. */
+export type TextResponse = { status: number; contentType: string | null; body: string };
+
 export type Network = {
   /** Streams response bodies, which server-sent events require. */
   fetch: typeof fetch;

@@ -1,14 +1,13 @@
 import { MINUTE_MS } from "../../Model/formatTime.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
+import { TRANSFER_TIMEOUT_MS } from "../Files/commandFile.ts";
 import { installApp } from "./installation.ts";
 import { createInventory } from "./inventory.ts";
 import { INSTALLER_TIMEOUT_MS, runPackageOperation, USER_TIMEOUT_MS } from "./packageOperation.ts";
 
 /** Longer than both of an operation's own timeouts, whose failures name the cause. */
 const OPERATION_TIMEOUT_MS = INSTALLER_TIMEOUT_MS + USER_TIMEOUT_MS + MINUTE_MS;
-/** The server's own limit for one request. */
-const DOWNLOAD_TIMEOUT_MS = 60 * MINUTE_MS;
 const CONFIG_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export function createAppManagement(context: FeatureContext): AgentFeature {
@@ -28,7 +27,7 @@ export function createAppManagement(context: FeatureContext): AgentFeature {
     commandHandlers: {
       installApp: {
         queue: "apps",
-        timeoutMs: DOWNLOAD_TIMEOUT_MS + OPERATION_TIMEOUT_MS,
+        timeoutMs: TRANSFER_TIMEOUT_MS + OPERATION_TIMEOUT_MS,
         async execute(payload, execution) {
           const result = await installApp({ context, inventory, payload, execution });
           await publishInventory();

@@ -1,12 +1,13 @@
+import { MINUTE_MS, SECOND_MS } from "../../Model/formatTime.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import type { CommandExecution } from "./CommandHandler.ts";
 
 /** These calls return at once unless Android is in trouble. */
-const ACTION_TIMEOUT_MS = 30_000;
+const ACTION_TIMEOUT_MS = 30 * SECOND_MS;
 /** Android ends the process within seconds. A device that is still running after this long has refused. */
-const SHUTDOWN_TIMEOUT_MS = 2 * 60_000;
+const SHUTDOWN_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Long enough to search a van or a room. */
-const RING_DURATION_MS = 2 * 60_000;
+const RING_DURATION_MS = 2 * MINUTE_MS;
 
 /** A reboot or a wipe has succeeded only when the process is gone. */
 function waitForProcessEnd(): Promise<never> {

@@ -1,3 +1,4 @@
+import { SECOND_MS } from "../../Model/formatTime.ts";
 import type { Clock } from "../../Services/Clock.ts";
 import { createFailureReport } from "../errors.ts";
 import { limitDuration } from "../timeout.ts";
@@ -7,7 +8,7 @@ import { createProgressReporter } from "./progressReporter.ts";
 import type { SendReport } from "./resultQueue.ts";
 
 /** Whoever holds a lost phone must not be able to delay its wipe by cutting the connection. */
-const EARLY_REPORT_TIMEOUT_MS = 3_000;
+const EARLY_REPORT_TIMEOUT_MS = 3 * SECOND_MS;
 
 export type ExecutionOptions = {
   commandId: string;

@@ -1,10 +1,14 @@
 import { hasProblemCode } from "../../Api/errors.ts";
 import { downloadFile, uploadFile } from "../../Api/fileStore.ts";
 import type { Schemas } from "../../Api/types.ts";
+import { MINUTE_MS } from "../../Model/formatTime.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { FileDigest, TransferRequest } from "../../Services/FileTransfer.ts";
 import type { FeatureContext } from "../AgentFeature.ts";
 import type { CommandExecution } from "../Commands/CommandHandler.ts";
+
+/** The server's own limit for one request. */
+export const TRANSFER_TIMEOUT_MS = 60 * MINUTE_MS;
 
 function createRequest(
   context: FeatureContext,

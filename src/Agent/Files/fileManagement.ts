@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "../../Model/formatTime.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
+import { TRANSFER_TIMEOUT_MS } from "./commandFile.ts";
 import { createDirectory, deleteEntry, listDirectory, renameEntry } from "./storageOperations.ts";
 import { receiveFile, removePartialFile, sendFile, type UploadState } from "./transfers.ts";
 
@@ -7,8 +8,6 @@ import { receiveFile, removePartialFile, sendFile, type UploadState } from "./tr
 const OPERATION_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Deleting a large directory visits every file in it. */
 const DELETION_TIMEOUT_MS = 10 * MINUTE_MS;
-/** The server's own limit for one request. */
-const TRANSFER_TIMEOUT_MS = 60 * MINUTE_MS;
 
 export function createFileManagement(context: FeatureContext): AgentFeature {
   const { sharedStorage } = context.services;

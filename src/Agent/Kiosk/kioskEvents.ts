@@ -1,6 +1,9 @@
+import { constraints } from "../../Api/constraints.ts";
 import type { Schemas } from "../../Api/types.ts";
 import type { FeatureContext } from "../AgentFeature.ts";
 import { createUploadQueue } from "../uploadQueue.ts";
+
+const MAX_QUEUED_EVENT_COUNT = 1000;
 
 type KioskEventType = Schemas["KioskEvent"]["type"];
 
@@ -14,8 +17,8 @@ export function createKioskEventLog(context: FeatureContext): KioskEventLog {
   const { clock, cryptography } = context.services;
   const queue = createUploadQueue<StoredEvent>(context, {
     name: "kioskEvents",
-    maxLength: 1000,
-    batchSize: 100,
+    maxLength: MAX_QUEUED_EVENT_COUNT,
+    batchSize: constraints.KioskReport.events.maxItems,
     sendBatch(items) {
       const events = items.map(({ id, type, occurredAt }) => ({
         id,

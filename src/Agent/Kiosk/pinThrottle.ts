@@ -1,10 +1,10 @@
-import { millisecondsInHour, millisecondsInSecond } from "date-fns/constants";
+import { HOUR_MS, SECOND_MS } from "../../Model/formatTime.ts";
 
 /** Enough for typing errors. */
 const UNTHROTTLED_ATTEMPT_COUNT = 5;
-const FIRST_DELAY_MS = 30 * millisecondsInSecond;
+const FIRST_DELAY_MS = 30 * SECOND_MS;
 /** At this delay, trying every 4-digit PIN takes more than a year. */
-const MAX_DELAY_MS = millisecondsInHour;
+const MAX_DELAY_MS = HOUR_MS;
 
 /** The wrong PINs since the last correct one. `lastFailureAt` is on the device's clock. */
 export type PinFailures = { failureCount: number; lastFailureAt: number };

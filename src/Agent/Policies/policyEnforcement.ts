@@ -1,4 +1,5 @@
 import type { AgentPolicy, Capability } from "../../Api/types.ts";
+import { MINUTE_MS, SECOND_MS } from "../../Model/formatTime.ts";
 import type { AgentServices } from "../../Services/AgentServices.ts";
 import type { PolicyEnforcer } from "../AgentFeature.ts";
 import { selectEnforcedPolicy, type AgentState } from "../agentState.ts";
@@ -9,9 +10,9 @@ import { createSerialExecutor } from "../serialExecutor.ts";
 import { limitDuration } from "../timeout.ts";
 
 /** A check-in can wait for enforcement, so a platform call that hangs must not hold it up for long. */
-const ENFORCER_TIMEOUT_MS = 15_000;
+const ENFORCER_TIMEOUT_MS = 15 * SECOND_MS;
 /** Above the time in which every enforcer can time out twice, once applying and once restoring. */
-const APPLY_POLICY_TIMEOUT_MS = 5 * 60_000;
+const APPLY_POLICY_TIMEOUT_MS = 5 * MINUTE_MS;
 
 type PolicySelection = Partial<Pick<AgentState, "appliedPolicy" | "alternatePolicy">>;
 

@@ -5,7 +5,7 @@ import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
 import type { Context } from "../context.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
-import { createPage, decodeCursor, type Page, type PageQuery } from "../http/pagination.ts";
+import { fetchPage, type Page, type PageQuery } from "../http/pagination.ts";
 import { createNotFoundProblem, Problem } from "../http/problem.ts";
 import { sendMail, type Mail } from "../mail.ts";
 import { getOrganization } from "../organizations/organizations.ts";
@@ -63,19 +63,14 @@ export async function sendInvite(
   });
 }
 
-export async function listInvites(
-  { database, now }: Scope,
-  orgId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Invite>> {
-  let selection = database.selectFrom("invites").selectAll().where("orgId", "=", orgId).where("acceptedAt", "is", null);
-  if (cursor) selection = selection.where("email", ">", decodeCursor(cursor, z.string()));
-  const rows = await selection
-    .orderBy("email")
-    .limit(limit + 1)
-    .execute();
-  const invites = rows.map((row) => ({ ...row, isExpired: row.expiresAt <= now }));
-  return createPage(invites, limit, (invite) => invite.email);
+export async function listInvites({ database, now }: Scope, orgId: string, query: PageQuery): Promise<Page<Invite>> {
+  const selection = database
+    .selectFrom("invites")
+    .selectAll()
+    .where("orgId", "=", orgId)
+    .where("acceptedAt", "is", null);
+  const page = await fetchPage(selection, query, { direction: "asc", keySchemas: { email: z.string() } });
+  return { ...page, items: page.items.map((invite) => ({ ...invite, isExpired: invite.expiresAt <= now })) };
 }
 
 export function revokeInvite(scope: Scope, owner: Admin, inviteId: string): Promise<void> {

@@ -4,22 +4,13 @@ import { revokeAuthTokens, type User } from "../auth/authTokens.ts";
 import type { Admin } from "../auth/principals.ts";
 import { closeCommands } from "../commands/closing.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
-import { createPage, decodeCursor, type Page, type PageQuery } from "../http/pagination.ts";
+import { fetchPage, type Page, type PageQuery } from "../http/pagination.ts";
 import { createNotFoundProblem, Problem } from "../http/problem.ts";
 import type { AdminSummary, ReceivedInvite } from "./schemas.ts";
 
-export async function listAdmins(
-  { database }: Scope,
-  orgId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<AdminSummary>> {
-  let selection = database.selectFrom("admins").selectAll().where("orgId", "=", orgId);
-  if (cursor) selection = selection.where("email", ">", decodeCursor(cursor, z.string()));
-  const rows = await selection
-    .orderBy("email")
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => row.email);
+export function listAdmins({ database }: Scope, orgId: string, query: PageQuery): Promise<Page<AdminSummary>> {
+  const selection = database.selectFrom("admins").selectAll().where("orgId", "=", orgId);
+  return fetchPage(selection, query, { direction: "asc", keySchemas: { email: z.string() } });
 }
 
 export function listReceivedInvites({ database, now }: Scope, user: User): Promise<ReceivedInvite[]> {

@@ -2,7 +2,7 @@ import type { Selectable } from "kysely";
 import { z } from "zod";
 import type { Commands } from "../database/generatedTypes.ts";
 import type { Scope } from "../database/scope.ts";
-import { createPage, decodeCursor, type Page, type PageQuery } from "../http/pagination.ts";
+import { fetchPage, type Page, type PageQuery } from "../http/pagination.ts";
 
 export type CommandRow = Selectable<Commands>;
 
@@ -28,20 +28,11 @@ export async function findLatestWipe({ database }: Scope, deviceId: string): Pro
 }
 
 /** Newest first. Directory listings are left out, because browsing would bury every other command. */
-export async function listCommandHistory(
-  { database }: Scope,
-  deviceId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<CommandRow>> {
-  let selection = database
+export function listCommandHistory({ database }: Scope, deviceId: string, query: PageQuery): Promise<Page<CommandRow>> {
+  const selection = database
     .selectFrom("commands")
     .selectAll()
     .where("deviceId", "=", deviceId)
     .where("type", "<>", "listDir");
-  if (cursor) selection = selection.where("sequence", "<", decodeCursor(cursor, z.int()));
-  const rows = await selection
-    .orderBy("sequence", "desc")
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => row.sequence);
+  return fetchPage(selection, query, { direction: "desc", keySchemas: { sequence: z.int() } });
 }

@@ -1,14 +1,8 @@
-import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
+import type { Selectable, SelectQueryBuilder } from "kysely";
+import { z } from "zod";
 import type { DB, Devices } from "../database/generatedTypes.ts";
 import type { Scope } from "../database/scope.ts";
-import {
-  createPage,
-  decodeCursor,
-  getNameSortKey,
-  nameSortKeySchema,
-  type Page,
-  type PageQuery,
-} from "../http/pagination.ts";
+import { fetchPage, type Page, type PageQuery } from "../http/pagination.ts";
 import { createNotFoundProblem } from "../http/problem.ts";
 import { buildDeviceCondition } from "./filter.ts";
 import type { Device, DeviceCounts, DeviceFilter } from "./schemas.ts";
@@ -41,18 +35,9 @@ export function lockDevice({ database }: Scope, orgId: string, deviceId: string)
     .executeTakeFirstOrThrow(createNotFoundProblem);
 }
 
-export async function listDevices(scope: Scope, orgId: string, query: DeviceFilter & PageQuery): Promise<Page<Device>> {
-  let selection = selectDevices(scope).where(buildDeviceCondition(orgId, query, scope.now));
-  if (query.cursor) {
-    const [name, id] = decodeCursor(query.cursor, nameSortKeySchema);
-    selection = selection.where(sql<boolean>`(name, id) > (${name}, ${id})`);
-  }
-  const rows = await selection
-    .orderBy("name")
-    .orderBy("id")
-    .limit(query.limit + 1)
-    .execute();
-  return createPage(rows, query.limit, getNameSortKey);
+export function listDevices(scope: Scope, orgId: string, query: DeviceFilter & PageQuery): Promise<Page<Device>> {
+  const selection = selectDevices(scope).where(buildDeviceCondition(orgId, query, scope.now));
+  return fetchPage(selection, query, { direction: "asc", keySchemas: { name: z.string(), id: z.uuid() } });
 }
 
 export function countDevices({ database, now }: Scope, orgId: string, filter: DeviceFilter): Promise<DeviceCounts> {

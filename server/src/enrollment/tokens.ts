@@ -8,7 +8,7 @@ import { hashSecret } from "../auth/secrets.ts";
 import type { DB } from "../database/generatedTypes.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { getGroup } from "../groups/queries.ts";
-import { createPage, decodeCursor, type Page, type PageQuery } from "../http/pagination.ts";
+import { fetchPage, type Page, type PageQuery } from "../http/pagination.ts";
 import { createNotFoundProblem, Problem } from "../http/problem.ts";
 import { getPolicy } from "../policies/queries.ts";
 import { generateEnrollmentCode } from "./codes.ts";
@@ -17,8 +17,6 @@ import type { EnrollmentToken, EnrollmentTokenRequest } from "./schemas.ts";
 const LIFETIME_HOURS = 24;
 /** A used token is kept so that a device whose response was lost can still repeat its request. */
 const RETENTION_HOURS = 30 * 24;
-
-const sortKeySchema = z.tuple([z.iso.datetime(), z.uuid()]);
 
 function selectTokens(
   { database, now }: Scope,
@@ -44,25 +42,16 @@ export function getEnrollmentToken(scope: Scope, orgId: string, tokenId: string)
   return selectTokens(scope, orgId).where("id", "=", tokenId).executeTakeFirstOrThrow(createNotFoundProblem);
 }
 
-export async function listOpenEnrollmentTokens(
+export function listOpenEnrollmentTokens(
   scope: Scope,
   orgId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<EnrollmentToken>> {
-  let selection = selectTokens(scope, orgId)
+  const selection = selectTokens(scope, orgId)
     .where("usedAt", "is", null)
     .where("revoked", "=", false)
     .where("expiresAt", ">", scope.now);
-  if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
-    selection = selection.where(sql<boolean>`(created_at, id) < (${createdAt}, ${id})`);
-  }
-  const rows = await selection
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc")
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => [row.createdAt, row.id]);
+  return fetchPage(selection, query, { direction: "desc", keySchemas: { createdAt: z.iso.datetime(), id: z.uuid() } });
 }
 
 export function issueEnrollmentToken(

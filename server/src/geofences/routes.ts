@@ -1,15 +1,9 @@
 import { z } from "zod";
-import {
-  createPage,
-  createPageSchema,
-  decodeCursor,
-  getNameSortKey,
-  nameSortKeySchema,
-  pageQuerySchema,
-} from "../http/pagination.ts";
+import { createPageSchema, pageQuerySchema } from "../http/pagination.ts";
 import { defineRoute } from "../http/route.ts";
 import { idParamsSchema } from "../http/validation.ts";
 import { dismissAlerts, getGeofenceStatus } from "./crossings.ts";
+import { listGeofences } from "./queries.ts";
 import { createGeofence, deleteGeofence, updateGeofence } from "./saving.ts";
 import { geofenceInputSchema, geofenceSchema, geofenceStatusSchema } from "./schemas.ts";
 
@@ -21,15 +15,7 @@ const getGeofences = defineRoute({
   access: "admin",
   query: pageQuerySchema,
   result: createPageSchema(geofenceSchema),
-  async handle({ scope, admin, query: { cursor, limit } }) {
-    let selection = scope.database.selectFrom("geofences").selectAll().where("orgId", "=", admin.orgId);
-    if (cursor) selection = selection.where("name", ">", decodeCursor(cursor, nameSortKeySchema)[0]);
-    const rows = await selection
-      .orderBy("name")
-      .limit(limit + 1)
-      .execute();
-    return createPage(rows, limit, getNameSortKey);
-  },
+  handle: ({ scope, admin, query }) => listGeofences(scope, admin.orgId, query),
 });
 
 const postGeofence = defineRoute({

@@ -1,3 +1,4 @@
+import { sql, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
 import { createValidationProblem } from "./problem.ts";
 
@@ -16,28 +17,41 @@ export function createPageSchema<Item extends z.ZodType>(
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
-/** `rows` is the result of a query with a limit of `limit + 1`; the extra row shows that another page follows. */
-export function createPage<Row>(rows: Row[], limit: number, getSortKey: (row: Row) => unknown): Page<Row> {
-  const lastRow = rows[limit - 1];
-  const hasNextPage = rows.length > limit && lastRow !== undefined;
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: hasNextPage ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString("base64url") : null,
-  };
+/** A list's order. `keySchemas` maps each sort column, most significant first, to the schema of its cursor value. */
+type SortOrder<Row> = { direction: "asc" | "desc"; keySchemas: { [Column in keyof Row]?: z.ZodType } };
+
+function encodeCursor(sortKey: unknown[]): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString("base64url");
 }
 
-/** Returns the sort key that `createPage` encoded. */
-export function decodeCursor<Schema extends z.ZodType>(cursor: string, sortKeySchema: Schema): z.output<Schema> {
+function decodeCursor(cursor: string, keySchemas: z.ZodType[]): unknown[] {
   try {
+    const sortKeySchema = z.tuple(keySchemas as [z.ZodType, ...z.ZodType[]]);
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
   } catch {
     throw createValidationProblem([{ field: "cursor", message: "must be the nextCursor of an earlier page" }]);
   }
 }
 
-/** The sort key of lists that are ordered by name. */
-export const nameSortKeySchema = z.tuple([z.string(), z.uuid()]);
+/** Returns the rows of `selection` that follow `cursor`. The sort columns together must be unique and not null. */
+export async function fetchPage<Tables, Table extends keyof Tables, Row>(
+  selection: SelectQueryBuilder<Tables, Table, Row>,
+  { cursor, limit }: PageQuery,
+  { direction, keySchemas }: SortOrder<NoInfer<Row>>,
+): Promise<Page<Row>> {
+  const columns = Object.keys(keySchemas) as (keyof Row & string)[];
+  const references = columns.map((column) => sql.ref(column));
+  // The extra row shows that another page follows.
+  let query = selection.limit(limit + 1);
+  for (const reference of references) query = query.orderBy(reference, direction);
+  if (cursor) {
+    const sortKey = decodeCursor(cursor, Object.values(keySchemas));
+    query = query.where(sql`(${sql.join(references)})`, direction === "asc" ? ">" : "<", sql`(${sql.join(sortKey)})`);
+  }
 
-export function getNameSortKey(row: { name: string; id: string }): z.output<typeof nameSortKeySchema> {
-  return [row.name, row.id];
+  const rows = (await query.execute()) as Row[];
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  if (!lastItem || rows.length <= limit) return { items, nextCursor: null };
+  return { items, nextCursor: encodeCursor(columns.map((column) => lastItem[column])) };
 }

@@ -1,22 +1,19 @@
 import { subHours } from "date-fns/subHours";
-import { sql } from "kysely";
 import { z } from "zod";
 import type { Scope } from "../database/scope.ts";
 import { buildStatusExpression, compliantExpression, isManagedExpression } from "../devices/status.ts";
-import { createPage, decodeCursor, type Page, type PageQuery } from "../http/pagination.ts";
+import { fetchPage, type Page, type PageQuery } from "../http/pagination.ts";
 import type { DeviceLocation, LocationPoint } from "./schemas.ts";
 
 const HISTORY_HOURS = 7 * 24;
 
-const pointSortKeySchema = z.tuple([z.iso.datetime(), z.int()]);
-
 /** The managed devices whose policy has reporting on and that have a point, each with its latest one. */
-export async function listDeviceLocations(
+export function listDeviceLocations(
   { database, now }: Scope,
   orgId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<DeviceLocation>> {
-  let selection = database
+  const selection = database
     .selectFrom("devices")
     .innerJoinLateral(
       ({ selectFrom }) =>
@@ -36,33 +33,22 @@ export async function listDeviceLocations(
     .where("policyId", "in", ({ selectFrom }) =>
       selectFrom("policies").select("id").where("orgId", "=", orgId).where("locationIntervalMin", ">", 0),
     );
-  if (cursor) selection = selection.where("id", ">", decodeCursor(cursor, z.uuid()));
-  const rows = await selection
-    .orderBy("id")
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => row.id);
+  return fetchPage(selection, query, { direction: "asc", keySchemas: { id: z.uuid() } });
 }
 
 /** The last 7 days, newest first. */
-export async function listLocationHistory(
+export function listLocationHistory(
   { database, now }: Scope,
   deviceId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<LocationPoint>> {
-  let selection = database
+  const selection = database
     .selectFrom("locationPoints")
     .selectAll()
     .where("deviceId", "=", deviceId)
     .where("recordedAt", ">", subHours(now, HISTORY_HOURS));
-  if (cursor) {
-    const [recordedAt, sequence] = decodeCursor(cursor, pointSortKeySchema);
-    selection = selection.where(sql<boolean>`(recorded_at, sequence) < (${recordedAt}, ${sequence})`);
-  }
-  const rows = await selection
-    .orderBy("recordedAt", "desc")
-    .orderBy("sequence", "desc")
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => [row.recordedAt, row.sequence]);
+  return fetchPage(selection, query, {
+    direction: "desc",
+    keySchemas: { recordedAt: z.iso.datetime(), sequence: z.int() },
+  });
 }

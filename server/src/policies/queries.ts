@@ -1,14 +1,8 @@
 import type { Selectable } from "kysely";
+import { z } from "zod";
 import type { Policies } from "../database/generatedTypes.ts";
 import type { Scope } from "../database/scope.ts";
-import {
-  createPage,
-  decodeCursor,
-  getNameSortKey,
-  nameSortKeySchema,
-  type Page,
-  type PageQuery,
-} from "../http/pagination.ts";
+import { fetchPage, type Page, type PageQuery } from "../http/pagination.ts";
 import { createNotFoundProblem } from "../http/problem.ts";
 import type { Policy } from "./schemas.ts";
 
@@ -34,18 +28,9 @@ export function lockPolicy({ database }: Scope, orgId: string, policyId: string)
     .executeTakeFirstOrThrow(createNotFoundProblem);
 }
 
-export async function listPolicies(
-  { database }: Scope,
-  orgId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<PolicyRow>> {
-  let selection = database.selectFrom("policies").selectAll().where("orgId", "=", orgId);
-  if (cursor) selection = selection.where("name", ">", decodeCursor(cursor, nameSortKeySchema)[0]);
-  const rows = await selection
-    .orderBy("name")
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, getNameSortKey);
+export function listPolicies({ database }: Scope, orgId: string, query: PageQuery): Promise<Page<PolicyRow>> {
+  const selection = database.selectFrom("policies").selectAll().where("orgId", "=", orgId);
+  return fetchPage(selection, query, { direction: "asc", keySchemas: { name: z.string() } });
 }
 
 export function toPolicy({ kioskExitPinHash, ...policy }: PolicyRow): Policy {

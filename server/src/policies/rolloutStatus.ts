@@ -5,14 +5,7 @@ import type { Scope } from "../database/scope.ts";
 import type { Capability } from "../devices/capabilities.ts";
 import { deviceSchema } from "../devices/schemas.ts";
 import { buildStatusExpression, isManagedExpression } from "../devices/status.ts";
-import {
-  createPage,
-  decodeCursor,
-  getNameSortKey,
-  nameSortKeySchema,
-  type Page,
-  type PageQuery,
-} from "../http/pagination.ts";
+import { fetchPage, type Page, type PageQuery } from "../http/pagination.ts";
 import { allowNull } from "../http/validation.ts";
 import type { PolicyRow } from "./queries.ts";
 
@@ -89,12 +82,12 @@ export function countMissingCapabilities(
     .executeTakeFirstOrThrow();
 }
 
-export async function listRolloutDevices(
+export function listRolloutDevices(
   { database, now }: Scope,
   policy: PolicyRow,
-  { state, cursor, limit }: PageQuery & { state: RolloutState },
+  query: PageQuery & { state: RolloutState },
 ): Promise<Page<z.output<typeof rolloutDeviceSchema>>> {
-  let selection = database
+  const selection = database
     .selectFrom("devices")
     .select(["id", "name", "model", "formFactor", "lastSeenAt", buildStatusExpression(now).as("status")])
     .select(buildLatestAttemptExpression<string | null>("error").as("error"))
@@ -102,15 +95,6 @@ export async function listRolloutDevices(
     .where("orgId", "=", policy.orgId)
     .where("policyId", "=", policy.id)
     .where(isManagedExpression)
-    .where(buildRolloutStateExpression(policy), "=", state);
-  if (cursor) {
-    const [name, id] = decodeCursor(cursor, nameSortKeySchema);
-    selection = selection.where(sql<boolean>`(name, id) > (${name}, ${id})`);
-  }
-  const rows = await selection
-    .orderBy("name")
-    .orderBy("id")
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, getNameSortKey);
+    .where(buildRolloutStateExpression(policy), "=", query.state);
+  return fetchPage(selection, query, { direction: "asc", keySchemas: { name: z.string(), id: z.uuid() } });
 }

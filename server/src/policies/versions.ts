@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Scope } from "../database/scope.ts";
-import { createPage, decodeCursor, type Page, type PageQuery } from "../http/pagination.ts";
+import { fetchPage, type Page, type PageQuery } from "../http/pagination.ts";
 import type { PolicyRow } from "./queries.ts";
 import { policySettingsSchema, type PolicySettings, type PolicyVersion } from "./schemas.ts";
 
@@ -58,16 +58,11 @@ export async function insertPolicy(
 }
 
 /** Newest first. */
-export async function listPolicyVersions(
+export function listPolicyVersions(
   { database }: Scope,
   policy: PolicyRow,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<PolicyVersion>> {
-  let selection = database.selectFrom("policyVersions").selectAll().where("policyId", "=", policy.id);
-  if (cursor) selection = selection.where("version", "<", decodeCursor(cursor, z.int32()));
-  const rows = await selection
-    .orderBy("version", "desc")
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => row.version);
+  const selection = database.selectFrom("policyVersions").selectAll().where("policyId", "=", policy.id);
+  return fetchPage(selection, query, { direction: "desc", keySchemas: { version: z.int32() } });
 }

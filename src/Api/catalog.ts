@@ -13,9 +13,6 @@ import { useTopicMutation } from "./useTopicMutation.ts";
 
 export type CatalogApp = Schemas["CatalogApp"];
 
-/** The longest search that the server accepts. */
-export const MAX_APP_SEARCH_LENGTH = 100;
-
 /** The catalog by label. The previous search's results stay while the next ones load. */
 export function useCatalog(search: string | undefined): UseInfiniteQueryResult<CatalogApp[]> {
   const api = useApi();

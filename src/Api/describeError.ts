@@ -1,3 +1,4 @@
+import { MAX_FILE_SIZE_TEXT } from "../Model/fileSize.ts";
 import { formatDuration, MINUTE_MS } from "../Model/formatTime.ts";
 import { ApiError, NetworkError } from "./errors.ts";
 import type { Problem, ProblemCode } from "./types.ts";
@@ -55,7 +56,7 @@ const PROBLEM_MESSAGES: Record<ProblemCode, string> = {
   command_started: "The device has already started this command.",
   command_finished: "This command has already finished.",
 
-  file_too_large: "The file is larger than the 100 MB limit.",
+  file_too_large: `The file is larger than the ${MAX_FILE_SIZE_TEXT} limit.`,
   checksum_mismatch: "The file was damaged on its way and was discarded.",
   file_expired: "The server’s copy of this file has expired.",
   file_store_full: "The server has no space left for files. Ask whoever runs it.",

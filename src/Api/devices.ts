@@ -21,9 +21,6 @@ export type DeviceFilter = NonNullable<operations["countDevices"]["parameters"][
 /** A device of which at least the list's fields are loaded. */
 export type KnownDevice = Device & Partial<DeviceDetail>;
 
-/** The server refuses a longer search. */
-export const MAX_DEVICE_SEARCH_LENGTH = 100;
-
 const DEVICE_LISTS_KEY = ["devices", "list"] satisfies TopicKey;
 
 function getDetailKey(deviceId: string): TopicKey {

@@ -1,10 +1,8 @@
+import { MAX_FILE_BYTES } from "../Model/fileSize.ts";
 import { DeviceError } from "../Services/DeviceError.ts";
 import type { FileDigest, FileTransfer, TransferRequest } from "../Services/FileTransfer.ts";
-import { constraints } from "./constraints.ts";
 import { assertJsonResponse, NetworkError } from "./errors.ts";
 import type { Schemas } from "./types.ts";
-
-export const MAX_FILE_BYTES = constraints.StoredFile.sizeBytes.maximum;
 
 /** The server's copy of a file is gone, so asking for the same copy again cannot succeed. */
 export class FileExpiredError extends Error {

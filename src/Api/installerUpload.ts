@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
-import { formatByteSize } from "../Model/formatText.ts";
+import { describeSizeProblem } from "../Model/fileSize.ts";
 import { DeviceError } from "../Services/DeviceError.ts";
 import type { LocalFile } from "../Services/FilePicker.ts";
 import { readData } from "./client.ts";
 import { describeError } from "./describeError.ts";
 import { hasProblemCode } from "./errors.ts";
-import { assertFileSize, MAX_FILE_BYTES, uploadFile } from "./fileStore.ts";
+import { assertFileSize, uploadFile } from "./fileStore.ts";
 import type { Schemas } from "./types.ts";
 import { useConnection } from "./useApi.ts";
 
@@ -28,10 +28,7 @@ function describeFailure(error: Error, file: LocalFile): InstallerUpload["failur
   if (!(error instanceof DeviceError)) {
     return { message: describeError(error), isRetryable: !hasProblemCode(error, "apk_invalid") };
   }
-  const message =
-    error.code === "file_too_large"
-      ? `This file is ${formatByteSize(file.sizeBytes)}, which is over the ${formatByteSize(MAX_FILE_BYTES)} limit.`
-      : "This phone couldn’t read the file. Choose it again.";
+  const message = describeSizeProblem(file.sizeBytes) ?? "This phone couldn’t read the file. Choose it again.";
   return { message, isRetryable: false };
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { formatCount } from "../Model/formatText.ts";
 import { SECOND_MS } from "../Model/formatTime.ts";
+import { clampNumber } from "../Model/geometry.ts";
 import { AppText } from "./AppText.tsx";
 import { useTheme } from "./useTheme.ts";
 
@@ -15,7 +16,7 @@ type Props = { remainingMs: number; totalMs: number; size?: number };
 /** The seconds that are left, inside a ring that empties clockwise. */
 export function CountdownRing({ remainingMs, totalMs, size = 120 }: Props): ReactNode {
   const theme = useTheme();
-  const clampedMs = Math.min(Math.max(remainingMs, 0), totalMs);
+  const clampedMs = clampNumber(remainingMs, 0, totalMs);
   const remainingSec = Math.ceil(clampedMs / SECOND_MS);
   const tone = remainingSec <= WARNING_THRESHOLD_SEC ? "warning" : "primary";
   const center = size / 2;

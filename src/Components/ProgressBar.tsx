@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { clampNumber } from "../Model/geometry.ts";
 import { getContainerColor, radii, type ColorName, type Tone } from "../Model/theme.ts";
 import { useTheme } from "./useTheme.ts";
 
@@ -12,7 +13,7 @@ type ProgressBarProps = {
 
 export function ProgressBar({ label, progress, tone = "primary" }: ProgressBarProps): ReactNode {
   const theme = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clampNumber(progress, 0, 1) * 100);
   return (
     <View
       accessible

@@ -1,10 +1,13 @@
 import { constraints } from "../Api/constraints.ts";
 import type { Schemas } from "../Api/types.ts";
-import { formatCount, formatNumber } from "./formatText.ts";
+import { formatNumber } from "./formatText.ts";
+import { isPackageName } from "./packageName.ts";
+import { normalizeTypedText } from "./typedText.ts";
+import { validateLength } from "./validateName.ts";
 
 type ConfigEntry = Schemas["ConfigEntry"];
 
-const { label: LABEL, packageName: PACKAGE_NAME, versionCode: VERSION_CODE } = constraints.CatalogAppInput;
+const { label: LABEL, versionCode: VERSION_CODE } = constraints.CatalogAppInput;
 const { key: CONFIG_KEY, value: CONFIG_VALUE } = constraints.ConfigEntry;
 
 export const MAX_CONFIG_ENTRIES = constraints.CatalogAppInput.managedConfig.maxItems;
@@ -16,13 +19,9 @@ export type CatalogAppValues = {
   managedConfig: ConfigEntry[];
 };
 
-function describeLengthLimit(maxLength: number): string {
-  return `Use at most ${formatCount(maxLength, "character")}.`;
-}
-
 /** Accepts a package name, or a store link such as "https://play.google.com/store/apps/details?id=com.example.app". */
 export function parsePackageName(text: string): string {
-  const normalizedText = text.normalize("NFKC").trim();
+  const normalizedText = normalizeTypedText(text).trim();
   return /[?&]id=([^&#\s]+)/.exec(normalizedText)?.[1] ?? normalizedText;
 }
 
@@ -32,18 +31,19 @@ export function validatePackageName(text: string, apkPackageName?: string): stri
   if (apkPackageName !== undefined) {
     return packageName === apkPackageName ? null : `This doesn’t match the installer file, which is ${apkPackageName}.`;
   }
-  const isValid = new RegExp(PACKAGE_NAME.pattern).test(packageName) && packageName.length <= PACKAGE_NAME.maxLength;
-  return isValid ? null : "Paste the app’s Google Play link, or type a package name such as com.example.app.";
+  return isPackageName(packageName)
+    ? null
+    : "Paste the app’s Google Play link, or type a package name such as com.example.app.";
 }
 
 export function validateAppLabel(text: string): string | null {
   if (text.trim() === "") return "Enter the app’s name.";
-  return text.trim().length > LABEL.maxLength ? describeLengthLimit(LABEL.maxLength) : null;
+  return validateLength(text.trim(), LABEL);
 }
 
 /** Ignores spaces and thousands separators. Returns NaN for anything but a whole number. */
 export function parseVersionCode(text: string): number {
-  const digits = text.normalize("NFKC").replace(/\s|,(?=\d{3})/g, "");
+  const digits = normalizeTypedText(text).replace(/\s|,(?=\d{3})/g, "");
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
@@ -61,12 +61,12 @@ export function validateVersionCode(text: string, replacedVersionCode?: number):
 export function validateConfigKey(text: string, otherEntries: readonly ConfigEntry[]): string | null {
   const key = text.trim();
   if (key === "") return "Enter a key.";
-  if (key.length > CONFIG_KEY.maxLength) return describeLengthLimit(CONFIG_KEY.maxLength);
-  return otherEntries.some((entry) => entry.key === key) ? "Another setting has this key." : null;
+  if (otherEntries.some((entry) => entry.key === key)) return "Another setting has this key.";
+  return validateLength(key, CONFIG_KEY);
 }
 
 export function validateConfigValue(text: string): string | null {
-  return text.length > CONFIG_VALUE.maxLength ? describeLengthLimit(CONFIG_VALUE.maxLength) : null;
+  return validateLength(text, CONFIG_VALUE);
 }
 
 export function isSameConfig(first: readonly ConfigEntry[], second: readonly ConfigEntry[]): boolean {

@@ -1,4 +1,5 @@
 import type { Command, CommandErrorCode } from "../Api/types.ts";
+import { MAX_FILE_SIZE_TEXT } from "./fileSize.ts";
 
 const COMMAND_ERRORS: Record<CommandErrorCode, string> = {
   unsupported_command: "Tetherline on the device is too old for this. Update it there.",
@@ -21,7 +22,7 @@ const COMMAND_ERRORS: Record<CommandErrorCode, string> = {
   name_invalid: "The name has a character that Android doesn’t allow.",
   name_too_long: "The name is too long for Android.",
   storage_full: "Not enough storage on the device.",
-  file_too_large: "The file is larger than the 100 MB limit.",
+  file_too_large: `The file is larger than the ${MAX_FILE_SIZE_TEXT} limit.`,
   checksum_mismatch: "The file was damaged on its way and was discarded.",
   file_store_full: "The server has no space left for files.",
   app_downgrade: "The device has a newer version, and Android doesn’t install an older one over it.",

@@ -1,6 +1,6 @@
 import type { CommandOfType, Schemas } from "../Api/types.ts";
 import { describeCommandSituation, isCommandOpen } from "./commandState.ts";
-import { foldForSearch } from "./searchText.ts";
+import { createSearchPredicate } from "./searchText.ts";
 
 export type AppCommand = CommandOfType<"installApp" | "uninstallApp" | "setAppConfig">;
 
@@ -53,11 +53,8 @@ export function listDeviceAppItems({ apps, commands }: Schemas["DeviceApps"]): D
 
 /** Every word must occur in the label or the package name, whatever its case and accents. */
 export function searchDeviceApps(items: DeviceAppItem[], search: string): DeviceAppItem[] {
-  const words = foldForSearch(search).split(/\s+/);
-  return items.filter(({ label, packageName }) => {
-    const text = foldForSearch(`${label} ${packageName}`);
-    return words.every((word) => text.includes(word));
-  });
+  const matchesSearch = createSearchPredicate(search);
+  return items.filter(({ label, packageName }) => matchesSearch(`${label} ${packageName}`));
 }
 
 export function isAppBusy(item: DeviceAppItem | undefined): boolean {

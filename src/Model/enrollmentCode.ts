@@ -1,6 +1,6 @@
 import { normalizeTypedText } from "./typedText.ts";
 
-const CODE_LENGTH = 8;
+export const ENROLLMENT_CODE_LENGTH = 8;
 
 /** Removes the spaces and dashes that people type, and folds letter case and full-width characters. */
 export function compactEnrollmentCode(typedCode: string): string {
@@ -14,10 +14,18 @@ export function validateEnrollmentCode(typedCode: string): true | string {
   const code = compactEnrollmentCode(typedCode);
   if (code === "") return "Enter the token from your administrator.";
   if (!/^[\dA-Z]+$/.test(code)) return "A token has only digits and the letters A to Z.";
-  return code.length === CODE_LENGTH || `A token has ${CODE_LENGTH} characters; this one has ${code.length}.`;
+  return (
+    code.length === ENROLLMENT_CODE_LENGTH ||
+    `A token has ${ENROLLMENT_CODE_LENGTH} characters; this one has ${code.length}.`
+  );
 }
 
 /** Gives every spelling of one token the same text. Like the server, it reads O as 0 and I or L as 1. */
 export function normalizeEnrollmentCode(typedCode: string): string {
   return compactEnrollmentCode(typedCode).replace(/O/g, "0").replace(/[IL]/g, "1");
+}
+
+/** "7K4M Q9XD" */
+export function formatEnrollmentCode(code: string): string {
+  return `${code.slice(0, 4)} ${code.slice(4)}`;
 }

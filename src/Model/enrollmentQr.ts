@@ -1,3 +1,4 @@
+import { ENROLLMENT_CODE_LENGTH } from "./enrollmentCode.ts";
 import { parseServerAddress } from "./serverAddress.ts";
 
 export type EnrollmentQr = { serverUrl: string; code: string };
@@ -5,7 +6,7 @@ export type EnrollmentQr = { serverUrl: string; code: string };
 export type EnrollmentQrResult = ({ isValid: true } & EnrollmentQr) | { isValid: false; message: string };
 
 const QR_PREFIX = "tetherline://enroll?";
-const CODE_PATTERN = /^[\dA-Z]{8}$/i;
+const CODE_PATTERN = new RegExp(`^[0-9A-Z]{${ENROLLMENT_CODE_LENGTH}}$`, "i");
 const PROVISIONING_KEY_PREFIX = "android.app.extra.PROVISIONING_";
 
 export function encodeEnrollmentQr({ serverUrl, code }: EnrollmentQr): string {
@@ -26,9 +27,4 @@ export function parseEnrollmentQr(scannedText: string): EnrollmentQrResult {
   }
   const address = parseServerAddress(server);
   return address.isValid ? { ...address, code } : address;
-}
-
-/** "7K4M Q9XD" */
-export function formatEnrollmentCode(code: string): string {
-  return `${code.slice(0, 4)} ${code.slice(4)}`;
 }

@@ -4,7 +4,7 @@ import { formatByteSize, joinDetails } from "./formatText.ts";
 import { formatDateTime, formatDay } from "./formatTime.ts";
 import type { IconName } from "./iconName.ts";
 import type { ColorName } from "./theme.ts";
-import { foldForSearch } from "./searchText.ts";
+import { createSearchPredicate, foldForSearch } from "./searchText.ts";
 
 export type FileEntry = Schemas["FileEntry"];
 
@@ -37,12 +37,9 @@ export function sortEntries(entries: readonly FileEntry[], { field, isDescending
 
 /** Keeps the entries whose name has every word of `filterText`. */
 export function filterEntries(entries: FileEntry[], filterText: string): FileEntry[] {
-  const words = foldForSearch(filterText).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return entries;
-  return entries.filter(({ name }) => {
-    const foldedName = foldForSearch(name);
-    return words.every((word) => foldedName.includes(word));
-  });
+  if (filterText.trim() === "") return entries;
+  const matchesFilter = createSearchPredicate(filterText);
+  return entries.filter(({ name }) => matchesFilter(name));
 }
 
 /** Returns the entry that `name` would collide with on the device. */

@@ -1,13 +1,7 @@
 import { constraints } from "../Api/constraints.ts";
 import type { Schemas } from "../Api/types.ts";
 
-const PACKAGE_NAME_PATTERN = new RegExp(constraints.PolicyInput.kioskPackages.itemPattern);
-
 export const MAX_KIOSK_PACKAGE_COUNT = constraints.PolicyInput.kioskPackages.maxItems;
-
-export function isPackageName(text: string): boolean {
-  return PACKAGE_NAME_PATTERN.test(text);
-}
 
 /** Returns the message for `packageNames` that do not suit `mode`, or null. */
 export function validateKioskPackages(packageNames: string[], mode: Schemas["KioskMode"]): string | null {

@@ -1,6 +1,7 @@
 import { constraints } from "../Api/constraints.ts";
 import { formatNumber } from "./formatText.ts";
 import type { Coordinate } from "./geodesy.ts";
+import { normalizeTypedText } from "./typedText.ts";
 
 /** `error` is text for the user. */
 export type ParsedNumber = { value: number; error?: undefined } | { value?: undefined; error: string };
@@ -12,21 +13,11 @@ const AXES = {
   lng: { name: "longitude", example: "5.1214", hemispheres: "ew", limit: constraints.GeofenceInput.lng.maximum },
 };
 
-/** The zeros of the Arabic, Persian, Devanagari, Bengali and Thai digits, which NFKC leaves alone. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
-
-function convertDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((candidate) => codePoint >= candidate && codePoint < candidate + 10);
-  return zero === undefined ? character : String(codePoint - zero);
-}
-
 /** Lower case, with ASCII digits, signs and separators, and without the direction marks that copied text can hold. */
 function normalizeNumberText(text: string): string {
-  return [...text.replace(/º/g, "°").normalize("NFKC").toLowerCase()]
-    .map(convertDigit)
-    .join("")
-    .replace(/[\u200e\u200f\u202a-\u202e]/g, "")
+  // NFKC would turn the ordinal sign, which is often typed for degrees, into the letter o.
+  return normalizeTypedText(text.replace(/º/g, "°"))
+    .toLowerCase()
     .replace(/[−–—]/g, "-")
     .replace(/\u066b/g, ".")
     .replace(/[\u060c\u066c]/g, ",")

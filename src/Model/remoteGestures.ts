@@ -1,4 +1,5 @@
 import type { Schemas } from "../Api/types.ts";
+import { clampNumber, type Point, type Size } from "./geometry.ts";
 
 /** A finger that moves less than this, in dp, taps. Android's own touch slop is the same. */
 const TOUCH_SLOP = 8;
@@ -6,15 +7,8 @@ const TOUCH_SLOP = 8;
 const MIN_DURATION_MS = 40;
 const MAX_DURATION_MS = 3_000;
 
-export type Size = { width: number; height: number };
-export type Point = { x: number; y: number };
-
 /** One touch on the displayed frame, in dp from its top left corner. */
 export type FrameTouch = { from: Point; to: Point; durationMs: number };
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Returns the largest size with the proportions of `frame` that fits in `area`. */
 export function fitFrame(frame: Size, area: Size): Size {
@@ -25,10 +19,10 @@ export function fitFrame(frame: Size, area: Size): Size {
 /** A swipe that leaves the frame ends at its edge. */
 export function createGestureInput(touch: FrameTouch, displayedSize: Size, rotation: number): Schemas["ControlInput"] {
   const { from, to } = touch;
-  const durationMs = Math.round(clampValue(touch.durationMs, MIN_DURATION_MS, MAX_DURATION_MS));
+  const durationMs = Math.round(clampNumber(touch.durationMs, MIN_DURATION_MS, MAX_DURATION_MS));
   const normalizePoint = ({ x, y }: Point): Point => ({
-    x: clampValue(x / displayedSize.width, 0, 1),
-    y: clampValue(y / displayedSize.height, 0, 1),
+    x: clampNumber(x / displayedSize.width, 0, 1),
+    y: clampNumber(y / displayedSize.height, 0, 1),
   });
   return Math.hypot(to.x - from.x, to.y - from.y) < TOUCH_SLOP
     ? { type: "tap", point: normalizePoint(from), durationMs, rotation }

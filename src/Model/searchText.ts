@@ -1,6 +1,18 @@
+/** The server refuses a longer `search` parameter. */
+export const MAX_SEARCH_LENGTH = 100;
+
 /** Without letter case and accents. */
 export function foldForSearch(text: string): string {
   // Hermes normalizes through Java, which is slow for 10,000 names and needless for ASCII.
   const isAscii = /^[ -~]*$/.test(text);
   return (isAscii ? text : text.normalize("NFKD").replace(/[\u0300-\u036f]/g, "")).toLowerCase();
+}
+
+/** Returns a predicate for texts that contain every word of `search`, whatever their case and accents. */
+export function createSearchPredicate(search: string): (text: string) => boolean {
+  const words = foldForSearch(search).split(/\s+/);
+  return (text) => {
+    const foldedText = foldForSearch(text);
+    return words.every((word) => foldedText.includes(word));
+  };
 }

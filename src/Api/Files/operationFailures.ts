@@ -1,11 +1,11 @@
 import { describeCommandError } from "../../Model/commandErrors.ts";
 import { describeNameProblem } from "../../Model/fileName.ts";
 import type { FileCommand, FileFailure } from "../../Model/fileOperation.ts";
-import { formatByteSize } from "../../Model/formatText.ts";
+import { describeSizeProblem } from "../../Model/fileSize.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { LocalFile } from "../../Services/FilePicker.ts";
 import { describeError } from "../describeError.ts";
-import { FileExpiredError, MAX_FILE_BYTES } from "../fileStore.ts";
+import { FileExpiredError } from "../fileStore.ts";
 import type { CommandErrorCode } from "../types.ts";
 
 /** The same codes as a managed device's, but here the administrator's own phone is at fault. */
@@ -18,13 +18,6 @@ export const DOWNLOAD_IN_PROGRESS_FAILURE: FileFailure = {
   message: "A download still needs this. Retry when it has finished.",
   recovery: "resume",
 };
-
-/** Returns why a file of `sizeBytes` cannot be transferred, or null. */
-export function describeSizeProblem(sizeBytes: number): string | null {
-  if (sizeBytes <= MAX_FILE_BYTES) return null;
-  const [size, limit] = [formatByteSize(sizeBytes), formatByteSize(MAX_FILE_BYTES)];
-  return `This file is ${size === limit ? `just over ${size}` : size}. The limit is ${limit}.`;
-}
 
 /** Returns why `file` is refused before anything is sent, or null. */
 export function describeUploadProblem(file: LocalFile): string | null {

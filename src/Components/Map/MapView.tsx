@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } 
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { Coordinate, GeoCircle } from "../../Model/geodesy.ts";
+import type { Size } from "../../Model/geometry.ts";
 import {
   fitCamera,
   panCamera,
@@ -9,7 +10,6 @@ import {
   unprojectPoint,
   zoomCamera,
   type Camera,
-  type Size,
 } from "../../Model/Map/camera.ts";
 import { createMarkerIndex, type Cluster, type Marker, type Pin } from "../../Model/Map/markers.ts";
 import { createScene, getCanvasViewport, type MapZone } from "../../Model/Map/scene.ts";

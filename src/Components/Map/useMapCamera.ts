@@ -8,15 +8,8 @@ import {
 } from "react-native-gesture-handler";
 import { Easing, useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import {
-  getCameraTransform,
-  panCamera,
-  toWorldPoint,
-  zoomCamera,
-  type Camera,
-  type Point,
-  type Size,
-} from "../../Model/Map/camera.ts";
+import type { Point, Size } from "../../Model/geometry.ts";
+import { getCameraTransform, panCamera, toWorldPoint, zoomCamera, type Camera } from "../../Model/Map/camera.ts";
 import { CANVAS_MARGIN } from "../../Model/Map/scene.ts";
 
 const MOVE_DURATION_MS = 280;

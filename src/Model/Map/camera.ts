@@ -1,9 +1,7 @@
 import { EARTH_RADIUS_M, offsetCoordinate, RADIANS_PER_DEGREE, type Coordinate, type GeoCircle } from "../geodesy.ts";
+import { clampNumber, type Point, type Size } from "../geometry.ts";
 
-/** Web Mercator coordinates from 0 to 1 ("world"), or dp from a view's top left corner ("screen"). */
-export type Point = { x: number; y: number };
-
-export type Size = { width: number; height: number };
+// A point is in Web Mercator coordinates from 0 to 1 ("world"), or in dp from a view's top left corner ("screen").
 
 /** The world point at the centre of the view. Each step of `zoom` doubles the scale. */
 export type Camera = Point & { zoom: number };
@@ -24,11 +22,6 @@ const MAX_FIT_ZOOM = 17;
 const WORLD_CAMERA: Camera = { x: 0.52, y: 0.42, zoom: 0.6 };
 
 // The functions marked "worklet" also run on the UI thread. Each must be declared before the worklets that call it.
-
-function clampNumber(value: number, minimum: number, maximum: number): number {
-  "worklet";
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 function getWorldSize(zoom: number): number {
   "worklet";

@@ -1,4 +1,5 @@
-import type { Point, Size, Viewport } from "./camera.ts";
+import type { Point, Size } from "../geometry.ts";
+import type { Viewport } from "./camera.ts";
 import { isOnCanvas } from "./paths.ts";
 import type { PositionedTile, TileLabel } from "./tiles.ts";
 

@@ -1,6 +1,7 @@
 import { clipPolygon, clipPolyline, type BoundingBox, type Point as Vertex } from "lineclip";
 import { offsetCoordinate, type Coordinate, type GeoCircle } from "../geodesy.ts";
-import { getMetresPerDp, locateOnScreen, type Point, type Size, type Viewport } from "./camera.ts";
+import { clampNumber, type Point, type Size } from "../geometry.ts";
+import { getMetresPerDp, locateOnScreen, type Viewport } from "./camera.ts";
 import type { DeltaPath, LineLayer, PolygonLayer, PositionedTile } from "./tiles.ts";
 
 // Close in, a tile is millions of dp wide. Android draws paths with 32-bit floats and drops oversized ones, so every
@@ -80,7 +81,7 @@ export function getScreenRadius(circle: GeoCircle, zoom: number): number {
 export function createCirclePath(circle: GeoCircle, viewport: Viewport): string {
   // 8 √r segments keep each chord within 0.1 dp of the arc.
   const idealCount = Math.ceil(8 * Math.sqrt(getScreenRadius(circle, viewport.camera.zoom)));
-  const segmentCount = Math.min(Math.max(idealCount, CIRCLE_SEGMENT_COUNTS.minimum), CIRCLE_SEGMENT_COUNTS.maximum);
+  const segmentCount = clampNumber(idealCount, CIRCLE_SEGMENT_COUNTS.minimum, CIRCLE_SEGMENT_COUNTS.maximum);
   const vertices = Array.from({ length: segmentCount }, (_, index) =>
     toVertex(offsetCoordinate(circle, circle.radiusM, (360 * index) / segmentCount), viewport),
   );

@@ -1,6 +1,7 @@
 import { offsetCoordinate, toAccuracyCircle, type Coordinate, type GeoCircle } from "../geodesy.ts";
+import { clampNumber, type Size } from "../geometry.ts";
 import type { Tone } from "../theme.ts";
-import { locateOnScreen, toScreenPoint, type Size, type Viewport } from "./camera.ts";
+import { locateOnScreen, toScreenPoint, type Viewport } from "./camera.ts";
 import { createGrid } from "./grid.ts";
 import { listTileLabels, placeLabels, type Box, type Label, type LabelCandidate } from "./labels.ts";
 import type { Marker } from "./markers.ts";
@@ -104,7 +105,7 @@ export function createScene(source: TileSource, canvas: Viewport, overlays: Over
   const { size, camera } = canvas;
   const { zoom } = camera;
   const tiles = loadVisibleTiles(source, canvas);
-  const fade = Math.min(Math.max((zoom - FADE_ZOOMS.start) / (FADE_ZOOMS.end - FADE_ZOOMS.start), 0), 1);
+  const fade = clampNumber((zoom - FADE_ZOOMS.start) / (FADE_ZOOMS.end - FADE_ZOOMS.start), 0, 1);
   const grid = zoom >= GRID_MIN_ZOOM ? createGrid(canvas, CANVAS_MARGIN) : null;
   const zones = overlays.zones.filter((zone) => getScreenRadius(zone, zoom) >= MIN_CIRCLE_RADIUS);
   const namedZones = zones.filter((zone) => zone.name && getScreenRadius(zone, zoom) >= MIN_NAMED_ZONE_RADIUS);

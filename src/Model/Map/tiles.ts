@@ -1,4 +1,5 @@
-import { toScreenPoint, toWorldPoint, type Point, type Viewport } from "./camera.ts";
+import { clampNumber, type Point } from "../geometry.ts";
+import { toScreenPoint, toWorldPoint, type Viewport } from "./camera.ts";
 
 /** Tile coordinates are integers from 0 to this value. */
 export const TILE_EXTENT = 4096;
@@ -58,8 +59,7 @@ export function createTileSource(loadArchive: (level: TileLevel) => TileArchive)
 export function loadVisibleTiles(source: TileSource, viewport: Viewport): PositionedTile[] {
   const { level } = TILE_LEVELS.findLast(({ minZoom }) => minZoom <= viewport.camera.zoom) ?? TILE_LEVELS[0];
   const tileCount = 2 ** level;
-  const toIndex = (worldCoordinate: number) =>
-    Math.min(Math.max(Math.floor(worldCoordinate * tileCount), 0), tileCount - 1);
+  const toIndex = (worldCoordinate: number) => clampNumber(Math.floor(worldCoordinate * tileCount), 0, tileCount - 1);
   const topLeft = toWorldPoint({ x: 0, y: 0 }, viewport);
   const bottomRight = toWorldPoint({ x: viewport.size.width, y: viewport.size.height }, viewport);
 

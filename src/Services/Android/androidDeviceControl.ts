@@ -1,5 +1,7 @@
 import { isMatch } from "date-fns";
 import type { DeviceControlModule, DeviceStatus } from "../../../modules/device-agent/src/DeviceControlModule.ts";
+import { capitalizeFirst } from "../../Model/formatText.ts";
+import { clampNumber } from "../../Model/geometry.ts";
 import type { DeviceControl, DeviceState } from "../DeviceControl.ts";
 import { callNative } from "./callNative.ts";
 
@@ -55,7 +57,7 @@ function formatModel(hardware: Hardware): string {
   const manufacturer = hardware.manufacturer?.trim() ?? "";
   const modelName = hardware.modelName?.trim() || "Android device";
   if (modelName.toLowerCase().startsWith(manufacturer.toLowerCase())) return modelName;
-  return `${manufacturer.charAt(0).toUpperCase()}${manufacturer.slice(1)} ${modelName}`;
+  return `${capitalizeFirst(manufacturer)} ${modelName}`;
 }
 
 function convertStatus(status: DeviceStatus): DeviceState {
@@ -71,7 +73,7 @@ function convertStatus(status: DeviceStatus): DeviceState {
 /** A mains-powered kiosk counts as full, so that the console does not warn about its battery. */
 function computeBatteryPct({ hasBattery, batteryLevel, batteryScale }: DeviceStatus): number {
   if (!hasBattery || batteryScale <= 0) return 100;
-  return Math.min(100, Math.max(0, Math.round((100 * batteryLevel) / batteryScale)));
+  return clampNumber(Math.round((100 * batteryLevel) / batteryScale), 0, 100);
 }
 
 function parsePatchDate(securityPatch: string): string | null {

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { describeError } from "../../../Api/describeError.ts";
 import { Notice } from "../../../Components/Notice.tsx";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
-import { formatEnrollmentCode, type EnrollmentQr } from "../../../Model/enrollmentQr.ts";
+import { formatEnrollmentCode } from "../../../Model/enrollmentCode.ts";
+import type { EnrollmentQr } from "../../../Model/enrollmentQr.ts";
 import { formatServerAddress } from "../../../Model/serverAddress.ts";
 import { useEnrollment } from "./useEnrollment.ts";
 

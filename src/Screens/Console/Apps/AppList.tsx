@@ -2,13 +2,13 @@ import { FlashList } from "@shopify/flash-list";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { MAX_APP_SEARCH_LENGTH } from "../../../Api/catalog.ts";
 import { CardSegment } from "../../../Components/Card.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { FAB_CLEARANCE } from "../../../Components/Fab.tsx";
 import { SearchBar } from "../../../Components/SearchBar.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
+import { MAX_SEARCH_LENGTH } from "../../../Model/searchText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 
@@ -63,7 +63,7 @@ export function AppList<Item extends { packageName: string }>(props: Props<Item>
               placeholder="Search name or package"
               value={search}
               onChangeText={onSearchChange}
-              maxLength={MAX_APP_SEARCH_LENGTH}
+              maxLength={MAX_SEARCH_LENGTH}
             />
           </View>
         )}

@@ -49,7 +49,7 @@ describe("the catalog", () => {
 
     await chooseSource(/^Installer file/);
 
-    expect(await screen.findByText("This file is 150 MB, which is over the 100 MB limit.")).toBeOnTheScreen();
+    expect(await screen.findByText("This file is 150 MB. The limit is 100 MB.")).toBeOnTheScreen();
     expect(upload).not.toHaveBeenCalled();
   });
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { MAX_DEVICE_SEARCH_LENGTH, useDevices } from "../../../Api/devices.ts";
+import { useDevices } from "../../../Api/devices.ts";
 import type { Device } from "../../../Api/types.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { FilterChip } from "../../../Components/FilterChip.tsx";
@@ -8,6 +8,7 @@ import { OptionRow } from "../../../Components/OptionSheet.tsx";
 import { SearchSheet } from "../../../Components/SearchSheet.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
+import { MAX_SEARCH_LENGTH } from "../../../Model/searchText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { PagingFooter, QueryErrorState } from "../QueryStates.tsx";
 
@@ -39,7 +40,7 @@ function DeviceSheet({ value, onChange, onClose }: Props & { onClose: () => void
       title="Device"
       placeholder="Search name or model"
       value={searchText}
-      maxLength={MAX_DEVICE_SEARCH_LENGTH}
+      maxLength={MAX_SEARCH_LENGTH}
       onChangeText={setSearchText}
       onClose={onClose}
     >

@@ -7,7 +7,7 @@ import { Notice } from "../../../Components/Notice.tsx";
 import { Section, SectionTitle } from "../../../Components/Section.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import { formatEnrollmentCode } from "../../../Model/enrollmentQr.ts";
+import { formatEnrollmentCode } from "../../../Model/enrollmentCode.ts";
 import { formatNumber, joinDetails } from "../../../Model/formatText.ts";
 import { formatTimeLeft } from "../../../Model/formatTime.ts";
 

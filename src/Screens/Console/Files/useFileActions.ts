@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useFileOperationRunner } from "../../../Api/Files/fileOperations.ts";
-import { describeSizeProblem, describeUploadProblem } from "../../../Api/Files/operationFailures.ts";
+import { describeUploadProblem } from "../../../Api/Files/operationFailures.ts";
 import { useToast } from "../../../Components/useToast.ts";
 import { findConflictingEntry, type FileEntry } from "../../../Model/fileListing.ts";
 import {
@@ -11,6 +11,7 @@ import {
   type FileOperation,
   type FileRequest,
 } from "../../../Model/fileOperation.ts";
+import { describeSizeProblem } from "../../../Model/fileSize.ts";
 import { joinPath } from "../../../Model/storagePath.ts";
 import type { LocalFile } from "../../../Services/FilePicker.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";

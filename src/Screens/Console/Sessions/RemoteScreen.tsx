@@ -3,7 +3,8 @@ import { Image, StyleSheet, View, type GestureResponderEvent } from "react-nativ
 import type { Schemas } from "../../../Api/types.ts";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { useStyles } from "../../../Components/useTheme.ts";
-import { createGestureInput, fitFrame, type Point, type Size } from "../../../Model/remoteGestures.ts";
+import type { Point, Size } from "../../../Model/geometry.ts";
+import { createGestureInput, fitFrame } from "../../../Model/remoteGestures.ts";
 import { radii, spacing, type Theme } from "../../../Model/theme.ts";
 
 const BEZEL_WIDTH = 4;

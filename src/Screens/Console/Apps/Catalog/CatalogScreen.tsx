@@ -7,6 +7,7 @@ import { MenuSheet } from "../../../../Components/Menu.tsx";
 import { Screen } from "../../../../Components/Screen.tsx";
 import { TabHeader } from "../../../../Components/TabHeader.tsx";
 import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
+import { MAX_FILE_SIZE_TEXT } from "../../../../Model/fileSize.ts";
 import type { ConsoleTabProps } from "../../../../Navigation/types.ts";
 import { CatalogAppRow } from "../AppRow.tsx";
 import { CatalogList } from "../CatalogList.tsx";
@@ -51,7 +52,7 @@ export function CatalogScreen({ navigation }: ConsoleTabProps<"Apps">): ReactNod
           {
             icon: "file-upload-outline",
             label: "Installer file",
-            description: "An APK of up to 100 MB. Fully managed devices install it silently.",
+            description: `An APK of up to ${MAX_FILE_SIZE_TEXT}. Fully managed devices install it silently.`,
             onPress: pickInstaller,
           },
           {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { MAX_DEVICE_SEARCH_LENGTH, type DeviceFilter } from "../../../../Api/devices.ts";
+import type { DeviceFilter } from "../../../../Api/devices.ts";
 import { useGroups } from "../../../../Api/groups.ts";
 import type { Schemas } from "../../../../Api/types.ts";
 import { FilterChipRow } from "../../../../Components/FilterChip.tsx";
@@ -10,6 +10,7 @@ import type { Option } from "../../../../Components/OptionSheet.tsx";
 import { SearchBar } from "../../../../Components/SearchBar.tsx";
 import { DEVICE_STATUSES, type DeviceStatus } from "../../../../Model/deviceStatus.ts";
 import { formatCount } from "../../../../Model/formatText.ts";
+import { MAX_SEARCH_LENGTH } from "../../../../Model/searchText.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 import { CountTile } from "./CountTile.tsx";
@@ -57,7 +58,7 @@ export function DeviceFilters({ filter, onChange, counts }: Props): ReactNode {
       <SearchBar
         placeholder="Search name or model"
         value={filter.search ?? ""}
-        maxLength={MAX_DEVICE_SEARCH_LENGTH}
+        maxLength={MAX_SEARCH_LENGTH}
         onChangeText={(search) => onChange({ ...filter, search })}
       />
       <View style={styles.tiles}>

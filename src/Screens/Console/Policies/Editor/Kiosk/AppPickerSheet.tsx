@@ -6,7 +6,7 @@ import { ListRow } from "../../../../../Components/ListRow.tsx";
 import { SearchSheet } from "../../../../../Components/SearchSheet.tsx";
 import { SkeletonRows } from "../../../../../Components/Skeleton.tsx";
 import { useDebouncedValue } from "../../../../../Components/useDebouncedValue.ts";
-import { isPackageName } from "../../../../../Model/kioskPackages.ts";
+import { isPackageName } from "../../../../../Model/packageName.ts";
 import { spacing } from "../../../../../Model/theme.ts";
 import { PagingFooter, QueryErrorState } from "../../../QueryStates.tsx";
 

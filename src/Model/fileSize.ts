@@ -1,0 +1,12 @@
+import { constraints } from "../Api/constraints.ts";
+import { formatByteSize } from "./formatText.ts";
+
+export const MAX_FILE_BYTES = constraints.StoredFile.sizeBytes.maximum;
+export const MAX_FILE_SIZE_TEXT = formatByteSize(MAX_FILE_BYTES);
+
+/** Returns why a file of `sizeBytes` cannot be transferred, or null. */
+export function describeSizeProblem(sizeBytes: number): string | null {
+  if (sizeBytes <= MAX_FILE_BYTES) return null;
+  const size = formatByteSize(sizeBytes);
+  return `This file is ${size === MAX_FILE_SIZE_TEXT ? `just over ${size}` : size}. The limit is ${MAX_FILE_SIZE_TEXT}.`;
+}

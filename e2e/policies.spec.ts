@@ -81,7 +81,8 @@ test("the rollout names the device that failed and the reason", async ({ console
 
   await getButton(page, "Applied on 0 of 1 device · 1 failed").click();
 
-  await expect(getButton(page, "Van 7, Android refused the request.")).toBeVisible();
+  const reason = "Android refused the request. The device reported: The restriction was refused.";
+  await expect(getButton(page, `Van 7, ${reason}`)).toBeVisible();
 });
 
 test("a taken name is refused beside the field", async ({ consolePage: page, browserLog }) => {

@@ -36,7 +36,7 @@ test("the list, the rollout and the history", async ({ server, admin, openConsol
   await getButton(page, /^Applied on/).click();
   await expect(page.getByText("Android refused the request.")).toBeVisible();
   await capture(page, "rollout-failed");
-  await page.getByRole("checkbox", { name: "2 Waiting" }).click();
+  await page.getByRole("radio", { name: "2 Waiting" }).click();
   await expect(getButton(page, /^Van 7, /)).toBeVisible();
   await capture(page, "rollout-waiting");
 

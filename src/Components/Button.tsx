@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import type { IconName } from "../Model/iconName.ts";
 import { radii, spacing, TOUCH_TARGET_SIZE, type ColorName } from "../Model/theme.ts";
@@ -7,6 +7,9 @@ import { Icon } from "./Icon.tsx";
 import { Spinner } from "./Spinner.tsx";
 import { Touchable } from "./Touchable.tsx";
 import { useTheme } from "./useTheme.ts";
+
+/** True where the parent sets the width of buttons, so that the label can use all of it. */
+export const ButtonStretchedContext = createContext(false);
 
 type Variant = "filled" | "tonal" | "text" | "destructive" | "destructiveText";
 
@@ -42,6 +45,7 @@ export function Button({
   style,
 }: Props): ReactNode {
   const theme = useTheme();
+  const isStretched = use(ButtonStretchedContext);
   const colors = VARIANT_COLORS[variant];
   const isDimmed = disabled && !pending;
   const foreground = isDimmed ? "disabled" : colors.foreground;
@@ -54,7 +58,7 @@ export function Button({
       onPress={onPress}
       disabled={disabled || pending}
       aria-busy={pending}
-      style={[styles.button, containerStyle, style]}
+      style={[styles.button, containerStyle, isStretched && styles.stretched, style]}
     >
       {pending && <Spinner size={18} color={foreground} />}
       {!pending && icon && <Icon name={icon} size={19} color={foreground} />}
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   textButton: { paddingHorizontal: spacing.md },
+  stretched: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { IconName } from "../Model/iconName.ts";
-import { spacing } from "../Model/theme.ts";
 import { AppText } from "./AppText.tsx";
 import { Button } from "./Button.tsx";
 import { ButtonRow } from "./ButtonRow.tsx";
@@ -34,8 +33,23 @@ export function ConfirmSheet(props: Props): ReactNode {
   const closeUnlessPending = () => {
     if (!pending) onClose();
   };
+  const footer = (
+    <>
+      {error ? <Notice tone="error" message={error} /> : null}
+      <ButtonRow>
+        <Button variant="tonal" label={props.cancelLabel ?? "Cancel"} onPress={onClose} disabled={pending} />
+        <Button
+          variant={destructive ? "destructive" : "filled"}
+          label={props.confirmLabel}
+          onPress={props.onConfirm}
+          disabled={props.confirmDisabled}
+          pending={pending}
+        />
+      </ButtonRow>
+    </>
+  );
   return (
-    <Sheet visible={visible} onClose={closeUnlessPending}>
+    <Sheet visible={visible} onClose={closeUnlessPending} footer={footer}>
       <IconTile icon={icon} tone={destructive ? "error" : "primary"} size={64} />
       <View style={styles.texts}>
         <AppText variant="headline" role="heading">
@@ -44,21 +58,8 @@ export function ConfirmSheet(props: Props): ReactNode {
         <AppText color="onSurfaceVariant">{message}</AppText>
       </View>
       {children}
-      {error ? <Notice tone="error" message={error} /> : null}
-      <View style={styles.buttons}>
-        <ButtonRow>
-          <Button variant="tonal" label={props.cancelLabel ?? "Cancel"} onPress={onClose} disabled={pending} />
-          <Button
-            variant={destructive ? "destructive" : "filled"}
-            label={props.confirmLabel}
-            onPress={props.onConfirm}
-            disabled={props.confirmDisabled}
-            pending={pending}
-          />
-        </ButtonRow>
-      </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ texts: { gap: 6 }, buttons: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({ texts: { gap: 6 } });

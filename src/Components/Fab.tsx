@@ -21,7 +21,7 @@ export function Fab({ icon, label, onPress, disabled }: Props): ReactNode {
   return (
     <View style={[styles.container, disabled && styles.disabled]}>
       <Touchable label={label} onPress={onPress} disabled={disabled} style={styles.button}>
-        <Icon name={icon} color={color} />
+        {!disabled && <Icon name={icon} color={color} />}
         <AppText variant="button" color={color}>
           {label}
         </AppText>
@@ -46,8 +46,7 @@ const createStyles = (theme: Theme) =>
       flexDirection: "row",
       alignItems: "center",
       gap: spacing.sm,
-      paddingLeft: spacing.lg,
-      paddingRight: 20,
+      paddingHorizontal: 18,
       borderRadius: radii.card,
     },
   });

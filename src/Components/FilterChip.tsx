@@ -1,10 +1,14 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { radii, spacing, TOUCH_TARGET_SIZE, type Theme } from "../Model/theme.ts";
 import { AppText } from "./AppText.tsx";
 import { Icon } from "./Icon.tsx";
 import { Touchable } from "./Touchable.tsx";
 import { useStyles } from "./useTheme.ts";
+
+const CHIP_HEIGHT = 34;
+/** The touch target extends over this margin, while the ripple stays within the chip. */
+const CHIP_MARGIN = (TOUCH_TARGET_SIZE - CHIP_HEIGHT) / 2;
 
 type Props = {
   label: string;
@@ -18,13 +22,16 @@ export function FilterChip({ label, valueLabel, onPress }: Props): ReactNode {
   const styles = useStyles(createStyles);
   const color = valueLabel ? "primary" : "onSurfaceVariant";
   return (
-    <Touchable label={valueLabel ? `${label}: ${valueLabel}` : label} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, valueLabel ? styles.active : null]}>
-        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
-          {valueLabel ?? label}
-        </AppText>
-        <Icon name="menu-down" size={18} color={color} />
-      </View>
+    <Touchable
+      label={valueLabel ? `${label}: ${valueLabel}` : label}
+      onPress={onPress}
+      hitSlop={{ top: CHIP_MARGIN, bottom: CHIP_MARGIN }}
+      style={[styles.chip, valueLabel ? styles.active : null]}
+    >
+      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        {valueLabel ?? label}
+      </AppText>
+      <Icon name="menu-down" size={18} color={color} />
     </Touchable>
   );
 }
@@ -47,9 +54,9 @@ export function FilterChipRow({ children }: { children: ReactNode }): ReactNode 
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
-    target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center", borderRadius: radii.chip },
     chip: {
-      minHeight: 34,
+      minHeight: CHIP_HEIGHT,
+      marginVertical: CHIP_MARGIN,
       maxWidth: 220,
       flexDirection: "row",
       alignItems: "center",

@@ -20,7 +20,14 @@ export function IconTile({ icon, tone = "primary", size = 40, pending, disabled 
   const iconSize = Math.round(size * 0.53);
   const backgroundColor = getContainerColor(theme, disabled ? "neutral" : tone);
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.32, backgroundColor }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius: size * 0.32, backgroundColor },
+        // The neutral tint alone barely differs from the page.
+        tone === "neutral" && { borderWidth: 1, borderColor: theme.outlineVariant },
+      ]}
+    >
       {pending ? (
         <Spinner size={iconSize} color={tone} />
       ) : (

@@ -23,7 +23,7 @@ export type ListRowProps = {
   chevron?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
-  /** Highlights the row and replaces its icon with a check mark. */
+  /** Undefined outside a selection mode, in which the row ends with a check circle. */
   selected?: boolean;
   /** Shows a spinner and ignores presses. */
   pending?: boolean;
@@ -78,7 +78,7 @@ function RowContent(props: ListRowProps): ReactNode {
   const iconElement = icon && <Icon name={icon} color={disabled ? "disabled" : (accentColor ?? props.iconColor)} />;
   return (
     <>
-      {selected ? <Icon name="check-circle" color="primary" /> : (leading ?? iconElement)}
+      {leading ?? iconElement}
       <View style={styles.texts}>
         <AppText
           color={disabled || pending ? "onSurfaceVariant" : accentColor}
@@ -93,6 +93,12 @@ function RowContent(props: ListRowProps): ReactNode {
         ) : null}
       </View>
       {pending ? <Spinner /> : trailing}
+      {selected !== undefined && (
+        <Icon
+          name={selected ? "check-circle" : "checkbox-blank-circle-outline"}
+          color={selected ? "primary" : "outline"}
+        />
+      )}
       {chevron && !pending && <Icon name="chevron-right" color={disabled ? "disabled" : "onSurfaceVariant"} />}
     </>
   );

@@ -29,9 +29,13 @@ type Props = {
 /** A tinted banner within the content. */
 export function Notice({ tone = "primary", icon, title, message, pending, action }: Props): ReactNode {
   const theme = useTheme();
+  // A grey action would look disabled.
+  const actionColor = tone === "neutral" ? "primary" : tone;
   return (
     <View
       role={tone === "error" ? "alert" : undefined}
+      // Android announces a live region, but not the alert role.
+      aria-live={tone === "error" ? "polite" : undefined}
       style={[
         styles.notice,
         { backgroundColor: getContainerColor(theme, tone) },
@@ -39,18 +43,20 @@ export function Notice({ tone = "primary", icon, title, message, pending, action
         tone === "neutral" && { borderWidth: 1, borderColor: theme.outlineVariant },
       ]}
     >
-      {pending ? <Spinner color={tone} /> : <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />}
-      <View style={[styles.texts, !action && styles.textsWithoutAction]}>
-        {title ? <AppText variant="rowTitle">{title}</AppText> : null}
-        {message ? (
-          <AppText
-            variant="secondary"
-            color={title ? "onSurfaceVariant" : "onSurface"}
-            style={!title && styles.soleMessage}
-          >
-            {message}
-          </AppText>
-        ) : null}
+      <View style={styles.content}>
+        {pending ? <Spinner color={tone} /> : <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />}
+        <View style={[styles.texts, !action && styles.textsWithoutAction]}>
+          {title ? <AppText variant="rowTitle">{title}</AppText> : null}
+          {message ? (
+            <AppText
+              variant="secondary"
+              color={title ? "onSurfaceVariant" : "onSurface"}
+              style={!title && styles.soleMessage}
+            >
+              {message}
+            </AppText>
+          ) : null}
+        </View>
       </View>
       {action && (
         <Touchable
@@ -61,9 +67,9 @@ export function Notice({ tone = "primary", icon, title, message, pending, action
           style={styles.action}
         >
           {action.pending ? (
-            <Spinner color={tone} />
+            <Spinner color={actionColor} />
           ) : (
-            <AppText variant="label" color={action.disabled ? "disabled" : tone}>
+            <AppText variant="label" color={action.disabled ? "disabled" : actionColor}>
               {action.label}
             </AppText>
           )}
@@ -74,7 +80,15 @@ export function Notice({ tone = "primary", icon, title, message, pending, action
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: "row", alignItems: "center", paddingLeft: 14, borderRadius: radii.card },
+  notice: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    borderRadius: radii.card,
+  },
+  // An action that would leave the text less than this basis moves to a line of its own.
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: 228, flexDirection: "row", alignItems: "center", paddingLeft: 14 },
   texts: { flex: 1, gap: 1, paddingLeft: spacing.md, paddingVertical: 11 },
   textsWithoutAction: { paddingRight: 14 },
   soleMessage: { fontSize: 14, lineHeight: 19 },

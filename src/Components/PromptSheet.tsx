@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useState, type ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
 import { Button } from "./Button.tsx";
 import { ButtonRow } from "./ButtonRow.tsx";
 import { FormTextField } from "./FormTextField.tsx";
@@ -19,6 +19,7 @@ type Props = {
   /** Receives the trimmed text. The caller closes the sheet on success. */
   onSubmit: (text: string) => void;
   pending?: boolean;
+  /** Why the submitted text was refused; hidden once the text is edited. */
   error?: string | null;
   inputProps?: Pick<
     TextFieldProps,
@@ -51,8 +52,14 @@ function PromptForm({
   inputProps,
 }: Props): ReactNode {
   const { control, handleSubmit } = useForm({ defaultValues: { text: initialValue } });
+  const currentText = useWatch({ control, name: "text" });
+  const [submittedText, setSubmittedText] = useState(initialValue);
+  const submitText = (text: string) => {
+    setSubmittedText(text);
+    onSubmit(text.trim());
+  };
   const submitForm = () => {
-    if (!pending) void handleSubmit(({ text }) => onSubmit(text.trim()))();
+    if (!pending) void handleSubmit(({ text }) => submitText(text))();
   };
   return (
     <>
@@ -63,10 +70,11 @@ function PromptForm({
         rules={{ validate: (text) => validate?.(text.trim()) ?? true }}
         label={label}
         helper={helper}
-        error={error}
+        error={currentText === submittedText ? error : null}
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"
+        submitBehavior="submit"
         onSubmitEditing={submitForm}
       />
       <ButtonRow>

@@ -1,5 +1,6 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { StatusBar } from "expo-status-bar";
-import { useState, type ReactNode } from "react";
+import { use, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -33,6 +34,7 @@ export function Screen({ header, scroll, onRefresh, footer, plainFooter, fab, ch
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const heightBelowFooter = use(BottomTabBarHeightContext) ?? bottomInset;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const safeAreaStyle = {
@@ -62,7 +64,7 @@ export function Screen({ header, scroll, onRefresh, footer, plainFooter, fab, ch
         {fab}
       </View>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: heightBelowFooter }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, !plainFooter && styles.footerBar, { paddingBottom: bottomInset + spacing.md }]}

@@ -51,7 +51,12 @@ export function ScreenHeader({ title, subtitle, onBack, closeLabel, actions, col
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
-    colored: { backgroundColor: theme.header },
+    // In the dark theme the header has the colour of the cards that scroll beneath it.
+    colored: {
+      backgroundColor: theme.header,
+      borderBottomWidth: theme.isDark ? 1 : 0,
+      borderColor: theme.outlineVariant,
+    },
     bar: {
       minHeight: 68,
       flexDirection: "row",

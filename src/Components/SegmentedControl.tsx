@@ -31,7 +31,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange, disab
             style={[styles.segment, index > 0 && styles.separated, isSelected && styles.selected]}
           >
             {isSelected && <Icon name="check" size={16} color="primary" />}
-            <AppText variant="label" color={isSelected ? "primary" : "onSurface"} centered style={styles.label}>
+            <AppText variant="label" color={isSelected ? "primary" : "onSurface"} centered compact style={styles.label}>
               {option.label}
             </AppText>
           </Touchable>

@@ -4,12 +4,16 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, spacing, type Theme } from "../Model/theme.ts";
 import { AppText } from "./AppText.tsx";
+import { useDebouncedValue } from "./useDebouncedValue.ts";
+import { SheetSettledContext } from "./useSheetAutoFocus.ts";
 import { useStyles } from "./useTheme.ts";
 
 const ENTRY_OFFSET = 96;
 const SLIDE_DURATION_MS = 200;
 /** A shorter drag of the handle is taken as accidental. */
 const DISMISS_DISTANCE = 80;
+/** A modal's window receives focus a few frames after `onShow`, and no event reports it. */
+const WINDOW_FOCUS_DELAY_MS = 150;
 
 type Props = {
   visible: boolean;
@@ -19,6 +23,8 @@ type Props = {
   subtitle?: string;
   /** Removes the side padding and the gaps, for `ListRow` children. */
   flush?: boolean;
+  /** Buttons that stay in view while the children scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
@@ -27,10 +33,14 @@ export function Sheet({ visible, ...props }: Props): ReactNode {
   return visible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ onClose, title, subtitle, flush, children }: Omit<Props, "visible">): ReactNode {
+function OpenSheet({ onClose, title, subtitle, flush, footer, children }: Omit<Props, "visible">): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const [isShown, setIsShown] = useState(false);
+  const isSettled = useDebouncedValue(isShown, WINDOW_FOCUS_DELAY_MS);
+  const bottomPadding = insets.bottom + spacing.lg;
+
   useEffect(() => {
     slideToRest(offset);
     return () => offset.stopAnimation();
@@ -47,8 +57,20 @@ function OpenSheet({ onClose, title, subtitle, flush, children }: Omit<Props, "v
   });
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onShow={() => setIsShown(true)}
+      onRequestClose={onClose}
+    >
+      {/* The keyboard covers the navigation bar, so the offset takes back the padding for that bar. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.overlay, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
         <Pressable
           role="button"
           aria-label="Close sheet"
@@ -61,7 +83,7 @@ function OpenSheet({ onClose, title, subtitle, flush, children }: Omit<Props, "v
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+            contentContainerStyle={{ paddingBottom: footer ? spacing.xs : bottomPadding }}
           >
             {title ? (
               <View style={styles.titles}>
@@ -71,8 +93,11 @@ function OpenSheet({ onClose, title, subtitle, flush, children }: Omit<Props, "v
                 {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
               </View>
             ) : null}
-            <View style={flush ? styles.rows : styles.content}>{children}</View>
+            <View style={flush ? styles.rows : styles.content}>
+              <SheetSettledContext value={isSettled}>{children}</SheetSettledContext>
+            </View>
           </ScrollView>
+          {footer ? <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -102,8 +127,9 @@ const createStyles = (theme: Theme) =>
       backgroundColor: theme.surface,
     },
     handleArea: { height: 32, alignItems: "center", paddingTop: 10 },
-    handle: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: theme.outlineVariant },
+    handle: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: theme.outline, opacity: 0.5 },
     titles: { paddingHorizontal: 20, paddingBottom: spacing.md },
     content: { gap: spacing.md, paddingHorizontal: 20 },
+    footer: { gap: spacing.sm, paddingHorizontal: 20, paddingTop: spacing.md },
     rows: { paddingHorizontal: 6 },
   });

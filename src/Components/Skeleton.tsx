@@ -40,8 +40,27 @@ export function SkeletonRows({ rowCount = 4, label }: { rowCount?: number; label
   );
 }
 
+/** `cardCount` cards in the shape of a device or a policy. */
+export function SkeletonCards({ cardCount, label }: { cardCount: number; label: string }): ReactNode {
+  return (
+    <SkeletonGroup label={label}>
+      {Array.from({ length: cardCount }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <Skeleton width={40} height={40} radius={radii.tile} />
+          <View style={styles.lines}>
+            <Skeleton width="50%" height={14} />
+            <Skeleton width="65%" height={10} />
+            <Skeleton width={140} height={22} radius={radii.pill} />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   row: { height: 57, flexDirection: "row", alignItems: "center", gap: spacing.md, paddingHorizontal: 14 },
+  card: { flexDirection: "row", gap: spacing.md, padding: 14 },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -56,6 +56,17 @@ test("a prompt shows the validation message instead of submitting", async () => 
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
+test("a prompt hides the refusal of a submitted text once the text is edited", async () => {
+  await render(createPrompt({ initialValue: "Van 7" }));
+  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  await screen.rerender(createPrompt({ initialValue: "Van 7", error: "That name is taken." }));
+  expect(screen.getByText("That name is taken.")).toBeOnTheScreen();
+
+  await userEvent.type(screen.getByLabelText("Name"), "b");
+
+  expect(screen.queryByText("That name is taken.")).toBeNull();
+});
+
 test("a reopened prompt starts from its initial value", async () => {
   await render(createPrompt({ initialValue: "Van 7" }));
   await userEvent.type(screen.getByLabelText("Name"), " draft");

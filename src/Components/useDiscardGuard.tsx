@@ -34,7 +34,7 @@ export function useDiscardGuard(hasEdits: boolean): DiscardGuard {
         onClose={() => setBlockedAction(null)}
         icon="pencil-off-outline"
         title="Discard changes?"
-        message="Your changes have not been saved."
+        message="Your changes haven’t been saved."
         cancelLabel="Keep editing"
         confirmLabel="Discard"
         onConfirm={discardEdits}

@@ -13,9 +13,9 @@ const BLOCKER_TEXTS: Record<Schemas["CommandBlocker"], (action: string) => strin
   needs_all_files: (action) => `${action} needs all-files access on the device.`,
   needs_location: (action) => `${action} needs location access on the device.`,
   needs_accessibility: (action) => `${action} needs the accessibility service on the device.`,
-  location_reporting_off: () => "Location reporting is off in this device's policy.",
+  location_reporting_off: () => "Location reporting is off in this device’s policy.",
   remote_control_off_for_organization: () => "Remote control is off for your organization.",
-  remote_control_off_in_policy: () => "Remote control is off in this device's policy.",
+  remote_control_off_in_policy: () => "Remote control is off in this device’s policy.",
 };
 
 /** Returns why the control named `action`, which sends a command of `type`, is unavailable, or null. */

@@ -67,7 +67,7 @@ function describeWipe(wipe: NonNullable<DeviceDetail["latestWipe"]>, now: number
         tone: "error",
         icon,
         title: "Wipe failed",
-        message: "The device's data has not been erased. The command below has the reason.",
+        message: "The device’s data has not been erased. The command below has the reason.",
         action: "resendWipe",
       };
     default:

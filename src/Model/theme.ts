@@ -5,6 +5,9 @@ export const radii = { chip: 10, tile: 12, card: 16, sheet: 28, pill: 999 } as c
 /** Material's minimum size of a control, in dp. */
 export const TOUCH_TARGET_SIZE = 48;
 
+/** The largest system font scale at which labels still fit side by side on a 360 dp screen. Android offers up to 2. */
+export const MAX_COMPACT_FONT_SCALE = 1.35;
+
 export const typeScale = {
   tabTitle: { fontSize: 26, lineHeight: 32, fontWeight: "700" },
   numeral: { fontSize: 27, lineHeight: 32, fontWeight: "700" },

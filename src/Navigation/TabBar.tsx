@@ -1,5 +1,9 @@
-import type { BottomTabBarProps, BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../Components/AppText.tsx";
 import { Icon } from "../Components/Icon.tsx";
@@ -17,8 +21,13 @@ export function createTabOptions(icon: IconName): BottomTabNavigationOptions {
 /** Material 3's navigation bar. A tab's label is its route name. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles(createStyles);
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       {state.routes.map((route, index) => {
         const isFocused = index === state.index;
         const selectTab = () => {
@@ -38,7 +47,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             <View style={[styles.indicator, isFocused && styles.activeIndicator]}>
               {descriptors[route.key]?.options.tabBarIcon?.({ focused: isFocused, size: 22, color: "" })}
             </View>
-            <AppText variant="caption" color={isFocused ? "primary" : "onSurfaceVariant"} numberOfLines={1}>
+            <AppText variant="caption" color={isFocused ? "primary" : "onSurfaceVariant"} numberOfLines={1} compact>
               {route.name}
             </AppText>
           </Touchable>

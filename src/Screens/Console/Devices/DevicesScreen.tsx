@@ -37,6 +37,8 @@ export function DevicesScreen({ navigation }: ConsoleTabProps<"Devices">): React
   const isFleetEmpty = !isFiltered && !devices.isPlaceholderData && devices.data?.length === 0;
   const isUnavailable = !isFiltered && devices.data === undefined && devices.isError;
   const hasControls = !isFleetEmpty && !isUnavailable;
+  // Without rows, the button would cover the placeholder's own action on a small phone.
+  const hasFab = hasControls && !selection && devices.data?.length !== 0;
   const refreshAll = () => Promise.all([devices.refetch(), counts.refetch()]);
   const openEnrollment = () => navigation.navigate("EnrollDevice");
 
@@ -64,8 +66,7 @@ export function DevicesScreen({ navigation }: ConsoleTabProps<"Devices">): React
         selection && <BulkActionBar selection={selection} selectedCount={selectedCount} onFinished={clearSelection} />
       }
       fab={
-        hasControls &&
-        !selection && (
+        hasFab && (
           <Fab
             icon="plus"
             label={isOffline ? OFFLINE_REASON : "Enroll"}

@@ -84,7 +84,7 @@ export function EnrollDeviceScreen({ navigation }: ConsoleScreenProps<"EnrollDev
       </Card>
       <Section title="Assign the device to">
         <GroupPickerRow group={group} onSelect={setGroupId} />
-        <PolicyPickerRow policies={policies.data} policy={policy} onSelect={setPolicyId} />
+        <PolicyPickerRow policy={policy} onSelect={setPolicyId} />
       </Section>
       <OpenTokensSection onOpenToken={openToken} />
     </Screen>

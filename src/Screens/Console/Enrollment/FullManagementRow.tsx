@@ -13,6 +13,7 @@ import { useServices } from "../../../Services/ServicesContext.ts";
 
 const LIMITS = [
   "Be rebooted from the console",
+  "Be wiped, on Android 14 or later",
   "Block the camera or USB file transfer",
   "Enforce a passcode length",
   "Run as a kiosk",
@@ -29,7 +30,7 @@ export function FullManagementRow({ secret }: { secret: TokenSecret }): ReactNod
       <ListRow
         icon="shield-star-outline"
         title="Full management"
-        description="Needed for reboot, kiosk and hardware rules"
+        description="Needed for reboot, wipe, kiosk and hardware rules"
         chevron
         onPress={() => setIsOpen(true)}
       />

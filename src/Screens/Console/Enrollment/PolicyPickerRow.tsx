@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
 import type { Policy } from "../../../Api/types.ts";
 import { ListRow } from "../../../Components/ListRow.tsx";
-import { OptionSheet } from "../../../Components/OptionSheet.tsx";
+import { PolicyPickerSheet } from "../Policies/PolicyPickerSheet.tsx";
 
-type Props = { policies: Policy[]; policy: Policy; onSelect: (policyId: string) => void };
+type Props = { policy: Policy; onSelect: (policyId: string) => void };
 
-export function PolicyPickerRow({ policies, policy, onSelect }: Props): ReactNode {
+export function PolicyPickerRow({ policy, onSelect }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -16,18 +16,9 @@ export function PolicyPickerRow({ policies, policy, onSelect }: Props): ReactNod
         chevron
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="Policy"
-        options={policies.map(({ id, name, version }) => ({
-          value: id,
-          label: name,
-          description: `Version ${version}`,
-        }))}
-        value={policy.id}
-        onSelect={onSelect}
-      />
+      {isOpen && (
+        <PolicyPickerSheet policyId={policy.id} onSelect={({ id }) => onSelect(id)} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

@@ -82,7 +82,7 @@ export function TokenCard({ secret, validity, method, onChangeMethod }: Props): 
           />
         </View>
         {!provisioningPayload && (
-          <AppText variant="code" selectable aria-label={`Token ${[...secret.code].join(" ")}`}>
+          <AppText variant="code" compact selectable aria-label={`Token ${[...secret.code].join(" ")}`}>
             {codeText}
           </AppText>
         )}

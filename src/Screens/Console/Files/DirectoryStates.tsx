@@ -74,7 +74,7 @@ export function DirectoryPlaceholder(props: PlaceholderProps): ReactNode {
   if (data?.listing && data.listing.entries.length > 0) {
     const message = `No name in this folder contains “${filterText.trim()}”.`;
     const action = { label: "Clear filter", onPress: onClearFilter };
-    return <EmptyState compact icon="magnify" title="No results" message={message} action={action} />;
+    return <EmptyState compact icon="magnify" tone="neutral" title="No results" message={message} action={action} />;
   }
   if (data?.listing) {
     const message = "Upload files or create a folder here.";

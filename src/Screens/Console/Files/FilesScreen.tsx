@@ -6,6 +6,7 @@ import { useFileOperations, useOpenFileCommands } from "../../../Api/Files/fileO
 import { WAITING_DELAY_MS } from "../../../Api/Files/operationSteps.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
 import { AppText } from "../../../Components/AppText.tsx";
+import { Button } from "../../../Components/Button.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
@@ -91,7 +92,11 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
         title={`${formatNumber(selection.length)} selected`}
         onBack={goBack}
         closeLabel="Clear selection"
-        actions={<IconButton icon="select-all" label="Select all" onPress={() => browser.select(selectableEntries)} />}
+        actions={
+          selection.length < selectableEntries.length && (
+            <Button variant="text" label="Select all" onPress={() => browser.select(selectableEntries)} />
+          )
+        }
       />
     ) : (
       <ScreenHeader

@@ -4,9 +4,10 @@ import { useIsOffline } from "../../../Api/useApi.ts";
 import { Card } from "../../../Components/Card.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Fab } from "../../../Components/Fab.tsx";
+import { IconButton } from "../../../Components/IconButton.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
-import { Menu } from "../../../Components/Menu.tsx";
+import { MenuSheet, type MenuItem } from "../../../Components/Menu.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
@@ -70,32 +71,35 @@ export function GroupsScreen({ navigation }: ConsoleScreenProps<"Groups">): Reac
 
 function GroupRow({ group, onOpenSheet }: { group: GroupSummary; onOpenSheet: (sheet: OpenSheet) => void }): ReactNode {
   const disabledReason = useIsOffline() ? OFFLINE_REASON : null;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = () => setIsMenuOpen(true);
+  const description = formatCount(group.deviceCount, "device");
+  const items: MenuItem[] = [
+    { label: "Rename", icon: "pencil-outline", disabledReason, onPress: () => onOpenSheet({ type: "rename", group }) },
+    {
+      label: "Delete",
+      icon: "trash-can-outline",
+      destructive: true,
+      disabledReason,
+      onPress: () => onOpenSheet({ type: "delete", group }),
+    },
+  ];
   return (
-    <ListRow
-      leading={<IconTile icon="folder-account-outline" />}
-      title={group.name}
-      description={formatCount(group.deviceCount, "device")}
-      action={
-        <Menu
-          label={`Actions for ${group.name}`}
-          title={group.name}
-          items={[
-            {
-              label: "Rename",
-              icon: "pencil-outline",
-              disabledReason,
-              onPress: () => onOpenSheet({ type: "rename", group }),
-            },
-            {
-              label: "Delete",
-              icon: "trash-can-outline",
-              destructive: true,
-              disabledReason,
-              onPress: () => onOpenSheet({ type: "delete", group }),
-            },
-          ]}
-        />
-      }
-    />
+    <>
+      <ListRow
+        leading={<IconTile icon="folder-account-outline" />}
+        title={group.name}
+        description={description}
+        onPress={openMenu}
+        action={<IconButton icon="dots-vertical" label={`Actions for ${group.name}`} onPress={openMenu} />}
+      />
+      <MenuSheet
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={group.name}
+        subtitle={description}
+        items={items}
+      />
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { usePolicies } from "../../../Api/policies.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
 import { Fab, FAB_CLEARANCE } from "../../../Components/Fab.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
-import { SkeletonRows } from "../../../Components/Skeleton.tsx";
+import { SkeletonCards } from "../../../Components/Skeleton.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
@@ -29,7 +29,7 @@ export function PoliciesScreen({ navigation }: ConsoleTabProps<"Policies">): Rea
   if (policies === undefined) {
     return (
       <Screen scroll header={header}>
-        {query.isError ? <QueryErrorState query={query} /> : <SkeletonRows label="Loading policies" />}
+        {query.isError ? <QueryErrorState query={query} /> : <SkeletonCards cardCount={3} label="Loading policies" />}
       </Screen>
     );
   }

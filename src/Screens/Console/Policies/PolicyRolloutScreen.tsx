@@ -49,11 +49,12 @@ function RolloutContent({ policy, onRefresh }: { policy: PolicyDetail; onRefresh
           <AppText variant="rowTitle">{describeRolloutProgress(rollout)}</AppText>
           <RolloutBar rollout={rollout} />
         </Card>
-        <View style={styles.tiles}>
+        <View role="radiogroup" aria-label="Rollout state" style={styles.tiles}>
           {ROLLOUT_STATE_NAMES.map((state) => (
             <CountTile
               key={state}
               {...ROLLOUT_STATES[state]}
+              role="radio"
               count={rollout[state]}
               selected={state === selectedState}
               onPress={() => setSelectedState(state)}

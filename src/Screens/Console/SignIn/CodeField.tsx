@@ -24,7 +24,9 @@ export function CodeField({ code, onChange, error }: Props): ReactNode {
                 error !== null && styles.invalidCell,
               ]}
             >
-              <AppText variant="numeral">{code[index]}</AppText>
+              <AppText variant="numeral" compact>
+                {code[index]}
+              </AppText>
             </View>
           ))}
         </View>
@@ -42,7 +44,7 @@ export function CodeField({ code, onChange, error }: Props): ReactNode {
         />
       </View>
       {error !== null && (
-        <AppText variant="secondary" color="error" role="alert">
+        <AppText variant="secondary" color="error" role="alert" aria-live="polite">
           {error}
         </AppText>
       )}

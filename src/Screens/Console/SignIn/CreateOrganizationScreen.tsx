@@ -8,6 +8,7 @@ import { FormTextField } from "../../../Components/FormTextField.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
+import { useBackHandler } from "../../../Components/useBackHandler.ts";
 import { validateOrganizationName } from "../../../Model/organizationName.ts";
 import { InviteCheckNotice } from "./InviteCheckNotice.tsx";
 import { SetupScreen } from "./SetupScreen.tsx";
@@ -21,6 +22,8 @@ export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): R
   const form = useForm({ defaultValues: { name: "" } });
   const { errors } = useFormState({ control: form.control });
 
+  useBackHandler(onBack !== undefined, () => onBack?.());
+
   const submit = form.handleSubmit(({ name }) => {
     if (createOrganization.isPending) return;
     createOrganization.mutate({ name: name.trim() }, { onError: (error) => setFormErrors(form, error) });
@@ -32,16 +35,14 @@ export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): R
       title="Create your organization"
       message="You’ll be its owner: you enroll its devices and invite other administrators."
       onBack={onBack}
+      onSignOut={signOut}
       footer={
-        <>
-          <Button
-            label="Create organization"
-            onPress={submit}
-            pending={createOrganization.isPending}
-            disabled={isOffline}
-          />
-          <Button variant="text" label="Sign out" onPress={signOut} />
-        </>
+        <Button
+          label="Create organization"
+          onPress={submit}
+          pending={createOrganization.isPending}
+          disabled={isOffline}
+        />
       }
     >
       {isOffline && <OfflineBanner onRetry={account.refetch} isRetrying={account.isFetching} />}

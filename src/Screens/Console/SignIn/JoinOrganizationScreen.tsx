@@ -39,16 +39,14 @@ export function JoinOrganizationScreen({ invites, onCreateOrganization }: Props)
       emblem={<IconTile icon="email-open-outline" size={64} />}
       title="You’re invited"
       message={`Join as an administrator with ${email}. An address can belong to only one organization.`}
+      onSignOut={signOut}
       footer={
-        <>
-          <Button
-            label={isOffline ? OFFLINE_REASON : "Join organization"}
-            onPress={() => acceptInvite.mutate(selectedInvite.id)}
-            pending={acceptInvite.isPending}
-            disabled={isOffline}
-          />
-          <Button variant="text" label="Sign out" onPress={signOut} />
-        </>
+        <Button
+          label={isOffline ? OFFLINE_REASON : "Join organization"}
+          onPress={() => acceptInvite.mutate(selectedInvite.id)}
+          pending={acceptInvite.isPending}
+          disabled={isOffline}
+        />
       }
     >
       <Card divided>

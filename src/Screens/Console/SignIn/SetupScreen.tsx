@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../Components/AppText.tsx";
+import { Button } from "../../../Components/Button.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { spacing, TOUCH_TARGET_SIZE } from "../../../Model/theme.ts";
@@ -11,16 +12,19 @@ type Props = {
   title: string;
   message: ReactNode;
   onBack?: () => void;
+  /** Adds Sign out to the top bar, which keeps the footer short above the keyboard. */
+  onSignOut?: () => void;
   footer: ReactNode;
   children: ReactNode;
 };
 
 /** The frame of the steps that lead into the console. */
-export function SetupScreen({ emblem, title, message, onBack, footer, children }: Props): ReactNode {
+export function SetupScreen({ emblem, title, message, onBack, onSignOut, footer, children }: Props): ReactNode {
   return (
     <Screen scroll plainFooter footer={footer}>
       <View style={styles.bar}>
         {onBack && <IconButton icon="arrow-left" label="Back" color="onSurface" onPress={onBack} />}
+        {onSignOut && <Button variant="text" label="Sign out" onPress={onSignOut} style={styles.signOut} />}
       </View>
       <View style={styles.content}>
         {emblem}
@@ -37,7 +41,8 @@ export function SetupScreen({ emblem, title, message, onBack, footer, children }
 }
 
 const styles = StyleSheet.create({
-  bar: { height: TOUCH_TARGET_SIZE, marginTop: 6, marginLeft: -spacing.sm },
+  bar: { minHeight: TOUCH_TARGET_SIZE, flexDirection: "row", marginTop: 6, marginHorizontal: -spacing.sm },
+  signOut: { marginLeft: "auto" },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xs },
   texts: { gap: 6 },
 });

@@ -61,7 +61,7 @@ export function ActionTile({ icon, label, onPress, pending, disabledReason }: Ac
       style={styles.tile}
     >
       <IconTile icon={icon} size={48} pending={pending} disabled={isDisabled} />
-      <AppText variant="caption" color={isDisabled ? "onSurfaceVariant" : "onSurface"} centered>
+      <AppText variant="caption" color={isDisabled ? "onSurfaceVariant" : "onSurface"} centered compact>
         {label}
       </AppText>
     </Touchable>

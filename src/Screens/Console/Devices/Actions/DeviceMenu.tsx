@@ -36,7 +36,7 @@ export function DeviceMenu({ device }: { device: DeviceDetail }): ReactNode {
     },
     {
       label: "Retire",
-      description: "End management and keep the device's data",
+      description: "End management and keep the device’s data",
       icon: "link-variant-off",
       destructive: true,
       disabledReason: offlineReason ?? findRetireBlocker(device),

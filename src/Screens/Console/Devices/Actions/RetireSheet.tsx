@@ -38,7 +38,7 @@ export function RetireSheet({ device, onClose }: { device: Device; onClose: () =
         <Notice
           tone="warning"
           icon="cloud-off-outline"
-          message={`${device.name} is offline. If it is lost, wipe it instead: a retired device cannot be locked or wiped.`}
+          message={`${device.name} is offline. If it is lost, wipe it instead: a retired device can’t be locked or wiped.`}
         />
       )}
     </ConfirmSheet>

@@ -46,6 +46,7 @@ const createStyles = (theme: Theme) =>
       alignItems: "center",
       justifyContent: "center",
       borderRadius: radii.pill,
+      overflow: "hidden",
     },
     futureMarker: { borderWidth: 2, borderColor: theme.outlineVariant },
     connector: {

@@ -35,10 +35,10 @@ export function DeviceHeader({ device, onBack, actions }: Props): ReactNode {
 function Figure({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View accessible style={styles.figure}>
-      <AppText variant="tabTitle" color="onHeader" numberOfLines={1} adjustsFontSizeToFit centered>
+      <AppText variant="tabTitle" color="onHeader" numberOfLines={1} adjustsFontSizeToFit centered compact>
         {value}
       </AppText>
-      <AppText variant="secondary" color="onHeaderVariant" centered>
+      <AppText variant="secondary" color="onHeaderVariant" centered compact>
         {label}
       </AppText>
     </View>

@@ -12,18 +12,20 @@ type Props = {
   /** Undefined until it is loaded. */
   count: number | undefined;
   tone: Tone;
+  /** `radio` where exactly one tile is always selected. */
+  role?: "checkbox" | "radio";
   selected: boolean;
   onPress: () => void;
 };
 
-export function CountTile({ label, count, tone, selected, onPress }: Props): ReactNode {
+export function CountTile({ label, count, tone, role = "checkbox", selected, onPress }: Props): ReactNode {
   const theme = useTheme();
   const countText = count === undefined ? "–" : formatNumber(count);
   const backgroundColor = selected ? getContainerColor(theme, tone) : theme.surface;
   return (
     <Touchable
       label={`${countText} ${label}`}
-      role="checkbox"
+      role={role}
       aria-checked={selected}
       onPress={onPress}
       style={[styles.tile, { backgroundColor }, selected && [styles.selected, { outlineColor: theme[tone] }]]}

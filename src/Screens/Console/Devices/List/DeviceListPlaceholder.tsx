@@ -2,9 +2,9 @@ import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useIsOffline } from "../../../../Api/useApi.ts";
 import { EmptyState } from "../../../../Components/EmptyState.tsx";
+import { SkeletonCards } from "../../../../Components/Skeleton.tsx";
 import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import { QueryErrorState } from "../../QueryStates.tsx";
-import { DeviceListSkeleton } from "./DeviceListSkeleton.tsx";
 
 type Props = {
   devices: UseInfiniteQueryResult;
@@ -19,7 +19,7 @@ export function DeviceListPlaceholder({ devices, isFiltered, onRetry, onClearFil
   const isOffline = useIsOffline();
   if (devices.data === undefined && devices.isError)
     return <QueryErrorState query={devices} onRetry={onRetry} compact={isFiltered} />;
-  if (devices.isPending || devices.isPlaceholderData) return <DeviceListSkeleton rowCount={5} />;
+  if (devices.isPending || devices.isPlaceholderData) return <SkeletonCards cardCount={5} label="Loading devices" />;
   if (isFiltered) {
     return (
       <EmptyState

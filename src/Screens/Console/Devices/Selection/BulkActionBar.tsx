@@ -98,7 +98,7 @@ function BarButton({ icon, label, accessibilityLabel, disabled, onPress }: BarBu
   return (
     <Touchable label={accessibilityLabel ?? label} onPress={onPress} disabled={disabled} style={styles.button}>
       <IconTile icon={icon} disabled={disabled} />
-      <AppText variant="caption" color={disabled ? "onSurfaceVariant" : "onSurface"} centered>
+      <AppText variant="caption" color={disabled ? "onSurfaceVariant" : "onSurface"} centered compact>
         {label}
       </AppText>
     </Touchable>

@@ -4,6 +4,7 @@ import type { DeviceSelection } from "../../../../Api/bulkActions.ts";
 import type { DeviceFilter } from "../../../../Api/devices.ts";
 import { useBackHandler } from "../../../../Components/useBackHandler.ts";
 import { toggleDevice } from "../../../../Model/deviceSelection.ts";
+import { useServices } from "../../../../Services/ServicesContext.ts";
 
 type SelectionControls = {
   /** Null outside selection mode. */
@@ -15,13 +16,17 @@ type SelectionControls = {
 
 /** Devices picked one by one stay selected under another `filter`; a selection of all matches ends with its filter. */
 export function useDeviceSelection(filter: DeviceFilter): SelectionControls {
+  const { haptics } = useServices();
   const [selection, setSelection] = useState<DeviceSelection | null>(null);
   if (selection?.type === "filter" && hashKey([selection.filter]) !== hashKey([filter])) setSelection(null);
   const clearSelection = () => setSelection(null);
   useBackHandler(selection !== null, clearSelection);
   return {
     selection,
-    toggleSelected: (deviceId) => setSelection((current) => toggleDevice(current, deviceId)),
+    toggleSelected(deviceId) {
+      haptics.signalSelection();
+      setSelection((current) => toggleDevice(current, deviceId));
+    },
     selectAllMatches: () => setSelection({ type: "filter", filter, excludedDeviceIds: [] }),
     clearSelection,
   };

@@ -33,6 +33,12 @@ export function ConflictSheet({ latest, draft, onKeep, onDiscard, onClose }: Pro
     <Sheet
       visible
       onClose={onClose}
+      footer={
+        <>
+          <Button label="Combine and review" onPress={onKeep} />
+          <Button variant="destructiveText" label="Discard my changes" onPress={onDiscard} />
+        </>
+      }
       title="This policy has changed"
       subtitle={`${authors || "An administrator"} saved version ${latest.version} while you were editing.`}
     >
@@ -56,8 +62,6 @@ export function ConflictSheet({ latest, draft, onKeep, onDiscard, onClose }: Pro
       ) : (
         <Notice message="Combining keeps their changes and adds yours. You review the result before saving." />
       )}
-      <Button label="Combine and review" onPress={onKeep} />
-      <Button variant="destructiveText" label="Discard my changes" onPress={onDiscard} />
     </Sheet>
   );
 }

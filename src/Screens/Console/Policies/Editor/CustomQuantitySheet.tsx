@@ -48,6 +48,7 @@ export function CustomQuantitySheet({ name, value, onSubmit, onClose }: Props): 
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"
+        submitBehavior="submit"
         onSubmitEditing={submitValue}
       />
       <ButtonRow>

@@ -37,12 +37,14 @@ export function EditorFooter({ title, description, submitLabel, onSubmit, pendin
         onPress={onSubmit}
         pending={pending}
         disabled={disabled || isOffline}
+        style={styles.button}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  footer: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   texts: { flex: 1 },
+  button: { maxWidth: "60%" },
 });

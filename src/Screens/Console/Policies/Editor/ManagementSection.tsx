@@ -105,7 +105,7 @@ function DeleteSheet({ policy, blockerReason, onDeleted, onClose }: DeleteSheetP
       onClose={onClose}
       icon="trash-can-outline"
       title={`Delete ${policy.name}?`}
-      message="Its settings and version history are removed. This cannot be undone."
+      message="Its settings and version history are removed. This can’t be undone."
       confirmLabel="Delete policy"
       onConfirm={() => deletePolicy.mutate(undefined, { onSuccess: finishDeletion })}
       confirmDisabled={blockerReason !== null}

@@ -4,11 +4,13 @@ import { hasProblemCode } from "../../../../Api/errors.ts";
 import { setFormErrors } from "../../../../Api/formErrors.ts";
 import { useUpdatePolicy, type PolicyDetail } from "../../../../Api/policies.ts";
 import type { Policy } from "../../../../Api/types.ts";
+import { useIsOffline } from "../../../../Api/useApi.ts";
 import { Button } from "../../../../Components/Button.tsx";
 import { ButtonRow } from "../../../../Components/ButtonRow.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Sheet } from "../../../../Components/Sheet.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
+import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import { joinDetails } from "../../../../Model/formatText.ts";
 import { toPolicyInput } from "../../../../Model/policyDraft.ts";
 import { describeRequirement, listUnmetRequirements } from "../../../../Model/policyRequirements.ts";
@@ -22,6 +24,7 @@ type Props = { policy: PolicyDetail; draft: PolicyDraft; onClose: () => void };
 /** Shows what a save changes, after any conflict has been resolved. */
 export function ReviewSheet({ policy, draft, onClose }: Props): ReactNode {
   const toast = useToast();
+  const isOffline = useIsOffline();
   const updatePolicy = useUpdatePolicy(policy.id);
   const { base, values } = draft;
   const { isPending, error } = updatePolicy;
@@ -57,11 +60,26 @@ export function ReviewSheet({ policy, draft, onClose }: Props): ReactNode {
   }
   const isSaved = draft.changeCount === 0;
   const counts = policy.missingCapabilityCounts;
+  const footer = (
+    <>
+      {error && !isSaved && <Notice tone="error" message={describeError(error)} />}
+      <ButtonRow>
+        <Button variant="tonal" label="Keep editing" onPress={onClose} disabled={isPending} />
+        <Button
+          label={isOffline ? OFFLINE_REASON : "Save"}
+          onPress={saveDraft}
+          pending={isPending}
+          disabled={isSaved || isOffline}
+        />
+      </ButtonRow>
+    </>
+  );
   return (
     <Sheet
       visible
       onClose={() => !isPending && onClose()}
       title="Review changes"
+      footer={footer}
       subtitle={joinDetails(`Version ${isSaved ? base.version : base.version + 1}`, describeSaveReach(policy.rollout))}
     >
       {isSaved ? (
@@ -72,11 +90,6 @@ export function ReviewSheet({ policy, draft, onClose }: Props): ReactNode {
       {listUnmetRequirements(values, counts).map((name) => (
         <Notice key={name} tone="warning" message={describeRequirement(name, counts)} />
       ))}
-      {error && !isSaved && <Notice tone="error" message={describeError(error)} />}
-      <ButtonRow>
-        <Button variant="tonal" label="Keep editing" onPress={onClose} disabled={isPending} />
-        <Button label="Save" onPress={saveDraft} pending={isPending} disabled={isSaved} />
-      </ButtonRow>
     </Sheet>
   );
 }

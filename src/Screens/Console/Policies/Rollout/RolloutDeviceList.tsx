@@ -77,6 +77,13 @@ export function RolloutDeviceList({ policyId, state, onRefresh }: Props): ReactN
   );
 }
 
+function describeFailure(device: RolloutDevice): string {
+  const hasDetail = device.errorCode === "platform_error" && device.error;
+  return hasDetail
+    ? `${describeCommandError(device)} The device reported: ${device.error}`
+    : describeCommandError(device);
+}
+
 function RolloutDeviceRow({ device, state }: { device: RolloutDevice; state: RolloutState }): ReactNode {
   const navigation = useNavigation<ConsoleNavigation>();
   const now = useNow();
@@ -85,7 +92,7 @@ function RolloutDeviceRow({ device, state }: { device: RolloutDevice; state: Rol
     <ListRow
       leading={<IconTile icon={FORM_FACTOR_ICONS[device.formFactor]} tone={ROLLOUT_STATES[state].tone} />}
       title={device.name}
-      description={isFailed ? describeCommandError(device) : joinDetails(device.model, describeLastSeen(device, now))}
+      description={isFailed ? describeFailure(device) : joinDetails(device.model, describeLastSeen(device, now))}
       descriptionColor={isFailed ? "error" : undefined}
       chevron
       onPress={() => navigation.push("DeviceDetail", { deviceId: device.id })}

@@ -38,7 +38,7 @@ async function openLiveViewer() {
 
 test.each([
   ["remote_control_off_for_organization", "Remote control is off for your organization."],
-  ["remote_control_off_in_policy", "Remote control is off in this device's policy."],
+  ["remote_control_off_in_policy", "Remote control is off in this device’s policy."],
   ["needs_accessibility", "Remote session needs the accessibility service on the device."],
 ])("disables the button for %s and says why", async (reason, text) => {
   await openDevice({ blockedCommands: [{ type: "startSession", reason }] });

@@ -138,6 +138,12 @@ describe("an active alternate policy", () => {
     expect((await getDevice(owner, device)).violations).toEqual([]);
   });
 
+  test("makes a passcode below its minimum a violation, although the assigned policy has no minimum", async () => {
+    const { geofence, device } = await createAlternateSetup();
+    await device.checkIn({ activeGeofenceId: geofence.id, passcodeStatus: "insufficient" });
+    expect((await getDevice(owner, device)).violations).toEqual(["passcode"]);
+  });
+
   test("is not revealed to another organization whose device names the geofence", async () => {
     const { geofence } = await createAlternateSetup();
     owner = await createOwner(server);

@@ -23,6 +23,8 @@ export function summarizeViolations(violations: readonly Violation[]): string {
 
 type ViolatingDevice = Pick<Device, "passcodeStatus" | "patchDate"> & {
   policy: Pick<Policy, "name" | "version" | "passcodeMinLength" | "maxPatchAgeDays">;
+  /** While a geofence enforces one, its passcode minimum replaces that of `policy`. */
+  alternatePolicy?: { policyName: string; passcodeMinLength: number } | null;
 };
 
 /** Tells an administrator what the policy requires and how to fix `violation`. */
@@ -30,7 +32,8 @@ export function describeViolationFix(violation: Violation, device: ViolatingDevi
   const { policy } = device;
   switch (violation) {
     case "passcode": {
-      const rule = `${policy.name} needs at least ${formatCount(policy.passcodeMinLength, "character")}.`;
+      const { policyName, passcodeMinLength } = device.alternatePolicy ?? { ...policy, policyName: policy.name };
+      const rule = `${policyName} needs at least ${formatCount(passcodeMinLength, "character")}.`;
       return device.passcodeStatus === "insufficient"
         ? `${rule} Ask the device user to set a longer passcode.`
         : `${rule} Android confirms the length only on a fully managed device that has been unlocked since it started.`;

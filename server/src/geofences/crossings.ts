@@ -55,7 +55,8 @@ export async function getGeofenceStatus(scope: Scope, orgId: string, deviceId: s
   const alternatePolicy = await database
     .selectFrom("geofences")
     .innerJoin("policies", "policies.id", "geofences.altPolicyId")
-    .select(["policies.id as policyId", "policies.name as policyName", "geofences.name as geofenceName", "trigger"])
+    .select(["policies.id as policyId", "policies.name as policyName", "passcodeMinLength"])
+    .select(["geofences.name as geofenceName", "trigger"])
     .where("geofences.id", "=", activeGeofenceId)
     .where("geofences.orgId", "=", orgId)
     .executeTakeFirst();

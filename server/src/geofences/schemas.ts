@@ -37,7 +37,13 @@ export const crossingShape = {
 export const geofenceStatusSchema = z
   .object({
     alternatePolicy: z
-      .object({ policyId: z.uuid(), policyName: z.string(), geofenceName: z.string(), trigger: directionSchema })
+      .object({
+        policyId: z.uuid(),
+        policyName: z.string(),
+        passcodeMinLength: z.int(),
+        geofenceName: z.string(),
+        trigger: directionSchema,
+      })
       .nullable(),
     latestAlert: z.object({ ...crossingShape, occurredAt: z.date() }).nullable(),
     alertCount: z.int().meta({ description: "Alerts that no administrator has dismissed" }),

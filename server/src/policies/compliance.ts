@@ -5,7 +5,8 @@ import type { PolicyRow } from "./queries.ts";
 import type { PolicySettings } from "./schemas.ts";
 
 type AppliedPolicy = Pick<DeviceRow, "appliedPolicyId" | "appliedPolicyVersion">;
-type ReportedState = AppliedPolicy & Pick<DeviceRow, "capabilities" | "passcodeStatus" | "patchDate">;
+type ReportedState = AppliedPolicy &
+  Pick<DeviceRow, "activeGeofenceId" | "capabilities" | "passcodeStatus" | "patchDate">;
 
 export function listRequiredCapabilities(policy: PolicySettings): Capability[] {
   const capabilities: Capability[] = ["deviceAdmin"];
@@ -30,7 +31,9 @@ function isPatchTooOld(maxPatchAgeDays: number, patchDate: string | null, now: D
 
 export function findViolations(policy: PolicyRow, device: ReportedState, now: Date): Violation[] {
   const violations: Violation[] = [];
-  if (policy.passcodeMinLength > 0 && device.passcodeStatus !== "sufficient") violations.push("passcode");
+  // Under an alternate policy the device checks its passcode against that policy's minimum.
+  const isPasscodeChecked = policy.passcodeMinLength > 0 || device.activeGeofenceId !== null;
+  if (isPasscodeChecked && device.passcodeStatus !== "sufficient") violations.push("passcode");
   if (isPatchTooOld(policy.maxPatchAgeDays, device.patchDate, now)) violations.push("patch");
   if (!isPolicyApplied(policy, device)) violations.push("policy");
   for (const capability of listRequiredCapabilities(policy)) {

@@ -24,8 +24,8 @@ async function openMap(state = { devices: [van], locationPoints: { [van.id]: van
   return app;
 }
 
-async function openDeviceWithStatus(status) {
-  const app = await openDevice();
+async function openDeviceWithStatus(status, deviceFields) {
+  const app = await openDevice(deviceFields);
   app.standIn.state.geofenceStatuses[app.device.id] = {
     alternatePolicy: null,
     latestAlert: null,
@@ -107,4 +107,11 @@ test("a device shows the alternate policy that it enforces", async () => {
 
   expect(await screen.findByText("Switched to Off site")).toBeOnTheScreen();
   expect(screen.getByText("This policy applies while the device is outside Depot.")).toBeOnTheScreen();
+});
+
+test("a passcode violation under an alternate policy names that policy's minimum", async () => {
+  const alternatePolicy = { policyName: "Off site", passcodeMinLength: 8, geofenceName: "Depot", trigger: "exit" };
+  await openDeviceWithStatus({ alternatePolicy }, { compliant: false, violations: ["passcode"] });
+
+  expect(await screen.findByText(/^Off site needs at least 8 characters/)).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { useCancelCommand } from "../../../../Api/commands.ts";
 import { useIsOffline } from "../../../../Api/useApi.ts";
 import type { KnownDevice } from "../../../../Api/devices.ts";
 import { describeError } from "../../../../Api/describeError.ts";
+import { useGeofenceStatus } from "../../../../Api/geofences.ts";
 import type { DeviceDetail } from "../../../../Api/types.ts";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
@@ -53,6 +54,7 @@ export function ViolationNotices({ device }: { device: DeviceDetail }): ReactNod
   const now = useNow();
   const resendPolicy = useResendPolicy(device);
   const resendReason = useUnavailableReason(device, "applyPolicy", "Sending a policy");
+  const alternatePolicy = useGeofenceStatus(device.id).data?.alternatePolicy;
   if (device.compliant !== false) return null;
   const resendAction = {
     label: "Send again",
@@ -67,7 +69,7 @@ export function ViolationNotices({ device }: { device: DeviceDetail }): ReactNod
       tone="error"
       icon="shield-alert"
       title={`Non-compliant: ${VIOLATION_NAMES[violation]}`}
-      message={describeViolationFix(violation, device, now)}
+      message={describeViolationFix(violation, { ...device, alternatePolicy }, now)}
       action={violation === "policy" ? resendAction : undefined}
     />
   ));

@@ -6,6 +6,7 @@ import type { AgentServices } from "../Services/AgentServices.ts";
 import type { AgentFeature } from "./AgentFeature.ts";
 import type { AgentState } from "./agentState.ts";
 import { enrollDevice, enrollFromProvisioning, type EnrollmentTarget } from "./enrollment.ts";
+import { openEnrollmentSession, type EnrollmentSession } from "./enrollmentSession.ts";
 import { convertToError } from "./errors.ts";
 import { createFeatures, type AgentFeatures } from "./features.ts";
 import { TRANSFER_TIMEOUT_MS } from "./Files/commandFile.ts";
@@ -15,7 +16,6 @@ import { createPolicyEnforcement } from "./Policies/policyEnforcement.ts";
 import { completeRetirement, retryPendingRelease } from "./retirement.ts";
 import { createRuntime } from "./runtime.ts";
 import { createSerialExecutor } from "./serialExecutor.ts";
-import { openSession, type Session } from "./session.ts";
 
 /** Covers the longest transfer, and bounds the wake lock when a platform call hangs. Each poll starts a new wait. */
 export const DEFAULT_IDLE_TIMEOUT_MS = TRANSFER_TIMEOUT_MS + 2 * MINUTE_MS;
@@ -60,7 +60,7 @@ export function createAgent(services: AgentServices): Agent {
   const enforcers = featureList.flatMap(({ policyEnforcers = [] }) => policyEnforcers);
   const policies = createPolicyEnforcement({ ...runtime, enforcers });
   const runEnrollmentSerially = createSerialExecutor();
-  let session: Session | null = null;
+  let session: EnrollmentSession | null = null;
   let starting: Promise<void> | null = null;
   let subscriptions: (() => void)[] = [];
 
@@ -71,7 +71,7 @@ export function createAgent(services: AgentServices): Agent {
 
   function restartSession(): void {
     closeSession();
-    if (!lifetime.signal.aborted) session = openSession(runtime, featureList, policies);
+    if (!lifetime.signal.aborted) session = openEnrollmentSession(runtime, featureList, policies);
   }
 
   function enroll(target: EnrollmentTarget): Promise<void> {

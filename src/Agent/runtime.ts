@@ -28,7 +28,7 @@ export type Runtime = Pick<FeatureContext, "getCredential" | "getApi" | "createS
   syncLoop: SyncLoop;
   loadStores(): Promise<void>;
   clearFeatureStores(): Promise<void>;
-  /** Draws the consequence of any failed work. Never rejects. */
+  /** Starts retirement on `device_retired`, records `unauthorized`, and otherwise schedules a retry. Never rejects. */
   handleFailure(error: unknown): Promise<void>;
 };
 

@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
 
 /** Longer than the pause between keystrokes, and short enough for results to feel immediate. */
-const TYPING_PAUSE_MS = 200;
+const DEBOUNCE_DELAY_MS = 200;
 
 /** Returns `value` once it has not changed for `delayMs`. */
-export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_PAUSE_MS): Value {
+export function useDebouncedValue<Value>(value: Value, delayMs = DEBOUNCE_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setDebouncedValue(value), delayMs);

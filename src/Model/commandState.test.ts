@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { canCancelCommand, describeCommandSituation } from "./commandState.ts";
-import { buildCommandTimeline } from "./commandTimeline.ts";
+import { canCancelCommand, describeCommandStatus } from "./commandState.ts";
+import { createCommandTimeline } from "./commandTimeline.ts";
 
 const SENT_AT = "2027-01-10T09:00:00.000Z";
 const NOW = Date.parse("2027-01-10T09:01:00.000Z");
@@ -20,22 +20,22 @@ function createCommand(fields) {
 }
 
 test("a waiting command says when it expires", () => {
-  assert.equal(describeCommandSituation(createCommand({}), NOW), "Waiting for the device.\nExpires in 23 h 59 min.");
+  assert.equal(describeCommandStatus(createCommand({}), NOW), "Waiting for the device.\nExpires in 23 h 59 min.");
 });
 
 test("a wipe that expired after it started is unconfirmed", () => {
   const wipe = createCommand({ type: "wipe", state: "expired", startedAt: SENT_AT });
-  assert.equal(describeCommandSituation(wipe, NOW), "Wipe started, unconfirmed");
+  assert.equal(describeCommandStatus(wipe, NOW), "Wipe started, unconfirmed");
 });
 
 test("a lock on a device without a passcode says that anyone can unlock it", () => {
   const lock = createCommand({ state: "succeeded", result: { hasPasscode: false } });
-  assert.match(describeCommandSituation(lock, NOW), /anyone can unlock it/);
+  assert.match(describeCommandStatus(lock, NOW), /anyone can unlock it/);
 });
 
 test("an unknown error code has a general text", () => {
   const command = createCommand({ state: "failed", errorCode: "added_later" });
-  assert.equal(describeCommandSituation(command, NOW), "The device could not do this.");
+  assert.equal(describeCommandStatus(command, NOW), "The device could not do this.");
 });
 
 test("of the running commands only a transfer can be cancelled", () => {
@@ -45,13 +45,13 @@ test("of the running commands only a transfer can be cancelled", () => {
 
 test("the timeline of an open command includes the steps ahead", () => {
   assert.deepEqual(
-    buildCommandTimeline(createCommand({})).map((step) => step.at),
+    createCommandTimeline(createCommand({})).map((step) => step.at),
     [SENT_AT, null, null, null],
   );
 });
 
 test("the timeline of a cancelled command omits the steps that never happened", () => {
-  const timeline = buildCommandTimeline(createCommand({ state: "cancelled", finishedAt: SENT_AT }));
+  const timeline = createCommandTimeline(createCommand({ state: "cancelled", finishedAt: SENT_AT }));
   assert.deepEqual(
     timeline.map((step) => step.label),
     ["Sent", "Cancelled"],

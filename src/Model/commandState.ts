@@ -50,7 +50,7 @@ export function describeProgress({ phase, transferredBytes, totalBytes }: Schema
 }
 
 /** Returns what an administrator must know beyond the state's name, or null. */
-export function describeCommandSituation(command: Command, now: number): string | null {
+export function describeCommandStatus(command: Command, now: number): string | null {
   if (command.type === "wipe" && isWipeUnconfirmed(command)) return UNCONFIRMED_WIPE_TEXT;
   switch (command.state) {
     case "queued":

@@ -12,7 +12,7 @@ export type TimelineStep = {
 };
 
 /** An open command lists the steps ahead of it. A finished one lists only what happened. */
-export function buildCommandTimeline(command: Command): TimelineStep[] {
+export function createCommandTimeline(command: Command): TimelineStep[] {
   const steps: TimelineStep[] = [
     { label: "Sent", at: command.createdAt, tone: "primary", icon: "check" },
     { label: "Received by the device", at: command.deliveredAt, tone: "primary", icon: "check" },

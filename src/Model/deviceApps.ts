@@ -1,5 +1,5 @@
 import type { CommandOfType, Schemas } from "../Api/types.ts";
-import { describeCommandSituation, isCommandOpen } from "./commandState.ts";
+import { describeCommandStatus, isCommandOpen } from "./commandState.ts";
 import { createSearchPredicate } from "./searchText.ts";
 
 export type AppCommand = CommandOfType<"installApp" | "uninstallApp" | "setAppConfig">;
@@ -70,17 +70,17 @@ function getActionWords({ type }: AppCommand, isInstalled: boolean): { noun: str
 /** Says what `command` is doing to its app, or why it came to nothing. */
 export function describeAppActivity(command: AppCommand, isInstalled: boolean, now: number): AppActivity {
   const { noun, participle } = getActionWords(command, isInstalled);
-  const situation = describeCommandSituation(command, now) ?? "";
-  if (command.state === "failed") return { text: `${noun} failed. ${situation}`, tone: "error", progress: null };
-  if (command.state === "expired") return { text: `${noun} expired. ${situation}`, tone: "warning", progress: null };
-  if (command.state === "succeeded") return { text: situation, tone: "warning", progress: null };
+  const statusText = describeCommandStatus(command, now) ?? "";
+  if (command.state === "failed") return { text: `${noun} failed. ${statusText}`, tone: "error", progress: null };
+  if (command.state === "expired") return { text: `${noun} expired. ${statusText}`, tone: "warning", progress: null };
+  if (command.state === "succeeded") return { text: statusText, tone: "warning", progress: null };
   if (command.state !== "running") return { text: `${noun} waiting for the device`, tone: "primary", progress: null };
-  if (command.cancelRequested) return { text: situation, tone: "primary", progress: null };
+  if (command.cancelRequested) return { text: statusText, tone: "primary", progress: null };
 
   const { phase, transferredBytes = 0, totalBytes = 0 } = command.progress ?? {};
-  if (phase === "waitingForUser") return { text: situation, tone: "warning", progress: null };
+  if (phase === "waitingForUser") return { text: statusText, tone: "warning", progress: null };
   if (phase === "transferring" && totalBytes > 0) {
-    return { text: `Downloading · ${situation}`, tone: "primary", progress: transferredBytes / totalBytes };
+    return { text: `Downloading · ${statusText}`, tone: "primary", progress: transferredBytes / totalBytes };
   }
   return { text: `${participle}…`, tone: "primary", progress: null };
 }

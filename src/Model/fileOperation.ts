@@ -58,31 +58,31 @@ export function isInProgress({ phase }: FileOperation): boolean {
 }
 
 /** True while no open command exists, so that stopping the operation needs no server. */
-export function isOnThisPhone({ phase }: FileOperation): boolean {
+export function isRunningLocally({ phase }: FileOperation): boolean {
   return phase === "pending" || phase === "sending" || phase === "receiving";
 }
 
 /** The device cannot stop a change that it has started, only a transfer. */
-export function canCancel(operation: FileOperation): boolean {
+export function canCancelOperation(operation: FileOperation): boolean {
   if (operation.phase === "running") return isTransfer(operation);
-  return isOnThisPhone(operation) || operation.phase === "queued" || operation.phase === "waiting";
+  return isRunningLocally(operation) || operation.phase === "queued" || operation.phase === "waiting";
 }
 
 /** Returns the directory and the name of the entry that `request` acts on or creates. */
-export function locateRequest({ payload }: FileRequest): { directoryPath: string; name: string } {
+export function getRequestTarget({ payload }: FileRequest): { directoryPath: string; name: string } {
   return "path" in payload ? { directoryPath: getParentPath(payload.path), name: getBaseName(payload.path) } : payload;
 }
 
 /** Returns the name that `request` gives to an entry. */
 export function getRequestedName(request: FileRequest): string {
-  return request.type === "rename" ? request.payload.newName : locateRequest(request).name;
+  return request.type === "rename" ? request.payload.newName : getRequestTarget(request).name;
 }
 
 /** Returns the paths whose content `request` deletes, moves or replaces. */
 function listRemovedPaths(request: FileRequest): string[] {
   if (request.type === "download" || request.type === "mkdir") return [];
   if (request.type === "delete") return [request.payload.path];
-  const targetPath = joinPath(locateRequest(request).directoryPath, getRequestedName(request));
+  const targetPath = joinPath(getRequestTarget(request).directoryPath, getRequestedName(request));
   const replacedPaths = request.payload.onConflict === "replace" ? [targetPath] : [];
   return request.type === "rename" ? [request.payload.path, ...replacedPaths] : replacedPaths;
 }
@@ -117,14 +117,14 @@ export type FileRow = { entry: FileEntry; operation?: FileOperation };
  * Puts each change on the row of its entry. A change without one, such as a new directory or the failed deletion of
  * a file that has vanished, gets a row between the directories and the files.
  */
-export function createRows(sortedEntries: FileEntry[], changes: FileOperation[]): FileRow[] {
-  const unplacedChanges = new Map(changes.map((operation) => [locateRequest(operation.request).name, operation]));
+export function createFileRows(sortedEntries: FileEntry[], changes: FileOperation[]): FileRow[] {
+  const unmatchedChanges = new Map(changes.map((operation) => [getRequestTarget(operation.request).name, operation]));
   const rows = sortedEntries.map((entry): FileRow => {
-    const operation = unplacedChanges.get(entry.name);
-    unplacedChanges.delete(entry.name);
+    const operation = unmatchedChanges.get(entry.name);
+    unmatchedChanges.delete(entry.name);
     return { entry, operation };
   });
-  const extraRows = [...unplacedChanges].map(([name, operation]): FileRow => {
+  const extraRows = [...unmatchedChanges].map(([name, operation]): FileRow => {
     const kind = operation.request.type === "mkdir" ? "directory" : "file";
     return { entry: { name, kind, sizeBytes: 0, modifiedAt: 0 }, operation };
   });

@@ -1,5 +1,5 @@
 import type { FileEntry } from "./fileListing.ts";
-import { isTransfer, locateRequest, type FileOperation, type FileRequest } from "./fileOperation.ts";
+import { isTransfer, getRequestTarget, type FileOperation, type FileRequest } from "./fileOperation.ts";
 import { capitalizeFirst, formatByteSize, formatCount, joinDetails } from "./formatText.ts";
 
 type RequestType = FileRequest["type"];
@@ -39,7 +39,7 @@ export function describeOperation(operation: FileOperation): string {
 
 /** "report.pdf" or "3 files". */
 function describeObjects(first: FileRequest, count: number): string {
-  return count === 1 ? locateRequest(first).name : formatCount(count, VERBS[first.type].noun);
+  return count === 1 ? getRequestTarget(first).name : formatCount(count, VERBS[first.type].noun);
 }
 
 /** The toast for succeeded `requests` of one type, or null if there are none. */

@@ -3,6 +3,7 @@ import { DEVICE_STATUSES, FORM_FACTOR_ICONS } from "./deviceStatus.ts";
 import { formatDay } from "./formatTime.ts";
 import { measureDistanceM } from "./geodesy.ts";
 import type { Pin } from "./Map/markers.ts";
+import { createSearchPredicate } from "./searchText.ts";
 
 type LocationPoint = Schemas["LocationPoint"];
 
@@ -52,17 +53,10 @@ export function groupPointsByDay(points: readonly LocationPoint[], now: number):
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
-function foldText(text: string): string {
-  return text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
-
 /** The items, by name, whose name holds every word of `search`. Case and accents do not matter. */
 export function filterByName<Item extends { name: string }>(items: readonly Item[], search: string): Item[] {
-  const words = foldText(search).split(/\s+/);
+  const matchesSearch = createSearchPredicate(search);
   return items
-    .filter(({ name }) => words.every((word) => foldText(name).includes(word)))
+    .filter(({ name }) => matchesSearch(name))
     .sort((first, second) => nameCollator.compare(first.name, second.name));
 }

@@ -42,13 +42,16 @@ export const POLICY_REQUIREMENTS = {
 
 export type RequirementName = keyof typeof POLICY_REQUIREMENTS;
 
-export function countUnableDevices(name: RequirementName, counts: MissingCapabilityCounts | undefined): number {
+export function countDevicesMissingCapability(
+  name: RequirementName,
+  counts: MissingCapabilityCounts | undefined,
+): number {
   return counts?.[POLICY_REQUIREMENTS[name].capability] ?? 0;
 }
 
 export function describeRequirement(name: RequirementName, counts: MissingCapabilityCounts | undefined): string {
   const { text } = POLICY_REQUIREMENTS[name];
-  const deviceCount = countUnableDevices(name, counts);
+  const deviceCount = countDevicesMissingCapability(name, counts);
   return deviceCount > 0 ? `${text} ${formatCount(deviceCount, "assigned device")} can’t enforce it.` : text;
 }
 
@@ -58,11 +61,13 @@ export function listUnmetRequirements(
   counts: MissingCapabilityCounts | undefined,
 ): RequirementName[] {
   const names = Object.keys(POLICY_REQUIREMENTS) as RequirementName[];
-  return names.filter((name) => POLICY_REQUIREMENTS[name].isUsed(input) && countUnableDevices(name, counts) > 0);
+  return names.filter(
+    (name) => POLICY_REQUIREMENTS[name].isUsed(input) && countDevicesMissingCapability(name, counts) > 0,
+  );
 }
 
 /** Says which settings of `input` a device with `capabilities` cannot enforce. */
-export function listDeviceShortfalls(input: PolicyInput, capabilities: readonly Capability[]): string[] {
+export function listUnenforceableSettings(input: PolicyInput, capabilities: readonly Capability[]): string[] {
   return Object.values(POLICY_REQUIREMENTS)
     .filter(({ capability, isUsed }) => isUsed(input) && !capabilities.includes(capability))
     .map(({ text }) => `${text} This device can’t enforce it.`);

@@ -21,7 +21,7 @@ export function describeRolloutRemainder({ waiting, failed }: Rollout): string {
   return joinDetails(waiting > 0 && `${formatNumber(waiting)} waiting`, failed > 0 && `${formatNumber(failed)} failed`);
 }
 
-export function describeSaveReach({ deviceCount }: Rollout): string {
+export function describeAffectedDevices({ deviceCount }: Rollout): string {
   return deviceCount === 0 ? "No devices affected" : `Goes to ${formatCount(deviceCount, "device")}`;
 }
 

@@ -1,4 +1,5 @@
 import type { Schemas } from "../Api/types.ts";
+import { capitalizeFirst } from "./formatText.ts";
 import { formatShortDuration, MINUTE_MS, SECOND_MS, toEpochMs } from "./formatTime.ts";
 import type { IconName } from "./iconName.ts";
 import type { Tone } from "./theme.ts";
@@ -48,7 +49,7 @@ export type SessionOutcome = { icon: IconName; tone: Tone; title: string; messag
 type EndedSession = Pick<Schemas["RemoteSession"], "state" | "startedAt" | "endedAt"> & { endReason: SessionEndReason };
 
 /** After these, another request would be refused. */
-const WITHDRAWALS: SessionEndReason[] = [
+const PERMANENT_END_REASONS: SessionEndReason[] = [
   "offForOrganization",
   "offInPolicy",
   "accessibilityOff",
@@ -60,12 +61,12 @@ function describeCauseToAdmin(reason: SessionEndReason): string {
   if (reason === "endedByAdmin") return "You ended it.";
   if (reason === "consoleUnreachable") return "This phone lost its connection or left the app.";
   const cause = END_CAUSES[reason] ?? "the server ended it";
-  return `${cause.charAt(0).toUpperCase()}${cause.slice(1)}.`;
+  return `${capitalizeFirst(cause)}.`;
 }
 
 /** Tells the administrator how their session or request ended. */
 export function describeSessionOutcome({ state, endReason, startedAt, endedAt }: EndedSession): SessionOutcome {
-  const canAskAgain = !WITHDRAWALS.includes(endReason);
+  const canAskAgain = !PERMANENT_END_REASONS.includes(endReason);
   if (state === "denied") {
     const message = "The device user chose not to share the screen.";
     return { icon: "hand-back-left-outline", tone: "error", title: "Request denied", message, canAskAgain };
@@ -73,7 +74,7 @@ export function describeSessionOutcome({ state, endReason, startedAt, endedAt }:
   if (state === "timedOut") {
     const message =
       endReason === "noAnswer"
-        ? "Nobody answered on the device within 60 seconds."
+        ? `Nobody answered on the device within ${CONSENT_TIMEOUT_MS / SECOND_MS} seconds.`
         : "The device could not be reached. Check that it is on and online.";
     return { icon: "timer-off-outline", tone: "warning", title: "Request timed out", message, canAskAgain };
   }

@@ -32,7 +32,7 @@ export function createInventory(context: FeatureContext): Inventory {
   }
 
   /** An app that the device user removes and installs again is no longer the one from the catalog. */
-  async function forgetRemovedApps(installed: InstalledPackage[]): Promise<void> {
+  async function deleteStaleRecords(installed: InstalledPackage[]): Promise<void> {
     const installedNames = new Set(installed.map(({ packageName }) => packageName));
     const records = store.getState().records.filter(({ packageName }) => installedNames.has(packageName));
     if (records.length < store.getState().records.length) await store.save({ records });
@@ -52,7 +52,7 @@ export function createInventory(context: FeatureContext): Inventory {
 
   async function uploadIfChanged(): Promise<void> {
     const installed = await packages.listInstalled();
-    await forgetRemovedApps(installed);
+    await deleteStaleRecords(installed);
     const apps = describeApps(installed);
     // A new enrollment has a new device record, which has no inventory yet.
     const deviceId = context.agentStore.getState().enrollment?.deviceId;
@@ -68,7 +68,7 @@ export function createInventory(context: FeatureContext): Inventory {
     listRecords: () => store.getState().records,
     getRecord,
     updateRecord: (packageName, change) =>
-      // Serial, so that `forgetRemovedApps` never judges a new record by an older list of packages.
+      // Serial, so that `deleteStaleRecords` never judges a new record by an older list of packages.
       runSerially(() => {
         const otherRecords = store.getState().records.filter((record) => record.packageName !== packageName);
         isStale = true;

@@ -27,7 +27,7 @@ export async function runPackageOperation(
     function restartTimeout(code: "installer_timeout" | "user_timeout", timeoutMs: number): void {
       cancelTimeout();
       cancelTimeout = clock.schedule(timeoutMs, () => {
-        reject(new DeviceError(code, `There was no answer within ${timeoutMs / 1000} s.`));
+        reject(new DeviceError(code, `The package operation timed out after ${timeoutMs / 1000} s.`));
       });
     }
 

@@ -4,7 +4,7 @@ import { createFailureReport, isPermanentRefusal, logFailure } from "../errors.t
 import type { CommandExecution, CommandHandler } from "./CommandHandler.ts";
 import { startExecution, type RunningExecution } from "./execution.ts";
 import type { CommandReport, Journal, JournalEntry } from "./journal.ts";
-import type { SendReport } from "./resultQueue.ts";
+import type { SendReport } from "./reportQueue.ts";
 
 const INTERRUPTED_REPORT: CommandReport = {
   state: "failed",

@@ -1,6 +1,6 @@
 import type { AgentCommand } from "../../Api/types.ts";
 import { createCommandLifecycle, type CommandLifecycleOptions } from "./commandLifecycle.ts";
-import { createResultQueue } from "./resultQueue.ts";
+import { createReportQueue } from "./reportQueue.ts";
 
 export type CommandRunnerOptions = CommandLifecycleOptions & {
   /** A task that rejects must lead to another check-in. */
@@ -19,7 +19,7 @@ export type CommandRunner = {
 export function createCommandRunner(options: CommandRunnerOptions): CommandRunner {
   const { journal, handlers, signal, sendReport, runInBackground, onReportDelivered } = options;
   const lifecycle = createCommandLifecycle(options);
-  const { deliverReport } = createResultQueue(journal, sendReport, onReportDelivered);
+  const { deliverReport } = createReportQueue(journal, sendReport, onReportDelivered);
   const busyQueues = new Set<string>();
   /** Includes finished commands until a check-in omits them, because a response can be older than their report. */
   let handledIds = new Set<string>();

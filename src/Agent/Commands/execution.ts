@@ -5,7 +5,7 @@ import { limitDuration } from "../timeout.ts";
 import type { CommandExecution } from "./CommandHandler.ts";
 import type { CommandReport } from "./journal.ts";
 import { createProgressReporter } from "./progressReporter.ts";
-import type { SendReport } from "./resultQueue.ts";
+import type { SendReport } from "./reportQueue.ts";
 
 /** Whoever holds a lost phone must not be able to delay its wipe by cutting the connection. */
 const EARLY_REPORT_TIMEOUT_MS = 3 * SECOND_MS;

@@ -24,7 +24,7 @@ export async function removePartialFile(storage: SharedStorage, uploadStore: Upl
 }
 
 /** The file appears complete or not at all, and one that it replaces stays intact until then. */
-async function placeFile(
+async function commitFile(
   storage: SharedStorage,
   uploadStore: UploadStore,
   fileUri: string,
@@ -56,7 +56,7 @@ export async function receiveFile(
 ): Promise<EntryResult> {
   const { sharedStorage, fileTransfer } = context.services;
   const newEntry = { ...payload, kind: "file" } as const;
-  // These checks only spare a transfer that is bound to fail; `placeFile` decides, as the directory is by then.
+  // These checks only avoid a transfer that would fail; `commitFile` resolves the target again after it.
   await resolveTarget(sharedStorage, newEntry);
   const { freeBytes } = await sharedStorage.readSpace();
   if (payload.sizeBytes > freeBytes) {
@@ -65,7 +65,7 @@ export async function receiveFile(
 
   const fileUri = await fetchCommandFile(context, execution, payload);
   try {
-    const path = await placeFile(sharedStorage, uploadStore, fileUri, newEntry, execution.signal);
+    const path = await commitFile(sharedStorage, uploadStore, fileUri, newEntry, execution.signal);
     return { entry: await requireEntry(sharedStorage, path) };
   } finally {
     await fileTransfer.deleteTemporaryFile(fileUri);

@@ -1,5 +1,5 @@
 import type { AgentPolicy, Schemas } from "../../Api/types.ts";
-import { listDeviceShortfalls } from "../../Model/policyRequirements.ts";
+import { listUnenforceableSettings } from "../../Model/policyRequirements.ts";
 import type { LocationFix } from "../../Services/LocationProvider.ts";
 import type { FeatureContext } from "../AgentFeature.ts";
 import { logFailure } from "../errors.ts";
@@ -99,7 +99,8 @@ export function createGeofenceMonitor(
     const { alternatePolicy, capabilities } = agentStore.getState();
     // Remote control is not among the rules that an alternate sets.
     return (
-      !alternatePolicy || listDeviceShortfalls({ ...alternatePolicy, remoteControl: false }, capabilities).length === 0
+      !alternatePolicy ||
+      listUnenforceableSettings({ ...alternatePolicy, remoteControl: false }, capabilities).length === 0
     );
   }
 

@@ -2,8 +2,8 @@ import { createStore } from "zustand";
 import { shallow } from "zustand/shallow";
 import {
   isInProgress,
-  isOnThisPhone,
-  locateRequest,
+  isRunningLocally,
+  getRequestTarget,
   wouldBreakDownload,
   type FileCommand,
   type FileFailure,
@@ -14,7 +14,7 @@ import type { Connection } from "../connection.ts";
 import { invalidateTopic } from "../invalidation.ts";
 import { isCurrentSession, useSessionStore } from "../sessionStore.ts";
 import { applyToCachedDirectory, requestListing } from "./directories.ts";
-import { convertError, convertOutcome, DOWNLOAD_IN_PROGRESS_FAILURE } from "./operationFailures.ts";
+import { createLocalFailure, createCommandFailure, DOWNLOAD_IN_PROGRESS_FAILURE } from "./operationFailures.ts";
 import { followCommand, receiveDownload, submitCommand, submitUpload, type StepContext } from "./operationSteps.ts";
 
 type OperationInput = Pick<FileOperation, "deviceId" | "request"> & Partial<FileOperation>;
@@ -70,7 +70,7 @@ export class FileOperationRunner {
   }
 
   /** Shows an operation that is refused before anything is sent. */
-  refuse(input: OperationInput, message: string): void {
+  addRefused(input: OperationInput, message: string): void {
     this.#add({ ...input, phase: "failed", failure: { message, recovery: "none" } });
   }
 
@@ -99,7 +99,7 @@ export class FileOperationRunner {
     // The row that was tapped can still show a phase from before the command was submitted.
     const operation = this.#find(id);
     if (!operation) return;
-    if (isOnThisPhone(operation)) return this.dismiss(operation);
+    if (isRunningLocally(operation)) return this.dismiss(operation);
     await this.#connection.api.POST("/commands/{id}/cancel", { params: { path: { id } } });
     await invalidateTopic(this.#connection.queryClient, "commands", operation.deviceId);
   }
@@ -161,7 +161,7 @@ export class FileOperationRunner {
     try {
       state = await this.#finish(context, await followCommand(context, await submission));
     } catch (error) {
-      state = context.signal.aborted ? "cancelled" : this.#fail(context, convertError(error));
+      state = context.signal.aborted ? "cancelled" : this.#fail(context, createLocalFailure(error));
     }
     for (const listener of this.#outcomeListeners) listener({ operation: context.operation, state });
   }
@@ -175,7 +175,7 @@ export class FileOperationRunner {
     }
     if (command.state === "succeeded") applyToCachedDirectory(this.#connection, command);
     const state = command.state === "succeeded" || command.state === "cancelled" ? command.state : "failed";
-    if (state === "failed") this.#fail(context, convertOutcome(command));
+    if (state === "failed") this.#fail(context, createCommandFailure(command));
     else this.#remove(command.id);
     this.#refreshIfIdle(context.operation);
     return state;
@@ -188,9 +188,9 @@ export class FileOperationRunner {
 
   /** Of many operations in one directory, only the last asks for a listing. */
   #refreshIfIdle({ deviceId, request }: FileOperation): void {
-    const { directoryPath } = locateRequest(request);
+    const { directoryPath } = getRequestTarget(request);
     const hasOpenChange = this.#listInProgress(deviceId).some(
-      (other) => other.request.type !== "download" && locateRequest(other.request).directoryPath === directoryPath,
+      (other) => other.request.type !== "download" && getRequestTarget(other.request).directoryPath === directoryPath,
     );
     // If the request fails, the listing keeps showing its age, and the next visit asks again.
     if (!hasOpenChange) void Promise.allSettled([requestListing(this.#connection, deviceId, directoryPath)]);

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { applyCommand, locateRequest, type FileCommand } from "../../Model/fileOperation.ts";
+import { applyCommand, getRequestTarget, type FileCommand } from "../../Model/fileOperation.ts";
 import { isCommandOpen } from "../../Model/commandState.ts";
 import { readData } from "../client.ts";
 import type { Connection } from "../connection.ts";
@@ -41,7 +41,7 @@ export async function requestListing(connection: Connection, deviceId: string, p
 
 /** Shows the outcome of a succeeded `command` at once, ahead of the listing that confirms it. */
 export function applyToCachedDirectory(connection: Connection, command: FileCommand): void {
-  updateCachedDirectory(connection, command.deviceId, locateRequest(command).directoryPath, ({ listing }) => {
+  updateCachedDirectory(connection, command.deviceId, getRequestTarget(command).directoryPath, ({ listing }) => {
     if (listing === null) return {};
     const entries = applyCommand(listing.entries, command);
     return {

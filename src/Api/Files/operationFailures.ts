@@ -25,7 +25,7 @@ export function describeUploadProblem(file: LocalFile): string | null {
 }
 
 /** For a failure on this phone or on the way to the server. The command, if there is one, is unaffected. */
-export function convertError(error: unknown): FileFailure {
+export function createLocalFailure(error: unknown): FileFailure {
   if (error instanceof FileExpiredError) {
     return { message: "The server’s copy has expired. Retry to fetch it from the device.", recovery: "restart" };
   }
@@ -36,7 +36,7 @@ export function convertError(error: unknown): FileFailure {
 }
 
 /** For a command that failed or expired. */
-export function convertOutcome(command: FileCommand): FileFailure {
+export function createCommandFailure(command: FileCommand): FileFailure {
   if (command.state === "expired") return { message: "The device did not answer in time.", recovery: "restart" };
   const recovery = command.errorCode === "name_conflict" ? "resolveConflict" : "restart";
   return { message: describeCommandError(command), recovery };

@@ -1,5 +1,10 @@
 import { findNameProblem } from "../../Model/fileName.ts";
-import { locateRequest, type FileCommand, type FileOperation, type UploadRequest } from "../../Model/fileOperation.ts";
+import {
+  getRequestTarget,
+  type FileCommand,
+  type FileOperation,
+  type UploadRequest,
+} from "../../Model/fileOperation.ts";
 import { SECOND_MS } from "../../Model/formatTime.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { LocalFile } from "../../Services/FilePicker.ts";
@@ -84,7 +89,7 @@ export async function followCommand({ connection, update }: StepContext, command
 
 export async function receiveDownload(context: StepContext, expected: FileDigest): Promise<LocalFile> {
   const { connection, operation, signal, update } = context;
-  const remoteName = locateRequest(operation.request).name;
+  const remoteName = getRequestTarget(operation.request).name;
   // The name comes from the device, and here it becomes part of a path on the administrator's phone.
   const name = findNameProblem(remoteName) === null ? remoteName : "download";
   update({ phase: "receiving", transferredBytes: 0, totalBytes: expected.sizeBytes });

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQueryClient, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { invalidateByKey } from "../../../Api/invalidation.ts";
 import { cursorPaging, flattenPages } from "../../../Api/pagination.ts";
 import type { AuditEntry } from "../../../Api/types.ts";
 import { useAgent, useAgentState } from "../AgentContext.ts";
@@ -29,9 +30,7 @@ export function useOwnAuditUpdates(): void {
       store.subscribe((state, previous) => {
         const hasCheckedIn = previous.isSyncing && !state.isSyncing && state.syncError === null;
         if (!hasCheckedIn && state.reportedCommandCount === previous.reportedCommandCount) return;
-        // Invalidation alone would join a first request that is in flight and may predate the new entry.
-        const filter = { queryKey: AUDIT_KEY };
-        void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+        void invalidateByKey(queryClient, AUDIT_KEY);
       }),
     [store, queryClient],
   );

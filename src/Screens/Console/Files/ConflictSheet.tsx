@@ -17,19 +17,19 @@ import type { ConflictChoice, NameConflict } from "./useFileActions.ts";
 type Props = {
   conflict: NameConflict;
   remainingCount: number;
-  onSettle: (choice: ConflictChoice, appliesToAll: boolean) => void;
+  onResolve: (choice: ConflictChoice, appliesToAll: boolean) => void;
 };
 
-export function ConflictSheet({ conflict, remainingCount, onSettle }: Props): ReactNode {
+export function ConflictSheet({ conflict, remainingCount, onResolve }: Props): ReactNode {
   const theme = useTheme();
   const now = useNow();
   const [appliesToAll, setAppliesToAll] = useState(false);
   const { request, existingEntry, localFile, canReplace } = conflict;
   const name = existingEntry?.name ?? getRequestedName(request);
-  const settleConflict = (choice: ConflictChoice) => onSettle(choice, appliesToAll);
+  const submitChoice = (choice: ConflictChoice) => onResolve(choice, appliesToAll);
 
   return (
-    <Sheet visible onClose={() => onSettle("cancel", true)}>
+    <Sheet visible onClose={() => onResolve("cancel", true)}>
       <View style={styles.texts}>
         <AppText variant="headline" role="heading" numberOfLines={4}>{`${name} already exists`}</AppText>
         <AppText color="onSurfaceVariant">
@@ -62,10 +62,10 @@ export function ConflictSheet({ conflict, remainingCount, onSettle }: Props): Re
         </View>
       )}
       <ButtonRow>
-        <Button variant="tonal" label="Keep both" onPress={() => settleConflict("keepBoth")} />
-        {canReplace ? <Button variant="destructive" label="Replace" onPress={() => settleConflict("replace")} /> : null}
+        <Button variant="tonal" label="Keep both" onPress={() => submitChoice("keepBoth")} />
+        {canReplace ? <Button variant="destructive" label="Replace" onPress={() => submitChoice("replace")} /> : null}
       </ButtonRow>
-      <Button variant="text" label="Cancel" onPress={() => settleConflict("cancel")} />
+      <Button variant="text" label="Cancel" onPress={() => submitChoice("cancel")} />
     </Sheet>
   );
 }

@@ -17,9 +17,9 @@ import { useNow } from "../../../Components/useNow.ts";
 import { findUnavailableReason, OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { filterEntries, sortEntries, type FileEntry, type SortOrder } from "../../../Model/fileListing.ts";
 import {
-  createRows,
+  createFileRows,
   isTransfer,
-  locateRequest,
+  getRequestTarget,
   type FileOperation,
   type FileRow,
 } from "../../../Model/fileOperation.ts";
@@ -57,7 +57,7 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
     (operation) =>
       operation.deviceId === deviceId &&
       !isTransfer(operation) &&
-      locateRequest(operation.request).directoryPath === path,
+      getRequestTarget(operation.request).directoryPath === path,
   );
   const listing = directory.data?.listing ?? null;
   const entries = listing?.entries ?? NO_ENTRIES;
@@ -187,7 +187,7 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
         <ConflictSheet
           conflict={conflict}
           remainingCount={actions.conflicts.length - 1}
-          onSettle={actions.settleConflicts}
+          onResolve={actions.resolveConflicts}
         />
       )}
     </Screen>
@@ -198,7 +198,7 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
 function useRows(entries: FileEntry[], sortOrder: SortOrder, filterText: string, changes: FileOperation[]): FileRow[] {
   const sortedEntries = useMemo(() => sortEntries(entries, sortOrder), [entries, sortOrder]);
   return useMemo(
-    () => createRows(filterEntries(sortedEntries, filterText), changes),
+    () => createFileRows(filterEntries(sortedEntries, filterText), changes),
     [sortedEntries, filterText, changes],
   );
 }

@@ -7,10 +7,10 @@ import { Button } from "../../../Components/Button.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { useToast } from "../../../Components/useToast.ts";
 import {
-  canCancel,
+  canCancelOperation,
   isInProgress,
-  isOnThisPhone,
-  locateRequest,
+  isRunningLocally,
+  getRequestTarget,
   type FileOperation,
 } from "../../../Model/fileOperation.ts";
 
@@ -25,7 +25,7 @@ export function OperationControls({ operation, onRetry }: Props): ReactNode {
     mutationFn: () => runner.cancel(operation),
     onError: (error) => toast.showError(describeError(error)),
   });
-  const { name } = locateRequest(operation.request);
+  const { name } = getRequestTarget(operation.request);
   const recovery = operation.failure?.recovery ?? "none";
 
   if (isInProgress(operation)) {
@@ -35,7 +35,7 @@ export function OperationControls({ operation, onRetry }: Props): ReactNode {
         label={`Cancel ${name}`}
         onPress={() => cancellation.mutate()}
         pending={cancellation.isPending}
-        disabled={!canCancel(operation) || (isOffline && !isOnThisPhone(operation))}
+        disabled={!canCancelOperation(operation) || (isOffline && !isRunningLocally(operation))}
       />
     );
   }

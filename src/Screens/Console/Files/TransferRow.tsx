@@ -4,12 +4,12 @@ import { IconButton } from "../../../Components/IconButton.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { ProgressBar } from "../../../Components/ProgressBar.tsx";
 import { COMMAND_TYPES } from "../../../Model/commandText.ts";
-import { isInProgress, locateRequest, type FileOperation } from "../../../Model/fileOperation.ts";
+import { isInProgress, getRequestTarget, type FileOperation } from "../../../Model/fileOperation.ts";
 import { describeOperation } from "../../../Model/fileOperationText.ts";
 import type { IconName } from "../../../Model/iconName.ts";
 import { spacing, type Tone } from "../../../Model/theme.ts";
 import { OperationControls } from "./OperationControls.tsx";
-import { useDownloadHandover } from "./useDownloadHandover.ts";
+import { useDownloadExport } from "./useDownloadExport.ts";
 
 const PHASE_STATUSES: Partial<Record<FileOperation["phase"], { icon: IconName; tone: Tone }>> = {
   waiting: { icon: "clock-outline", tone: "warning" },
@@ -20,9 +20,9 @@ const PHASE_STATUSES: Partial<Record<FileOperation["phase"], { icon: IconName; t
 type Props = { operation: FileOperation; onRetry: (operation: FileOperation) => void };
 
 export function TransferRow({ operation, onRetry }: Props): ReactNode {
-  const handover = useDownloadHandover();
+  const downloadExport = useDownloadExport();
   const { request, phase, transferredBytes, totalBytes } = operation;
-  const { name } = locateRequest(request);
+  const { name } = getRequestTarget(request);
   const status = PHASE_STATUSES[phase];
   const hasProgress = isInProgress(operation) && phase !== "pending" && phase !== "waiting";
   return (
@@ -42,14 +42,14 @@ export function TransferRow({ operation, onRetry }: Props): ReactNode {
                   icon="share-variant-outline"
                   color="primary"
                   label={`Share ${name}`}
-                  onPress={() => handover.share(operation)}
+                  onPress={() => downloadExport.share(operation)}
                 />
                 <IconButton
                   icon="tray-arrow-down"
                   color="primary"
                   label={`Save ${name}`}
-                  onPress={() => handover.save([operation])}
-                  pending={handover.isSaving}
+                  onPress={() => downloadExport.save([operation])}
+                  pending={downloadExport.isSaving}
                 />
               </>
             )}

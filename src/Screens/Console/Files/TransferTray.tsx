@@ -5,14 +5,14 @@ import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { Card, Divider } from "../../../Components/Card.tsx";
 import { useTheme } from "../../../Components/useTheme.ts";
-import { canCancel, isInProgress, isTransfer, type FileOperation } from "../../../Model/fileOperation.ts";
+import { canCancelOperation, isInProgress, isTransfer, type FileOperation } from "../../../Model/fileOperation.ts";
 import { formatCount, formatNumber } from "../../../Model/formatText.ts";
 import { spacing, TOUCH_TARGET_SIZE } from "../../../Model/theme.ts";
 import { TransferRow } from "./TransferRow.tsx";
-import { useDownloadHandover } from "./useDownloadHandover.ts";
+import { useDownloadExport } from "./useDownloadExport.ts";
 
 /** Leaves most of a small screen to the directory. */
-const MAX_HEIGHT_SHARE = 0.25;
+const MAX_HEIGHT_RATIO = 0.25;
 /** The rows are not virtualized; the rest appear as these finish. */
 const MAX_ROW_COUNT = 20;
 
@@ -27,7 +27,7 @@ export function TransferTray({ deviceId, onRetry }: Props): ReactNode {
   return (
     <Card style={[styles.tray, { borderColor: theme.outlineVariant }]}>
       {transfers.length > 1 && <TraySummary transfers={transfers} />}
-      <ScrollView style={{ maxHeight: height * MAX_HEIGHT_SHARE }} persistentScrollbar>
+      <ScrollView style={{ maxHeight: height * MAX_HEIGHT_RATIO }} persistentScrollbar>
         {transfers.slice(0, MAX_ROW_COUNT).map((operation) => (
           <View key={operation.id}>
             {transfers.length > 1 && <Divider />}
@@ -41,7 +41,7 @@ export function TransferTray({ deviceId, onRetry }: Props): ReactNode {
 
 function TraySummary({ transfers }: { transfers: FileOperation[] }): ReactNode {
   const runner = useFileOperationRunner();
-  const handover = useDownloadHandover();
+  const downloadExport = useDownloadExport();
   const openTransfers = transfers.filter(isInProgress);
   const downloads = transfers.filter(({ phase }) => phase === "ready");
   const failures = transfers.filter(({ phase }) => phase === "failed");
@@ -51,7 +51,8 @@ function TraySummary({ transfers }: { transfers: FileOperation[] }): ReactNode {
     failures.length > 0 && `${formatNumber(failures.length)} failed`,
   ];
   // A transfer that the server refuses to cancel keeps its row, which shows how it ends.
-  const cancelAll = () => void Promise.allSettled(openTransfers.filter(canCancel).map((other) => runner.cancel(other)));
+  const cancelAll = () =>
+    void Promise.allSettled(openTransfers.filter(canCancelOperation).map((other) => runner.cancel(other)));
 
   return (
     <View style={styles.summary}>
@@ -60,7 +61,12 @@ function TraySummary({ transfers }: { transfers: FileOperation[] }): ReactNode {
       </AppText>
       {openTransfers.length > 0 && <Button variant="text" label="Cancel all" onPress={cancelAll} />}
       {openTransfers.length === 0 && downloads.length > 0 && (
-        <Button variant="text" label="Save all" onPress={() => handover.save(downloads)} pending={handover.isSaving} />
+        <Button
+          variant="text"
+          label="Save all"
+          onPress={() => downloadExport.save(downloads)}
+          pending={downloadExport.isSaving}
+        />
       )}
       {failures.length === transfers.length && (
         <Button variant="text" label="Clear" onPress={() => failures.forEach((failure) => runner.dismiss(failure))} />

@@ -6,7 +6,7 @@ import { useToast } from "../../../Components/useToast.ts";
 import { findConflictingEntry, type FileEntry } from "../../../Model/fileListing.ts";
 import {
   getRequestedName,
-  locateRequest,
+  getRequestTarget,
   resolveConflict,
   type FileOperation,
   type FileRequest,
@@ -38,7 +38,7 @@ export type FileActions = {
   retryOperation(operation: FileOperation): void;
   conflicts: NameConflict[];
   /** Applies `choice` to the first conflict, or to all. */
-  settleConflicts(choice: ConflictChoice, appliesToAll: boolean): void;
+  resolveConflicts(choice: ConflictChoice, appliesToAll: boolean): void;
 };
 
 /** The actions in the directory at `directoryPath`, whose last known content is `entries`. */
@@ -49,7 +49,7 @@ export function useFileActions(deviceId: string, directoryPath: string, entries:
   const [conflicts, setConflicts] = useState<NameConflict[]>([]);
 
   const findExistingEntry = (request: FileRequest) => {
-    const location = locateRequest(request);
+    const location = getRequestTarget(request);
     if (location.directoryPath !== directoryPath) return undefined;
     const otherEntries = request.type === "rename" ? entries.filter(({ name }) => name !== location.name) : entries;
     return findConflictingEntry(otherEntries, getRequestedName(request));
@@ -57,7 +57,8 @@ export function useFileActions(deviceId: string, directoryPath: string, entries:
 
   const askAboutConflict = (request: FileRequest, localFile: LocalFile | null, send: NameConflict["send"]) => {
     const existingEntry = findExistingEntry(request);
-    const renamedEntry = request.type === "rename" ? findConflictingEntry(entries, locateRequest(request).name) : null;
+    const renamedEntry =
+      request.type === "rename" ? findConflictingEntry(entries, getRequestTarget(request).name) : null;
     const isNewEntryFile = request.type === "upload" || renamedEntry?.kind === "file";
     const canReplace = isNewEntryFile && existingEntry?.kind !== "directory";
     setConflicts((earlierConflicts) => [...earlierConflicts, { request, existingEntry, localFile, canReplace, send }]);
@@ -74,7 +75,7 @@ export function useFileActions(deviceId: string, directoryPath: string, entries:
     const request = { type: "upload", payload: { directoryPath, name: localFile.name } } as const;
     const problem = describeUploadProblem(localFile);
     if (problem === null) startUnlessConflicting(request, localFile);
-    else runner.refuse({ deviceId, request }, problem);
+    else runner.addRefused({ deviceId, request }, problem);
   };
 
   const downloadFile = ({ name, sizeBytes }: FileEntry) => {
@@ -82,7 +83,7 @@ export function useFileActions(deviceId: string, directoryPath: string, entries:
     if (runner.isDownloading(deviceId, request.payload.path)) return;
     const problem = describeSizeProblem(sizeBytes);
     if (problem === null) runner.start({ deviceId, request, totalBytes: sizeBytes });
-    else runner.refuse({ deviceId, request }, problem);
+    else runner.addRefused({ deviceId, request }, problem);
   };
 
   const picking = useMutation({
@@ -108,11 +109,11 @@ export function useFileActions(deviceId: string, directoryPath: string, entries:
       askAboutConflict(operation.request, operation.localFile, (request) => runner.retry(operation, request));
     },
     conflicts,
-    settleConflicts(choice, appliesToAll) {
-      const settledConflicts = appliesToAll ? conflicts : conflicts.slice(0, 1);
-      setConflicts(conflicts.slice(settledConflicts.length));
+    resolveConflicts(choice, appliesToAll) {
+      const resolvedConflicts = appliesToAll ? conflicts : conflicts.slice(0, 1);
+      setConflicts(conflicts.slice(resolvedConflicts.length));
       if (choice === "cancel") return;
-      for (const { request, canReplace, send } of settledConflicts) {
+      for (const { request, canReplace, send } of resolvedConflicts) {
         send(resolveConflict(request, canReplace ? choice : "keepBoth"));
       }
     },

@@ -11,9 +11,9 @@ import { DevicePickerSheet } from "./DevicePickerSheet.tsx";
 import { HistorySheet } from "./HistorySheet.tsx";
 
 /** The history sheet's share of the height. The rest keeps the track in view. */
-const SHEET_HEIGHT_SHARE = 0.48;
+const SHEET_HEIGHT_RATIO = 0.48;
 /** The radius that is shown around a point of the history. */
-const POINT_SURROUNDINGS_M = 300;
+const POINT_FOCUS_RADIUS_M = 300;
 
 type Props = {
   locations: DeviceLocation[];
@@ -30,7 +30,7 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
   const [height, setHeight] = useState(0);
   const [pointId, setPointId] = useState<string | null>(null);
   const [coincidentIds, setCoincidentIds] = useState(new Set<string>());
-  const sheetHeight = selected ? Math.round(height * SHEET_HEIGHT_SHARE) : 0;
+  const sheetHeight = selected ? Math.round(height * SHEET_HEIGHT_RATIO) : 0;
   const track = history.data;
   const point = track?.find(({ id }) => id === pointId);
   const isPointUnderPin = point === track?.at(0);
@@ -43,7 +43,7 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
   function getFocus(): MapFocus {
     if (!selected) return { key: null, label: "Fit to devices", circles: locations.map(toAccuracyCircle) };
     if (point) {
-      const circle = { ...point, radiusM: Math.max(point.accuracyM, POINT_SURROUNDINGS_M) };
+      const circle = { ...point, radiusM: Math.max(point.accuracyM, POINT_FOCUS_RADIUS_M) };
       return { key: point.id, label: "Fit to position", circles: [circle], isTemporary: true };
     }
     return {

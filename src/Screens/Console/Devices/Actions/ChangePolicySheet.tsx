@@ -6,7 +6,7 @@ import { ConfirmSheet } from "../../../../Components/ConfirmSheet.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
 import { toPolicyInput } from "../../../../Model/policyDraft.ts";
-import { listDeviceShortfalls } from "../../../../Model/policyRequirements.ts";
+import { listUnenforceableSettings } from "../../../../Model/policyRequirements.ts";
 import { ChangeList } from "../../Policies/ChangeList.tsx";
 import { PolicyPickerSheet } from "../../Policies/PolicyPickerSheet.tsx";
 
@@ -46,7 +46,7 @@ function AssignmentSheet({ device, policy, onClose }: AssignmentSheetProps): Rea
     >
       <ChangeList before={{ ...toPolicyInput(device.policy), name: policy.name }} after={input} />
       {device.lastSeenAt !== null &&
-        listDeviceShortfalls(input, device.capabilities).map((text) => (
+        listUnenforceableSettings(input, device.capabilities).map((text) => (
           <Notice key={text} tone="warning" message={text} />
         ))}
     </ConfirmSheet>

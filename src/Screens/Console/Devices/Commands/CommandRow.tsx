@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { Command } from "../../../../Api/types.ts";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { StatusChip } from "../../../../Components/StatusChip.tsx";
-import { describeCommandSituation, getStateAppearance } from "../../../../Model/commandState.ts";
+import { describeCommandStatus, getStateAppearance } from "../../../../Model/commandState.ts";
 import { COMMAND_TYPES, getCommandSender, getCommandTitle } from "../../../../Model/commandText.ts";
 import { joinDetails } from "../../../../Model/formatText.ts";
 import { formatRelativeTime } from "../../../../Model/formatTime.ts";
@@ -13,7 +13,7 @@ export function CommandRow({ command, ownEmail, now, onOpen }: Props): ReactNode
   const title = getCommandTitle(command);
   const state = getStateAppearance(command);
   const description =
-    describeCommandSituation(command, now) ??
+    describeCommandStatus(command, now) ??
     joinDetails(getCommandSender(command, ownEmail), formatRelativeTime(command.createdAt, now));
   return (
     <ListRow

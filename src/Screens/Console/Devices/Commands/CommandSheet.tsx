@@ -13,7 +13,7 @@ import { useToast } from "../../../../Components/useToast.ts";
 import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import {
   canCancelCommand,
-  describeCommandSituation,
+  describeCommandStatus,
   getStateAppearance,
   isCommandOpen,
 } from "../../../../Model/commandState.ts";
@@ -40,7 +40,7 @@ export function CommandSheet({ device, command, ownEmail, onClose }: Props): Rea
 
   const title = getCommandTitle(command);
   const state = getStateAppearance(command);
-  const situation = describeCommandSituation(command, now);
+  const statusText = describeCommandStatus(command, now);
   const repeatRequest = isCommandOpen(command) || command.state === "succeeded" ? null : createRepeatRequest(command);
   const error = sendCommand.error ?? cancelCommand.error;
 
@@ -61,11 +61,11 @@ export function CommandSheet({ device, command, ownEmail, onClose }: Props): Rea
       title={title}
       subtitle={joinDetails(device.name, getCommandSender(command, ownEmail))}
     >
-      {situation !== null && (
+      {statusText !== null && (
         <Notice
           tone={command.state === "succeeded" ? "warning" : state.tone}
           icon={command.state === "queued" ? state.icon : undefined}
-          message={situation}
+          message={statusText}
         />
       )}
       <CommandTimeline command={command} now={now} />

@@ -4,7 +4,7 @@ import type { Command } from "../../../../Api/types.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { Icon } from "../../../../Components/Icon.tsx";
 import { useStyles, useTheme } from "../../../../Components/useTheme.ts";
-import { buildCommandTimeline } from "../../../../Model/commandTimeline.ts";
+import { createCommandTimeline } from "../../../../Model/commandTimeline.ts";
 import { formatDay, formatPreciseClockTime } from "../../../../Model/formatTime.ts";
 import { getContainerColor, radii, spacing, type Theme } from "../../../../Model/theme.ts";
 
@@ -15,7 +15,7 @@ export function CommandTimeline({ command, now }: { command: Command; now: numbe
   const styles = useStyles(createStyles);
   return (
     <View>
-      {buildCommandTimeline(command).map(({ label, at, tone, icon }, index) => (
+      {createCommandTimeline(command).map(({ label, at, tone, icon }, index) => (
         <View key={label}>
           {index > 0 && <View style={styles.connector} />}
           <View accessible style={styles.step}>

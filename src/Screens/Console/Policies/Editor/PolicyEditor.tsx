@@ -10,7 +10,7 @@ import { useDiscardGuard } from "../../../../Components/useDiscardGuard.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
 import { formatCount } from "../../../../Model/formatText.ts";
 import { toPolicyInput } from "../../../../Model/policyDraft.ts";
-import { describeSaveReach } from "../../../../Model/policyRollout.ts";
+import { describeAffectedDevices } from "../../../../Model/policyRollout.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 import { RolloutCard } from "../Rollout/RolloutCard.tsx";
 import { EditorFooter } from "./EditorFooter.tsx";
@@ -69,7 +69,7 @@ export function PolicyEditor({ policy, versionToLoad, staleDataNotice, onRefresh
         footer={
           <EditorFooter
             title={hasDraft ? formatCount(draft.changeCount, "change") : "No changes"}
-            description={hasDraft ? describeSaveReach(policy.rollout) : `Version ${draft.base.version} is saved`}
+            description={hasDraft ? describeAffectedDevices(policy.rollout) : `Version ${draft.base.version} is saved`}
             submitLabel="Review and save"
             onSubmit={() => void draft.form.handleSubmit(() => setIsReviewOpen(true))()}
             disabled={!hasDraft}

@@ -14,7 +14,7 @@ import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import { joinDetails } from "../../../../Model/formatText.ts";
 import { toPolicyInput } from "../../../../Model/policyDraft.ts";
 import { describeRequirement, listUnmetRequirements } from "../../../../Model/policyRequirements.ts";
-import { describeSaveReach } from "../../../../Model/policyRollout.ts";
+import { describeAffectedDevices } from "../../../../Model/policyRollout.ts";
 import { ChangeList } from "../ChangeList.tsx";
 import { ConflictSheet } from "./ConflictSheet.tsx";
 import type { PolicyDraft } from "./usePolicyDraft.ts";
@@ -80,7 +80,10 @@ export function ReviewSheet({ policy, draft, onClose }: Props): ReactNode {
       onClose={() => !isPending && onClose()}
       title="Review changes"
       footer={footer}
-      subtitle={joinDetails(`Version ${isSaved ? base.version : base.version + 1}`, describeSaveReach(policy.rollout))}
+      subtitle={joinDetails(
+        `Version ${isSaved ? base.version : base.version + 1}`,
+        describeAffectedDevices(policy.rollout),
+      )}
     >
       {isSaved ? (
         <Notice tone="success" message={`Your changes are in version ${base.version}.`} />

@@ -6,13 +6,13 @@ import { ListRow } from "../../../../Components/ListRow.tsx";
 import { Section } from "../../../../Components/Section.tsx";
 import { Stepper } from "../../../../Components/Stepper.tsx";
 import { formatPolicyField, POLICY_FIELDS } from "../../../../Model/policyFields.ts";
-import { countUnableDevices } from "../../../../Model/policyRequirements.ts";
+import { countDevicesMissingCapability } from "../../../../Model/policyRequirements.ts";
 import { QuantityRow } from "./QuantityRow.tsx";
 import { RequirementNote } from "./RequirementNote.tsx";
 import type { SectionProps } from "./SectionProps.ts";
 
 export function SecuritySection({ policy }: SectionProps): ReactNode {
-  const isLockTimeoutUnmet = countUnableDevices("lockTimeout", policy?.missingCapabilityCounts) > 0;
+  const isLockTimeoutUnmet = countDevicesMissingCapability("lockTimeout", policy?.missingCapabilityCounts) > 0;
   return (
     <>
       <Section title="Security">

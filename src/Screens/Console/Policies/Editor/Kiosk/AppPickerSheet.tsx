@@ -7,18 +7,17 @@ import { SearchSheet } from "../../../../../Components/SearchSheet.tsx";
 import { SkeletonRows } from "../../../../../Components/Skeleton.tsx";
 import { useDebouncedValue } from "../../../../../Components/useDebouncedValue.ts";
 import { isPackageName } from "../../../../../Model/packageName.ts";
+import { MAX_SEARCH_LENGTH } from "../../../../../Model/searchText.ts";
 import { spacing } from "../../../../../Model/theme.ts";
+import { normalizeTypedText } from "../../../../../Model/typedText.ts";
 import { PagingFooter, QueryErrorState } from "../../../QueryStates.tsx";
-
-/** The server refuses a longer search. */
-const MAX_SEARCH_LENGTH = 100;
 
 type Props = { addedPackageNames: string[]; onPick: (packageName: string) => void; onClose: () => void };
 
 /** One field searches the known apps and takes the package name of any other. */
 export function AppPickerSheet({ addedPackageNames, onPick, onClose }: Props): ReactNode {
   const [searchText, setSearchText] = useState("");
-  const typedText = searchText.normalize("NFKC").trim();
+  const typedText = normalizeTypedText(searchText).trim();
   const knownApps = useKnownApps(useDebouncedValue(typedText || undefined));
   const apps = knownApps.data;
   const isUnknownPackage = isPackageName(typedText) && !apps?.some(({ packageName }) => packageName === typedText);

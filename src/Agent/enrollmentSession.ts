@@ -13,9 +13,9 @@ import type { Runtime } from "./runtime.ts";
 type CheckInRequest = Schemas["CheckInRequest"];
 
 /** The work done under one credential. It ends on retirement, on a new enrollment and when the agent stops. */
-export type Session = {
+export type EnrollmentSession = {
   checkIn(): Promise<void>;
-  /** Requests a check-in if the server's picture of the device is out of date. */
+  /** Requests a check-in if the device's state differs from the one that was last reported. */
   reportStateChange(): Promise<void>;
   close(): void;
 };
@@ -29,7 +29,11 @@ function collectHandlers(features: AgentFeature[]): Map<string, CommandHandler> 
   return new Map(features.flatMap(({ commandHandlers = {} }) => Object.entries<CommandHandler>(commandHandlers)));
 }
 
-export function openSession(runtime: Runtime, features: AgentFeature[], policies: PolicyEnforcement): Session {
+export function openEnrollmentSession(
+  runtime: Runtime,
+  features: AgentFeature[],
+  policies: PolicyEnforcement,
+): EnrollmentSession {
   const { services, store, syncLoop } = runtime;
   const { clock, deviceControl, pushChannel } = services;
   const controller = new AbortController();

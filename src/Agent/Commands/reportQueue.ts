@@ -9,12 +9,12 @@ export type SendReport = (
 ) => Promise<Schemas["CommandAcknowledgement"]>;
 
 /** Sends the journal's finished commands to the server. A report that is not delivered stays in the journal. */
-export type ResultQueue = {
+export type ReportQueue = {
   /** Does nothing unless the command has a report that is not already being sent. */
   deliverReport(commandId: string): Promise<void>;
 };
 
-export function createResultQueue(journal: Journal, sendReport: SendReport, onDelivered: () => void): ResultQueue {
+export function createReportQueue(journal: Journal, sendReport: SendReport, onDelivered: () => void): ReportQueue {
   const sendingIds = new Set<string>();
 
   async function sendOutcome(commandId: string, report: CommandReport): Promise<void> {

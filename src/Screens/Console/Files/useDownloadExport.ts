@@ -5,14 +5,14 @@ import type { FileOperation } from "../../../Model/fileOperation.ts";
 import { formatCount } from "../../../Model/formatText.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
 
-type DownloadHandover = {
+type DownloadExport = {
   share(download: FileOperation): void;
   save(downloads: FileOperation[]): void;
   isSaving: boolean;
 };
 
 /** Hands finished downloads to the share or save sheet. A shared one stays, as Android never says if it was sent. */
-export function useDownloadHandover(): DownloadHandover {
+export function useDownloadExport(): DownloadExport {
   const { fileSharing } = useServices();
   const runner = useFileOperationRunner();
   const toast = useToast();

@@ -124,6 +124,20 @@ describe("on a fully managed device", () => {
     assert.deepEqual([command.state, await findReportedApp(phone)], ["succeeded", undefined]);
   });
 
+  test("does not uninstall a copy that the user installed after the command was sent", async () => {
+    const phone = await startEnrolledPhone();
+    await installStockCount(phone);
+    const { id } = await phone.admin.sendCommand(phone.deviceId, { type: "uninstallApp", payload: { packageName } });
+    removePackage(phone.store, packageName);
+    await phone.waitUntilIdle();
+    putPackage(phone.store, createPackage(packageName, "Stock Count"));
+
+    await phone.synchronize();
+
+    assert.equal((await phone.admin.getCommand(id)).errorCode, "app_not_managed");
+    assert.notEqual(findPackage(phone.store, packageName), undefined);
+  });
+
   test("retirement clears the managed config and keeps the app", async () => {
     const phone = await startEnrolledPhone();
     await installStockCount(phone);
@@ -132,6 +146,37 @@ describe("on a fully managed device", () => {
     await phone.synchronize();
 
     assert.deepEqual(findPackage(phone.store, packageName).managedConfig, []);
+  });
+});
+
+describe("an update during which the agent's process ends", () => {
+  async function interruptUpdate(versionCodeAfterRestart) {
+    const phone = await startEnrolledPhone();
+    putPackage(phone.store, createPackage(packageName, "Stock Count", { versionCode: 1 }));
+    const installerCall = Promise.withResolvers();
+    mock.method(phone.services.packages, "install", () => new Promise(() => installerCall.resolve()));
+    const app = await addInstallerApp(phone.admin, { ...STOCK_COUNT, versionCode: 2 });
+    const { id } = await sendInstall(phone.admin, phone.deviceId, app);
+    void phone.getAgent().synchronize();
+    await installerCall.promise;
+
+    putPackage(phone.store, createPackage(packageName, "Stock Count", { versionCode: versionCodeAfterRestart }));
+    phone.reboot();
+    await phone.waitUntilIdle();
+    await phone.synchronize();
+    return { command: await phone.admin.getCommand(id), app: await findReportedApp(phone) };
+  }
+
+  test("succeeds if the new version is present, as after an update of the agent itself", async () => {
+    const { command, app } = await interruptUpdate(2);
+
+    assert.deepEqual([command.state, app.managed], ["succeeded", true]);
+  });
+
+  test("fails as interrupted if the previous version is still present", async () => {
+    const { command, app } = await interruptUpdate(1);
+
+    assert.deepEqual([command.errorCode, app.managed], ["interrupted", false]);
   });
 });
 

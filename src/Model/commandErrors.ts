@@ -31,6 +31,7 @@ const COMMAND_ERRORS: Record<CommandErrorCode, string> = {
   app_invalid: "Android found the installer damaged, unsigned or incomplete.",
   app_blocked: "Play Protect or a restriction on the device blocked it.",
   app_not_installed: "The app isn’t on the device.",
+  app_not_managed: "The device user installed this copy of the app, so it was left in place.",
   app_config_invalid: "The app doesn’t accept one of the values.",
   installer_timeout: "Android’s installer didn’t answer.",
   store_unavailable: "The device has no app store.",

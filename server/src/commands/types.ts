@@ -57,6 +57,7 @@ export const commandErrorCodeSchema = z
     "app_invalid",
     "app_blocked",
     "app_not_installed",
+    "app_not_managed",
     "app_config_invalid",
     "installer_timeout",
     "store_unavailable",

@@ -2,7 +2,7 @@ import { MINUTE_MS } from "../../Model/formatTime.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import { TRANSFER_TIMEOUT_MS } from "../Files/commandFile.ts";
-import { installApp } from "./installation.ts";
+import { installApp, recoverInstallation, type InstallState } from "./installation.ts";
 import { createInventory } from "./inventory.ts";
 import { INSTALLER_TIMEOUT_MS, runPackageOperation, USER_TIMEOUT_MS } from "./packageOperation.ts";
 
@@ -13,6 +13,7 @@ const CONFIG_TIMEOUT_MS = 2 * MINUTE_MS;
 export function createAppManagement(context: FeatureContext): AgentFeature {
   const { clock, deviceControl, packages } = context.services;
   const inventory = createInventory(context);
+  const installStore = context.createStore<InstallState>("appInstall", { attempt: null });
   let stopWatchingPackages = (): void => undefined;
 
   /** Precedes a command's result, so that the console shows both together. A failed upload is retried on its own. */
@@ -29,7 +30,12 @@ export function createAppManagement(context: FeatureContext): AgentFeature {
         queue: "apps",
         timeoutMs: TRANSFER_TIMEOUT_MS + OPERATION_TIMEOUT_MS,
         async execute(payload, execution) {
-          const result = await installApp({ context, inventory, payload, execution });
+          const result = await installApp({ context, inventory, installStore, payload, execution });
+          await publishInventory();
+          return result;
+        },
+        async recover(execution) {
+          const result = await recoverInstallation({ context, inventory, installStore, execution });
           await publishInventory();
           return result;
         },
@@ -39,6 +45,10 @@ export function createAppManagement(context: FeatureContext): AgentFeature {
         timeoutMs: OPERATION_TIMEOUT_MS,
         async execute({ packageName }, execution) {
           if (await inventory.findPackage(packageName)) {
+            // The server checked when the command was sent; the device user may have installed their own copy since.
+            if (inventory.getRecord(packageName).catalogVersionCode === null) {
+              throw new DeviceError("app_not_managed", `${packageName} was not installed from the catalog.`);
+            }
             await runPackageOperation(clock, execution, (operation) => packages.uninstall(packageName, operation));
           }
           await publishInventory();

@@ -5,18 +5,30 @@ import type { FeatureContext } from "../AgentFeature.ts";
 import type { CommandExecution } from "../Commands/CommandHandler.ts";
 import { createFailureReport } from "../errors.ts";
 import { fetchCommandFile } from "../Files/commandFile.ts";
+import type { PersistedStore } from "../persistedStore.ts";
 import type { Inventory } from "./inventory.ts";
 import { runPackageOperation } from "./packageOperation.ts";
 
 type InstallPayload = CommandOfType<"installApp">["payload"];
 type InstallResult = NonNullable<CommandOfType<"installApp">["result"]>;
 
+/** The latest install that was started. Updating this app ends the process before Android answers. */
+export type InstallState = {
+  attempt: { commandId: string; payload: InstallPayload; previousVersionCode: number } | null;
+};
+
 export type Installation = {
   context: FeatureContext;
   inventory: Inventory;
+  installStore: PersistedStore<InstallState>;
   payload: InstallPayload;
   execution: CommandExecution;
 };
+
+/** Returns -1 for a package that is not installed. */
+async function readVersionCode(inventory: Inventory, packageName: string): Promise<number> {
+  return (await inventory.findPackage(packageName))?.versionCode ?? -1;
+}
 
 async function installFromFile({ context, payload, execution }: Installation, digest: FileDigest): Promise<void> {
   const { clock, fileTransfer, packages } = context.services;
@@ -32,10 +44,9 @@ async function installFromFile({ context, payload, execution }: Installation, di
 }
 
 /** The store chooses the version and reports nothing, so any newer version that appears is the result. */
-async function installFromStore({ context, inventory, payload, execution }: Installation): Promise<void> {
+async function installFromStore(installation: Installation, previousVersionCode: number): Promise<void> {
+  const { context, inventory, payload, execution } = installation;
   const { clock, packages } = context.services;
-  const readVersionCode = async () => (await inventory.findPackage(payload.packageName))?.versionCode ?? -1;
-  const previousVersionCode = await readVersionCode();
   if (previousVersionCode >= payload.versionCode) return;
 
   await runPackageOperation(clock, execution, async ({ signal, onWaitingForUser }) => {
@@ -43,7 +54,10 @@ async function installFromStore({ context, inventory, payload, execution }: Inst
     onWaitingForUser();
     await new Promise<void>((resolve, reject) => {
       const checkVersion = (): void => {
-        readVersionCode().then((versionCode) => versionCode > previousVersionCode && resolve(), reject);
+        readVersionCode(inventory, payload.packageName).then(
+          (versionCode) => versionCode > previousVersionCode && resolve(),
+          reject,
+        );
       };
       signal.addEventListener("abort", packages.onChange(checkVersion));
       checkVersion();
@@ -65,15 +79,33 @@ async function applyDefaultConfig({ context, inventory, payload }: Installation)
   return {};
 }
 
-/** Executes `installApp`, which is also an update. */
-export async function installApp(installation: Installation): Promise<InstallResult> {
+async function completeInstallation(installation: Installation): Promise<InstallResult> {
   const { inventory, payload } = installation;
-  if (payload.digest) await installFromFile(installation, payload.digest);
-  else await installFromStore(installation);
-
   if (!(await inventory.findPackage(payload.packageName))) {
     throw new DeviceError("app_not_installed", `${payload.packageName} is absent after its installation.`);
   }
   await inventory.updateRecord(payload.packageName, { catalogVersionCode: payload.versionCode });
   return applyDefaultConfig(installation);
+}
+
+/** Executes `installApp`, which is also an update. */
+export async function installApp(installation: Installation): Promise<InstallResult> {
+  const { inventory, installStore, payload, execution } = installation;
+  const previousVersionCode = await readVersionCode(inventory, payload.packageName);
+  await installStore.save({ attempt: { commandId: execution.commandId, payload, previousVersionCode } });
+  if (payload.digest) await installFromFile(installation, payload.digest);
+  else await installFromStore(installation, previousVersionCode);
+  return completeInstallation(installation);
+}
+
+/** Concludes an install that outlasted its process. It succeeded if the package's version code has increased. */
+export async function recoverInstallation(installation: Omit<Installation, "payload">): Promise<InstallResult> {
+  const { inventory, installStore, execution } = installation;
+  const { attempt } = installStore.getState();
+  if (attempt?.commandId === execution.commandId) {
+    const { payload, previousVersionCode } = attempt;
+    const versionCode = await readVersionCode(inventory, payload.packageName);
+    if (versionCode > previousVersionCode) return completeInstallation({ ...installation, payload });
+  }
+  throw new DeviceError("interrupted", "The agent restarted before the package was installed.");
 }

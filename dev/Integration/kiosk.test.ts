@@ -135,6 +135,16 @@ describe("exit", () => {
     assert.deepEqual(await listKioskActions(phone), ["kiosk.exited"]);
   });
 
+  test("works and is audited while the device's storage is full", async (context) => {
+    const phone = await startKioskPhone();
+    context.mock.method(phone.services.storage, "setItem", () => Promise.reject(new Error("The disk is full.")));
+
+    assert.equal(await enterPin(phone, PIN), "exited");
+
+    assert.deepEqual(await getKioskViews(phone), OUTSIDE_KIOSK);
+    assert.deepEqual(await listKioskActions(phone), ["kiosk.exited"]);
+  });
+
   test("outlasts a restart", async () => {
     const phone = await startKioskPhone();
     await enterPin(phone, PIN);

@@ -1,6 +1,7 @@
 import type { AgentPolicy } from "../../Api/types.ts";
 import { verifyPin } from "../../Model/kioskPin.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
+import { logFailure } from "../errors.ts";
 import type { ReadonlyStore } from "../persistedStore.ts";
 import { createSerialExecutor } from "../serialExecutor.ts";
 import { createKioskEventLog } from "./kioskEvents.ts";
@@ -46,7 +47,7 @@ export function createKioskMode(context: FeatureContext): KioskMode {
     const { settings, isExited } = store.getState();
     const isActive = settings !== null && !isExited && agentStore.getState().isSetupFinished;
     await (isActive ? kiosk.startLockTask(settings.packageNames) : kiosk.stopLockTask());
-    await store.save({ isActive });
+    await store.save({ isActive }).catch(logFailure);
   }
 
   /** An exit outlasts a restart, but not a policy that arrives from the server or a switch to another policy. */
@@ -66,12 +67,13 @@ export function createKioskMode(context: FeatureContext): KioskMode {
     if (getRemainingDelayMs(store.getState(), clock.now()) > 0) return "throttled";
     if (!(await verifyPin(cryptography, pin, settings.pinHash))) {
       // The failure is stored before it is answered, so cutting the power gains no attempt.
-      await store.save({ failureCount: failureCount + 1, lastFailureAt: clock.now() });
+      await store.save({ failureCount: failureCount + 1, lastFailureAt: clock.now() }).catch(logFailure);
       return "incorrect";
     }
-    // The event is stored first, so that no interruption leaves an exit unaudited.
-    if (!isExited) await recordEvent("exited");
-    await store.save({ ...NO_FAILURES, isExited: true });
+    // The event is stored first, so that no interruption leaves an exit unaudited. With full storage both changes stay
+    // in memory: the PIN is then the only way to reach Android's settings and free some space.
+    if (!isExited) await recordEvent("exited").catch(logFailure);
+    await store.save({ ...NO_FAILURES, isExited: true }).catch(logFailure);
     await updateLockTask();
     return "exited";
   }

@@ -62,6 +62,21 @@ test("five presses of Home lead from a single app to a PIN pad that the app does
   expect(getForegroundPackage(app)).toBeNull();
 });
 
+test("a single app waits for the answer to a remote session request", async () => {
+  const app = await renderKiosk("single", [CHROME]);
+  const { promptStore } = app.getAgent().features.remoteSessions;
+  const answer = () => promptStore.setState({ prompt: null });
+  const prompt = { adminEmail: "support@fieldops.example", deadline: app.clock.now() + 60_000, answer };
+  await act(async () => promptStore.setState({ prompt }));
+  await app.advanceClock(10_000);
+  expect(getForegroundPackage(app)).toBeNull();
+
+  await pressButton("Allow");
+  await app.advanceClock(2000);
+
+  expect(getForegroundPackage(app)).toBe(CHROME);
+});
+
 test("five taps on the heading open the PIN pad", async () => {
   await renderKiosk("multi", [CHROME]);
 

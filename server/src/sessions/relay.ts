@@ -57,7 +57,8 @@ export async function sendControlInput(scope: Scope, key: SessionKey, input: Con
     .where(({ and }) => and({ id, state: "active" }))
     .returning("eventSequence")
     .executeTakeFirstOrThrow(createInactiveProblem);
-  scope.publish({ kind: "sessionControl", sessionId: id, event: { sequence: eventSequence, input } });
+  const event = { sequence: eventSequence, sentAt: scope.now.getTime(), input };
+  scope.publish({ kind: "sessionControl", sessionId: id, event });
 }
 
 export type SessionStreams = { add(sessionId: string, stream: EventStream): void };

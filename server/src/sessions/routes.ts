@@ -6,6 +6,7 @@ import { getSession, toSessionView } from "./queries.ts";
 import { sendControlInput, storeFrame, viewSession } from "./relay.ts";
 import {
   controlInputSchema,
+  frameReceiptSchema,
   frameSchema,
   MAX_FRAME_BODY_BYTES,
   sessionEndReportSchema,
@@ -100,7 +101,11 @@ const postFrame = defineRoute({
   params: idParamsSchema,
   body: frameSchema,
   maxBodyBytes: MAX_FRAME_BODY_BYTES,
-  handle: ({ scope, device, params, body }) => storeFrame(scope, { id: params.id, deviceId: device.id }, body),
+  result: frameReceiptSchema,
+  async handle({ scope, device, params, body }) {
+    await storeFrame(scope, { id: params.id, deviceId: device.id }, body);
+    return { receivedAt: scope.now.getTime() };
+  },
 });
 
 const postEndReport = defineRoute({

@@ -39,6 +39,12 @@ export const frameSchema = z
   })
   .meta({ id: "Frame" });
 
+const serverTimeSchema = z.int().meta({ description: "Milliseconds since the epoch, by the server's clock" });
+
+export const frameReceiptSchema = z
+  .object({ receivedAt: serverTimeSchema })
+  .meta({ id: "FrameReceipt", description: "Lets the agent measure a control event's age without trusting its clock" });
+
 const sequencedFrameSchema = z.object({ ...frameSchema.shape, sequence: z.int() }).meta({ id: "SequencedFrame" });
 
 export const sessionRequestSchema = z
@@ -93,7 +99,7 @@ export const controlInputSchema = z
   .meta({ id: "ControlInput" });
 
 export const controlEventSchema = z
-  .object({ sequence: z.int(), input: controlInputSchema })
+  .object({ sequence: z.int(), sentAt: serverTimeSchema, input: controlInputSchema })
   .meta({ id: "ControlEvent", description: 'Data of a session stream\'s "control" event' });
 
 export type ControlEvent = z.output<typeof controlEventSchema>;

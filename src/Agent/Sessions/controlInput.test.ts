@@ -3,11 +3,15 @@ import { test } from "node:test";
 import { convertToStroke, createControlEventHandler } from "./controlInput.ts";
 
 const LANDSCAPE_DISPLAY = { width: 2400, height: 1080, rotation: 1 };
+const SERVER_TIME = 100_000;
 
 function createKeyRecorder(signal = new AbortController().signal) {
   const pressedKeys = [];
-  const handleEvent = createControlEventHandler({ pressKey: async (key) => void pressedKeys.push(key) }, signal);
-  return { pressedKeys, sendKey: (sequence, key) => handleEvent({ sequence, input: { type: "key", key } }) };
+  const screenSharing = { pressKey: async (key) => void pressedKeys.push(key) };
+  const handleEvent = createControlEventHandler(screenSharing, signal, () => SERVER_TIME);
+  const sendKey = (sequence, key, sentAt = SERVER_TIME) =>
+    handleEvent({ sequence, sentAt, input: { type: "key", key } });
+  return { pressedKeys, sendKey };
 }
 
 test("scales a swipe to the display's pixels and keeps its end on the display", () => {
@@ -32,6 +36,14 @@ test("drops an event that a later one has overtaken", async () => {
   const { pressedKeys, sendKey } = createKeyRecorder();
 
   await Promise.all([sendKey(2, "home"), sendKey(1, "back")]);
+
+  assert.deepEqual(pressedKeys, ["home"]);
+});
+
+test("drops an event that the server sent more than 5 s ago", async () => {
+  const { pressedKeys, sendKey } = createKeyRecorder();
+
+  await Promise.all([sendKey(1, "back", SERVER_TIME - 5_001), sendKey(2, "home", SERVER_TIME - 5_000)]);
 
   assert.deepEqual(pressedKeys, ["home"]);
 });

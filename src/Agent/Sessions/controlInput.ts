@@ -5,6 +5,9 @@ import { createSerialExecutor } from "../serialExecutor.ts";
 
 type ControlInput = Schemas["ControlInput"];
 
+/** A stalled connection delivers its backlog at once, when the screen is no longer the one that the input was for. */
+const MAX_EVENT_AGE_MS = 5_000;
+
 function convertToPixel(fraction: number, pixelCount: number): number {
   return Math.min(Math.floor(fraction * pixelCount), pixelCount - 1);
 }
@@ -22,25 +25,30 @@ export function convertToStroke(gesture: Exclude<ControlInput, { type: "key" }>,
   };
 }
 
-/** Returns a function that performs events one at a time until `signal` aborts. An overtaken event is dropped. */
+/**
+ * Returns a function that performs events one at a time until `signal` aborts. An overtaken or late event is dropped.
+ * `estimateServerTime` returns null while the server's time is unknown.
+ */
 export function createControlEventHandler(
   screenSharing: ScreenSharing,
   signal: AbortSignal,
+  estimateServerTime: () => number | null,
 ): (event: Schemas["ControlEvent"]) => Promise<void> {
   const runSerially = createSerialExecutor();
   let lastSequence = 0;
 
-  async function performInput(input: ControlInput): Promise<void> {
-    if (signal.aborted) return;
+  async function performInput({ sentAt, input }: Schemas["ControlEvent"]): Promise<void> {
+    const ageMs = (estimateServerTime() ?? sentAt) - sentAt;
+    if (signal.aborted || ageMs > MAX_EVENT_AGE_MS) return;
     if (input.type === "key") return screenSharing.pressKey(input.key);
     const stroke = convertToStroke(input, await screenSharing.readDisplay());
     if (stroke) await screenSharing.performStroke(stroke);
   }
 
-  return async ({ sequence, input }) => {
-    if (sequence <= lastSequence) return;
-    lastSequence = sequence;
+  return async (event) => {
+    if (event.sequence <= lastSequence) return;
+    lastSequence = event.sequence;
     // The administrator sees that nothing happened and can try again, so a failure does not end the session.
-    await runSerially(() => performInput(input)).catch(logFailure);
+    await runSerially(() => performInput(event)).catch(logFailure);
   };
 }

@@ -1,3 +1,4 @@
+import { readData } from "../../Api/client.ts";
 import { ApiError, NetworkError } from "../../Api/errors.ts";
 import { connectEventStream } from "../../Api/eventStream.ts";
 import type { Schemas } from "../../Api/types.ts";
@@ -48,7 +49,10 @@ export function openRemoteSession(options: RemoteSessionOptions): RemoteSession 
   const params = { path: { id } };
   const controller = new AbortController();
   const { signal } = controller;
-  const handleControlEvent = createControlEventHandler(screenSharing, signal);
+  /** The server's clock minus the device's. Every frame measures it again, since the device's clock can be set. */
+  let clockOffsetMs: number | null = null;
+  const estimateServerTime = (): number | null => (clockOffsetMs === null ? null : clock.now() + clockOffsetMs);
+  const handleControlEvent = createControlEventHandler(screenSharing, signal, estimateServerTime);
   let endReason: EndReason = null;
 
   function endSession(reason: EndReason): void {
@@ -75,11 +79,18 @@ export function openRemoteSession(options: RemoteSessionOptions): RemoteSession 
     });
   }
 
+  /** Measures from the request, so that a response which a stall has delayed cannot make old input look recent. */
+  async function uploadFrame(frame: Schemas["Frame"]): Promise<void> {
+    const sentAt = clock.now();
+    const { receivedAt } = await readData(api.POST("/sessions/{id}/frame", { params, body: frame }));
+    clockOffsetMs = receivedAt - sentAt;
+  }
+
   async function uploadFrames(): Promise<void> {
     while (!signal.aborted) {
       const interval = waitForDelay(clock, FRAME_INTERVAL_MS);
       const frame = await screenSharing.captureFrame();
-      if (frame && !signal.aborted) await api.POST("/sessions/{id}/frame", { params, body: frame });
+      if (frame && !signal.aborted) await uploadFrame(frame);
       await interval;
     }
   }
@@ -90,6 +101,7 @@ export function openRemoteSession(options: RemoteSessionOptions): RemoteSession 
     if (decision !== "allowed") return endSession(decision);
     if (signal.aborted) return;
     await screenSharing.showBanner();
+    if (signal.aborted) return;
     await api.POST("/agent/sessions/{id}/consent", { params });
     onStart();
     await uploadFrames();

@@ -4,11 +4,10 @@ import type { FleetOperations } from "./agent/fleetOperations.ts";
 import type { RateLimits } from "./auth/rateLimits.ts";
 import type { Config } from "./config.ts";
 import type { Database } from "./database/connection.ts";
-import type { AgentStreams } from "./events/agentStreams.ts";
 import type { ConsoleStreams } from "./events/consoleStreams.ts";
 import type { EventBus } from "./events/eventBus.ts";
 import type { EventStreams } from "./events/eventStreams.ts";
-import type { SessionStreams } from "./sessions/relay.ts";
+import type { StreamRegistry } from "./events/streamRegistry.ts";
 
 export type Clock = { now(): Date };
 
@@ -25,7 +24,7 @@ export type Context = {
   rateLimits: RateLimits;
   eventBus: EventBus;
   eventStreams: EventStreams;
-  agentStreams: AgentStreams;
+  agentStreams: StreamRegistry;
   consoleStreams: ConsoleStreams;
-  sessionStreams: SessionStreams;
+  sessionStreams: StreamRegistry;
 };

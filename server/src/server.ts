@@ -16,10 +16,10 @@ import { createAgentStreams } from "./events/agentStreams.ts";
 import { createConsoleStreams } from "./events/consoleStreams.ts";
 import { connectEventBus } from "./events/eventBus.ts";
 import { createEventStreams } from "./events/eventStreams.ts";
+import { createSessionStreams } from "./events/sessionStreams.ts";
 import { createApp } from "./http/app.ts";
 import { scheduleJobs } from "./jobs/scheduler.ts";
 import { routes } from "./routes.ts";
-import { createSessionStreams } from "./sessions/relay.ts";
 
 /** Longer than the 60 s after which common proxies drop an idle connection, so the proxy always closes first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;

@@ -14,7 +14,7 @@ const READER_TIMEOUT_MS = 10_000;
 const READER_HEAP_MB = 256;
 
 /** One reader runs at a time, because each holds a whole file in memory. */
-let latestReading: Promise<unknown> = Promise.resolve();
+let readerQueue: Promise<unknown> = Promise.resolve();
 
 /** A malformed file can make the parser loop or allocate without end, so it runs in a process with limits. */
 function runReader(path: string): Promise<string> {
@@ -32,8 +32,8 @@ function runReader(path: string): Promise<string> {
 /** Reads the manifest of a stored file of the organization. Call it outside a transaction: it can take seconds. */
 export async function inspectApk(scope: Scope, config: Config, orgId: string, fileId: string): Promise<ApkDetails> {
   const file = await retainFile(scope, orgId, fileId, addHours(scope.now, UNUSED_FILE_RETENTION_HOURS));
-  const reading = latestReading.then(() => runReader(getContentPath(config, file.id)));
-  latestReading = reading.catch(() => undefined);
+  const reading = readerQueue.then(() => runReader(getContentPath(config, file.id)));
+  readerQueue = reading.catch(() => undefined);
   const lastCompleteLine = (await reading).split("\n").at(-2) ?? "null";
   const details = apkDetailsSchema.safeParse(JSON.parse(lastCompleteLine));
   if (!details.success) throw new Problem("apk_invalid");

@@ -20,17 +20,17 @@ function printDetails(details: object): Promise<unknown> {
   return new Promise((resolve) => process.stdout.write(`${JSON.stringify(details)}\n`, resolve));
 }
 
-function keepText(value: unknown): string | null {
+function truncateText(value: unknown): string | null {
   return typeof value === "string" ? value.slice(0, 1000) : null;
 }
 
 const apk = await openApk(process.argv[2] ?? "");
 const manifest = await apk.getManifestInfo();
 const details = {
-  packageName: keepText(manifest.package),
+  packageName: truncateText(manifest.package),
   // Android treats a missing version code as the lowest one.
   versionCode: manifest.versionCode || 1,
-  versionName: keepText(manifest.versionName),
+  versionName: truncateText(manifest.versionName),
 };
 // Printed first, because an APK is usable even if node-apk cannot read its resource table.
 await printDetails({ ...details, label: null });
@@ -39,7 +39,7 @@ const { applicationLabel } = manifest;
 if (typeof applicationLabel === "number") {
   const translations = (await apk.getResources()).resolve(applicationLabel);
   const translation = translations.find(({ locale }) => locale === undefined) ?? translations[0];
-  await printDetails({ ...details, label: keepText(translation?.value) });
+  await printDetails({ ...details, label: truncateText(translation?.value) });
 } else {
-  await printDetails({ ...details, label: keepText(applicationLabel) });
+  await printDetails({ ...details, label: truncateText(applicationLabel) });
 }

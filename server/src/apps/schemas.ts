@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { pageQuerySchema } from "../http/pagination.ts";
-import { createIntegerSchema, createTextSchema } from "../http/validation.ts";
+import { createIntegerSchema, createTextSchema, createVerbatimTextSchema } from "../http/validation.ts";
 import { packageNameSchema } from "../policies/schemas.ts";
 
-export const MAX_LABEL_LENGTH = 60;
+const MAX_LABEL_LENGTH = 60;
 /** Android stores a manifest's version code as a signed 32-bit integer. */
 const MAX_VERSION_CODE = 2 ** 31 - 1;
 const MAX_CONFIG_ENTRIES = 50;
@@ -25,10 +25,7 @@ const reportedTextSchema = z.string().overwrite((text) =>
 const configEntrySchema = z
   .object({
     key: createTextSchema(1, 100),
-    value: z
-      .string()
-      .max(2000)
-      .refine((text) => text.isWellFormed() && !text.includes("\0"), "must be Unicode text without NUL characters"),
+    value: createVerbatimTextSchema(2000),
   })
   .meta({ id: "ConfigEntry" });
 

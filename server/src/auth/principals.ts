@@ -20,7 +20,7 @@ export type Access = keyof Principals;
 
 export type Principal<RouteAccess extends Access> = Principals[RouteAccess];
 
-export async function authenticate(
+export async function authenticateRequest(
   context: Context,
   scope: Scope,
   access: Access,

@@ -13,7 +13,11 @@ type RateLimit = {
 };
 
 export type RateLimits = Record<
-  "codesPerEmail" | "dailyCodesPerEmail" | "codesPerAddress" | "invitesPerOrganization" | "failedEnrollmentsPerAddress",
+  | "codesPerEmail"
+  | "dailyCodesPerEmail"
+  | "codesPerIpAddress"
+  | "invitesPerOrganization"
+  | "failedEnrollmentsPerIpAddress",
   RateLimit
 >;
 
@@ -51,9 +55,9 @@ export function createRateLimits(adminPool: pg.Pool, agentPool: pg.Pool): RateLi
     // With five attempts a code, this allows 100 guesses a day among a million codes.
     dailyCodesPerEmail: createRateLimit(adminPool, "code-email-daily", 20, DAY_SEC),
     // Generous, because one office shares one network address.
-    codesPerAddress: createRateLimit(adminPool, "code-address", 100, 15 * MINUTE_SEC),
+    codesPerIpAddress: createRateLimit(adminPool, "code-address", 100, 15 * MINUTE_SEC),
     // Keeps the server from being used to send unsolicited mail.
     invitesPerOrganization: createRateLimit(adminPool, "invite-organization", 50, DAY_SEC),
-    failedEnrollmentsPerAddress: createRateLimit(agentPool, "enrollment-address", 30, 10 * MINUTE_SEC),
+    failedEnrollmentsPerIpAddress: createRateLimit(agentPool, "enrollment-address", 30, 10 * MINUTE_SEC),
   };
 }

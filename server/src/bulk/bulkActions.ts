@@ -5,9 +5,9 @@ import { auditCommands } from "../commands/announcements.ts";
 import {
   findCommandBlocker,
   findManagementBlocker,
-  listDeviceCircumstances,
+  listCommandTargets,
   type CommandBlocker,
-  type DeviceCircumstances,
+  type CommandTarget,
 } from "../commands/availability.ts";
 import { insertCommands } from "../commands/queue.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
@@ -27,7 +27,7 @@ function buildSelectionCondition(orgId: string, selection: BulkRequest["selectio
     : sql`${buildDeviceCondition(orgId, selection.filter, now)} AND devices.id <> ALL(${selection.excludedDeviceIds})`;
 }
 
-function findActionBlocker({ type }: Action, device: DeviceCircumstances): CommandBlocker | null {
+function findActionBlocker({ type }: Action, device: CommandTarget): CommandBlocker | null {
   if (type === "moveToGroup") return findManagementBlocker(device);
   return findCommandBlocker(type === "assignPolicy" ? "applyPolicy" : type, device);
 }
@@ -47,7 +47,7 @@ async function executeRequest(
   { selection, action }: BulkRequest,
 ): Promise<BulkOutcome> {
   const condition = buildSelectionCondition(admin.orgId, selection, transaction.now);
-  const devices = await listDeviceCircumstances(transaction, condition);
+  const devices = await listCommandTargets(transaction, condition);
   const eligibleIds = devices.filter((device) => !findActionBlocker(action, device)).map(({ id }) => id);
   const changedIds = new Set(await applyAction(transaction, admin, action, eligibleIds));
 

@@ -30,8 +30,9 @@ export function publishCommandChanges(scope: Scope, commands: CommandSummary[]):
     );
   }
   for (const { id, orgId, deviceId, adminId, isInteractive, type, state } of commands) {
-    if (isInteractive && adminId)
+    if (isInteractive && adminId) {
       scope.publish({ kind: "command", orgId, adminId, event: { id, deviceId, type, state } });
+    }
     // A wipe's state is part of the device's detail.
     if (type === "wipe") scope.publish({ kind: "change", orgId, topic: "devices", deviceId });
   }

@@ -31,7 +31,8 @@ export type CommandBlocker = z.output<typeof commandBlockerSchema>;
 
 type ManagementFields = Pick<DeviceRow, "managementState" | "supersededAt">;
 
-export type DeviceCircumstances = ManagementFields &
+/** The fields of a device, its policy and its organization that decide which commands it can take. */
+export type CommandTarget = ManagementFields &
   Pick<DeviceRow, "id" | "name" | "capabilities" | "osVersion" | "lastSeenAt"> & {
     hasOpenWipe: boolean;
     locationIntervalMin: number;
@@ -87,7 +88,7 @@ export function findManagementBlocker(device: ManagementFields): CommandBlocker 
 }
 
 /** Returns why the device cannot take a command of `type`, or null. The console shows the same reason. */
-export function findCommandBlocker(type: CommandType, device: DeviceCircumstances): CommandBlocker | null {
+export function findCommandBlocker(type: CommandType, device: CommandTarget): CommandBlocker | null {
   const managementBlocker = findManagementBlocker(device);
   if (managementBlocker) return managementBlocker;
   if (device.hasOpenWipe) return "wipe_in_progress";
@@ -100,10 +101,7 @@ export function findCommandBlocker(type: CommandType, device: DeviceCircumstance
   return device.lastSeenAt ? MISSING_CAPABILITY_BLOCKERS[capability] : "device_pending";
 }
 
-export function listDeviceCircumstances(
-  { database }: Scope,
-  condition: Expression<SqlBool>,
-): Promise<DeviceCircumstances[]> {
+export function listCommandTargets({ database }: Scope, condition: Expression<SqlBool>): Promise<CommandTarget[]> {
   return database
     .selectFrom("devices")
     .innerJoin("policies", "policies.id", "devices.policyId")
@@ -122,8 +120,8 @@ export function listDeviceCircumstances(
     .execute();
 }
 
-export async function loadDeviceCircumstances(scope: Scope, device: DeviceRow): Promise<DeviceCircumstances> {
-  const [circumstances] = await listDeviceCircumstances(scope, sql`devices.id = ${device.id}`);
-  if (!circumstances) throw new Problem("not_found");
-  return circumstances;
+export async function getCommandTarget(scope: Scope, device: DeviceRow): Promise<CommandTarget> {
+  const [target] = await listCommandTargets(scope, sql`devices.id = ${device.id}`);
+  if (!target) throw new Problem("not_found");
+  return target;
 }

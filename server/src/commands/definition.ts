@@ -13,7 +13,7 @@ export type CommandContent<Payload = object> = {
   payload: Payload;
 };
 
-export type CommandRequestContext<Request> = { id: string; admin: Admin; device: DeviceRow; request: Request };
+type CommandRequestContext<Request> = { id: string; admin: Admin; device: DeviceRow; request: Request };
 
 /** What is particular to one command type. The queue, the states and the audit are the same for all. */
 export type CommandDefinition<Request = object, Payload = object, AgentPayload = object, Result = object> = {

@@ -2,23 +2,23 @@ import { z } from "zod";
 import { closeCommands, requestInterruption } from "./closing.ts";
 import { defineCommand, emptySchema } from "./definition.ts";
 
-const withoutPayload = { requestSchema: emptySchema, payloadSchema: emptySchema };
+const emptyPayloadSchemas = { requestSchema: emptySchema, payloadSchema: emptySchema };
 
 const lockCommand = defineCommand({
   type: "lock",
-  ...withoutPayload,
+  ...emptyPayloadSchemas,
   resultSchema: z.object({
     hasPasscode: z.boolean().optional().meta({ description: "False means that anyone can unlock the device" }),
   }),
 });
 
-const ringCommand = defineCommand({ type: "ring", ...withoutPayload, resultSchema: emptySchema });
+const ringCommand = defineCommand({ type: "ring", ...emptyPayloadSchemas, resultSchema: emptySchema });
 
-const rebootCommand = defineCommand({ type: "reboot", ...withoutPayload, resultSchema: emptySchema });
+const rebootCommand = defineCommand({ type: "reboot", ...emptyPayloadSchemas, resultSchema: emptySchema });
 
 const wipeCommand = defineCommand({
   type: "wipe",
-  ...withoutPayload,
+  ...emptyPayloadSchemas,
   resultSchema: emptySchema,
   async prepare(transaction, { admin, device }) {
     await closeCommands(transaction, "cancelled", admin, (where) =>

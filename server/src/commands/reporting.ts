@@ -18,8 +18,9 @@ function applyReport(command: CommandRow, report: CommandReport, now: Date): Com
   if (state === command.state && !isProgressReport) return command;
 
   const reported = { ...command, state, deliveredAt: command.deliveredAt ?? now, updatedAt: now };
-  if (state === "running")
+  if (state === "running") {
     return { ...reported, startedAt: command.startedAt ?? now, progress: report.progress ?? null };
+  }
   const finished = { ...reported, finishedAt: now, progress: null, result: null };
   if (state === "failed") return { ...finished, error: report.error ?? null, errorCode: report.errorCode ?? null };
   if (state !== "succeeded") return finished;
@@ -40,12 +41,10 @@ function storeCommands(transaction: Scope, commands: CommandRow[]): Promise<void
 async function auditTransitions(transaction: Scope, commands: CommandRow[]): Promise<void> {
   for (const [state, group] of Map.groupBy(commands, (command) => command.state)) {
     // The start of a wipe may be the last thing that the device ever reports.
-    if (state === "running")
-      await auditCommands(
-        transaction,
-        "command.started",
-        group.filter(({ type }) => type === "wipe"),
-      );
+    if (state === "running") {
+      const wipes = group.filter(({ type }) => type === "wipe");
+      await auditCommands(transaction, "command.started", wipes);
+    }
     if (state === "expired") await auditCommands(transaction, "command.expired", group, "system");
     if (state === "succeeded" || state === "failed" || state === "cancelled") {
       await auditCommands(transaction, `command.${state}`, group);

@@ -3,7 +3,7 @@ import { runTransaction, type Scope } from "../database/scope.ts";
 import { lockDevice } from "../devices/queries.ts";
 import { Problem } from "../http/problem.ts";
 import { auditCommands } from "./announcements.ts";
-import { findCommandBlocker, loadDeviceCircumstances } from "./availability.ts";
+import { findCommandBlocker, getCommandTarget } from "./availability.ts";
 import { findCommand, type CommandRow } from "./queries.ts";
 import { insertCommands } from "./queue.ts";
 import { getCommandDefinition } from "./registry.ts";
@@ -22,7 +22,7 @@ export function sendCommand(
     let command = await findCommand(transaction, orgId, id);
 
     if (!command) {
-      const blocker = findCommandBlocker(type, await loadDeviceCircumstances(transaction, device));
+      const blocker = findCommandBlocker(type, await getCommandTarget(transaction, device));
       if (blocker) throw new Problem(blocker);
       const prepared = await getCommandDefinition(type).prepare?.(transaction, { id, admin, device, request });
       const content = prepared ?? { subject: null, payload: request };

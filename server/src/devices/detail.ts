@@ -1,4 +1,4 @@
-import { findCommandBlocker, loadDeviceCircumstances } from "../commands/availability.ts";
+import { findCommandBlocker, getCommandTarget } from "../commands/availability.ts";
 import { findLatestWipe } from "../commands/queries.ts";
 import { commandTypeSchema } from "../commands/types.ts";
 import type { Scope } from "../database/scope.ts";
@@ -9,14 +9,14 @@ import type { DeviceDetail } from "./schemas.ts";
 
 export async function getDeviceDetail(scope: Scope, orgId: string, deviceId: string): Promise<DeviceDetail> {
   const device = await getDevice(scope, orgId, deviceId);
-  const [circumstances, policy, group, latestWipe] = await Promise.all([
-    loadDeviceCircumstances(scope, device),
+  const [target, policy, group, latestWipe] = await Promise.all([
+    getCommandTarget(scope, device),
     getPolicy(scope, orgId, device.policyId),
     device.groupId ? getGroup(scope, orgId, device.groupId) : null,
     findLatestWipe(scope, deviceId),
   ]);
   const blockedCommands = commandTypeSchema.options.flatMap((type) => {
-    const reason = findCommandBlocker(type, circumstances);
+    const reason = findCommandBlocker(type, target);
     return reason ? [{ type, reason }] : [];
   });
   return { ...device, groupName: group?.name ?? null, policy: toPolicy(policy), blockedCommands, latestWipe };

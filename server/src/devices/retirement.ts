@@ -1,7 +1,7 @@
 import { subHours } from "date-fns/subHours";
 import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
-import { loadDeviceCircumstances } from "../commands/availability.ts";
+import { getCommandTarget } from "../commands/availability.ts";
 import { closeCommands } from "../commands/closing.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { Problem } from "../http/problem.ts";
@@ -18,7 +18,7 @@ export function retireDevice(scope: Scope, admin: Admin, deviceId: string): Prom
     const device = await lockDevice(transaction, orgId, deviceId);
     if (device.managementState === "retired") return;
     // Retiring would release a lost phone with its data.
-    if ((await loadDeviceCircumstances(transaction, device)).hasOpenWipe) throw new Problem("wipe_in_progress");
+    if ((await getCommandTarget(transaction, device)).hasOpenWipe) throw new Problem("wipe_in_progress");
 
     await transaction.database
       .updateTable("devices")

@@ -7,9 +7,7 @@ import { capabilitySchema, violationSchema } from "./capabilities.ts";
 
 export const MAX_DEVICE_NAME_LENGTH = 60;
 
-export const deviceStatusSchema = z
-  .enum(["pending", "active", "offline", "retired", "wiped"])
-  .meta({ id: "DeviceStatus" });
+const deviceStatusSchema = z.enum(["pending", "active", "offline", "retired", "wiped"]).meta({ id: "DeviceStatus" });
 
 export const formFactorSchema = z.enum(["phone", "tablet"]).meta({ id: "FormFactor" });
 

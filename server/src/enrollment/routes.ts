@@ -24,7 +24,7 @@ const postEnrollment = defineRoute({
   result: enrollmentSchema,
   async handle({ context, scope, body, request }) {
     // Only failures count, so that an office can enroll any number of devices from one address.
-    const failures = context.rateLimits.failedEnrollmentsPerAddress;
+    const failures = context.rateLimits.failedEnrollmentsPerIpAddress;
     await failures.assertAvailable(String(request.ip));
     const enrollment = await enrollDevice(scope, body);
     if (enrollment) return enrollment;

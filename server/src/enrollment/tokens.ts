@@ -13,6 +13,7 @@ import { createNotFoundProblem, Problem } from "../http/problem.ts";
 import { getPolicy } from "../policies/queries.ts";
 import { generateEnrollmentCode } from "./codes.ts";
 import type { EnrollmentToken, EnrollmentTokenRequest } from "./schemas.ts";
+import { buildOpenTokenCondition, buildTokenStateExpression } from "./tokenState.ts";
 
 const LIFETIME_HOURS = 24;
 /** A used token is kept so that a device whose response was lost can still repeat its request. */
@@ -22,14 +23,11 @@ function selectTokens(
   { database, now }: Scope,
   orgId: string,
 ): SelectQueryBuilder<DB, "enrollmentTokens", EnrollmentToken> {
-  const state = sql<EnrollmentToken["state"]>`CASE
-    WHEN used_at IS NOT NULL THEN 'used' WHEN revoked THEN 'revoked' WHEN expires_at <= ${now} THEN 'expired' ELSE 'open'
-  END`;
   return database
     .selectFrom("enrollmentTokens")
     .selectAll()
     .select([
-      state.as("state"),
+      buildTokenStateExpression(now).as("state"),
       sql<string>`(SELECT name FROM policies WHERE id = enrollment_tokens.policy_id)`.as("policyName"),
       sql<number>`(SELECT version FROM policies WHERE id = enrollment_tokens.policy_id)`.as("policyVersion"),
       sql<string | null>`(SELECT name FROM groups WHERE id = enrollment_tokens.group_id)`.as("groupName"),
@@ -47,10 +45,7 @@ export function listOpenEnrollmentTokens(
   orgId: string,
   query: PageQuery,
 ): Promise<Page<EnrollmentToken>> {
-  const selection = selectTokens(scope, orgId)
-    .where("usedAt", "is", null)
-    .where("revoked", "=", false)
-    .where("expiresAt", ">", scope.now);
+  const selection = selectTokens(scope, orgId).where(buildOpenTokenCondition(scope.now));
   return fetchPage(selection, query, { direction: "desc", keySchemas: { createdAt: z.iso.datetime(), id: z.uuid() } });
 }
 

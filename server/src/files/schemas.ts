@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { commandErrorCodeSchema, commandStateSchema } from "../commands/types.ts";
-import { allowNull } from "../http/validation.ts";
+import { allowNull, createVerbatimTextSchema } from "../http/validation.ts";
 
 /** 100 MB in the decimal units that Android and the console show. */
 export const MAX_FILE_BYTES = 100_000_000;
@@ -19,10 +19,7 @@ export const storedFileSchema = z
   .meta({ id: "StoredFile" });
 
 /** The agent decides which paths and names are valid. The server only requires text that it can store. */
-export const pathSchema = z
-  .string()
-  .max(MAX_PATH_LENGTH)
-  .refine((text) => text.isWellFormed() && !text.includes("\0"), "must be Unicode text without NUL characters");
+export const pathSchema = createVerbatimTextSchema(MAX_PATH_LENGTH);
 
 export const conflictResolutionSchema = z
   .enum(["fail", "replace", "keepBoth"])

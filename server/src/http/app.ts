@@ -2,7 +2,7 @@ import { promisify } from "node:util";
 import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
 import { pinoHttp } from "pino-http";
-import { authenticate } from "../auth/principals.ts";
+import { authenticateRequest } from "../auth/principals.ts";
 import type { Context } from "../context.ts";
 import { createScope } from "../database/scope.ts";
 import { handleError } from "./errorHandler.ts";
@@ -25,8 +25,8 @@ function createHandler(context: Context, route: Route): RequestHandler {
 
   return async (request, response) => {
     const scope = createScope(context, database);
-    // Authentication comes first, so that a stranger cannot make the server parse a large body.
-    const principal = await authenticate(context, scope, route.access, request.headers.authorization);
+    // Authentication comes first, so that an anonymous client cannot make the server parse a large body.
+    const principal = await authenticateRequest(context, scope, route.access, request.headers.authorization);
     if (route.body) await readJsonBody(request, response);
     const result = await route.handle({
       ...principal,

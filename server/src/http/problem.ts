@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** Every error that the API returns: its stable code, HTTP status and title. */
-export const PROBLEM_TYPES = {
+const PROBLEM_TYPES = {
   invalid_request: [400, "The request is not valid"],
   malformed_json: [400, "The request body is not valid JSON"],
   unauthorized: [401, "The bearer token is missing, unknown or expired"],
@@ -66,7 +66,7 @@ export const PROBLEM_TYPES = {
 
 export type ProblemCode = keyof typeof PROBLEM_TYPES;
 
-export const problemCodeSchema = z.enum(Object.keys(PROBLEM_TYPES) as ProblemCode[]).meta({ id: "ProblemCode" });
+const problemCodeSchema = z.enum(Object.keys(PROBLEM_TYPES) as ProblemCode[]).meta({ id: "ProblemCode" });
 
 const fieldErrorSchema = z.object({ field: z.string(), message: z.string() }).meta({ id: "FieldError" });
 

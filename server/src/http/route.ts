@@ -4,7 +4,7 @@ import type { Access, Principal } from "../auth/principals.ts";
 import type { Context } from "../context.ts";
 import type { Scope } from "../database/scope.ts";
 
-export type RouteInput<RouteAccess extends Access, Params, Query, Body> = Principal<RouteAccess> & {
+type RouteInput<RouteAccess extends Access, Params, Query, Body> = Principal<RouteAccess> & {
   context: Context;
   scope: Scope;
   params: Params;

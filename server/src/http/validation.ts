@@ -33,6 +33,14 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine(isPlainText, "must not contain control characters");
 }
 
+/** Text that is kept exactly as sent. It only has to be something that PostgreSQL can store. */
+export function createVerbatimTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .max(maxLength)
+    .refine((text) => text.isWellFormed() && !text.includes("\0"), "must be Unicode text without NUL characters");
+}
+
 export function createIntegerSchema(minimum: number, maximum: number): z.ZodInt {
   const error = `must be a whole number from ${minimum} to ${maximum}`;
   return z.int({ error }).min(minimum, error).max(maximum, error);

@@ -8,7 +8,7 @@ type AppliedPolicy = Pick<DeviceRow, "appliedPolicyId" | "appliedPolicyVersion">
 type ReportedState = AppliedPolicy &
   Pick<DeviceRow, "activeGeofenceId" | "capabilities" | "passcodeStatus" | "patchDate">;
 
-export function listRequiredCapabilities(policy: PolicySettings): Capability[] {
+function listRequiredCapabilities(policy: PolicySettings): Capability[] {
   const capabilities: Capability[] = ["deviceAdmin"];
   const needsDeviceOwner =
     policy.passcodeMinLength > 0 || !policy.cameraAllowed || !policy.usbTransferAllowed || policy.kioskMode !== "off";

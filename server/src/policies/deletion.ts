@@ -4,6 +4,7 @@ import type { Admin } from "../auth/principals.ts";
 import { closeCommands } from "../commands/closing.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { isManagedExpression } from "../devices/status.ts";
+import { buildOpenTokenCondition } from "../enrollment/tokenState.ts";
 import { listGeofenceIdsWithAlternate } from "../geofences/policyLinks.ts";
 import { Problem } from "../http/problem.ts";
 import { getPolicy, type PolicyRow } from "./queries.ts";
@@ -37,9 +38,7 @@ export async function findDeletionBlocker(scope: Scope, policy: PolicyRow): Prom
           .select("id")
           .where("orgId", "=", policy.orgId)
           .where("policyId", "=", policy.id)
-          .where("usedAt", "is", null)
-          .where("revoked", "=", false)
-          .where("expiresAt", ">", scope.now),
+          .where(buildOpenTokenCondition(scope.now)),
       ).as("hasOpenTokens"),
     ])
     .executeTakeFirstOrThrow();

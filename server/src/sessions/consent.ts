@@ -1,7 +1,7 @@
 import { addMilliseconds } from "date-fns/addMilliseconds";
 import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
-import { findCommandBlocker, loadDeviceCircumstances } from "../commands/availability.ts";
+import { findCommandBlocker, getCommandTarget } from "../commands/availability.ts";
 import { insertCommands } from "../commands/queue.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { lockDevice } from "../devices/queries.ts";
@@ -24,7 +24,7 @@ export async function requestSession(scope: Scope, admin: Admin, deviceId: strin
       .executeTakeFirst();
     if (existingSession) return existingSession;
 
-    const blocker = findCommandBlocker("startSession", await loadDeviceCircumstances(transaction, device));
+    const blocker = findCommandBlocker("startSession", await getCommandTarget(transaction, device));
     if (blocker) throw new Problem(blocker);
     const commands = await insertCommands(transaction, [deviceId], {
       orgId,

@@ -1,7 +1,7 @@
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { sql, type ExpressionOrFactory, type SqlBool } from "kysely";
 import { recordAudit, type Actor, type AuditInput } from "../audit/record.ts";
-import { listDeviceCircumstances } from "../commands/availability.ts";
+import { listCommandTargets } from "../commands/availability.ts";
 import { closeCommands } from "../commands/closing.ts";
 import type { DB, SessionEndReason } from "../database/generatedTypes.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
@@ -65,7 +65,7 @@ export async function endInvalidSessions(scope: Scope, condition: SessionConditi
   if (sessions.length === 0) return;
 
   const deviceIds = sessions.map(({ deviceId }) => deviceId);
-  const devices = await listDeviceCircumstances(scope, sql`devices.id = ANY(${deviceIds})`);
+  const devices = await listCommandTargets(scope, sql`devices.id = ANY(${deviceIds})`);
   for (const session of sessions) {
     const device = devices.find(({ id }) => id === session.deviceId);
     const reason = device && findEndReason(session, device, scope.now);

@@ -1,8 +1,6 @@
 import { subMilliseconds } from "date-fns/subMilliseconds";
 import { sql } from "kysely";
 import type { Scope } from "../database/scope.ts";
-import type { EventBus } from "../events/eventBus.ts";
-import type { EventStream } from "../events/eventStreams.ts";
 import { createInactiveProblem, getActiveSession, getSession, toSessionView, type SessionKey } from "./queries.ts";
 import type { ControlInput, Frame, SequencedFrame, SessionView } from "./schemas.ts";
 
@@ -59,30 +57,4 @@ export async function sendControlInput(scope: Scope, key: SessionKey, input: Con
     .executeTakeFirstOrThrow(createInactiveProblem);
   const event = { sequence: eventSequence, sentAt: scope.now.getTime(), input };
   scope.publish({ kind: "sessionControl", sessionId: id, event });
-}
-
-export type SessionStreams = { add(sessionId: string, stream: EventStream): void };
-
-/** Holds the agent's stream of each session that is connected to this process. */
-export function createSessionStreams(eventBus: EventBus): SessionStreams {
-  const streamsBySession = new Map<string, EventStream>();
-
-  eventBus.onMessage((message) => {
-    if (message.kind === "sessionControl") streamsBySession.get(message.sessionId)?.send("control", message.event);
-    if (message.kind === "sessionEnd") {
-      const stream = streamsBySession.get(message.sessionId);
-      stream?.send("end", {});
-      stream?.close();
-    }
-  });
-
-  return {
-    add(sessionId, stream) {
-      streamsBySession.get(sessionId)?.close();
-      streamsBySession.set(sessionId, stream);
-      stream.onClose(() => {
-        if (streamsBySession.get(sessionId) === stream) streamsBySession.delete(sessionId);
-      });
-    },
-  };
 }

@@ -1,5 +1,5 @@
 import type { Selectable } from "kysely";
-import { findCommandBlocker, type CommandBlocker, type DeviceCircumstances } from "../commands/availability.ts";
+import { findCommandBlocker, type CommandBlocker, type CommandTarget } from "../commands/availability.ts";
 import type { CommandState, SessionEndReason, Sessions, SessionState } from "../database/generatedTypes.ts";
 
 export const CONSENT_TIMEOUT_MS = 60_000;
@@ -9,7 +9,7 @@ const UNREACHABLE_AFTER_MS = 20_000;
 
 export type SessionRow = Selectable<Sessions>;
 
-export type SessionCircumstances = SessionRow & { isAdminRemoved: boolean; commandState: CommandState | null };
+export type OpenSession = SessionRow & { isAdminRemoved: boolean; commandState: CommandState | null };
 
 const REASONS_BY_BLOCKER: Partial<Record<CommandBlocker, SessionEndReason>> = {
   remote_control_off_for_organization: "offForOrganization",
@@ -21,7 +21,7 @@ function isUnreachable(seenAt: Date | null, now: Date): boolean {
   return seenAt !== null && now.getTime() - seenAt.getTime() >= UNREACHABLE_AFTER_MS;
 }
 
-function findRequestEndReason(session: SessionCircumstances, now: Date): SessionEndReason | null {
+function findRequestEndReason(session: OpenSession, now: Date): SessionEndReason | null {
   if (session.commandState === "cancelled") return "endedByAdmin";
   if (session.commandState === "failed") return "deviceFailed";
   if (session.expiresAt <= now) return session.promptedAt ? "noAnswer" : "deviceUnreachable";
@@ -35,11 +35,7 @@ function findActiveEndReason(session: SessionRow, now: Date): SessionEndReason |
 }
 
 /** Returns why an open session must end now, or null. */
-export function findEndReason(
-  session: SessionCircumstances,
-  device: DeviceCircumstances,
-  now: Date,
-): SessionEndReason | null {
+export function findEndReason(session: OpenSession, device: CommandTarget, now: Date): SessionEndReason | null {
   if (session.isAdminRemoved) return "adminRemoved";
   const blocker = findCommandBlocker("startSession", device);
   if (blocker) return REASONS_BY_BLOCKER[blocker] ?? "deviceUnmanaged";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createIntegerSchema } from "../http/validation.ts";
+import { allowNull, createIntegerSchema } from "../http/validation.ts";
 
 /** Several times the size of a 1,280-pixel screenshot of a photograph. */
 export const MAX_FRAME_BODY_BYTES = 1_000_000;
@@ -57,14 +57,14 @@ export const sessionSchema = z
     deviceId: z.uuid(),
     adminId: z.uuid(),
     state: z.enum(["requested", "active", "denied", "ended", "timedOut"]),
-    endReason: z.union([endReasonSchema, z.null()]),
+    endReason: allowNull(endReasonSchema),
     promptedAt: z.date().nullable(),
     startedAt: z.date().nullable(),
     endedAt: z.date().nullable(),
     remainingMs: z.int().meta({ description: "Until the consent deadline or the time limit, by the server's clock" }),
-    frame: z
-      .union([sequencedFrameSchema, z.null()])
-      .meta({ description: "The latest frame, if its sequence is above afterSequence" }),
+    frame: allowNull(sequencedFrameSchema).meta({
+      description: "The latest frame, if its sequence is above afterSequence",
+    }),
   })
   .meta({ id: "RemoteSession" });
 

@@ -21,15 +21,21 @@ test("answers all requests made during a pass with one more pass", async () => {
   assert.equal(runPass.mock.callCount(), 2);
 });
 
-test("doubles the retry delay with each failure and resets it after a success", async (context) => {
+/** Runs one pass for each of `failures` and returns the pending delays after each, without jitter. */
+async function listRetryDelays(context, failures) {
   context.mock.method(Math, "random", () => 1);
-  const failures = [true, true, true, false, true];
   const { clock, loop } = createLoop(async () => failures.shift() && loop.scheduleRetry());
   const delays = [];
-
   while (failures.length > 0) delays.push(await loop.requestPass().then(clock.listPendingDelays));
+  return delays;
+}
 
-  assert.deepEqual(delays, [[2_000], [4_000], [8_000], [], [2_000]]);
+test("doubles the retry delay with each failure", async (context) => {
+  assert.deepEqual(await listRetryDelays(context, [true, true, true]), [[2_000], [4_000], [8_000]]);
+});
+
+test("resets the retry delay after a success", async (context) => {
+  assert.deepEqual(await listRetryDelays(context, [true, false, true]), [[2_000], [], [2_000]]);
 });
 
 test("stops waiting for a pass that hangs after the timeout", async () => {

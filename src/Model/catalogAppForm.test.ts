@@ -50,3 +50,7 @@ test("an update holds only the changed fields", () => {
 
   assert.deepEqual(createCatalogUpdate(app, { ...createFormValues(app), label: " Stock " }), { label: "Stock" });
 });
+
+test("reads a version code in the digits of another script", () => {
+  assert.equal(parseVersionCode("٤٢"), 42);
+});

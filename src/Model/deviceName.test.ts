@@ -10,9 +10,16 @@ test("a prefix of the name does not match", () => {
   assert.equal(matchesDeviceName("Van 7", "Van 71"), false);
 });
 
-test("an empty name and an overlong name each have their message", () => {
-  const messages = ["", "x".repeat(60), "x".repeat(61)].map(validateDeviceName);
-  assert.deepEqual(messages, ["Enter a name.", null, "Use at most 60 characters."]);
+test("refuses an empty name", () => {
+  assert.equal(validateDeviceName(""), "Enter a name.");
+});
+
+test("accepts a name of the maximum length", () => {
+  assert.equal(validateDeviceName("x".repeat(60)), null);
+});
+
+test("states the limit for a longer name", () => {
+  assert.equal(validateDeviceName("x".repeat(61)), "Use at most 60 characters.");
 });
 
 test("matches a name whose invisible characters cannot be typed", () => {

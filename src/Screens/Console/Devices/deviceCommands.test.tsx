@@ -1,14 +1,11 @@
 import { expect, test } from "@jest/globals";
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { stepCommand } from "../../../../dev/StandIn/Routes/commands.ts";
 import { openDevice } from "../../../../dev/Testing/openDevice.ts";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { DAY_MS } from "../../../Model/formatTime.ts";
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 test("a Lock that succeeds updates its row and is confirmed", async () => {
   const { standIn } = await openDevice();

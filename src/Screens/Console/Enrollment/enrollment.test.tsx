@@ -2,13 +2,12 @@ import { expect, jest, test } from "@jest/globals";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createDevice, createEnrollmentToken, createGroup, createPolicy } from "../../../../dev/StandIn/fixtures.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { ISSUED_TOKENS_KEY } from "../../../Api/issuedTokenStorage.ts";
 import { QUERY_CACHE_KEY } from "../../../Api/queryPersistence.ts";
 import { DAY_MS } from "../../../Model/formatTime.ts";
 
 const FIRST_CODE = "7K4M Q901";
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 async function openEnrollScreen(options?) {
   const app = await renderApp(options);

@@ -1,11 +1,11 @@
 import { expect, test } from "@jest/globals";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
+import { findEntryRow } from "../../../../dev/Testing/fileBrowser.ts";
 import { openDevice } from "../../../../dev/Testing/openDevice.ts";
 import { createEntry, createListing, openFiles } from "../../../../dev/Testing/openFiles.ts";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 
-const getEntry = (name) => screen.findByRole("button", { name: new RegExp(`^${name}, f`) });
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const pressAndroidBack = () => act(async () => void DeviceEventEmitter.emit("hardwareBackPress"));
 
 function listShownNames() {
@@ -25,7 +25,7 @@ test("refreshes the listing in place when the device answers", async () => {
 
   await app.report("listDir", { state: "succeeded", result: createListing(["new.csv"]) });
 
-  expect(await getEntry("new.csv")).toBeVisible();
+  expect(await findEntryRow("new.csv")).toBeVisible();
   expect(screen.getByText(/Listed just now/)).toBeVisible();
 });
 
@@ -49,23 +49,23 @@ test("filters by name", async () => {
 
 test("Android Back goes up one level", async () => {
   await openFiles({ "": ["A/"], A: ["B/"], "A/B": ["deep.txt"] });
-  await userEvent.press(await getEntry("A"));
-  await userEvent.press(await getEntry("B"));
-  await getEntry("deep.txt");
+  await userEvent.press(await findEntryRow("A"));
+  await userEvent.press(await findEntryRow("B"));
+  await findEntryRow("deep.txt");
 
   await pressAndroidBack();
 
-  expect(await getEntry("B")).toBeVisible();
+  expect(await findEntryRow("B")).toBeVisible();
 });
 
 test("Android Back clears a selection before it goes up", async () => {
   await openFiles({ "": ["A/"], A: ["a.txt"] });
-  await userEvent.press(await getEntry("A"));
-  await userEvent.longPress(await getEntry("a.txt"));
+  await userEvent.press(await findEntryRow("A"));
+  await userEvent.longPress(await findEntryRow("a.txt"));
 
   await pressAndroidBack();
 
-  expect(await getEntry("a.txt")).toBeVisible();
+  expect(await findEntryRow("a.txt")).toBeVisible();
 });
 
 test("Android Back leaves the browser from the root", async () => {
@@ -78,12 +78,12 @@ test("Android Back leaves the browser from the root", async () => {
 
 test("the breadcrumb opens an ancestor", async () => {
   await openFiles({ "": ["A/"], A: ["B/"], "A/B": [] });
-  await userEvent.press(await getEntry("A"));
-  await userEvent.press(await getEntry("B"));
+  await userEvent.press(await findEntryRow("A"));
+  await userEvent.press(await findEntryRow("B"));
 
   await userEvent.press(screen.getByRole("link", { name: "Go to Storage" }));
 
-  expect(await getEntry("A")).toBeVisible();
+  expect(await findEntryRow("A")).toBeVisible();
 });
 
 test("mounts fewer than 60 rows for 10,000 entries", async () => {
@@ -94,7 +94,7 @@ test("mounts fewer than 60 rows for 10,000 entries", async () => {
 
 test("limits the number of selected entries that one action takes", async () => {
   await openFiles({ "": Array.from({ length: 201 }, (_, index) => `scan ${index}.png`) });
-  await userEvent.longPress(await getEntry("scan 0.png"));
+  await userEvent.longPress(await findEntryRow("scan 0.png"));
 
   await pressButton("Select all");
 
@@ -114,7 +114,7 @@ test("keeps the listing readable when the device is unreachable", async () => {
   await openFiles({ "": ["prices.csv"] }, { status: "offline" });
 
   expect(screen.getByText(/^Van 7 isn’t answering/)).toBeVisible();
-  expect(await getEntry("prices.csv")).toBeVisible();
+  expect(await findEntryRow("prices.csv")).toBeVisible();
 });
 
 test("keeps the listing and gives the reason when a refresh fails", async () => {
@@ -123,7 +123,7 @@ test("keeps the listing and gives the reason when a refresh fails", async () => 
   await app.report("listDir", { state: "failed", errorCode: "needs_all_files" });
 
   expect(await screen.findByText("All-files access is turned off on the device.")).toBeVisible();
-  expect(await getEntry("prices.csv")).toBeVisible();
+  expect(await findEntryRow("prices.csv")).toBeVisible();
 });
 
 test("disables actions while the console is offline", async () => {

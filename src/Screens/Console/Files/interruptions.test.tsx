@@ -3,13 +3,12 @@ import { describe, expect, jest, test } from "@jest/globals";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { openFiles } from "../../../../dev/Testing/openFiles.ts";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { WAITING_DELAY_MS } from "../../../Api/Files/operationSteps.ts";
 import { useSessionStore } from "../../../Api/sessionStore.ts";
 
 const CONTENT = new TextEncoder().encode("price list");
 const DIGEST = { sizeBytes: CONTENT.length, sha256: createHash("sha256").update(CONTENT).digest("hex") };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 async function chooseAction(action) {
   await pressButton("Actions for prices.pdf");

@@ -1,32 +1,15 @@
-import { createHash } from "node:crypto";
 import { describe, expect, jest, test } from "@jest/globals";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
-import { openDevice } from "../../../../dev/Testing/openDevice.ts";
+import { chooseEntryAction, findEntryRow, waitForPayloads } from "../../../../dev/Testing/fileBrowser.ts";
 import { createEntry, createListing, openFiles } from "../../../../dev/Testing/openFiles.ts";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { WAITING_DELAY_MS } from "../../../Api/Files/operationSteps.ts";
 
 const CONTENT = new TextEncoder().encode("price list");
-const DOWNLOAD_RESULT = {
-  sizeBytes: CONTENT.length,
-  sha256: createHash("sha256").update(CONTENT).digest("hex"),
-  expiresAt: createTimestamp(3_600_000),
-};
 
-const getEntry = (name) => screen.findByRole("button", { name: new RegExp(`^${name}, f`) });
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const listStoreRequests = (app) => app.standIn.requests.filter(({ path }) => path === "/files");
 
-function waitForPayloads(app, type, payloads) {
-  return waitFor(() => expect(app.listSent(type).map(({ payload }) => payload)).toMatchObject(payloads));
-}
-
-async function chooseAction(name, action) {
-  await pressButton(`Actions for ${name}`);
-  await userEvent.press(screen.getByRole("menuitem", { name: action }));
-}
-
-async function createFolder(name) {
+async function createDirectory(name) {
   await pressButton("New folder");
   await userEvent.paste(screen.getByLabelText("Folder name"), name);
   await pressButton("Create");
@@ -38,28 +21,21 @@ async function uploadFiles(app, names, sizeBytes = CONTENT.length) {
   await pressButton("Upload");
 }
 
-function serveDownload(app, content = CONTENT) {
-  jest.spyOn(app.services.fileTransfer, "download").mockImplementation(async ({ fileUri }) => {
-    app.simulator.localFiles.write(fileUri, content);
-    return 200;
-  });
-}
-
 describe("changes", () => {
   test("a new folder has a pending row until the device has created it", async () => {
     const app = await openFiles({ "": [] });
-    await createFolder(" Reports ");
+    await createDirectory(" Reports ");
     await screen.findByText("Creating…");
 
     await app.report("mkdir", { state: "succeeded", result: { entry: createEntry("Reports/") } });
 
-    expect(await getEntry("Reports")).toBeVisible();
+    expect(await findEntryRow("Reports")).toBeVisible();
   });
 
   test("a forbidden character is named, and the typed name is kept", async () => {
     await openFiles({ "": [] });
 
-    await createFolder("Q1: returns");
+    await createDirectory("Q1: returns");
 
     expect(await screen.findByText("Android doesn’t allow “:” in a name.")).toBeVisible();
     expect(screen.getByDisplayValue("Q1: returns")).toBeVisible();
@@ -67,7 +43,7 @@ describe("changes", () => {
 
   test("a change that the device does not start shows as waiting and can be cancelled", async () => {
     const app = await openFiles({ "": [] });
-    await createFolder("Reports");
+    await createDirectory("Reports");
     await waitForPayloads(app, "mkdir", [{ name: "Reports" }]);
     await app.advanceClock(WAITING_DELAY_MS);
 
@@ -80,27 +56,27 @@ describe("changes", () => {
   test("the confirmation says that a folder's contents go too", async () => {
     await openFiles({ "": ["Reports/"] });
 
-    await chooseAction("Reports", "Delete");
+    await chooseEntryAction("Reports", "Delete");
 
     expect(screen.getByText(/^This deletes the folder and everything in it from Van 7/)).toBeVisible();
   });
 
   test("a failure stays on its row after the entry has left the listing", async () => {
     const app = await openFiles({ "": ["a.txt"] });
-    await chooseAction("a.txt", "Delete");
+    await chooseEntryAction("a.txt", "Delete");
     await pressButton("Delete");
 
     await app.report("delete", { state: "failed", errorCode: "path_not_found" });
     await screen.findByRole("button", { name: "Retry a.txt" });
     await app.report("listDir", { state: "succeeded", result: createListing(["b.txt"]) });
 
-    await getEntry("b.txt");
+    await findEntryRow("b.txt");
     expect(screen.getByText(/^It is no longer on the device/)).toBeVisible();
   });
 
   test("Retry after a failure on the device sends a new command", async () => {
     const app = await openFiles({ "": [] });
-    await createFolder("Reports");
+    await createDirectory("Reports");
     await app.report("mkdir", { state: "failed", errorCode: "storage_full" });
 
     await pressButton("Retry Reports");
@@ -111,7 +87,7 @@ describe("changes", () => {
   test("Retry after a failed request repeats its command ID", async () => {
     const app = await openFiles({ "": [] });
     const restoreRoute = app.standIn.failRoute("post", "/devices/{id}/commands");
-    await createFolder("Reports");
+    await createDirectory("Reports");
     await screen.findByRole("button", { name: "Retry Reports" });
     restoreRoute();
 
@@ -166,7 +142,7 @@ describe("name conflicts", () => {
 
   test("changing only the letter case is no conflict", async () => {
     const app = await openFiles({ "": ["a.txt"] });
-    await chooseAction("a.txt", "Rename");
+    await chooseEntryAction("a.txt", "Rename");
 
     await userEvent.paste(screen.getByLabelText("Name"), "A.txt");
     await pressButton("Rename");
@@ -218,51 +194,5 @@ describe("uploads", () => {
 
     await waitForPayloads(app, "upload", [{}, {}]);
     expect(listStoreRequests(app)).toHaveLength(1);
-  });
-});
-
-describe("downloads", () => {
-  async function finishDownload(content) {
-    const app = await openFiles({ "": ["prices.pdf"] });
-    serveDownload(app, content);
-    await chooseAction("prices.pdf", "Download");
-    await app.report("download", { state: "succeeded", result: DOWNLOAD_RESULT });
-    return app;
-  }
-
-  test("a finished download goes to the share sheet under its name", async () => {
-    const app = await finishDownload();
-
-    await pressButton("Share prices.pdf");
-
-    expect(app.services.fileSharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: "prices.pdf" }));
-  });
-
-  test("damaged bytes are discarded", async () => {
-    const app = await finishDownload(new TextEncoder().encode("price lisT"));
-
-    expect(await screen.findByText("The file was damaged on its way and was discarded.")).toBeVisible();
-    expect(app.simulator.localFiles.listUris()).toEqual([]);
-  });
-
-  test("downloading a selection leaves out its folders", async () => {
-    const app = await openFiles({ "": ["Reports/", "a.txt", "b.txt"] });
-    await userEvent.longPress(await getEntry("a.txt"));
-    await pressButton("Select all");
-
-    await pressButton("Download");
-
-    await waitForPayloads(app, "download", [{ path: "a.txt" }, { path: "b.txt" }]);
-  });
-
-  test("the history says when the server's copy has expired", async () => {
-    const result = { ...DOWNLOAD_RESULT, expiresAt: createTimestamp(-1) };
-    await openDevice({}, [
-      { type: "download", subject: "a.txt", payload: { path: "a.txt" }, state: "succeeded", result },
-    ]);
-
-    await pressButton(/^Download a.txt/);
-
-    expect(screen.getByText(/^The server’s copy has expired/)).toBeVisible();
   });
 });

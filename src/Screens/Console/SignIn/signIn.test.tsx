@@ -2,10 +2,9 @@ import { describe, expect, test } from "@jest/globals";
 import { screen, userEvent } from "@testing-library/react-native";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 
 const EMAIL = "it@fieldops.example";
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 async function submitSignInForm({ address = "mdm.fieldops.example", email = EMAIL, ...options } = {}) {
   const app = await renderApp({ isSignedIn: false, ...options });

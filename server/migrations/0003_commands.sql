@@ -31,6 +31,7 @@ CREATE TABLE commands (
 CREATE INDEX commands_history_index ON commands (device_id, sequence);
 CREATE INDEX commands_open_index ON commands (device_id) WHERE finished_at IS NULL;
 CREATE INDEX commands_wipe_index ON commands (device_id, sequence) WHERE type = 'wipe';
+CREATE INDEX commands_failed_policy_index ON commands (org_id) WHERE type = 'applyPolicy' AND state = 'failed';
 CREATE INDEX commands_finished_index ON commands (finished_at) WHERE finished_at IS NOT NULL;
 
 CREATE TYPE actor_type AS ENUM ('admin', 'device', 'system');

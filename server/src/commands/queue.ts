@@ -1,7 +1,8 @@
 import { addHours } from "date-fns/addHours";
 import { sql } from "kysely";
+import { v7 as createOrderedId } from "uuid";
 import type { Scope } from "../database/scope.ts";
-import { publishCommandChanges, SUMMARY_COLUMNS, type CommandSummary } from "./announcements.ts";
+import { publishCommandChanges, type CommandSummary } from "./announcements.ts";
 import type { CommandContent } from "./definition.ts";
 import type { CommandType } from "./types.ts";
 
@@ -29,30 +30,32 @@ export async function insertCommands(
   const { database, now } = transaction;
   const { orgId, sender, type, subject, payload, interactiveId } = command;
   const expiresAt = addHours(now, DESTRUCTIVE_TYPES.includes(type) ? DESTRUCTIVE_LIFETIME_HOURS : LIFETIME_HOURS);
-  const commands = await database
-    .insertInto("commands")
-    .columns([
-      "id",
-      "deviceId",
-      "orgId",
-      "adminId",
-      "adminEmail",
-      "isInteractive",
-      "type",
-      "subject",
-      "payload",
-      "createdAt",
-      "updatedAt",
-      "expiresAt",
-    ])
-    .expression(
-      sql`SELECT coalesce(${interactiveId}::uuid, gen_random_uuid()), device_id, ${orgId}, ${sender?.id}, ${sender?.email},
-        ${interactiveId !== undefined}, ${type}, ${subject}, ${payload}, ${now}, ${now}, ${expiresAt}
-      FROM unnest(${deviceIds}::uuid[]) AS device_id`,
+  const isInteractive = interactiveId !== undefined;
+  const shared = {
+    orgId,
+    adminId: sender?.id ?? null,
+    adminEmail: sender?.email ?? null,
+    isInteractive,
+    type,
+    subject,
+  };
+  // Time-ordered IDs keep a fleet's commands on a few pages of the primary key.
+  const commands = deviceIds.map((deviceId) => ({
+    ...shared,
+    id: interactiveId?.toLowerCase() ?? createOrderedId(),
+    deviceId,
+    state: "queued" as const,
+  }));
+  const { numAffectedRows } = await sql`
+    INSERT INTO commands (
+      id, device_id, org_id, admin_id, admin_email, is_interactive, type, subject, payload,
+      created_at, updated_at, expires_at
     )
-    .onConflict((conflict) => conflict.column("id").doNothing())
-    .returning(SUMMARY_COLUMNS)
-    .execute();
+    SELECT id, device_id, ${orgId}, ${shared.adminId}, ${shared.adminEmail}, ${isInteractive}, ${type}, ${subject},
+      ${payload}, ${now}, ${now}, ${expiresAt}
+    FROM unnest(${commands.map(({ id }) => id)}::uuid[], ${deviceIds}::uuid[]) AS target (id, device_id)
+    ${isInteractive ? sql`ON CONFLICT (id) DO NOTHING` : sql``}`.execute(database);
+  if (numAffectedRows === 0n) return [];
   for (const { deviceId } of commands) transaction.publish({ kind: "wakeDevice", deviceId });
   publishCommandChanges(transaction, commands);
   return commands;

@@ -20,6 +20,8 @@ export function createPool(connectionString: string, logger: Logger): pg.Pool {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
+    // JIT compilation adds up to a second to fleet-wide counts that take milliseconds without it.
+    options: "-c jit=off",
   });
   // An "error" event without a listener ends the process. The pool emits it for idle connections only.
   pool.on("error", (error) => logger.warn({ reason: error.message }, "Idle database connection failed"));

@@ -16,10 +16,16 @@ export function getGroup({ database }: Scope, orgId: string, groupId: string): P
 }
 
 export function listGroups({ database }: Scope, orgId: string, query: PageQuery): Promise<Page<GroupSummary>> {
-  const deviceCount = sql<number>`(SELECT count(*) FROM devices WHERE group_id = groups.id AND superseded_at IS NULL)`;
+  const counts = database
+    .selectFrom("devices")
+    .select(({ fn }) => ["groupId", fn.countAll().as("deviceCount")])
+    .where("orgId", "=", orgId)
+    .where("supersededAt", "is", null)
+    .groupBy("groupId");
   const selection = database
     .selectFrom("groups")
-    .select(["id", "name", deviceCount.as("deviceCount")])
+    .leftJoin(counts.as("counts"), "counts.groupId", "groups.id")
+    .select(["id", "name", sql<number>`coalesce(device_count, 0)`.as("deviceCount")])
     .where("orgId", "=", orgId);
   return fetchPage(selection, query, { direction: "asc", keySchemas: { name: z.string() } });
 }

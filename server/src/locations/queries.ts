@@ -1,4 +1,5 @@
 import { subHours } from "date-fns/subHours";
+import { sql } from "kysely";
 import { z } from "zod";
 import type { Scope } from "../database/scope.ts";
 import { buildStatusExpression, compliantExpression, isManagedExpression } from "../devices/status.ts";
@@ -8,11 +9,18 @@ import type { DeviceLocation, LocationPoint } from "./schemas.ts";
 const HISTORY_HOURS = 7 * 24;
 
 /** The managed devices whose policy has reporting on and that have a point, each with its latest one. */
-export function listDeviceLocations(
+export async function listDeviceLocations(
   { database, now }: Scope,
   orgId: string,
   query: PageQuery,
 ): Promise<Page<DeviceLocation>> {
+  // Read first, so that the planner knows how few devices may match.
+  const reportingPolicies = await database
+    .selectFrom("policies")
+    .select("id")
+    .where("orgId", "=", orgId)
+    .where("locationIntervalMin", ">", 0)
+    .execute();
   const selection = database
     .selectFrom("devices")
     .innerJoinLateral(
@@ -30,9 +38,7 @@ export function listDeviceLocations(
     .select(["id", "name", "formFactor", buildStatusExpression(now).as("status"), compliantExpression.as("compliant")])
     .where("orgId", "=", orgId)
     .where(isManagedExpression)
-    .where("policyId", "in", ({ selectFrom }) =>
-      selectFrom("policies").select("id").where("orgId", "=", orgId).where("locationIntervalMin", ">", 0),
-    );
+    .where(sql<boolean>`policy_id = ANY(${reportingPolicies.map(({ id }) => id)})`);
   return fetchPage(selection, query, { direction: "asc", keySchemas: { id: z.uuid() } });
 }
 

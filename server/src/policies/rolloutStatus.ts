@@ -39,27 +39,31 @@ function buildLatestAttemptExpression<Value>(column: "state" | "error" | "error_
 
 /** Only a check-in makes a device "applied"; an expired command leaves it waiting, since it is sent again. */
 function buildRolloutStateExpression(policy: PolicyRow): RawBuilder<RolloutState> {
+  // Few devices have ever failed, so this spares the others the look-up of their latest attempt.
+  const hasEverFailed = sql`devices.id IN (
+    SELECT device_id FROM commands WHERE org_id = ${policy.orgId} AND type = 'applyPolicy' AND state = 'failed'
+  )`;
   return sql`CASE
     WHEN applied_policy_id = ${policy.id} AND applied_policy_version = ${policy.version} THEN 'applied'
+    WHEN NOT ${hasEverFailed} THEN 'waiting'
     WHEN ${buildLatestAttemptExpression("state")} = 'failed' THEN 'failed'
     ELSE 'waiting'
   END`;
 }
 
 export async function countRollout({ database }: Scope, policy: PolicyRow): Promise<z.output<typeof rolloutSchema>> {
-  const rows = await database
+  const state = buildRolloutStateExpression(policy);
+  const counts = await database
     .selectFrom("devices")
-    .select(({ fn }) => [buildRolloutStateExpression(policy).as("rolloutState"), fn.countAll<number>().as("count")])
+    .select(({ fn }) => [
+      fn.countAll<number>().as("deviceCount"),
+      fn.countAll<number>().filterWhere(state, "=", "applied").as("applied"),
+      fn.countAll<number>().filterWhere(state, "=", "failed").as("failed"),
+    ])
     .where("policyId", "=", policy.id)
     .where(isManagedExpression)
-    .groupBy("rolloutState")
-    .execute();
-  const rollout = { deviceCount: 0, applied: 0, waiting: 0, failed: 0 };
-  for (const { rolloutState, count } of rows) {
-    rollout[rolloutState] = count;
-    rollout.deviceCount += count;
-  }
-  return rollout;
+    .executeTakeFirstOrThrow();
+  return { ...counts, waiting: counts.deviceCount - counts.applied - counts.failed };
 }
 
 export function countMissingCapabilities(

@@ -1,4 +1,4 @@
-import { createSerialExecutor } from "../../src/Agent/serialExecutor.ts";
+import { createSerialExecutor } from "../../src/Model/serialExecutor.ts";
 import type { KeyValueStorage } from "../../src/Services/KeyValueStorage.ts";
 
 export type ErasableStorage = KeyValueStorage & { erase(): Promise<void> };

@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { createSerialExecutor } from "../../src/Agent/serialExecutor.ts";
+import { createSerialExecutor } from "../../src/Model/serialExecutor.ts";
 import type { AgentServices } from "../../src/Services/AgentServices.ts";
 import { systemClock, type Clock } from "../../src/Services/Clock.ts";
 import type { KeyValueStorage } from "../../src/Services/KeyValueStorage.ts";

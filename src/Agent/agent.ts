@@ -2,6 +2,7 @@ import { readData } from "../Api/client.ts";
 import type { Page } from "../Api/pagination.ts";
 import type { AuditEntry } from "../Api/types.ts";
 import { MINUTE_MS } from "../Model/formatTime.ts";
+import { createSerialExecutor } from "../Model/serialExecutor.ts";
 import type { AgentServices } from "../Services/AgentServices.ts";
 import type { AgentFeature } from "./AgentFeature.ts";
 import type { AgentState } from "./agentState.ts";
@@ -15,7 +16,6 @@ import type { ReadonlyStore } from "./persistedStore.ts";
 import { createPolicyEnforcement } from "./Policies/policyEnforcement.ts";
 import { completeRetirement, retryPendingRelease } from "./retirement.ts";
 import { createRuntime } from "./runtime.ts";
-import { createSerialExecutor } from "./serialExecutor.ts";
 
 /** Covers the longest transfer, and bounds the wake lock when a platform call hangs. Each poll starts a new wait. */
 export const DEFAULT_IDLE_TIMEOUT_MS = TRANSFER_TIMEOUT_MS + 2 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { createSerialExecutor } from "../Model/serialExecutor.ts";
 import type { KeyValueStorage } from "../Services/KeyValueStorage.ts";
-import { createSerialExecutor } from "./serialExecutor.ts";
 
 /** What zustand's `useStore` needs. */
 export type ReadonlyStore<State> = Pick<StoreApi<State>, "getState" | "getInitialState" | "subscribe">;

@@ -1,6 +1,6 @@
+import { createSerialExecutor } from "../Model/serialExecutor.ts";
 import type { FeatureContext } from "./AgentFeature.ts";
 import { isPermanentRefusal, logFailure } from "./errors.ts";
-import { createSerialExecutor } from "./serialExecutor.ts";
 
 export type UploadQueueOptions<Item> = {
   /** Names the queue's store. */

@@ -1,3 +1,4 @@
+import { createSerialExecutor } from "../Model/serialExecutor.ts";
 import type { KeyValueStorage } from "../Services/KeyValueStorage.ts";
 import type { Schemas } from "./types.ts";
 
@@ -17,18 +18,16 @@ export async function readTokenSecrets(secureStorage: KeyValueStorage): Promise<
 }
 
 /** Updates run one after another, because each reads the value that it replaces. */
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const runSerially = createSerialExecutor();
 
 function updateTokenSecrets(
   secureStorage: KeyValueStorage,
   update: (secrets: TokenSecrets) => TokenSecrets,
 ): Promise<void> {
-  const result = Promise.allSettled([lastUpdate]).then(async () => {
+  return runSerially(async () => {
     const secrets = update(await readTokenSecrets(secureStorage));
     await secureStorage.setItem(ISSUED_TOKENS_KEY, JSON.stringify(secrets));
   });
-  lastUpdate = result;
-  return result;
 }
 
 export function addTokenSecret(secureStorage: KeyValueStorage, tokenId: string, secret: TokenSecret): Promise<void> {

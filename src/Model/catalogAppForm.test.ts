@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
-  createCatalogUpdate,
-  createFormValues,
+  toCatalogAppUpdate,
+  toCatalogAppValues,
   parsePackageName,
   parseVersionCode,
   validateConfigKey,
@@ -48,7 +48,7 @@ test("refuses a config key that another entry has", () => {
 test("an update holds only the changed fields", () => {
   const app = { label: "Stock Count", packageName: "com.fieldops.stock", versionCode: 4, managedConfig: [] };
 
-  assert.deepEqual(createCatalogUpdate(app, { ...createFormValues(app), label: " Stock " }), { label: "Stock" });
+  assert.deepEqual(toCatalogAppUpdate(app, { ...toCatalogAppValues(app), label: " Stock " }), { label: "Stock" });
 });
 
 test("reads a version code in the digits of another script", () => {

@@ -76,13 +76,13 @@ export function isSameConfig(first: readonly ConfigEntry[], second: readonly Con
   );
 }
 
-export function createFormValues(app?: Schemas["CatalogApp"]): CatalogAppValues {
+export function toCatalogAppValues(app?: Schemas["CatalogApp"]): CatalogAppValues {
   if (!app) return { label: "", packageName: "", versionCode: "1", managedConfig: [] };
   const { label, packageName, versionCode, managedConfig } = app;
   return { label, packageName, versionCode: String(versionCode), managedConfig };
 }
 
-export function createCatalogInput(values: CatalogAppValues, fileId?: string): Schemas["CatalogAppInput"] {
+export function toCatalogAppInput(values: CatalogAppValues, fileId?: string): Schemas["CatalogAppInput"] {
   return {
     label: values.label.trim(),
     packageName: parsePackageName(values.packageName),
@@ -93,12 +93,12 @@ export function createCatalogInput(values: CatalogAppValues, fileId?: string): S
 }
 
 /** Holds only the fields that differ from `app`, so that saving keeps what someone else has changed meanwhile. */
-export function createCatalogUpdate(
+export function toCatalogAppUpdate(
   app: Schemas["CatalogApp"],
   values: CatalogAppValues,
   fileId?: string,
 ): Schemas["CatalogAppUpdate"] {
-  const { label, versionCode } = createCatalogInput(values);
+  const { label, versionCode } = toCatalogAppInput(values);
   return {
     ...(label !== app.label && { label }),
     ...(versionCode !== app.versionCode && { versionCode }),

@@ -1,8 +1,8 @@
 import type { Schemas } from "../../Api/types.ts";
+import { createSerialExecutor } from "../../Model/serialExecutor.ts";
 import type { InstalledPackage } from "../../Services/Packages.ts";
 import type { FeatureContext } from "../AgentFeature.ts";
 import { isPermanentRefusal, logFailure } from "../errors.ts";
-import { createSerialExecutor } from "../serialExecutor.ts";
 
 /** What the agent has done to an app. Android records neither. */
 export type AppRecord = Pick<Schemas["InstalledApp"], "packageName" | "catalogVersionCode" | "managedConfig">;

@@ -1,9 +1,9 @@
 import type { AgentPolicy } from "../../Api/types.ts";
 import { verifyPin } from "../../Model/kioskPin.ts";
+import { createSerialExecutor } from "../../Model/serialExecutor.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import { logFailure } from "../errors.ts";
 import type { ReadonlyStore } from "../persistedStore.ts";
-import { createSerialExecutor } from "../serialExecutor.ts";
 import { createKioskEventLog } from "./kioskEvents.ts";
 import { getRemainingDelayMs, NO_FAILURES, type PinFailures } from "./pinThrottle.ts";
 

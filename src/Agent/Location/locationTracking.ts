@@ -1,11 +1,11 @@
 import { constraints } from "../../Api/constraints.ts";
 import type { Schemas } from "../../Api/types.ts";
 import { MINUTE_MS, SECOND_MS } from "../../Model/formatTime.ts";
+import { createSerialExecutor } from "../../Model/serialExecutor.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { MeasuredFix } from "../../Services/LocationProvider.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import { logFailure } from "../errors.ts";
-import { createSerialExecutor } from "../serialExecutor.ts";
 import { createUploadQueue } from "../uploadQueue.ts";
 import { createGeofenceMonitor } from "./geofenceMonitor.ts";
 

@@ -1,12 +1,12 @@
 import type { AgentPolicy, Capability } from "../../Api/types.ts";
 import { MINUTE_MS, SECOND_MS } from "../../Model/formatTime.ts";
+import { createSerialExecutor } from "../../Model/serialExecutor.ts";
 import type { AgentServices } from "../../Services/AgentServices.ts";
 import type { PolicyEnforcer } from "../AgentFeature.ts";
 import { selectEnforcedPolicy, type AgentState } from "../agentState.ts";
 import type { CommandHandlers } from "../Commands/CommandHandler.ts";
 import { logFailure } from "../errors.ts";
 import type { PersistedStore } from "../persistedStore.ts";
-import { createSerialExecutor } from "../serialExecutor.ts";
 import { limitDuration } from "../timeout.ts";
 
 /** A check-in can wait for enforcement, so a platform call that hangs must not hold it up for long. */

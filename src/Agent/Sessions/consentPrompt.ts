@@ -17,7 +17,7 @@ export type PromptStore = StoreApi<{ prompt: ConsentPrompt | null }>;
 type ConsentRequest = { adminEmail: string; services: AgentServices; store: PromptStore; signal: AbortSignal };
 
 /** Shows the prompt until the device user answers, the time is over or `signal` aborts. */
-export async function askForConsent(request: ConsentRequest): Promise<"allowed" | "denied" | "noAnswer"> {
+export async function requestConsent(request: ConsentRequest): Promise<"allowed" | "denied" | "noAnswer"> {
   const { adminEmail, services, store, signal } = request;
   const { clock, notifications, screenSharing } = services;
   await screenSharing.bringAppToFront();

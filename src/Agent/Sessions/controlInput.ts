@@ -1,7 +1,7 @@
 import type { Schemas } from "../../Api/types.ts";
+import { createSerialExecutor } from "../../Model/serialExecutor.ts";
 import type { Display, ScreenSharing, Stroke } from "../../Services/ScreenSharing.ts";
 import { logFailure } from "../errors.ts";
-import { createSerialExecutor } from "../serialExecutor.ts";
 
 type ControlInput = Schemas["ControlInput"];
 

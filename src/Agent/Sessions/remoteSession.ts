@@ -6,7 +6,7 @@ import type { Clock } from "../../Services/Clock.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { FeatureContext } from "../AgentFeature.ts";
 import { logFailure } from "../errors.ts";
-import { askForConsent, type PromptStore } from "./consentPrompt.ts";
+import { requestConsent, type PromptStore } from "./consentPrompt.ts";
 import { createControlEventHandler } from "./controlInput.ts";
 
 const FRAME_INTERVAL_MS = 500;
@@ -97,7 +97,7 @@ export function openRemoteSession(options: RemoteSessionOptions): RemoteSession 
 
   async function shareScreen(): Promise<void> {
     await connectStream();
-    const decision = await askForConsent({ adminEmail, services, store: promptStore, signal });
+    const decision = await requestConsent({ adminEmail, services, store: promptStore, signal });
     if (decision !== "allowed") return endSession(decision);
     if (signal.aborted) return;
     await screenSharing.showBanner();

@@ -10,6 +10,7 @@ import {
   type FileOperation,
   type FileRequest,
 } from "../../Model/fileOperation.ts";
+import { createSerialExecutor } from "../../Model/serialExecutor.ts";
 import type { Connection } from "../connection.ts";
 import { invalidateTopic } from "../invalidation.ts";
 import { isCurrentSession, useSessionStore } from "../sessionStore.ts";
@@ -31,8 +32,8 @@ export class FileOperationRunner {
   readonly #knownIds = new Set<string>();
   /** Kept after Dismiss, since an app that received one from the share sheet may read it later. */
   readonly #downloadUris = new Set<string>();
-  /** Uploads take turns, and so do the other requests, which therefore never wait behind a large file. */
-  readonly #lastSubmissions = { upload: Promise.resolve(), other: Promise.resolve() };
+  /** Two queues, so that no other request waits behind a large upload. */
+  readonly #submissionQueues = { upload: createSerialExecutor(), other: createSerialExecutor() };
 
   constructor(connection: Connection) {
     this.#connection = connection;
@@ -63,7 +64,7 @@ export class FileOperationRunner {
       return void this.#add({ ...input, phase: "failed", failure: DOWNLOAD_IN_PROGRESS_FAILURE });
     }
     const context = this.#add(input);
-    const submission = this.#submitInTurn(context);
+    const submission = this.#enqueueSubmission(context);
     // If only the response was lost, the command is queued, and `followUnknown` must show it again.
     submission.catch(() => this.#knownIds.delete(context.operation.id));
     void this.#run(context, submission);
@@ -145,15 +146,13 @@ export class FileOperationRunner {
     this.store.setState(({ operations }) => ({ operations: operations.filter((operation) => operation.id !== id) }));
   }
 
-  #submitInTurn(context: StepContext): Promise<FileCommand> {
+  #enqueueSubmission(context: StepContext): Promise<FileCommand> {
     const { request } = context.operation;
-    const queueName = request.type === "upload" ? "upload" : "other";
-    const submission = this.#lastSubmissions[queueName].then(() => {
-      if (context.signal.aborted) throw new Error("The operation was cancelled before its turn.");
+    const runSerially = this.#submissionQueues[request.type === "upload" ? "upload" : "other"];
+    return runSerially(() => {
+      if (context.signal.aborted) throw new Error("The operation was cancelled before its submission.");
       return request.type === "upload" ? submitUpload(context, request) : submitCommand(context);
     });
-    this.#lastSubmissions[queueName] = Promise.allSettled([submission]).then(() => undefined);
-    return submission;
   }
 
   async #run(context: StepContext, submission: Promise<FileCommand>): Promise<void> {

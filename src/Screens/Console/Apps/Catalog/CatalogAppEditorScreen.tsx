@@ -11,7 +11,7 @@ import { ScreenHeader } from "../../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../../Components/Skeleton.tsx";
 import { useDiscardGuard } from "../../../../Components/useDiscardGuard.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
-import { createCatalogInput, createCatalogUpdate, createFormValues } from "../../../../Model/catalogAppForm.ts";
+import { toCatalogAppInput, toCatalogAppUpdate, toCatalogAppValues } from "../../../../Model/catalogAppForm.ts";
 import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../../Navigation/types.ts";
 import type { LocalFile } from "../../../../Services/FilePicker.ts";
@@ -35,7 +35,7 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
   const isOffline = useIsOffline();
   const upload = useInstallerUpload();
   const saveApp = useSaveCatalogApp();
-  const form = useForm({ defaultValues: createFormValues(app) });
+  const form = useForm({ defaultValues: toCatalogAppValues(app) });
   const { errors, isDirty } = useFormState({ control: form.control });
   const managedConfig = useWatch({ control: form.control, name: "managedConfig" });
   const hasEdits = isDirty || upload.isPending || upload.installer !== undefined;
@@ -76,8 +76,8 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
   const submitApp = form.handleSubmit((values) => {
     const fileId = upload.installer?.fileId;
     const change = app
-      ? { id: app.id, update: createCatalogUpdate(app, values, fileId) }
-      : { input: createCatalogInput(values, fileId) };
+      ? { id: app.id, update: toCatalogAppUpdate(app, values, fileId) }
+      : { input: toCatalogAppInput(values, fileId) };
     saveApp.mutate(change, {
       onSuccess: ({ label, versionCode }) => {
         leaveEditor();

@@ -45,7 +45,7 @@ export function ScanScreen({ navigation }: AgentScreenProps<"Scan">): ReactNode 
         <EmptyState
           icon="camera-outline"
           title="Camera access is needed"
-          message="Tetherline uses the camera only to read the enrollment code."
+          message="Tetherline uses the camera only to read the QR code."
           action={{ label: "Allow camera", onPress: requestAccess }}
         />
       )}

@@ -45,7 +45,7 @@ export function OpenToken({ token, secret, onExpiryDue }: Props): ReactNode {
             compact
             icon="eye-off-outline"
             tone="neutral"
-            title="The code isn’t on this phone"
+            title="The token isn’t on this phone"
             message={`It shows only where it was created, by ${token.creatorEmail}.`}
           />
         </Card>

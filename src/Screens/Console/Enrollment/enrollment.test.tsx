@@ -133,7 +133,7 @@ test("explains why the code of another phone's token is not shown", async () => 
 
   await pressButton(/^Created by ops@fieldops.example/);
 
-  expect(await screen.findByText("The code isn’t on this phone")).toBeOnTheScreen();
+  expect(await screen.findByText("The token isn’t on this phone")).toBeOnTheScreen();
 });
 
 test("the owner revokes a token", async () => {

@@ -23,7 +23,7 @@ export function AccountSection(): ReactNode {
         onClose={() => setIsConfirming(false)}
         icon="logout"
         title={`Sign out of ${organization.name}?`}
-        message="The device lists and enrollment codes saved on this phone are removed. Your devices stay managed."
+        message="The device lists and enrollment tokens saved on this phone are removed. Your devices stay managed."
         confirmLabel="Sign out"
         onConfirm={signOut}
         destructive

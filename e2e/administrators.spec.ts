@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "./support/fixtures.ts";
-import { getButton, getVisibleText, signInThroughScreens } from "./support/steps.ts";
+import { getButton, getVisibleText, openTab, signInThroughScreens } from "./support/steps.ts";
 
 test("an invited address joins from its e-mail, and loses access when the owner removes it", async ({
   browserLog,
@@ -10,7 +10,7 @@ test("an invited address joins from its e-mail, and loses access when the owner 
 }) => {
   browserLog.allowStatus(401);
   const email = `support-${randomUUID().slice(0, 8)}@fieldops.example`;
-  await ownerPage.getByRole("tab", { name: "Settings" }).click();
+  await openTab(ownerPage, "Settings");
   await getButton(ownerPage, /^Administrators/).click();
   await getButton(ownerPage, "Invite").click();
   await ownerPage.getByRole("textbox", { name: "E-mail address" }).fill(` ${email.toUpperCase()} `);

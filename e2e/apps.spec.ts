@@ -4,7 +4,7 @@ import { addInstallerApp, sendInstall, STOCK_COUNT } from "../dev/Stack/catalog.
 import { createApk } from "../server/test/support/apk.ts";
 import { addSetting, chooseFile, chooseInstaller, getAppRow, openCatalog, openDeviceApps } from "./support/appSteps.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { getButton, getVisibleText } from "./support/steps.ts";
+import { getButton, getVisibleText, openTab } from "./support/steps.ts";
 
 test("acceptance 7: installing a catalog app succeeds and lists the app as managed", async ({
   consolePage: page,
@@ -15,7 +15,7 @@ test("acceptance 7: installing a catalog app succeeds and lists the app as manag
   await chooseInstaller(page, "stock-count.apk", createApk(STOCK_COUNT));
   await expect(page.getByRole("textbox", { name: "Package name" })).toHaveValue(STOCK_COUNT.packageName);
   await getButton(page, "Add to catalog").click();
-  await page.getByRole("tab", { name: "Devices" }).click();
+  await openTab(page, "Devices");
   await openDeviceApps(page, "Van 12");
 
   await getButton(page, "Install").click();
@@ -50,7 +50,7 @@ test("a published version is offered as an update", async ({ admin, consolePage:
   const newerApk = createApk({ ...STOCK_COUNT, versionCode: 5 });
   await chooseFile(page, getButton(page, "Publish a newer version"), "stock-count-5.apk", newerApk);
   await getButton(page, "Publish version").click();
-  await page.getByRole("tab", { name: "Devices" }).click();
+  await openTab(page, "Devices");
   await openDeviceApps(page, "Van 12");
 
   await getButton(page, "Update Stock Count").click();

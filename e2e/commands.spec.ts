@@ -1,7 +1,6 @@
+import { HOUR_MS } from "../src/Model/formatTime.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { chooseMenuItem, getButton, getVisibleText, openDevice } from "./support/steps.ts";
-
-const HOUR_MS = 3_600_000;
 
 test("Reboot restarts the device once and succeeds", async ({ consolePage, enrollDevice }) => {
   const device = await enrollDevice({ name: "Van 12" });

@@ -5,8 +5,8 @@ import { createFakePushChannel } from "../dev/Simulator/fakePushChannel.ts";
 import { enrollRunningDevice, startDevice, type ManagedDevice } from "../dev/Stack/managedDevice.ts";
 import { offsetCoordinate } from "../src/Model/geodesy.ts";
 import { expect, test as baseTest } from "./support/fixtures.ts";
-import { changeDefaultPolicy, createGeofence } from "./support/scriptedLocations.ts";
-import { getButton, getVisibleText, openDevice } from "./support/steps.ts";
+import { createGeofence } from "./support/scriptedLocations.ts";
+import { getButton, getVisibleText, openDevice, openTab } from "./support/steps.ts";
 
 /** A device at the depot whose clock moves only from one fix to the next. */
 type Van = ManagedDevice & { synchronize(): Promise<void>; deliverFixes(distancesM: number[]): Promise<void> };
@@ -14,7 +14,7 @@ type Van = ManagedDevice & { synchronize(): Promise<void>; deliverFixes(distance
 const test = baseTest.extend<{ van: Van }>({
   async van({ admin }, provide) {
     const clock = createManualClock();
-    await changeDefaultPolicy(admin, { locationIntervalMin: 5 });
+    await admin.updateDefaultPolicy({ locationIntervalMin: 5 });
     const device = await startDevice({ clock, pushChannel: createFakePushChannel(), state: { name: "Van 7" } });
     const id = await enrollRunningDevice(admin, device, {});
     const agent = device.runner.getAgent();
@@ -33,10 +33,6 @@ const test = baseTest.extend<{ van: Van }>({
     await device.runner.stop();
   },
 });
-
-async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole("tab", { name }).click();
-}
 
 async function getCentre(page: Page, label: string): Promise<{ x: number; y: number }> {
   const { x, y, width, height } = (await getButton(page, label).boundingBox())!;
@@ -82,7 +78,7 @@ test("an alert appears in the open console and stays on the device until it is d
   van,
   consolePage: page,
 }) => {
-  await changeDefaultPolicy(admin, { geofenceIds: [(await createGeofence(admin, DEPOT)).id] });
+  await admin.updateDefaultPolicy({ geofenceIds: [(await createGeofence(admin, DEPOT)).id] });
   await van.synchronize();
   await expect(page.getByText("Van 7")).toBeVisible();
 

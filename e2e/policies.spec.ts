@@ -1,14 +1,6 @@
 import { expect, test } from "./support/fixtures.ts";
-import {
-  createPolicy,
-  getChange,
-  getSwitch,
-  openPolicy,
-  openTab,
-  saveDefaultPolicy,
-  saveDraft,
-} from "./support/policySteps.ts";
-import { getButton, getDeviceRow, getVisibleText, openDevice } from "./support/steps.ts";
+import { createPolicy, getChange, getSwitch, openPolicy, saveDraft } from "./support/policySteps.ts";
+import { getButton, getDeviceRow, getVisibleText, openDevice, openTab } from "./support/steps.ts";
 
 const USB_FAULT = { setUsbTransferAllowed: { code: "platform_error", message: "The restriction was refused." } };
 
@@ -48,7 +40,7 @@ test("a reviewed change reaches the device and shows in the rollout", async ({ c
 test("a conflict shows the other change, and combining keeps both", async ({ admin, consolePage: page }) => {
   await openPolicy(page);
   await getSwitch(page, "Camera").click();
-  await saveDefaultPolicy(admin, { lockTimeoutSec: 60 });
+  await admin.updateDefaultPolicy({ lockTimeoutSec: 60 });
 
   await getButton(page, "Compare").click();
   await expect(getChange(page, "Screen lock timeout: from 5 minutes to 1 minute")).toBeVisible();
@@ -61,7 +53,7 @@ test("a conflict shows the other change, and combining keeps both", async ({ adm
 });
 
 test("restoring an old version saves its settings as a new version", async ({ admin, openConsole }) => {
-  await saveDefaultPolicy(admin, { usbTransferAllowed: false });
+  await admin.updateDefaultPolicy({ usbTransferAllowed: false });
   const page = await openConsole();
   await openPolicy(page);
 

@@ -5,14 +5,13 @@ import { enrollPhone, expectHeading } from "./support/agentPhone.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
   allowRemoteControl,
-  allowRemoteControlInPolicy,
   answerPrompt,
   getRemoteScreen,
   requestSession,
   setRemoteControlSwitch,
   startSession,
 } from "./support/remoteSessions.ts";
-import { getButton, getVisibleText, openDevice } from "./support/steps.ts";
+import { getButton, getVisibleText, openDevice, openTab } from "./support/steps.ts";
 
 const DEVICE_NAME = "Pixel 8a";
 
@@ -34,7 +33,7 @@ test("acceptance 8: with the organization's switch off, Remote session is disabl
   enrollDevice,
   consolePage,
 }) => {
-  await allowRemoteControlInPolicy(admin);
+  await admin.updateDefaultPolicy({ remoteControl: true });
   await enrollDevice();
 
   await openDevice(consolePage, DEVICE_NAME);
@@ -44,13 +43,13 @@ test("acceptance 8: with the organization's switch off, Remote session is disabl
 });
 
 test("the owner's switch in Settings enables Remote session", async ({ admin, enrollDevice, consolePage }) => {
-  await allowRemoteControlInPolicy(admin);
+  await admin.updateDefaultPolicy({ remoteControl: true });
   await enrollDevice();
 
-  await consolePage.getByRole("tab", { name: "Settings" }).click();
+  await openTab(consolePage, "Settings");
   await consolePage.getByRole("switch", { name: "Allow remote control" }).click();
   await expect(consolePage.getByRole("switch", { name: "Allow remote control" })).toBeChecked();
-  await consolePage.getByRole("tab", { name: "Devices" }).click();
+  await openTab(consolePage, "Devices");
   await openDevice(consolePage, DEVICE_NAME);
 
   await expect(getButton(consolePage, "Remote session")).toBeEnabled();

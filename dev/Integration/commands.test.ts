@@ -1,16 +1,9 @@
 import assert from "node:assert/strict";
 import { mock, test } from "node:test";
+import { HOUR_MS } from "../../src/Model/formatTime.ts";
 import { createManualClock } from "../Simulator/manualClock.ts";
 import { createStreamPushChannel } from "../Simulator/streamPushChannel.ts";
-import {
-  dropRequests,
-  dropResponses,
-  enrollPhone,
-  HOUR_MS,
-  server,
-  startEnrolledPhone,
-  waitForState,
-} from "./fixtures.ts";
+import { dropRequests, dropResponses, enrollPhone, server, startEnrolledPhone, waitForState } from "./fixtures.ts";
 
 async function runCommand(phone, type) {
   const { id } = await phone.sendCommand(type);

@@ -2,14 +2,14 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { readData } from "../../src/Api/client.ts";
 import { NO_RESTRICTIONS } from "../Simulator/deviceState.ts";
-import { dropResponses, enrollPhone, savePolicy, server, startEnrolledPhone, startPhone } from "./fixtures.ts";
+import { dropResponses, enrollPhone, server, startEnrolledPhone, startPhone } from "./fixtures.ts";
 
 const listDevices = async ({ admin }) => (await readData(admin.api.GET("/devices"))).items;
 const getAgentState = (phone) => phone.getAgent().store.getState();
 
 async function startRestrictedPhone() {
   const phone = await startEnrolledPhone();
-  await savePolicy(phone.admin, { cameraAllowed: false, usbTransferAllowed: false, passcodeMinLength: 6 });
+  await phone.admin.updateDefaultPolicy({ cameraAllowed: false, usbTransferAllowed: false, passcodeMinLength: 6 });
   await phone.synchronize();
   return phone;
 }

@@ -1,7 +1,6 @@
 import { after, afterEach, mock } from "node:test";
 import type { Agent } from "../../src/Agent/agent.ts";
-import { readData } from "../../src/Api/client.ts";
-import type { Command, Policy, Schemas } from "../../src/Api/types.ts";
+import type { Command, Schemas } from "../../src/Api/types.ts";
 import { startAgentRunner, type AgentRunner } from "../Simulator/agentRunner.ts";
 import { ALL_CAPABILITIES } from "../Simulator/deviceState.ts";
 import { createFakePushChannel } from "../Simulator/fakePushChannel.ts";
@@ -14,10 +13,8 @@ import {
 import { signUpOwner, type AdminClient } from "../Stack/adminClient.ts";
 import { startTestServer } from "../Stack/testServer.ts";
 
-export const HOUR_MS = 60 * 60_000;
-
 /** `summary` is the path's last segment, or the reported state for a command report. */
-export type InterceptedRequest = { summary: string; send(): Promise<Response> };
+type InterceptedRequest = { summary: string; send(): Promise<Response> };
 export type Interceptor = (request: InterceptedRequest) => Promise<Response>;
 
 export type Phone = SimulatedDevice & {
@@ -113,12 +110,6 @@ export async function enrollPhone(phone: Phone, groupId?: string): Promise<Enrol
 
 export async function startEnrolledPhone(options?: SimulatedDeviceOptions): Promise<EnrolledPhone> {
   return enrollPhone(await startPhone(options));
-}
-
-export async function savePolicy(admin: AdminClient, change: Partial<Schemas["PolicySettings"]>): Promise<Policy> {
-  const policy = await admin.getDefaultPolicy();
-  const params = { path: { id: policy.id } };
-  return readData(admin.api.PUT("/policies/{id}", { params, body: { ...policy, ...change } }));
 }
 
 export function waitForState<State>(

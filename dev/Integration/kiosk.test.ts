@@ -1,17 +1,18 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { readData } from "../../src/Api/client.ts";
+import { HOUR_MS } from "../../src/Model/formatTime.ts";
 import { hashPin } from "../../src/Model/kioskPin.ts";
 import { GRANTABLE_CAPABILITIES } from "../Simulator/deviceState.ts";
 import { simulatedCryptography } from "../Simulator/simulatedCryptography.ts";
-import { dropResponses, HOUR_MS, savePolicy, startEnrolledPhone } from "./fixtures.ts";
+import { dropResponses, startEnrolledPhone } from "./fixtures.ts";
 
 const PIN = "4071";
 const PACKAGE_NAME = "com.android.chrome";
 
 async function applyKioskPolicy(phone, pin = PIN) {
   const kioskExitPinHash = await hashPin(simulatedCryptography, pin);
-  await savePolicy(phone.admin, { kioskMode: "single", kioskPackages: [PACKAGE_NAME], kioskExitPinHash });
+  await phone.admin.updateDefaultPolicy({ kioskMode: "single", kioskPackages: [PACKAGE_NAME], kioskExitPinHash });
   await phone.synchronize();
 }
 
@@ -78,7 +79,7 @@ describe("enforcement", () => {
   test("ends with a policy that turns it off", async () => {
     const phone = await startKioskPhone();
 
-    await savePolicy(phone.admin, { kioskMode: "off" });
+    await phone.admin.updateDefaultPolicy({ kioskMode: "off" });
     await phone.synchronize();
 
     assert.deepEqual(await getKioskViews(phone), OUTSIDE_KIOSK);

@@ -6,7 +6,7 @@ import { readData } from "../../src/Api/client.ts";
 import { MINUTE_MS } from "../../src/Model/formatTime.ts";
 import { offsetCoordinate } from "../../src/Model/geodesy.ts";
 import { DEFAULT_POSITION, setCapability } from "../Simulator/deviceState.ts";
-import { savePolicy, startEnrolledPhone, waitForState } from "./fixtures.ts";
+import { startEnrolledPhone, waitForState } from "./fixtures.ts";
 
 const INTERVAL_MIN = 5;
 const INSIDE = 0;
@@ -36,7 +36,7 @@ async function deliverFixes(phone, distancesM, accuracyM = 10) {
 
 async function startReportingPhone() {
   const phone = await startEnrolledPhone();
-  await savePolicy(phone.admin, { locationIntervalMin: INTERVAL_MIN });
+  await phone.admin.updateDefaultPolicy({ locationIntervalMin: INTERVAL_MIN });
   await phone.synchronize();
   return phone;
 }
@@ -53,7 +53,7 @@ async function startPhoneInGeofence(action) {
       body: { name: "Depot", ...DEFAULT_POSITION, radiusM: 50, trigger: "exit", action, altPolicyId },
     }),
   );
-  await savePolicy(phone.admin, { locationIntervalMin: INTERVAL_MIN, geofenceIds: [geofence.id] });
+  await phone.admin.updateDefaultPolicy({ locationIntervalMin: INTERVAL_MIN, geofenceIds: [geofence.id] });
   await phone.synchronize();
   await deliverFixes(phone, [INSIDE]);
   return { ...phone, geofence, alternate };
@@ -100,7 +100,7 @@ describe("reporting", () => {
 
   test("stops when a new version turns it off", async () => {
     const phone = await startReportingPhone();
-    await savePolicy(phone.admin, { locationIntervalMin: 0 });
+    await phone.admin.updateDefaultPolicy({ locationIntervalMin: 0 });
     await phone.synchronize();
     assert.equal(phone.store.getState().locationIntervalMs, 0);
   });
@@ -177,7 +177,7 @@ describe("Locate", () => {
 
   test("succeeds when it arrives with the version that turns reporting on", async () => {
     const phone = await startEnrolledPhone();
-    await savePolicy(phone.admin, { locationIntervalMin: INTERVAL_MIN });
+    await phone.admin.updateDefaultPolicy({ locationIntervalMin: INTERVAL_MIN });
     assert.equal((await sendLocate(phone)).state, "succeeded");
   });
 });

@@ -1,12 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { HOUR_MS } from "../../src/Model/formatTime.ts";
 import { GRANTABLE_CAPABILITIES, setCapability } from "../Simulator/deviceState.ts";
-import { HOUR_MS, savePolicy, server, startEnrolledPhone } from "./fixtures.ts";
+import { server, startEnrolledPhone } from "./fixtures.ts";
 
 const USB_FAULT = { setUsbTransferAllowed: { code: "platform_error", message: "The restriction was refused." } };
 
 async function applyPolicy(phone, change) {
-  await savePolicy(phone.admin, change);
+  await phone.admin.updateDefaultPolicy(change);
   await phone.synchronize();
 }
 

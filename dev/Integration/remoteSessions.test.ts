@@ -3,13 +3,13 @@ import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 import { readData } from "../../src/Api/client.ts";
 import { setCapability } from "../Simulator/deviceState.ts";
-import { dropRequests, savePolicy, server, startEnrolledPhone, waitForState } from "./fixtures.ts";
+import { dropRequests, server, startEnrolledPhone, waitForState } from "./fixtures.ts";
 
 async function requestSession() {
   const phone = await startEnrolledPhone();
   const { admin } = phone;
   await admin.api.PATCH("/organization", { body: { remoteControlAllowed: true } });
-  await savePolicy(admin, { remoteControl: true });
+  await admin.updateDefaultPolicy({ remoteControl: true });
   await phone.synchronize();
   const params = { path: { id: randomUUID() } };
   await admin.api.POST("/devices/{id}/sessions", { params: { path: { id: phone.deviceId } }, body: params.path });
@@ -159,7 +159,7 @@ test("the agent asks for the accessibility service once the policy allows remote
   const phone = await startEnrolledPhone({ state: { capabilities: ["notifications", "deviceAdmin"] } });
   await phone.getAgent().finishSetup();
 
-  await savePolicy(phone.admin, { remoteControl: true });
+  await phone.admin.updateDefaultPolicy({ remoteControl: true });
   await phone.synchronize();
 
   assert.deepEqual(phone.getAgent().store.getState().violations, ["capability:accessibility"]);

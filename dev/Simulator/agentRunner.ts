@@ -4,7 +4,7 @@ import type { ReadonlyStore } from "../../src/Agent/persistedStore.ts";
 import type { SimulatedDevice } from "./simulatedDevice.ts";
 
 /** `processId` changes with `agent`, so a view can use it as the key that remounts the app. */
-export type AgentProcess = { agent: Agent; processId: number };
+type AgentProcess = { agent: Agent; processId: number };
 
 export type AgentRunner = {
   store: ReadonlyStore<AgentProcess>;

@@ -31,7 +31,7 @@ export type Restrictions = {
 };
 
 /** Makes a platform call reject with a `DeviceError`, or never settle. */
-export type Fault = { code: CommandErrorCode; message: string } | "hang";
+type Fault = { code: CommandErrorCode; message: string } | "hang";
 
 export type SimulatedDeviceState = DeviceIdentity &
   PackageState &

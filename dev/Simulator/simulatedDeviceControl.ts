@@ -16,7 +16,7 @@ export function createSimulatedDeviceControl(store: DeviceStore, clock: Clock, p
     if (!isRinging || !isPoweredOn) cancelRingTimer();
   });
 
-  async function restrict(
+  async function setRestriction(
     functionName: keyof DeviceControl,
     privilege: "deviceAdmin" | "deviceOwner",
     change: Partial<Restrictions>,
@@ -75,11 +75,12 @@ export function createSimulatedDeviceControl(store: DeviceStore, clock: Clock, p
       await power.wipe();
     },
 
-    setPasscodeMinLength: (passcodeMinLength) => restrict("setPasscodeMinLength", "deviceOwner", { passcodeMinLength }),
-    setCameraAllowed: (cameraAllowed) => restrict("setCameraAllowed", "deviceOwner", { cameraAllowed }),
+    setPasscodeMinLength: (passcodeMinLength) =>
+      setRestriction("setPasscodeMinLength", "deviceOwner", { passcodeMinLength }),
+    setCameraAllowed: (cameraAllowed) => setRestriction("setCameraAllowed", "deviceOwner", { cameraAllowed }),
     setUsbTransferAllowed: (usbTransferAllowed) =>
-      restrict("setUsbTransferAllowed", "deviceOwner", { usbTransferAllowed }),
-    setLockTimeout: (lockTimeoutSec) => restrict("setLockTimeout", "deviceAdmin", { lockTimeoutSec }),
+      setRestriction("setUsbTransferAllowed", "deviceOwner", { usbTransferAllowed }),
+    setLockTimeout: (lockTimeoutSec) => setRestriction("setLockTimeout", "deviceAdmin", { lockTimeoutSec }),
     // As on Android, a restriction that was not lifted first stays.
     async releaseAdministration() {
       await admitPlatformCall(store, "releaseAdministration");

@@ -18,6 +18,8 @@ export type AdminClient = {
   createGroup(name: string): Promise<Schemas["Group"]>;
   /** The policy that the organization was created with. */
   getDefaultPolicy(): Promise<Policy>;
+  /** Saves `changes` as the next version of the default policy. */
+  updateDefaultPolicy(changes: Partial<Schemas["PolicyInput"]>): Promise<Policy>;
   /** Uses the default policy unless `policyId` is given. */
   createEnrollmentToken(
     request?: Partial<Schemas["EnrollmentTokenRequest"]>,
@@ -49,6 +51,11 @@ export function createAdminClient(serverUrl: string, email: string, token: strin
     createOrganization: (name) => readData(api.POST("/organizations", { body: { name } })),
     createGroup: (name) => readData(api.POST("/groups", { body: { name } })),
     getDefaultPolicy,
+    async updateDefaultPolicy(changes) {
+      const policy = await getDefaultPolicy();
+      const params = { path: { id: policy.id } };
+      return readData(api.PUT("/policies/{id}", { params, body: { ...policy, ...changes } }));
+    },
     async createEnrollmentToken(request = {}) {
       const policyId = request.policyId ?? (await getDefaultPolicy()).id;
       return readData(api.POST("/enrollment-tokens", { body: { ...request, policyId } }));

@@ -8,10 +8,10 @@ export type ServerClock = Clock & {
 };
 
 /** Follows the system time, plus whatever `advance` has added. */
-export function createOffsetClock(getBaseTimeMs: () => number = Date.now): ServerClock {
+export function createOffsetClock(): ServerClock {
   let offsetMs = 0;
   return {
-    now: () => new Date(getBaseTimeMs() + offsetMs),
+    now: () => new Date(Date.now() + offsetMs),
     advance(durationMs) {
       offsetMs += durationMs;
     },
@@ -20,9 +20,4 @@ export function createOffsetClock(getBaseTimeMs: () => number = Date.now): Serve
       offsetMs = 0;
     },
   };
-}
-
-/** Stands still between calls of `advance`. */
-export function createManualClock(startTimeMs: number = Date.now()): ServerClock {
-  return createOffsetClock(() => startTimeMs);
 }

@@ -4,7 +4,7 @@ import path from "node:path";
 import { createTemporaryDatabase } from "../../server/scripts/temporaryDatabase.ts";
 import { MAIL_FROM, startMailServer, type MailServer } from "./mailServer.ts";
 
-/** What a server needs around it. Several servers, or one that is restarted, can share an environment. */
+/** A server's configuration and external services. Several servers, or one that is restarted, can share an environment. */
 export type ServerEnvironment = {
   variables: Record<"DATABASE_URL" | "FILE_STORE_DIRECTORY" | "LOG_LEVEL" | "MAIL_FROM" | "PORT" | "SMTP_URL", string>;
   mail: MailServer;

@@ -11,7 +11,6 @@ import { createTemporaryEnvironment } from "./serverEnvironment.ts";
 import { stopServerAtOnce } from "./stopServer.ts";
 
 export type TestServerOptions = {
-  clock?: ServerClock;
   /** Overrides of the server's environment variables. */
   variables?: Record<string, string>;
 };
@@ -32,9 +31,9 @@ export type TestServer = {
 
 /** Starts the real server in this process, on an ephemeral port and a database that `stop` drops. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { clock = createOffsetClock(), variables } = options;
+  const clock = createOffsetClock();
   const environment = await createTemporaryEnvironment();
-  const server = await startServer(readConfig({ ...environment.variables, ...variables }), { clock });
+  const server = await startServer(readConfig({ ...environment.variables, ...options.variables }), { clock });
   allowLoopbackOrigins(server.httpServer);
   const pool = new pg.Pool({ connectionString: environment.variables.DATABASE_URL, max: 1 });
 

@@ -7,7 +7,7 @@ import {
   type TileSource,
 } from "../../src/Model/Map/tiles.ts";
 
-export function readTileFile(level: TileLevel): Buffer {
+function readTileFile(level: TileLevel): Buffer {
   return readFileSync(new URL(`../../assets/map/level${level}.json`, import.meta.url));
 }
 

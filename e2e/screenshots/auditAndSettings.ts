@@ -3,7 +3,7 @@ import { signIn, signUpOwner } from "../../dev/Stack/adminClient.ts";
 import { readData } from "../../src/Api/client.ts";
 import { capture, expect, test } from "../support/fixtures.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
-import { getButton, getVisibleText } from "../support/steps.ts";
+import { getButton, getVisibleText, openTab } from "../support/steps.ts";
 
 const LONG_ORGANIZATION_NAME = "Northern Distribution and Cold Chain Logistics Cooperative 2";
 
@@ -67,7 +67,7 @@ test("settings and administrators", async ({ admin, advanceTime, openConsole, se
   await advanceTime(8 * 24 * 60 * 60_000);
   await sendInvite(admin, createEmail("northern-distribution-centre-night-shift"));
   const page = await openConsole();
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await capture(page, "settings");
   await page.getByText("Map data from Natural Earth").scrollIntoViewIfNeeded();
   await capture(page, "about");
@@ -86,7 +86,7 @@ test("settings and administrators", async ({ admin, advanceTime, openConsole, se
   await capture(page, "remove");
 
   const supportPage = await openConsole(support);
-  await supportPage.getByRole("tab", { name: "Settings" }).click();
+  await openTab(supportPage, "Settings");
   await capture(supportPage, "settings-not-owner");
   await getButton(supportPage, /^Administrators/).click();
   await expect(supportPage.getByText("Only the owner changes this list")).toBeVisible();

@@ -1,7 +1,7 @@
 import { capture, expect, test } from "../support/fixtures.ts";
-import { createPolicy, openTab, startSelection } from "../support/policySteps.ts";
+import { createPolicy, startSelection } from "../support/policySteps.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
-import { getButton, openDevice } from "../support/steps.ts";
+import { getButton, openDevice, openTab } from "../support/steps.ts";
 
 test("selection and a bulk action", async ({ server, admin, openConsole }) => {
   await enrollScriptedFleet(server, admin);

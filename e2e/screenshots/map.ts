@@ -5,8 +5,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/Model/formatTime.ts";
 import { offsetCoordinate } from "../../src/Model/geodesy.ts";
 import { capture, expect, test as baseTest } from "../support/fixtures.ts";
 import { enrollScriptedFleet, LONG_DEVICE_NAME, type ScriptedFleet } from "../support/scriptedFleet.ts";
-import { changeDefaultPolicy, createGeofence, insertPoints } from "../support/scriptedLocations.ts";
-import { getButton, getVisibleText, openDevice } from "../support/steps.ts";
+import { createGeofence, insertPoints } from "../support/scriptedLocations.ts";
+import { getButton, getVisibleText, openDevice, openTab } from "../support/steps.ts";
 
 const VAN_TRACK = [
   { lat: 51.9225, lng: 4.4792, ageMs: 4 * MINUTE_MS },
@@ -37,7 +37,7 @@ const test = baseTest.extend<{ fleet: ScriptedFleet; depotId: string }>({
 });
 
 async function openMap(page: Page): Promise<Page> {
-  await page.getByRole("tab", { name: "Map" }).click();
+  await openTab(page, "Map");
   return page;
 }
 
@@ -120,8 +120,8 @@ test("the geofence list and editor", async ({ admin, fleet: _, consolePage }) =>
 
 test("geofences in the policy editor", async ({ admin, depotId, consolePage: page }) => {
   await createGeofence(admin, { lat: 52.31, lng: 4.76, name: "Airport cargo area", radiusM: 2500, trigger: "enter" });
-  await changeDefaultPolicy(admin, { locationIntervalMin: 15, geofenceIds: [depotId] });
-  await page.getByRole("tab", { name: "Policies" }).click();
+  await admin.updateDefaultPolicy({ locationIntervalMin: 15, geofenceIds: [depotId] });
+  await openTab(page, "Policies");
   await getButton(page, /^Default policy/).click();
   await getButton(page, "Add geofence").evaluate((row) => row.scrollIntoView({ block: "center" }));
   await capture(page, "policy-editor");

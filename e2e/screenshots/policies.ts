@@ -1,16 +1,16 @@
 import { readData } from "../../src/Api/client.ts";
 import { capture, expect, test } from "../support/fixtures.ts";
-import { createPolicy, getSwitch, openPolicy, openTab, saveDefaultPolicy } from "../support/policySteps.ts";
+import { createPolicy, getSwitch, openPolicy } from "../support/policySteps.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
-import { getButton, getVisibleText } from "../support/steps.ts";
+import { getButton, getVisibleText, openTab } from "../support/steps.ts";
 
 const LONG_POLICY_NAME = "Northern distribution centre handhelds, night shift and hire";
 
 /** Leaves version 3 applied on three devices, failed on one and waiting on two. */
 async function arrangeRollout(server, admin) {
   const fleet = await enrollScriptedFleet(server, admin);
-  await saveDefaultPolicy(admin, { lockTimeoutSec: 60 });
-  await saveDefaultPolicy(admin, { lockTimeoutSec: 120, usbTransferAllowed: false });
+  await admin.updateDefaultPolicy({ lockTimeoutSec: 60 });
+  await admin.updateDefaultPolicy({ lockTimeoutSec: 120, usbTransferAllowed: false });
   for (const device of [fleet.scanner, fleet.van12, fleet.kiosk]) await device.checkIn({ appliedPolicyVersion: 3 });
   const { items } = await readData(
     admin.api.GET("/devices/{id}/commands", { params: { path: { id: fleet.longName.id } } }),
@@ -64,7 +64,7 @@ test("the editor, the review and a conflict", async ({ server, admin, openConsol
 
   await getButton(page, "Review and save").click();
   await capture(page, "review");
-  await saveDefaultPolicy(admin, { passcodeMinLength: 6, locationIntervalMin: 30 });
+  await admin.updateDefaultPolicy({ passcodeMinLength: 6, locationIntervalMin: 30 });
   await expect(page.getByText(`${admin.email} saved version 4`)).toBeVisible();
   await capture(page, "conflict");
   await page.keyboard.press("Escape");

@@ -1,6 +1,6 @@
 import { chooseEntryAction, openDirectories, test as filesTest } from "../support/fileBrowser.ts";
 import { capture, expect, test } from "../support/fixtures.ts";
-import { getSwitch, openPolicy, saveDefaultPolicy } from "../support/policySteps.ts";
+import { getSwitch, openPolicy } from "../support/policySteps.ts";
 import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
 import { getButton, getVisibleText, openDevice } from "../support/steps.ts";
 
@@ -8,7 +8,7 @@ const VAN_COUNT = 18;
 
 /** A fleet of 23 devices on version 2 of its policy, with one violation and two devices that are offline. */
 async function arrangeFleet(server, admin) {
-  await saveDefaultPolicy(admin, {
+  await admin.updateDefaultPolicy({
     name: "Warehouse policy",
     passcodeMinLength: 8,
     lockTimeoutSec: 120,

@@ -11,7 +11,7 @@ import {
 } from "../support/remoteSessions.ts";
 import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
 import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
-import { getButton, getVisibleText, openDevice } from "../support/steps.ts";
+import { getButton, getVisibleText, openDevice, openTab } from "../support/steps.ts";
 
 async function captureWithText(page: Page, name: string, text: string | RegExp) {
   await expect(getVisibleText(page, text).first()).toBeVisible();
@@ -67,9 +67,9 @@ test("the switch and the accessibility service", async ({ admin, openConsole }) 
   const device = await enrollScriptedDevice(admin, { name: "Van 7", model: "Pixel 8a" });
   await device.checkIn({ capabilities: ["notifications", "location", "allFiles", "deviceAdmin", "deviceOwner"] });
   const page = await openConsole();
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await captureWithText(page, "settings", "Allow remote control");
-  await page.getByRole("tab", { name: "Devices" }).click();
+  await openTab(page, "Devices");
   await openDevice(page, "Van 7");
   await captureWithText(page, "button-disabled", "Remote session needs");
   await getButton(page, "How to turn on the accessibility service").click();
@@ -95,6 +95,6 @@ test("a session without a frame yet", async ({ enrollDevice, consolePage: page }
 test("the switch for an administrator who is not the owner", async ({ admin, server, openConsole }) => {
   await server.pool.query("UPDATE admins SET role = 'admin' WHERE email = $1", [admin.email]);
   const page = await openConsole();
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await captureWithText(page, "settings-not-owner", "Only the owner can change this");
 });

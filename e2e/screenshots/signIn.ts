@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { capture, expect, test } from "../support/fixtures.ts";
+import { openTab } from "../support/steps.ts";
 
 test("from the first start to a new organization", async ({ browserLog, openPhone, server }) => {
   browserLog.allowStatus(400);
@@ -36,7 +37,7 @@ test("from the first start to a new organization", async ({ browserLog, openPhon
 
 test("settings, and a session that the server ends", async ({ admin, browserLog, consolePage: page }) => {
   browserLog.allowStatus(401);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await capture(page, "settings");
 
   await page.getByRole("button", { name: "Sign out" }).click();

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from "@playwright/test";
-import { getButton, openDevice } from "./steps.ts";
+import { getButton, openDevice, openTab } from "./steps.ts";
 
 /** Its label lists the name, the version, and whatever else the row shows. */
 export function getAppRow(page: Page, label: string): Locator {
@@ -7,7 +7,7 @@ export function getAppRow(page: Page, label: string): Locator {
 }
 
 export async function openCatalog(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Apps" }).click();
+  await openTab(page, "Apps");
 }
 
 export async function openDeviceApps(page: Page, deviceName: string): Promise<void> {

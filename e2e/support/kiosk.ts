@@ -3,7 +3,7 @@ import { simulatedCryptography } from "../../dev/Simulator/simulatedCryptography
 import type { AdminClient } from "../../dev/Stack/adminClient.ts";
 import { hashPin } from "../../src/Model/kioskPin.ts";
 import { expectHeading } from "./agentPhone.ts";
-import { getButton } from "./steps.ts";
+import { getButton, openTab } from "./steps.ts";
 
 export const EXIT_PIN = "4071";
 
@@ -13,14 +13,12 @@ export async function saveKioskPolicy(
   kioskMode: "single" | "multi",
   kioskPackages: string[],
 ): Promise<void> {
-  const policy = await admin.getDefaultPolicy();
   const kioskExitPinHash = await hashPin(simulatedCryptography, EXIT_PIN);
-  const body = { ...policy, kioskMode, kioskPackages, kioskExitPinHash };
-  await admin.api.PUT("/policies/{id}", { params: { path: { id: policy.id } }, body });
+  await admin.updateDefaultPolicy({ kioskMode, kioskPackages, kioskExitPinHash });
 }
 
 export async function openKioskEditor(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Policies" }).click();
+  await openTab(page, "Policies");
   await getButton(page, /^Default policy/).click();
   await page.getByRole("radiogroup", { name: "Kiosk mode" }).scrollIntoViewIfNeeded();
 }

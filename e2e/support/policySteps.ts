@@ -3,25 +3,14 @@ import type { AdminClient } from "../../dev/Stack/adminClient.ts";
 import { readData } from "../../src/Api/client.ts";
 import type { PolicyInput } from "../../src/Api/policies.ts";
 import type { Policy } from "../../src/Api/types.ts";
-import { NEW_POLICY_INPUT, toPolicyInput } from "../../src/Model/policyDraft.ts";
-import { getButton, getDeviceRow } from "./steps.ts";
+import { NEW_POLICY_INPUT } from "../../src/Model/policyDraft.ts";
+import { getButton, getDeviceRow, openTab } from "./steps.ts";
 
 /** Longer than React Native's threshold of 500 ms. */
 const LONG_PRESS_DURATION_MS = 900;
 
 export function createPolicy(admin: AdminClient, input: Partial<PolicyInput>): Promise<Policy> {
   return readData(admin.api.POST("/policies", { body: { ...NEW_POLICY_INPUT, ...input } }));
-}
-
-/** Saves `changes` as the next version of the organization's first policy, as another console would. */
-export async function saveDefaultPolicy(admin: AdminClient, changes: Partial<PolicyInput>): Promise<Policy> {
-  const policy = await admin.getDefaultPolicy();
-  const body = { ...toPolicyInput(policy), ...changes, version: policy.version };
-  return readData(admin.api.PUT("/policies/{id}", { params: { path: { id: policy.id } }, body }));
-}
-
-export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole("tab", { name }).click();
 }
 
 export async function openPolicy(page: Page, name = "Default policy"): Promise<void> {

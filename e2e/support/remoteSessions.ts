@@ -7,16 +7,10 @@ export async function setRemoteControlSwitch(admin: AdminClient, remoteControlAl
   await admin.api.PATCH("/organization", { body: { remoteControlAllowed } });
 }
 
-export async function allowRemoteControlInPolicy(admin: AdminClient): Promise<void> {
-  const policy = await admin.getDefaultPolicy();
-  const params = { path: { id: policy.id } };
-  await admin.api.PUT("/policies/{id}", { params, body: { ...policy, remoteControl: true } });
-}
-
 /** Turns on the organization's switch and the default policy's flag. */
 export async function allowRemoteControl(admin: AdminClient): Promise<void> {
   await setRemoteControlSwitch(admin, true);
-  await allowRemoteControlInPolicy(admin);
+  await admin.updateDefaultPolicy({ remoteControl: true });
 }
 
 /** From Devices to the viewer, once the device shows its prompt. */

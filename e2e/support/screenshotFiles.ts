@@ -1,7 +1,7 @@
 import path from "node:path";
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from "./browser.ts";
 
-export const SCREENSHOT_DIRECTORY = path.resolve(".local/screenshots");
+const SCREENSHOT_DIRECTORY = path.resolve(".local/screenshots");
 
 /** The default variant is last, so that a capture leaves the page as it found it. */
 export const VARIANTS = [

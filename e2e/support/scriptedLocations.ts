@@ -25,11 +25,3 @@ export function createGeofence(
   const body = { name: "Depot", radiusM: 400, trigger: "exit", action: "alert", altPolicyId: null, ...fields } as const;
   return readData(admin.api.POST("/geofences", { body }));
 }
-
-export async function changeDefaultPolicy(
-  admin: AdminClient,
-  changes: Partial<Schemas["PolicySettings"]>,
-): Promise<void> {
-  const policy = await admin.getDefaultPolicy();
-  await admin.api.PUT("/policies/{id}", { params: { path: { id: policy.id } }, body: { ...policy, ...changes } });
-}

@@ -16,6 +16,10 @@ export function getDeviceRow(page: Page, deviceName: string): Locator {
   return page.getByRole("button", { name: `${deviceName} · ` });
 }
 
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole("tab", { name }).click();
+}
+
 export async function openDevice(page: Page, deviceName: string): Promise<void> {
   await getDeviceRow(page, deviceName).click();
   await expect(getButton(page, "Lock")).toBeVisible();

@@ -1,6 +1,6 @@
 import type { AgentPolicy, Capability, Schemas, Violation } from "../Api/types.ts";
 
-export type Enrollment = { serverUrl: string; deviceId: string; deviceName: string; organizationName: string };
+type Enrollment = { serverUrl: string; deviceId: string; deviceName: string; organizationName: string };
 
 /** What survives a restart. */
 export type StoredAgentState = {

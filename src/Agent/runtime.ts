@@ -10,7 +10,7 @@ import { createPersistedStore, type PersistedStore } from "./persistedStore.ts";
 import { createSyncLoop, type SyncLoop } from "./syncLoop.ts";
 import { createTaskTracker, type TaskTracker } from "./taskTracker.ts";
 
-export type Secrets = {
+type Secrets = {
   credential: AgentCredential | null;
   /** The last enrollment attempt, whose response may have been lost. */
   pendingEnrollment: (AgentCredential & { code: string }) | null;

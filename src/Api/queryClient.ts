@@ -14,7 +14,7 @@ declare module "@tanstack/react-query" {
 const STALE_TIME_MS = 30 * SECOND_MS;
 
 /** How long data that no screen shows stays available for offline use. */
-export const CACHE_LIFETIME_MS = 7 * DAY_MS;
+const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({

@@ -42,7 +42,7 @@ export function getStateAppearance(command: Command): StateAppearance {
   return COMMAND_STATES[command.state];
 }
 
-export function describeProgress({ phase, transferredBytes, totalBytes }: Schemas["CommandProgress"]): string {
+function describeProgress({ phase, transferredBytes, totalBytes }: Schemas["CommandProgress"]): string {
   if (phase === "installing") return "Installing";
   if (phase === "waitingForUser") return "Waiting for the device user to confirm";
   if (transferredBytes === undefined || totalBytes === undefined) return "Transferring";

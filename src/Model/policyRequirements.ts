@@ -7,7 +7,7 @@ export type MissingCapabilityCounts = Schemas["MissingCapabilityCounts"];
 type Requirement = { capability: keyof MissingCapabilityCounts; text: string; isUsed(input: PolicyInput): boolean };
 
 /** What a device needs in order to enforce each group of settings. */
-export const POLICY_REQUIREMENTS = {
+const POLICY_REQUIREMENTS = {
   passcode: {
     capability: "deviceOwner",
     text: "A passcode length needs a fully managed device.",

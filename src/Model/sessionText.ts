@@ -4,7 +4,7 @@ import { formatShortDuration, MINUTE_MS, SECOND_MS, toEpochMs } from "./formatTi
 import type { IconName } from "./iconName.ts";
 import type { Tone } from "./theme.ts";
 
-export type SessionEndReason = Schemas["SessionEndReason"];
+type SessionEndReason = Schemas["SessionEndReason"];
 
 /** How long the device user has to answer. The server applies the same deadline. */
 export const CONSENT_TIMEOUT_MS = MINUTE_MS;
@@ -27,7 +27,7 @@ const END_CAUSES: Record<SessionEndReason, string> = {
 };
 
 /** "45 s" or "6 min". */
-export function formatSessionDuration(durationMs: number): string {
+function formatSessionDuration(durationMs: number): string {
   const unitMs = durationMs < MINUTE_MS ? SECOND_MS : MINUTE_MS;
   return formatShortDuration(Math.max(1, Math.round(durationMs / unitMs)) * unitMs);
 }

@@ -12,7 +12,10 @@ export function createSimulatedSharedStorage(
   localFiles: LocalFiles,
   store: DeviceStore,
 ): SharedStorage {
-  async function access<Result>(functionName: string, operation: () => Result | Promise<Result>): Promise<Result> {
+  async function runPlatformCall<Result>(
+    functionName: string,
+    operation: () => Result | Promise<Result>,
+  ): Promise<Result> {
     await admitPlatformCall(store, functionName, "allFiles");
     return operation();
   }
@@ -23,22 +26,22 @@ export function createSimulatedSharedStorage(
     return { name, modifiedAt, kind: "directory", sizeBytes: 0 };
   }
 
-  function assertVacant(path: string): void {
+  function assertPathUnused(path: string): void {
     if (tree.findNode(path)) throw new DeviceError("name_conflict", `"${path}" exists.`);
   }
 
   function createDirectory(path: string): void {
     tree.getDirectory(getParentPath(path));
-    assertVacant(path);
+    assertPathUnused(path);
     tree.addDirectory(path);
   }
 
-  function move(sourcePath: string, targetPath: string, shouldReplace: boolean): void {
+  function moveNode(sourcePath: string, targetPath: string, shouldReplace: boolean): void {
     const node = tree.findNode(sourcePath);
     if (!node) throw new DeviceError("path_not_found", `"${sourcePath}" does not exist.`);
     // Like Android, it takes names that differ only in letter case for the same file and does nothing.
     if (tree.findNode(targetPath) === node) return;
-    if (!shouldReplace) assertVacant(targetPath);
+    if (!shouldReplace) assertPathUnused(targetPath);
     tree.setNode(targetPath, node);
     tree.removeNode(sourcePath);
   }
@@ -53,23 +56,25 @@ export function createSimulatedSharedStorage(
   }
 
   return {
-    resolvePath: (path) => access("resolvePath", () => tree.resolvePath(path)),
+    resolvePath: (path) => runPlatformCall("resolvePath", () => tree.resolvePath(path)),
     readEntry: (path) =>
-      access("readEntry", () => {
+      runPlatformCall("readEntry", () => {
         const node = tree.findNode(path);
         return node ? describeNode(node) : null;
       }),
     listDirectory: (path, limit) =>
-      access("listDirectory", () => {
+      runPlatformCall("listDirectory", () => {
         const nodes = [...tree.getDirectory(path).children.values()];
         return { entries: nodes.slice(0, limit).map(describeNode), totalCount: nodes.length };
       }),
-    readSpace: () => access("readSpace", () => ({ freeBytes: tree.getFreeBytes(), totalBytes: tree.capacityBytes })),
-    createDirectory: (path) => access("createDirectory", () => createDirectory(path)),
-    move: (sourcePath, targetPath, shouldReplace) => access("move", () => move(sourcePath, targetPath, shouldReplace)),
-    remove: (path) => access("remove", () => tree.removeNode(path)),
-    importFile: (fileUri, path) => access("importFile", () => importFile(fileUri, path)),
+    readSpace: () =>
+      runPlatformCall("readSpace", () => ({ freeBytes: tree.getFreeBytes(), totalBytes: tree.capacityBytes })),
+    createDirectory: (path) => runPlatformCall("createDirectory", () => createDirectory(path)),
+    move: (sourcePath, targetPath, shouldReplace) =>
+      runPlatformCall("move", () => moveNode(sourcePath, targetPath, shouldReplace)),
+    remove: (path) => runPlatformCall("remove", () => tree.removeNode(path)),
+    importFile: (fileUri, path) => runPlatformCall("importFile", () => importFile(fileUri, path)),
     exportFile: (path, fileUri) =>
-      access("exportFile", () => localFiles.write(fileUri, tree.getFile(path).readContent())),
+      runPlatformCall("exportFile", () => localFiles.write(fileUri, tree.getFile(path).readContent())),
   };
 }

@@ -14,7 +14,7 @@ const NATURAL_SIZES = { phone: { width: 360, height: 780 }, tablet: { width: 800
 const DISPLAY_DENSITY = 3;
 const FRAME_DENSITY = 1.5;
 
-export type ScreenState = {
+type ScreenState = {
   desktop: Desktop;
   rotation: number;
   /** The app in front forbids screenshots. */

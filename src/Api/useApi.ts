@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
+import { OFFLINE_REASON } from "../Model/commandBlockers.ts";
 import type { ApiClient } from "./client.ts";
 import { isOffline, type Connection, type ConsoleEvent } from "./connection.ts";
 import type { Session } from "./sessionStore.ts";
@@ -24,6 +25,11 @@ export function useSession(): Session {
 /** True while the phone has no network or the server does not answer. It recovers by itself. */
 export function useIsOffline(): boolean {
   return useStore(useConnection().onlineStore, isOffline);
+}
+
+/** The `disabledReason` of a control that needs the server. */
+export function useOfflineReason(): string | null {
+  return useIsOffline() ? OFFLINE_REASON : null;
 }
 
 /** Calls `listener` for each console event. Queries need no listener: events already invalidate them. */

@@ -2,21 +2,20 @@ import { useState, type ReactNode } from "react";
 import { useMembership } from "../../../Api/account.ts";
 import { useRevokeInvite, useSendInvite, type Invite } from "../../../Api/admins.ts";
 import { describeError } from "../../../Api/describeError.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/useApi.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Menu, type MenuItem } from "../../../Components/Menu.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useToast } from "../../../Components/useToast.ts";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { formatDate, toEpochMs } from "../../../Model/formatTime.ts";
 
 export function InviteRow({ invite }: { invite: Invite }): ReactNode {
   const now = useNow();
   const toast = useToast();
   const { role } = useMembership();
-  const disabledReason = useIsOffline() ? OFFLINE_REASON : null;
+  const disabledReason = useOfflineReason();
   const sendInvite = useSendInvite();
   const [isConfirming, setIsConfirming] = useState(false);
   const isExpired = invite.isExpired || toEpochMs(invite.expiresAt) <= now;

@@ -3,10 +3,9 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useMembership } from "../../../Api/account.ts";
 import { useAuditLog } from "../../../Api/audit.ts";
-import { CardSegment } from "../../../Components/Card.tsx";
+import { DaySegment } from "../../../Components/DaySegment.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { SectionTitle } from "../../../Components/Section.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import { formatDay } from "../../../Model/formatTime.ts";
@@ -48,17 +47,11 @@ export function AuditLogScreen({ navigation, route }: ConsoleScreenProps<"AuditL
         key={Object.values(filter).join()}
         data={entries}
         keyExtractor={(entry) => String(entry.id)}
-        renderItem={({ item, index }) => {
-          const day = formatDay(item.at, now);
-          return (
-            <>
-              {days[index - 1] !== day && <SectionTitle title={day} spaced={index > 0} />}
-              <CardSegment isFirst={days[index - 1] !== day} isLast={days[index + 1] !== day}>
-                <AuditEntryRow entry={item} ownId={ownId} />
-              </CardSegment>
-            </>
-          );
-        }}
+        renderItem={({ item, index }) => (
+          <DaySegment days={days} index={index}>
+            <AuditEntryRow entry={item} ownId={ownId} />
+          </DaySegment>
+        )}
         ListHeaderComponent={<StaleDataNotice query={log} spaced />}
         ListFooterComponent={<PagingFooter query={log} />}
         onEndReached={() => loadNextPage(log)}

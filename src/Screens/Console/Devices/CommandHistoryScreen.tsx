@@ -4,11 +4,10 @@ import { StyleSheet } from "react-native";
 import { useAccount } from "../../../Api/account.ts";
 import { useCommandHistory } from "../../../Api/commands.ts";
 import { useDevice } from "../../../Api/devices.ts";
-import { CardSegment } from "../../../Components/Card.tsx";
+import { DaySegment } from "../../../Components/DaySegment.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { SectionTitle } from "../../../Components/Section.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
@@ -56,17 +55,11 @@ export function CommandHistoryScreen({ navigation, route }: ConsoleScreenProps<"
       <FlashList
         data={commands}
         keyExtractor={(command) => command.id}
-        renderItem={({ item, index }) => {
-          const day = formatDay(item.createdAt, now);
-          return (
-            <>
-              {days[index - 1] !== day && <SectionTitle title={day} spaced={index > 0} />}
-              <CardSegment isFirst={days[index - 1] !== day} isLast={days[index + 1] !== day}>
-                <CommandRow command={item} ownEmail={ownEmail} now={now} onOpen={setOpenCommandId} />
-              </CardSegment>
-            </>
-          );
-        }}
+        renderItem={({ item, index }) => (
+          <DaySegment days={days} index={index}>
+            <CommandRow command={item} ownEmail={ownEmail} now={now} onOpen={setOpenCommandId} />
+          </DaySegment>
+        )}
         ListHeaderComponent={<StaleDataNotice query={history} spaced />}
         ListFooterComponent={<PagingFooter query={history} />}
         onEndReached={() => loadNextPage(history)}

@@ -17,6 +17,7 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { Section } from "../../../Components/Section.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
+import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { GroupPickerRow } from "./GroupPickerRow.tsx";
 import { OpenTokensSection } from "./OpenTokensSection.tsx";
@@ -63,7 +64,7 @@ export function EnrollDeviceScreen({ navigation }: ConsoleScreenProps<"EnrollDev
       {createToken.error && !isOffline && <Notice tone="error" message={describeError(createToken.error)} />}
       <Button
         icon={isOffline ? "cloud-off-outline" : "qrcode"}
-        label={isOffline ? "Offline" : "Create token"}
+        label={isOffline ? OFFLINE_REASON : "Create token"}
         onPress={submit}
         pending={createToken.isPending}
         disabled={isOffline}

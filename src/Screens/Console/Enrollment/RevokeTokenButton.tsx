@@ -7,6 +7,7 @@ import { useIsOffline } from "../../../Api/useApi.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
+import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 
 export function RevokeTokenButton({ tokenId }: { tokenId: string }): ReactNode {
   const { role } = useMembership();
@@ -14,7 +15,7 @@ export function RevokeTokenButton({ tokenId }: { tokenId: string }): ReactNode {
   const revokeToken = useRevokeEnrollmentToken();
   const [isConfirming, setIsConfirming] = useState(false);
   const roleReason = role === "owner" ? null : "Only the organization’s owner can revoke a token.";
-  const disabledReason = roleReason ?? (isOffline ? "Offline" : null);
+  const disabledReason = roleReason ?? (isOffline ? OFFLINE_REASON : null);
   const openConfirmation = () => {
     revokeToken.reset();
     setIsConfirming(true);

@@ -6,7 +6,7 @@ import { Button } from "../../../Components/Button.tsx";
 import { Card, Divider } from "../../../Components/Card.tsx";
 import { useTheme } from "../../../Components/useTheme.ts";
 import { canCancelOperation, isInProgress, isTransfer, type FileOperation } from "../../../Model/fileOperation.ts";
-import { formatCount, formatNumber } from "../../../Model/formatText.ts";
+import { formatCount, formatNumber, joinDetails } from "../../../Model/formatText.ts";
 import { spacing, TOUCH_TARGET_SIZE } from "../../../Model/theme.ts";
 import { TransferRow } from "./TransferRow.tsx";
 import { useDownloadExport } from "./useDownloadExport.ts";
@@ -57,7 +57,7 @@ function TraySummary({ transfers }: { transfers: FileOperation[] }): ReactNode {
   return (
     <View style={styles.summary}>
       <AppText variant="label" style={styles.counts}>
-        {counts.filter(Boolean).join(" · ")}
+        {joinDetails(...counts)}
       </AppText>
       {openTransfers.length > 0 && <Button variant="text" label="Cancel all" onPress={cancelAll} />}
       {openTransfers.length === 0 && downloads.length > 0 && (

@@ -5,6 +5,7 @@ import type { Policy } from "../../../Api/types.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
+import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { formatPolicyNames } from "../../../Model/geofenceText.ts";
 
 type Props = { geofence: Geofence; usingPolicies: Policy[]; onDeleted: () => void };
@@ -32,7 +33,7 @@ export function DeleteGeofenceButton({ geofence, usingPolicies, onDeleted }: Pro
         icon="map-marker-remove-outline"
         title={`Delete ${geofence.name}?`}
         message={`${consequence} This cannot be undone.`}
-        confirmLabel={isOffline ? "Offline" : "Delete"}
+        confirmLabel={isOffline ? OFFLINE_REASON : "Delete"}
         confirmDisabled={isOffline}
         destructive
         pending={deleteGeofence.isPending}

@@ -14,6 +14,7 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useDiscardGuard } from "../../../Components/useDiscardGuard.tsx";
 import { useToast } from "../../../Components/useToast.ts";
+import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { toGeofenceFormValues, toGeofenceInput, type GeofenceFormValues } from "../../../Model/geofenceForm.ts";
 import { formatPolicyNames, listPoliciesWithGeofence } from "../../../Model/geofenceText.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
@@ -73,7 +74,7 @@ export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"
             </AppText>
           )}
           <Button
-            label={isOffline ? "Offline" : "Save geofence"}
+            label={isOffline ? OFFLINE_REASON : "Save geofence"}
             onPress={() => void submitForm()}
             pending={saveGeofence.isPending}
             disabled={isOffline}

@@ -5,6 +5,7 @@ import { useIsOffline } from "../../../Api/useApi.ts";
 import { Notice } from "../../../Components/Notice.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useToast } from "../../../Components/useToast.ts";
+import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { capitalizeFirst, formatCount, joinDetails } from "../../../Model/formatText.ts";
 import { formatDateTime } from "../../../Model/formatTime.ts";
 import { describeCrossing } from "../../../Model/geofenceText.ts";
@@ -30,7 +31,7 @@ export function GeofenceNotices({ deviceId }: { deviceId: string }): ReactNode {
             alertCount > 1 && formatCount(alertCount - 1, "earlier alert"),
           )}
           action={{
-            label: isOffline ? "Offline" : "Dismiss",
+            label: isOffline ? OFFLINE_REASON : "Dismiss",
             accessibilityLabel: "Dismiss geofence alert",
             onPress: () =>
               dismissAlerts.mutate(latestAlert.id, { onError: (error) => toast.showError(describeError(error)) }),

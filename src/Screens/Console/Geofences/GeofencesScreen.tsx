@@ -11,6 +11,7 @@ import { ListRow } from "../../../Components/ListRow.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
+import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { formatCount } from "../../../Model/formatText.ts";
 import {
   describeGeofence,
@@ -29,7 +30,7 @@ export function GeofencesScreen({ navigation }: ConsoleScreenProps<"Geofences">)
   const refreshAll = () => Promise.all([query.refetch(), policies.refetch()]);
   const createAction = {
     icon: "plus",
-    label: isOffline ? "Offline" : "New geofence",
+    label: isOffline ? OFFLINE_REASON : "New geofence",
     disabled: isOffline,
     onPress: () => navigation.navigate("GeofenceEditor", {}),
   } as const;

@@ -3,9 +3,8 @@ import { useController, type Control } from "react-hook-form";
 import { describeError } from "../../../Api/describeError.ts";
 import { usePolicies } from "../../../Api/policies.ts";
 import type { Policy } from "../../../Api/types.ts";
-import { Icon } from "../../../Components/Icon.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
-import { OptionSheet } from "../../../Components/OptionSheet.tsx";
+import { OptionRow, OptionSheet } from "../../../Components/OptionSheet.tsx";
 import { Section } from "../../../Components/Section.tsx";
 import { SegmentedControl } from "../../../Components/SegmentedControl.tsx";
 import type { GeofenceFormValues } from "../../../Model/geofenceForm.ts";
@@ -33,24 +32,14 @@ export function RuleSection({ control, usingPolicies }: Props): ReactNode {
         <SegmentedControl label="Trigger" options={TRIGGER_OPTIONS} value={trigger.value} onChange={trigger.onChange} />
       </Section>
       <Section title="Then" footnote={action.value === "altPolicy" ? ALTERNATE_POLICY_SCOPE : undefined}>
-        {ACTIONS.map((option) => {
-          const { label, description, icon } = GEOFENCE_ACTIONS[option];
-          const isChosen = option === action.value;
-          return (
-            <ListRow
-              key={option}
-              role="radio"
-              checked={isChosen}
-              icon={icon}
-              title={label}
-              description={description}
-              trailing={
-                <Icon name={isChosen ? "radiobox-marked" : "radiobox-blank"} color={isChosen ? "primary" : "outline"} />
-              }
-              onPress={() => action.onChange(option)}
-            />
-          );
-        })}
+        {ACTIONS.map((option) => (
+          <OptionRow
+            key={option}
+            {...GEOFENCE_ACTIONS[option]}
+            isSelected={option === action.value}
+            onPress={() => action.onChange(option)}
+          />
+        ))}
         {action.value === "altPolicy" && <AlternatePolicyRow control={control} usingPolicies={usingPolicies} />}
       </Section>
     </>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useGroups, type GroupSummary } from "../../../Api/groups.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline, useOfflineReason } from "../../../Api/useApi.ts";
 import { Card } from "../../../Components/Card.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Fab } from "../../../Components/Fab.tsx";
@@ -70,7 +70,7 @@ export function GroupsScreen({ navigation }: ConsoleScreenProps<"Groups">): Reac
 }
 
 function GroupRow({ group, onOpenSheet }: { group: GroupSummary; onOpenSheet: (sheet: OpenSheet) => void }): ReactNode {
-  const disabledReason = useIsOffline() ? OFFLINE_REASON : null;
+  const disabledReason = useOfflineReason();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = () => setIsMenuOpen(true);
   const description = formatCount(group.deviceCount, "device");

@@ -2,17 +2,16 @@ import type { ReactNode } from "react";
 import { useMembership } from "../../../Api/account.ts";
 import { describeError } from "../../../Api/describeError.ts";
 import { useUpdateOrganization } from "../../../Api/organization.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/useApi.ts";
 import { Section } from "../../../Components/Section.tsx";
 import { SwitchRow } from "../../../Components/SwitchRow.tsx";
 import { useToast } from "../../../Components/useToast.ts";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 
 export function RemoteControlSection(): ReactNode {
   const { organization, role } = useMembership();
   const update = useUpdateOrganization();
   const toast = useToast();
-  const offlineReason = useIsOffline() ? OFFLINE_REASON : null;
+  const offlineReason = useOfflineReason();
 
   const saveSwitch = (remoteControlAllowed: boolean) =>
     update.mutate(

@@ -2,16 +2,15 @@ import { useState, type ReactNode } from "react";
 import { useMembership } from "../../../Api/account.ts";
 import { describeError } from "../../../Api/describeError.ts";
 import { useUpdateOrganization } from "../../../Api/organization.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/useApi.ts";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { PromptSheet } from "../../../Components/PromptSheet.tsx";
 import { useToast } from "../../../Components/useToast.ts";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { validateOrganizationName } from "../../../Model/organizationName.ts";
 
 export function RenameOrganizationRow(): ReactNode {
   const { role } = useMembership();
-  const offlineReason = useIsOffline() ? OFFLINE_REASON : null;
+  const offlineReason = useOfflineReason();
   const [isRenaming, setIsRenaming] = useState(false);
   return (
     <>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { CatalogApp } from "../../../../Api/catalog.ts";
 import type { InstallerUpload } from "../../../../Api/installerUpload.ts";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../../Api/useApi.ts";
 import { Card } from "../../../../Components/Card.tsx";
 import { IconButton } from "../../../../Components/IconButton.tsx";
 import { IconTile } from "../../../../Components/IconTile.tsx";
@@ -10,7 +10,6 @@ import { ListRow } from "../../../../Components/ListRow.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { ProgressBar } from "../../../../Components/ProgressBar.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
-import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import { formatAppVersion } from "../../../../Model/deviceApps.ts";
 import { formatByteSize, joinDetails } from "../../../../Model/formatText.ts";
 import { formatRelativeTime } from "../../../../Model/formatTime.ts";
@@ -36,7 +35,7 @@ function describeUpload({ installer, isPending, transferredBytes }: InstallerUpl
 /** The installer file of a catalog app: the current one, and the one that is being uploaded. */
 export function InstallerCard({ upload, app, refusal, onPick, onRetry }: Props): ReactNode {
   const now = useNow();
-  const offlineReason = useIsOffline() ? OFFLINE_REASON : null;
+  const offlineReason = useOfflineReason();
   const { file, failure, isPending } = upload;
   const error = failure?.message ?? refusal;
   const pickLabel = app ? "Publish a newer version" : "Choose an APK";

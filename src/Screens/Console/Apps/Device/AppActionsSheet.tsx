@@ -5,13 +5,13 @@ import { useCancelCommand, useSendCommand } from "../../../../Api/commands.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import type { KnownDevice } from "../../../../Api/devices.ts";
 import type { Schemas } from "../../../../Api/types.ts";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../../Api/useApi.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Sheet } from "../../../../Components/Sheet.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
-import { findUnavailableReason, OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
+import { findUnavailableReason } from "../../../../Model/commandBlockers.ts";
 import { canCancelCommand } from "../../../../Model/commandState.ts";
 import {
   describeAppActivity,
@@ -47,7 +47,7 @@ export function AppActionsSheet({ device, item, onClose }: Props): ReactNode {
   const now = useNow();
   const sendCommand = useSendCommand(device.id);
   const cancelCommand = useCancelCommand();
-  const offlineReason = useIsOffline() ? OFFLINE_REASON : null;
+  const offlineReason = useOfflineReason();
   const changeReason = useUnavailableReason(device, "installApp", "This") ?? (isAppBusy(item) ? BUSY_REASON : null);
   const configReason = findUnavailableReason(device, "setAppConfig", "Configuring apps");
   const [isConfirmingUninstall, setIsConfirmingUninstall] = useState(false);

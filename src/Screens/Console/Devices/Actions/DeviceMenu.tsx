@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../../Api/useApi.ts";
 import type { DeviceDetail } from "../../../../Api/types.ts";
 import { Menu, type MenuItem } from "../../../../Components/Menu.tsx";
-import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import { isCommandOpen } from "../../../../Model/commandState.ts";
 import { COMMAND_TYPES } from "../../../../Model/commandText.ts";
 import { isManaged } from "../../../../Model/deviceStatus.ts";
@@ -17,7 +16,7 @@ import { WipeSheet } from "./WipeSheet.tsx";
 export function DeviceMenu({ device }: { device: DeviceDetail }): ReactNode {
   const navigation = useNavigation<ConsoleNavigation>();
   const [openSheet, setOpenSheet] = useState<"rename" | "retire" | "wipe" | null>(null);
-  const offlineReason = useIsOffline() ? OFFLINE_REASON : null;
+  const offlineReason = useOfflineReason();
   const wipeReason = useUnavailableReason(device, "wipe", "Wipe");
   const closeSheet = () => setOpenSheet(null);
 

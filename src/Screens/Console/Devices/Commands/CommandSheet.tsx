@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useCancelCommand, useSendCommand } from "../../../../Api/commands.ts";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../../Api/useApi.ts";
 import type { KnownDevice } from "../../../../Api/devices.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import type { Command } from "../../../../Api/types.ts";
@@ -10,7 +10,6 @@ import { Notice } from "../../../../Components/Notice.tsx";
 import { Sheet } from "../../../../Components/Sheet.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { useToast } from "../../../../Components/useToast.ts";
-import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import {
   canCancelCommand,
   describeCommandStatus,
@@ -33,7 +32,7 @@ export function CommandSheet({ device, command, ownEmail, onClose }: Props): Rea
   const toast = useToast();
   const cancelCommand = useCancelCommand();
   const sendCommand = useSendCommand(device.id);
-  const offlineReason = useIsOffline() ? OFFLINE_REASON : null;
+  const offlineReason = useOfflineReason();
   const repeatReason = useUnavailableReason(device, command.type, COMMAND_TYPES[command.type].label);
   const [isConfirmingWipe, setIsConfirmingWipe] = useState(false);
   if (isConfirmingWipe) return <WipeSheet device={device} onClose={onClose} />;

@@ -5,14 +5,13 @@ import { constraints } from "../../../../Api/constraints.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import { useDeletePolicy, useDuplicatePolicy, type PolicyDetail } from "../../../../Api/policies.ts";
 import type { Policy, Schemas } from "../../../../Api/types.ts";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../../Api/useApi.ts";
 import { Card } from "../../../../Components/Card.tsx";
 import { ConfirmSheet } from "../../../../Components/ConfirmSheet.tsx";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { PromptSheet } from "../../../../Components/PromptSheet.tsx";
 import { SectionTitle } from "../../../../Components/Section.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
-import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import { formatCount } from "../../../../Model/formatText.ts";
 import { validateName } from "../../../../Model/validateName.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
@@ -30,7 +29,7 @@ type Props = { policy: PolicyDetail; onDeleted: () => void };
 
 /** The name of a saved policy, and the actions on the policy as a whole. */
 export function ManagementSection({ policy, onDeleted }: Props): ReactNode {
-  const offlineReason = useIsOffline() ? OFFLINE_REASON : null;
+  const offlineReason = useOfflineReason();
   const [sheet, setSheet] = useState<"duplicate" | "delete" | null>(null);
   const closeSheet = () => setSheet(null);
   const blockerReason = policy.deletionBlocker && DELETION_BLOCKERS[policy.deletionBlocker](policy);

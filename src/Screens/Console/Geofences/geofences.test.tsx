@@ -4,8 +4,7 @@ import { createPolicy } from "../../../../dev/StandIn/fixtures.ts";
 import { createGeofence } from "../../../../dev/StandIn/locationFixtures.ts";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 
 async function openTab(name, state) {
   const app = await renderApp({ state });

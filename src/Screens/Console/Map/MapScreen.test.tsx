@@ -4,13 +4,12 @@ import { createDevice, createTimestamp } from "../../../../dev/StandIn/fixtures.
 import { createLocationPoint } from "../../../../dev/StandIn/locationFixtures.ts";
 import { openDevice } from "../../../../dev/Testing/openDevice.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { DAY_MS } from "../../../Model/formatTime.ts";
 
 const van = createDevice({ name: "Van 7" });
 const vanPoints = [createLocationPoint(), createLocationPoint({ lat: 52.1, recordedAt: createTimestamp(-DAY_MS) })];
 const ALERT = { id: "alert", geofenceName: "Depot", direction: "exit", outcome: "alerted" };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 async function openMapTab(options) {
   const app = await renderApp(options);

@@ -18,11 +18,9 @@ import { simulatedCryptography } from "./simulatedCryptography.ts";
 import { createSimulatedDeviceControl } from "./simulatedDeviceControl.ts";
 import { createSimulatedKiosk } from "./simulatedKiosk.ts";
 import { createSimulatedLocationProvider } from "./simulatedLocationProvider.ts";
-import {
-  createSimulatedNetwork,
-  createSimulatedNotifications,
-  createSimulatedPermissions,
-} from "./simulatedServices.ts";
+import { createSimulatedNetwork } from "./simulatedNetwork.ts";
+import { createSimulatedNotifications } from "./simulatedNotifications.ts";
+import { createSimulatedPermissions } from "./simulatedPermissions.ts";
 import { createStreamPushChannel } from "./streamPushChannel.ts";
 
 const STATE_KEY = "simulator.device";

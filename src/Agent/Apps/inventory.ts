@@ -5,7 +5,7 @@ import type { FeatureContext } from "../AgentFeature.ts";
 import { isPermanentRefusal, logFailure } from "../errors.ts";
 
 /** What the agent has done to an app. Android records neither. */
-export type AppRecord = Pick<Schemas["InstalledApp"], "packageName" | "catalogVersionCode" | "managedConfig">;
+type AppRecord = Pick<Schemas["InstalledApp"], "packageName" | "catalogVersionCode" | "managedConfig">;
 
 type InventoryState = { records: AppRecord[]; uploadedDigest: string | null };
 

@@ -19,7 +19,7 @@ export type KioskState = PinFailures & {
   isActive: boolean;
 };
 
-export type ExitResult = "exited" | "incorrect" | "throttled";
+type ExitResult = "exited" | "incorrect" | "throttled";
 
 export type KioskMode = AgentFeature & {
   store: ReadonlyStore<KioskState>;

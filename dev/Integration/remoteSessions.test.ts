@@ -38,6 +38,14 @@ async function startSession() {
   return phone;
 }
 
+/** Resolves when the next frame is sent. Its request never settles. */
+function stallFrameUpload(phone) {
+  return new Promise<void>((resolve) => {
+    phone.intercept(({ summary, send }) => (summary === "frame" ? new Promise(() => resolve()) : send()));
+    phone.clock.advance(500);
+  });
+}
+
 describe("the consent prompt", () => {
   test("comes to the front and names the administrator", async () => {
     const phone = await showPrompt();
@@ -115,6 +123,25 @@ describe("an allowed session", () => {
     await waitForState(phone.screen.store, ({ desktop }) => desktop.view !== "home");
 
     assert.equal(phone.screen.store.getState().desktop.view, "recents");
+  });
+
+  test("drops input that reaches the device 6 s after the server sent it", async (context) => {
+    const phone = await startSession();
+    const pressKey = context.mock.method(phone.services.screenSharing, "pressKey");
+    const sendKey = (key) =>
+      phone.admin.api.POST("/sessions/{id}/events", { params: phone.params, body: { type: "key", key } });
+    await stallFrameUpload(phone);
+
+    phone.clock.advance(6_000);
+    await sendKey("back");
+    server.clock.advance(6_000);
+    await sendKey("recents");
+    await waitForState(phone.screen.store, ({ desktop }) => desktop.view === "recents");
+
+    assert.deepEqual(
+      pressKey.mock.calls.map((call) => call.arguments[0]),
+      ["recents"],
+    );
   });
 
   test("ends when the device user presses Stop", async () => {

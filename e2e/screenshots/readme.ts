@@ -1,6 +1,7 @@
 import { chooseEntryAction, openDirectories, test as filesTest } from "../support/fileBrowser.ts";
 import { capture, expect, test } from "../support/fixtures.ts";
 import { getSwitch, openPolicy } from "../support/policySteps.ts";
+import { setRemoteControlSwitch } from "../support/remoteSessions.ts";
 import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
 import { getButton, getVisibleText, openDevice } from "../support/steps.ts";
 
@@ -13,7 +14,10 @@ async function arrangeFleet(server, admin) {
     passcodeMinLength: 8,
     lockTimeoutSec: 120,
     maxPatchAgeDays: 90,
+    locationIntervalMin: 15,
+    remoteControl: true,
   });
+  await setRemoteControlSwitch(admin, true);
   const { id: groupId } = await admin.createGroup("Warehouse");
   const enrollDevice = async (identity, checkInFields) => {
     const device = await enrollScriptedDevice(admin, { groupId, ...identity });

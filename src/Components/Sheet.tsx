@@ -33,13 +33,12 @@ export function Sheet({ visible, ...props }: Props): ReactNode {
   return visible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ onClose, title, subtitle, flush, footer, children }: Omit<Props, "visible">): ReactNode {
+function OpenSheet({ onClose, ...bodyProps }: Omit<Props, "visible">): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   const [isShown, setIsShown] = useState(false);
   const isSettled = useDebouncedValue(isShown, WINDOW_FOCUS_DELAY_MS);
-  const bottomPadding = insets.bottom + spacing.lg;
 
   useEffect(() => {
     slideToRest(offset);
@@ -81,26 +80,47 @@ function OpenSheet({ onClose, title, subtitle, flush, footer, children }: Omit<P
           <View {...dragResponder.panHandlers} style={styles.handleArea}>
             <View style={styles.handle} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: footer ? spacing.xs : bottomPadding }}
-          >
-            {title ? (
-              <View style={styles.titles}>
-                <AppText variant="screenTitle" role="heading">
-                  {title}
-                </AppText>
-                {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
-              </View>
-            ) : null}
-            <View style={flush ? styles.rows : styles.content}>
-              <SheetSettledContext value={isSettled}>{children}</SheetSettledContext>
-            </View>
-          </ScrollView>
-          {footer ? <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View> : null}
+          <SheetSettledContext value={isSettled}>
+            <SheetBody {...bodyProps} />
+          </SheetSettledContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+function SheetBody({ title, subtitle, flush, footer, children }: Omit<Props, "visible" | "onClose">): ReactNode {
+  const styles = useStyles(createStyles);
+  const bottomPadding = useSafeAreaInsets().bottom + spacing.lg;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // Equal heights can differ by a rounded pixel.
+  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + 1;
+  return (
+    <>
+      <ScrollView
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        contentContainerStyle={{ paddingBottom: footer ? spacing.sm : bottomPadding }}
+      >
+        {title ? (
+          <View style={styles.titles}>
+            <AppText variant="screenTitle" role="heading">
+              {title}
+            </AppText>
+            {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+          </View>
+        ) : null}
+        <View style={flush ? styles.rows : styles.content}>{children}</View>
+      </ScrollView>
+      {footer ? (
+        <View style={[styles.footer, isOverflowing && styles.dividedFooter, { paddingBottom: bottomPadding }]}>
+          {footer}
+        </View>
+      ) : null}
+    </>
   );
 }
 
@@ -130,6 +150,13 @@ const createStyles = (theme: Theme) =>
     handle: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: theme.outline, opacity: 0.5 },
     titles: { paddingHorizontal: 20, paddingBottom: spacing.md },
     content: { gap: spacing.md, paddingHorizontal: 20 },
-    footer: { gap: spacing.sm, paddingHorizontal: 20, paddingTop: spacing.md },
+    footer: {
+      gap: spacing.sm,
+      paddingHorizontal: 20,
+      paddingTop: spacing.sm,
+      borderTopWidth: 1,
+      borderTopColor: theme.surface,
+    },
+    dividedFooter: { borderTopColor: theme.outlineVariant },
     rows: { paddingHorizontal: 6 },
   });

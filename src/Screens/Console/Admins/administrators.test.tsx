@@ -6,6 +6,7 @@ import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { createAdmin, createInvite } from "../../../../dev/StandIn/Routes/admins.ts";
 import { pressButton } from "../../../../dev/Testing/renderAgent.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
+import { pressAndroidBack } from "../../../../dev/Testing/userActions.ts";
 import { DAY_MS } from "../../../Model/formatTime.ts";
 
 const support = createAdmin({ id: randomUUID(), email: "support@fieldops.example", role: "admin" });
@@ -155,6 +156,15 @@ describe("an invited user", () => {
     await pressButton("Create my own organization instead");
 
     expect(screen.getByRole("heading", { name: "Create your organization" })).toBeOnTheScreen();
+  });
+
+  test("returns to the invite on Android Back", async () => {
+    await renderWithInvites("Field Ops");
+    await pressButton("Create my own organization instead");
+
+    await pressAndroidBack();
+
+    expect(screen.getByText("You’re invited")).toBeOnTheScreen();
   });
 
   test("finds an invite that was sent after signing in", async () => {

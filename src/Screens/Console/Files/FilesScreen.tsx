@@ -116,7 +116,9 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
         }
       />
     );
-  const footer = !isInaccessible && (
+  // While filtering, the footer and the keyboard would leave a small phone room for only one row.
+  const hasFooter = !isInaccessible && (filterText === null || selection.length > 0);
+  const footer = hasFooter && (
     <FilesFooter
       selection={selection}
       disabledReason={disabledReason}

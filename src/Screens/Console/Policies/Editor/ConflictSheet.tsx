@@ -42,6 +42,14 @@ export function ConflictSheet({ latest, draft, onKeep, onDiscard, onClose }: Pro
       title="This policy has changed"
       subtitle={`${authors || "An administrator"} saved version ${latest.version} while you were editing.`}
     >
+      {conflictingLabels.length > 0 ? (
+        <Notice
+          tone="warning"
+          message={`You both changed ${formatList(conflictingLabels)}. Combining uses your choice there and keeps their other changes.`}
+        />
+      ) : (
+        <Notice message="Combining keeps their changes and adds yours. You review the result before saving." />
+      )}
       <AppText variant="label" role="heading">
         Their changes
       </AppText>
@@ -54,14 +62,6 @@ export function ConflictSheet({ latest, draft, onKeep, onDiscard, onClose }: Pro
         Your changes
       </AppText>
       <ChangeList before={base} after={draft.values} />
-      {conflictingLabels.length > 0 ? (
-        <Notice
-          tone="warning"
-          message={`You both changed ${formatList(conflictingLabels)}. Combining uses your choice there and keeps their other changes.`}
-        />
-      ) : (
-        <Notice message="Combining keeps their changes and adds yours. You review the result before saving." />
-      )}
     </Sheet>
   );
 }

@@ -11,7 +11,7 @@ import type { Services } from "../../src/Services/Services.ts";
 import type { AgentRunner } from "../Simulator/agentRunner.ts";
 import type { SimulatedDevice } from "../Simulator/simulatedDevice.ts";
 import { KioskOverlay } from "./KioskOverlay.tsx";
-import { PackagePromptSheet } from "./PackagePromptSheet.tsx";
+import { PackagePromptDialog } from "./PackagePromptDialog.tsx";
 import { ControlPanel } from "./Panel/ControlPanel.tsx";
 import { SessionBanner } from "./SessionBanner.tsx";
 import { SystemOverlay } from "./SystemOverlay.tsx";
@@ -35,7 +35,7 @@ export function Preview({ device, services, booting }: Props): ReactNode {
           <KioskOverlay device={device} />
           <SystemOverlay device={device} />
           <SessionBanner screen={device.screen} />
-          <PackagePromptSheet store={device.store} />
+          <PackagePromptDialog store={device.store} />
           <ControlPanel device={device} />
         </PaperThemeProvider>
       </ThemeContext>

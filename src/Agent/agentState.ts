@@ -14,6 +14,8 @@ export type StoredAgentState = {
   /** Enforced in place of `appliedPolicy` while it is set. */
   alternatePolicy: AgentPolicy | null;
   violations: Violation[];
+  /** As reported in the check-in that returned `violations`; null until the first one. */
+  passcodeStatus: Schemas["PasscodeStatus"] | null;
   /** The time of the last successful check-in on the device's clock. */
   lastSyncAt: number | null;
   /** The server does not know this device. The policy stays in force, and `enroll` accepts the same server again. */
@@ -48,6 +50,7 @@ export const UNENROLLED_STATE: StoredAgentState = {
   appliedPolicy: null,
   alternatePolicy: null,
   violations: [],
+  passcodeStatus: null,
   lastSyncAt: null,
   isCredentialRejected: false,
   isRetiring: false,

@@ -110,6 +110,7 @@ export function openEnrollmentSession(
       enrollment: { ...enrollment, deviceName, organizationName },
       assignedPolicy,
       violations,
+      passcodeStatus: request.passcodeStatus,
       lastSyncAt: clock.now(),
       isCredentialRejected: false,
       syncError: null,

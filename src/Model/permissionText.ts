@@ -35,7 +35,7 @@ export const PERMISSIONS: Record<Permission, PermissionText> = {
       excludes: "Never kept for more than 30 days",
       shows: "The policy shows how often it is reported",
     },
-    missingTitle: "Location is missing",
+    missingTitle: "Location access is missing",
     missingReason: "Needed to find this device if it is lost.",
     missingIcon: "map-marker-off-outline",
     instruction: "Android asks twice. Choose Precise, then “Allow all the time”.",

@@ -22,7 +22,7 @@ export function ViolationNotice({ violation }: { violation: Violation }): ReactN
 
   switch (violation) {
     case "passcode": {
-      const isVerifiable = state.capabilities.includes("deviceOwner");
+      const isVerifiable = state.passcodeStatus !== "unverifiable";
       const rule = describePasscodeRule(selectEnforcedPolicy(state));
       return (
         <Notice

@@ -84,7 +84,7 @@ describe("fixes", () => {
     await pressButton("Grant Location");
     await pressButton("Grant");
     await screen.findByRole("heading", { name: "Compliant" });
-    await waitFor(() => expect(screen.queryByText("Location is missing")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("Location access is missing")).toBeNull());
   });
 });
 
@@ -95,6 +95,18 @@ describe("a device that is not fully managed", () => {
     await renderHome(options);
     await pressButton(/^Not fully managed/);
     expect(await screen.findByText("Block the camera or USB file transfer")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["2580", "Passcode is too short"],
+    ["40719263", "Passcode can’t be confirmed"],
+  ])("describes the passcode %s under a minimum of 8 as: %s", async (passcode, expectedTitle) => {
+    await renderHome({
+      device: { ...options.device, passcode },
+      policy: { passcodeMinLength: 8 },
+      server: { violations: ["passcode"] },
+    });
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
   test("lists a camera rule as not enforced", async () => {

@@ -35,7 +35,7 @@ test("a refused accessibility step explains restricted settings", async () => {
 test("a skipped step is listed as missing on the home screen", async () => {
   await renderSteps({ capabilities: grantAllExcept("location") });
   await pressButton("Skip for now");
-  expect(await screen.findByText("Location is missing")).toBeOnTheScreen();
+  expect(await screen.findByText("Location access is missing")).toBeOnTheScreen();
 });
 
 test("the battery exemption ends the steps", async () => {

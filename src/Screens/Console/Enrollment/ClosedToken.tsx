@@ -38,7 +38,7 @@ function EnrolledDevice({ name }: { name: string }): ReactNode {
       icon="cellphone-check"
       tone="success"
       title={title}
-      message="Finish the permission steps on the device, so that every action works."
+      message="It is in your device list. Each permission granted on it makes more actions available."
     />
   );
 }

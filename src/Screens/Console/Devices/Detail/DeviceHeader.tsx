@@ -4,6 +4,7 @@ import type { KnownDevice } from "../../../../Api/devices.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { ScreenHeader } from "../../../../Components/ScreenHeader.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
+import { isManaged } from "../../../../Model/deviceStatus.ts";
 import { joinDetails } from "../../../../Model/formatText.ts";
 import { formatAge } from "../../../../Model/formatTime.ts";
 import { spacing } from "../../../../Model/theme.ts";
@@ -12,6 +13,8 @@ type Props = { device: KnownDevice; onBack: () => void; actions: ReactNode };
 
 export function DeviceHeader({ device, onBack, actions }: Props): ReactNode {
   const now = useNow();
+  // A device that is no longer managed has stopped reporting, so its last level would be stale.
+  const batteryPct = isManaged(device) ? device.batteryPct : null;
   return (
     <ScreenHeader
       colored
@@ -22,8 +25,8 @@ export function DeviceHeader({ device, onBack, actions }: Props): ReactNode {
     >
       <View style={styles.figures}>
         <Figure
-          label={device.isCharging ? "Charging" : "Battery"}
-          value={device.batteryPct === null ? "–" : `${device.batteryPct}%`}
+          label={batteryPct !== null && device.isCharging ? "Charging" : "Battery"}
+          value={batteryPct === null ? "–" : `${batteryPct}%`}
         />
         <Figure label="Last seen" value={device.lastSeenAt === null ? "Never" : formatAge(device.lastSeenAt, now)} />
         <Figure label="Android" value={device.osVersion} />

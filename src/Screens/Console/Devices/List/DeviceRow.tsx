@@ -41,11 +41,13 @@ export const DeviceRow = memo(function DeviceRow({
   const lastSeen = describeLastSeen(device, now);
   const violationSummary = summarizeViolations(device.violations);
   const isSelecting = isSelected !== undefined;
+  const isKiosk = device.kioskActive && isManaged(device);
   const label = joinDetails(
     device.name,
     device.model,
     status.label,
     device.compliant !== null && (device.compliant ? "Compliant" : `Non-compliant: ${violationSummary}`),
+    isKiosk && "Kiosk",
     lastSeen,
     batteryPct !== null && `Battery ${batteryPct}%`,
   );
@@ -89,7 +91,7 @@ export const DeviceRow = memo(function DeviceRow({
           {device.compliant === false && (
             <StatusChip label={capitalizeFirst(violationSummary)} icon="shield-alert" tone="error" />
           )}
-          {device.kioskActive && isManaged(device) && <StatusChip label="Kiosk" icon="lock-outline" outlined />}
+          {isKiosk && <StatusChip label="Kiosk" icon="lock-outline" outlined />}
         </View>
       </View>
     </Touchable>

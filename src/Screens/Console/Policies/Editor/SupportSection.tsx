@@ -8,7 +8,7 @@ import type { SectionProps } from "./SectionProps.ts";
 import { usePolicyValues } from "./usePolicyValues.ts";
 
 export function SupportSection({ policy }: SectionProps): ReactNode {
-  const { organization } = useMembership();
+  const { organization, role } = useMembership();
   const { remoteControl } = usePolicyValues();
   return (
     <>
@@ -17,7 +17,9 @@ export function SupportSection({ policy }: SectionProps): ReactNode {
       </Section>
       <RequirementNote name="remoteControl" policy={policy} />
       {remoteControl && !organization.remoteControlAllowed && (
-        <Notice message={`Remote control is off for ${organization.name}. The owner can turn it on in Settings.`} />
+        <Notice
+          message={`Remote control is off for ${organization.name}. ${role === "owner" ? "You" : "The owner"} can turn it on in Settings.`}
+        />
       )}
     </>
   );

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
+import { Dialog } from "react-native-paper";
 import { useStore } from "zustand";
-import { ConfirmSheet } from "../../src/Components/ConfirmSheet.tsx";
+import { Button } from "../../src/Components/Button.tsx";
+import { EmptyState } from "../../src/Components/EmptyState.tsx";
 import { answerPackagePrompt } from "../Simulator/Apps/simulatedPackages.ts";
 import type { DeviceStore } from "../Simulator/deviceState.ts";
 
@@ -11,19 +13,19 @@ const PROMPT_TEXTS = {
 } as const;
 
 /** What Android or the store asks the user of the simulated phone. */
-export function PackagePromptSheet({ store }: { store: DeviceStore }): ReactNode {
+export function PackagePromptDialog({ store }: { store: DeviceStore }): ReactNode {
   const prompt = useStore(store, ({ packagePrompt }) => packagePrompt);
   if (!prompt) return null;
   const { icon, verb, message } = PROMPT_TEXTS[prompt.kind];
   return (
-    <ConfirmSheet
-      visible
-      icon={icon}
-      title={`${verb} ${prompt.label}?`}
-      message={message}
-      confirmLabel={verb}
-      onConfirm={() => answerPackagePrompt(store, true)}
-      onClose={() => answerPackagePrompt(store, false)}
-    />
+    <Dialog visible onDismiss={() => answerPackagePrompt(store, false)}>
+      <Dialog.Content>
+        <EmptyState compact icon={icon} tone="neutral" title={`${verb} ${prompt.label}?`} message={message} />
+      </Dialog.Content>
+      <Dialog.Actions>
+        <Button variant="text" label="Cancel" onPress={() => answerPackagePrompt(store, false)} />
+        <Button variant="text" label={verb} onPress={() => answerPackagePrompt(store, true)} />
+      </Dialog.Actions>
+    </Dialog>
   );
 }

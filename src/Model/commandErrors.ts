@@ -43,3 +43,8 @@ const COMMAND_ERRORS: Record<CommandErrorCode, string> = {
 export function describeCommandError(command: Pick<Command, "errorCode">): string {
   return (command.errorCode && COMMAND_ERRORS[command.errorCode]) ?? "The device could not do this.";
 }
+
+/** For a command that failed or expired. */
+export function describeCommandFailure(command: Pick<Command, "state" | "errorCode">): string {
+  return command.state === "expired" ? "The device did not answer in time." : describeCommandError(command);
+}

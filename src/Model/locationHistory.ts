@@ -3,7 +3,6 @@ import { DEVICE_STATUSES, FORM_FACTOR_ICONS } from "./deviceStatus.ts";
 import { formatDay } from "./formatTime.ts";
 import { measureDistanceM } from "./geodesy.ts";
 import type { Pin } from "./Map/markers.ts";
-import { createSearchPredicate } from "./searchText.ts";
 
 type LocationPoint = Schemas["LocationPoint"];
 
@@ -49,14 +48,4 @@ export function groupPointsByDay(points: readonly LocationPoint[], now: number):
     items.push({ kind: "point", key: point.id, point, movedM: measureMovement(point, points[index + 1]) });
   }
   return items;
-}
-
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
-
-/** The items, by name, whose name holds every word of `search`. Case and accents do not matter. */
-export function filterByName<Item extends { name: string }>(items: readonly Item[], search: string): Item[] {
-  const matchesSearch = createSearchPredicate(search);
-  return items
-    .filter(({ name }) => matchesSearch(name))
-    .sort((first, second) => nameCollator.compare(first.name, second.name));
 }

@@ -16,3 +16,13 @@ export function createSearchPredicate(search: string): (text: string) => boolean
     return words.every((word) => foldedText.includes(word));
   };
 }
+
+const nameCollator = new Intl.Collator(undefined, { numeric: true });
+
+/** The items, by name, whose name holds every word of `search`. Case and accents do not matter. */
+export function filterByName<Item extends { name: string }>(items: readonly Item[], search: string): Item[] {
+  const matchesSearch = createSearchPredicate(search);
+  return items
+    .filter(({ name }) => matchesSearch(name))
+    .sort((first, second) => nameCollator.compare(first.name, second.name));
+}

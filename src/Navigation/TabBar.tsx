@@ -32,8 +32,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         const isFocused = index === state.index;
         const selectTab = () => {
           // A list scrolls to its top on this event.
-          navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-          if (!isFocused) navigation.navigate(route.name);
+          const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+          if (!isFocused && !event.defaultPrevented) navigation.navigate(route.name);
         };
         return (
           <Touchable

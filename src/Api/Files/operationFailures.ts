@@ -1,4 +1,4 @@
-import { describeCommandError } from "../../Model/commandErrors.ts";
+import { describeCommandError, describeCommandFailure } from "../../Model/commandErrors.ts";
 import { describeNameProblem } from "../../Model/fileName.ts";
 import type { FileCommand, FileFailure } from "../../Model/fileOperation.ts";
 import { describeSizeProblem } from "../../Model/fileSize.ts";
@@ -37,7 +37,6 @@ export function createLocalFailure(error: unknown): FileFailure {
 
 /** For a command that failed or expired. */
 export function createCommandFailure(command: FileCommand): FileFailure {
-  if (command.state === "expired") return { message: "The device did not answer in time.", recovery: "restart" };
   const recovery = command.errorCode === "name_conflict" ? "resolveConflict" : "restart";
-  return { message: describeCommandError(command), recovery };
+  return { message: describeCommandFailure(command), recovery };
 }

@@ -1,10 +1,9 @@
-import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { describeError } from "../../Api/describeError.ts";
 import { useIsOffline } from "../../Api/useApi.ts";
 import { ErrorState } from "../../Components/ErrorState.tsx";
-import { NextPageFooter } from "../../Components/NextPageFooter.tsx";
 import { Notice } from "../../Components/Notice.tsx";
 import { OfflineBanner } from "../../Components/OfflineBanner.tsx";
 import { spacing } from "../../Model/theme.ts";
@@ -62,21 +61,6 @@ export function StaleDataNotice({ query, onRetry, updatedAt, spaced }: StaleData
         />
       )}
     </View>
-  );
-}
-
-/** Does nothing while a page loads, because a list reports its end repeatedly. */
-export function loadNextPage(query: UseInfiniteQueryResult): void {
-  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-}
-
-export function PagingFooter({ query }: { query: UseInfiniteQueryResult }): ReactNode {
-  return (
-    <NextPageFooter
-      hasNextPage={query.hasNextPage}
-      isLoading={query.isFetchingNextPage}
-      onLoad={() => loadNextPage(query)}
-    />
   );
 }
 

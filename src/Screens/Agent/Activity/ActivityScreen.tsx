@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { NetworkError } from "../../../Api/errors.ts";
 import { CardSegment } from "../../../Components/Card.tsx";
-import { NextPageFooter } from "../../../Components/NextPageFooter.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
+import { loadNextPage, PagingFooter } from "../../../Components/PagingFooter.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useNow } from "../../../Components/useNow.ts";
@@ -30,9 +30,6 @@ export function ActivityScreen({ navigation }: AgentScreenProps<"Activity">): Re
     );
   }
 
-  const loadNextPage = () => {
-    if (audit.hasNextPage && !audit.isFetching) void audit.fetchNextPage();
-  };
   return (
     <Screen header={header}>
       {audit.error instanceof NetworkError && (
@@ -52,10 +49,8 @@ export function ActivityScreen({ navigation }: AgentScreenProps<"Activity">): Re
             <AuditRow entry={item} now={now} />
           </CardSegment>
         )}
-        onEndReached={loadNextPage}
-        ListFooterComponent={
-          <NextPageFooter hasNextPage={audit.hasNextPage} isLoading={audit.isFetching} onLoad={loadNextPage} />
-        }
+        onEndReached={() => loadNextPage(audit)}
+        ListFooterComponent={<PagingFooter query={audit} />}
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}
       />

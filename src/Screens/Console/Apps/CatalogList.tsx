@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useCatalog, type CatalogApp } from "../../../Api/catalog.ts";
+import { loadNextPage, PagingFooter } from "../../../Components/PagingFooter.tsx";
 import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
-import { loadNextPage, PagingFooter } from "../QueryStates.tsx";
 import { AppList } from "./AppList.tsx";
 
 type Props = { renderRow: (app: CatalogApp) => ReactNode; emptyState: ReactNode };

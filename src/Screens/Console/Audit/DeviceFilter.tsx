@@ -5,12 +5,13 @@ import type { Device } from "../../../Api/types.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { FilterChip } from "../../../Components/FilterChip.tsx";
 import { OptionRow } from "../../../Components/OptionSheet.tsx";
+import { PagingFooter } from "../../../Components/PagingFooter.tsx";
 import { SearchSheet } from "../../../Components/SearchSheet.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
 import { MAX_SEARCH_LENGTH } from "../../../Model/searchText.ts";
 import { spacing } from "../../../Model/theme.ts";
-import { PagingFooter, QueryErrorState } from "../QueryStates.tsx";
+import { QueryErrorState } from "../QueryStates.tsx";
 
 export type NamedDevice = Pick<Device, "id" | "name">;
 

@@ -6,6 +6,7 @@ import { useCommandHistory } from "../../../Api/commands.ts";
 import { useDevice } from "../../../Api/devices.ts";
 import { DaySegment } from "../../../Components/DaySegment.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
+import { loadNextPage, PagingFooter } from "../../../Components/PagingFooter.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
@@ -14,7 +15,7 @@ import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import { formatDay } from "../../../Model/formatTime.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
-import { loadNextPage, PagingFooter, QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
+import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { CommandRow } from "./Commands/CommandRow.tsx";
 import { CommandSheet } from "./Commands/CommandSheet.tsx";
 

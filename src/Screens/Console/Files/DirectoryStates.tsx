@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { describeError } from "../../../Api/describeError.ts";
-import type { Directory, DirectoryQuery } from "../../../Api/Files/directories.ts";
+import type { DirectoryQuery } from "../../../Api/Files/directories.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { ErrorState } from "../../../Components/ErrorState.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
-import { describeCommandError } from "../../../Model/commandErrors.ts";
+import { describeCommandFailure } from "../../../Model/commandErrors.ts";
 import { formatNumber } from "../../../Model/formatText.ts";
 import { toEpochMs } from "../../../Model/formatTime.ts";
 import { spacing } from "../../../Model/theme.ts";
@@ -20,14 +20,10 @@ type Props = {
   isWaiting: boolean;
 };
 
-function describeFailure(failure: NonNullable<Directory["failure"]>): string {
-  return failure.state === "expired" ? "The device did not answer in time." : describeCommandError(failure);
-}
-
 /** An earlier failure is no longer news while the next request is under way. */
 function describeProblem({ data, error }: DirectoryQuery): string | null {
   if (error) return describeError(error);
-  return data?.failure && !data.isRefreshing ? describeFailure(data.failure) : null;
+  return data?.failure && !data.isRefreshing ? describeCommandFailure(data.failure) : null;
 }
 
 /** Says why the listing below it may not be what the device holds now. */

@@ -10,7 +10,8 @@ import { useNow } from "../../../Components/useNow.ts";
 import { formatAccuracy } from "../../../Model/formatLocation.ts";
 import { capitalizeFirst, formatNumber, joinDetails } from "../../../Model/formatText.ts";
 import { formatRelativeTime } from "../../../Model/formatTime.ts";
-import { filterByName, toPin } from "../../../Model/locationHistory.ts";
+import { toPin } from "../../../Model/locationHistory.ts";
+import { filterByName } from "../../../Model/searchText.ts";
 import { spacing } from "../../../Model/theme.ts";
 
 /** A sheet's rows are not virtualized, so a long list is cut and gets a search field. */

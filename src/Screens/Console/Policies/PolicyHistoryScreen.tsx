@@ -3,13 +3,14 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { usePolicyVersions, type PolicyVersion } from "../../../Api/policies.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
+import { loadNextPage, PagingFooter } from "../../../Components/PagingFooter.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
-import { loadNextPage, PagingFooter, QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
+import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { VersionCard } from "./History/VersionCard.tsx";
 
 export function PolicyHistoryScreen({ navigation, route }: ConsoleScreenProps<"PolicyHistory">): ReactNode {

@@ -5,11 +5,12 @@ import { StyleSheet, View } from "react-native";
 import type { DeviceSelection } from "../../../../Api/bulkActions.ts";
 import type { Device } from "../../../../Api/types.ts";
 import { FAB_CLEARANCE } from "../../../../Components/Fab.tsx";
+import { loadNextPage, PagingFooter } from "../../../../Components/PagingFooter.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../../Components/useRefreshControl.tsx";
 import { isDeviceSelected } from "../../../../Model/deviceSelection.ts";
 import { spacing } from "../../../../Model/theme.ts";
-import { loadNextPage, PagingFooter, StaleDataNotice } from "../../QueryStates.tsx";
+import { StaleDataNotice } from "../../QueryStates.tsx";
 import { DeviceRow } from "./DeviceRow.tsx";
 
 type Props = {

@@ -8,6 +8,7 @@ import { CardSegment } from "../../../../Components/Card.tsx";
 import { EmptyState } from "../../../../Components/EmptyState.tsx";
 import { IconTile } from "../../../../Components/IconTile.tsx";
 import { ListRow } from "../../../../Components/ListRow.tsx";
+import { loadNextPage, PagingFooter } from "../../../../Components/PagingFooter.tsx";
 import { SkeletonRows } from "../../../../Components/Skeleton.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../../Components/useRefreshControl.tsx";
@@ -18,7 +19,7 @@ import type { IconName } from "../../../../Model/iconName.ts";
 import { ROLLOUT_STATES } from "../../../../Model/policyRollout.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
-import { loadNextPage, PagingFooter, QueryErrorState, StaleDataNotice } from "../../QueryStates.tsx";
+import { QueryErrorState, StaleDataNotice } from "../../QueryStates.tsx";
 
 const EXPLANATIONS: Record<RolloutState, string> = {
   applied: "These devices have confirmed this version.",

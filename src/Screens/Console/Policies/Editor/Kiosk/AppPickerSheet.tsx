@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { useKnownApps } from "../../../../../Api/kiosk.ts";
 import { AppText } from "../../../../../Components/AppText.tsx";
 import { ListRow } from "../../../../../Components/ListRow.tsx";
+import { PagingFooter } from "../../../../../Components/PagingFooter.tsx";
 import { SearchSheet } from "../../../../../Components/SearchSheet.tsx";
 import { SkeletonRows } from "../../../../../Components/Skeleton.tsx";
 import { useDebouncedValue } from "../../../../../Components/useDebouncedValue.ts";
@@ -10,7 +11,7 @@ import { isPackageName } from "../../../../../Model/packageName.ts";
 import { MAX_SEARCH_LENGTH } from "../../../../../Model/searchText.ts";
 import { spacing } from "../../../../../Model/theme.ts";
 import { normalizeTypedText } from "../../../../../Model/typedText.ts";
-import { PagingFooter, QueryErrorState } from "../../../QueryStates.tsx";
+import { QueryErrorState } from "../../../QueryStates.tsx";
 
 type Props = { addedPackageNames: string[]; onPick: (packageName: string) => void; onClose: () => void };
 

@@ -34,7 +34,7 @@ const test = baseTest.extend<{ van: Van }>({
   },
 });
 
-async function getCentre(page: Page, label: string): Promise<{ x: number; y: number }> {
+async function getCenter(page: Page, label: string): Promise<{ x: number; y: number }> {
   const { x, y, width, height } = (await getButton(page, label).boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
 }
@@ -103,16 +103,16 @@ test("Locate shows the device's current position", async ({ van, consolePage: pa
 
 test("dragging the map moves its pins, and Fit brings them back", async ({ van: _, consolePage: page }) => {
   await openTab(page, "Map");
-  const start = await getCentre(page, "Van 7, Active");
+  const start = await getCenter(page, "Van 7, Active");
 
   await page.mouse.move(100, 200);
   await page.mouse.down();
   await page.mouse.move(160, 200, { steps: 12 });
-  await expect.poll(async () => (await getCentre(page, "Van 7, Active")).x).toBeGreaterThan(start.x + 40);
+  await expect.poll(async () => (await getCenter(page, "Van 7, Active")).x).toBeGreaterThan(start.x + 40);
   await page.mouse.up();
   await getButton(page, "Fit to devices").click();
 
-  await expect.poll(async () => (await getCentre(page, "Van 7, Active")).x).toBeCloseTo(start.x, 0);
+  await expect.poll(async () => (await getCenter(page, "Van 7, Active")).x).toBeCloseTo(start.x, 0);
 });
 
 test("spreading two fingers zooms in", async ({ van: _, consolePage: page }) => {
@@ -120,11 +120,11 @@ test("spreading two fingers zooms in", async ({ van: _, consolePage: page }) => 
   await getButton(page, "Zoom out").click();
   await expect(page.getByLabel("Scale bar, 100 m")).toBeVisible();
   const session = await page.context().newCDPSession(page);
-  const placeFingers = (gap: number) => [-gap, gap].map((offset, id) => ({ id, x: 195 + offset, y: 250 }));
+  const createTouchPoints = (gap: number) => [-gap, gap].map((offset, id) => ({ id, x: 195 + offset, y: 250 }));
 
-  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: placeFingers(20) });
+  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: createTouchPoints(20) });
   for (let gap = 30; gap <= 180; gap += 10) {
-    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: placeFingers(gap) });
+    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: createTouchPoints(gap) });
   }
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 

@@ -12,7 +12,7 @@ const { packageName } = STOCK_COUNT;
 const DEFAULT_CONFIG = [{ key: "depot", value: "North" }];
 const OWN_CONFIG = [{ key: "depot", value: "South" }];
 
-const startOrdinaryPhone = () => startEnrolledPhone({ state: { capabilities: GRANTABLE_CAPABILITIES } });
+const startPartiallyManagedPhone = () => startEnrolledPhone({ state: { capabilities: GRANTABLE_CAPABILITIES } });
 
 async function findReportedApp({ admin, deviceId }, name = packageName) {
   const { apps } = await readData(admin.api.GET("/devices/{id}/apps", { params: { path: { id: deviceId } } }));
@@ -229,7 +229,7 @@ describe("a refused install", () => {
 
 describe("an install that waits for the device user", () => {
   test("succeeds when they confirm, and says that the default config needs a device owner", async () => {
-    const phone = await startOrdinaryPhone();
+    const phone = await startPartiallyManagedPhone();
     const install = await startPromptedInstall(phone, await addInstallerApp(phone.admin, STOCK_COUNT, DEFAULT_CONFIG));
 
     answerPackagePrompt(phone.store, true);
@@ -238,7 +238,7 @@ describe("an install that waits for the device user", () => {
   });
 
   test("fails when they decline", async () => {
-    const phone = await startOrdinaryPhone();
+    const phone = await startPartiallyManagedPhone();
     const install = await startPromptedInstall(phone, await addInstallerApp(phone.admin, STOCK_COUNT));
 
     answerPackagePrompt(phone.store, false);
@@ -247,7 +247,7 @@ describe("an install that waits for the device user", () => {
   });
 
   test("fails and withdraws the prompt when nobody answers", async () => {
-    const phone = await startOrdinaryPhone();
+    const phone = await startPartiallyManagedPhone();
     const install = await startPromptedInstall(phone, await addInstallerApp(phone.admin, STOCK_COUNT));
 
     phone.clock.advance(USER_TIMEOUT_MS);
@@ -257,7 +257,7 @@ describe("an install that waits for the device user", () => {
   });
 
   test("can be cancelled", async () => {
-    const phone = await startOrdinaryPhone();
+    const phone = await startPartiallyManagedPhone();
     const install = await startPromptedInstall(phone, await addStoreApp(phone.admin, packageName, "Stock Count"));
 
     await phone.admin.api.POST("/commands/{id}/cancel", { params: { path: { id: install.id } } });

@@ -155,11 +155,20 @@ test("marks the device as wiped and leaves no enrollment on it", async () => {
   assert.equal(phone.getAgent().store.getState().enrollment, null);
 });
 
-test("wipes although its success report is lost, and a new enrollment inherits no command", async () => {
+test("wipes although its success report is lost", async () => {
   const phone = await startEnrolledPhone();
   phone.intercept(dropRequests("succeeded"));
-  assert.equal((await runCommand(phone, "wipe")).state, "running");
+
+  const command = await runCommand(phone, "wipe");
+
+  assert.equal(command.state, "running");
   assert.equal(phone.store.getState().isWiped, true);
+});
+
+test("does not repeat an unconfirmed wipe after a new enrollment", async () => {
+  const phone = await startEnrolledPhone();
+  phone.intercept(dropRequests("succeeded"));
+  await runCommand(phone, "wipe");
   phone.intercept(null);
   phone.store.setState({ isWiped: false, capabilities: ["deviceOwner"] });
 

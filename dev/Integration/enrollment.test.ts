@@ -86,13 +86,27 @@ test("reports an invalid provisioning token and does not try it again", async ()
   assert.deepEqual(phone.requests, ["enroll"]);
 });
 
-test("lifts every restriction and gives up its privileges when retired", async () => {
+test("lifts every restriction when retired", async () => {
   const phone = await startRestrictedPhone();
 
   await retirePhone(phone);
 
   assert.deepEqual(phone.store.getState().restrictions, NO_RESTRICTIONS);
+});
+
+test("gives up its privileges when retired", async () => {
+  const phone = await startRestrictedPhone();
+
+  await retirePhone(phone);
+
   assert.equal(phone.store.getState().capabilities.includes("deviceOwner"), false);
+});
+
+test("keeps only the organization's name of its enrollment when retired", async () => {
+  const phone = await startRestrictedPhone();
+
+  await retirePhone(phone);
+
   assert.deepEqual([getAgentState(phone).enrollment, getAgentState(phone).retiredBy], [null, "Field Ops"]);
 });
 

@@ -31,7 +31,7 @@ async function createUploadPayload(name, text, onConflict) {
   return { directoryPath: "Documents", name, fileId: (await response.json()).id, onConflict };
 }
 
-async function upload(name, text, onConflict) {
+async function uploadFile(name, text, onConflict) {
   return runCommand("upload", await createUploadPayload(name, text, onConflict));
 }
 
@@ -50,7 +50,7 @@ async function startStalledUpload(context) {
   return { delivery };
 }
 
-async function download(name) {
+async function downloadFile(name) {
   const { id } = await runCommand("download", { path: `Documents/${name}` });
   return Buffer.from(await (await callServer(`/commands/${id}/file`)).arrayBuffer());
 }
@@ -66,21 +66,21 @@ function assertOnlyOriginalRemains() {
 }
 
 test("downloads the current bytes of a 0-byte upload that was edited on the device", async () => {
-  const { result } = await upload("notes.txt", "");
+  const { result } = await uploadFile("notes.txt", "");
   tree.addFile("Documents/notes.txt", "edited");
 
   assert.deepEqual([result.entry.name, result.entry.sizeBytes], ["notes.txt", 0]);
-  assert.equal((await download("notes.txt")).toString(), "edited");
+  assert.equal((await downloadFile("notes.txt")).toString(), "edited");
 });
 
 test("keeps the name and SHA-256 through upload, list, rename, download and delete", async () => {
   const name = "Счёт & 請求 #2 50%.pdf";
   const content = randomBytes(200_000);
 
-  await upload(name, content);
+  await uploadFile(name, content);
   const listing = await runCommand("listDir", { path: "Documents" });
   await runCommand("rename", { path: `Documents/${name}`, newName: `№1 ${name}` });
-  const downloaded = await download(`№1 ${name}`);
+  const downloaded = await downloadFile(`№1 ${name}`);
   await runCommand("delete", { path: `Documents/№1 ${name}`, kind: "file" });
 
   assert.equal(listing.result.entries[0].name, name);
@@ -92,19 +92,19 @@ describe("uploading over an existing file", () => {
   beforeEach(() => tree.addFile("Documents/prices.csv", "original"));
 
   test("replaces it when Replace was chosen", async () => {
-    await upload("prices.csv", "new", "replace");
+    await uploadFile("prices.csv", "new", "replace");
 
     assert.deepEqual([tree.listNames("Documents"), tree.readText("Documents/prices.csv")], [["prices.csv"], "new"]);
   });
 
   test("keeps both when that was chosen", async () => {
-    await upload("prices.csv", "new", "keepBoth");
+    await uploadFile("prices.csv", "new", "keepBoth");
 
     assert.deepEqual(tree.listNames("Documents"), ["prices (1).csv", "prices.csv"]);
   });
 
   test("fails without a choice, also in another letter case", async () => {
-    assert.equal((await upload("PRICES.csv", "new")).errorCode, "name_conflict");
+    assert.equal((await uploadFile("PRICES.csv", "new")).errorCode, "name_conflict");
     assertOnlyOriginalRemains();
   });
 
@@ -114,14 +114,14 @@ describe("uploading over an existing file", () => {
       chunks.length > 0 ? controller.enqueue(chunks.pop()) : controller.error(new TypeError("Connection lost"));
     interceptFileRequest(async () => new Response(new ReadableStream({ pull })));
 
-    assert.equal((await upload("prices.csv", "new content", "replace")).errorCode, "network_error");
+    assert.equal((await uploadFile("prices.csv", "new content", "replace")).errorCode, "network_error");
     assertOnlyOriginalRemains();
   });
 
   test("leaves it intact when the bytes arrive damaged", async () => {
     interceptFileRequest(async () => new Response("neW"));
 
-    assert.equal((await upload("prices.csv", "new", "replace")).errorCode, "checksum_mismatch");
+    assert.equal((await uploadFile("prices.csv", "new", "replace")).errorCode, "checksum_mismatch");
     assertOnlyOriginalRemains();
   });
 
@@ -131,7 +131,7 @@ describe("uploading over an existing file", () => {
       return request.send();
     });
 
-    assert.equal((await upload("prices.csv", "new content", "replace")).errorCode, "storage_full");
+    assert.equal((await uploadFile("prices.csv", "new content", "replace")).errorCode, "storage_full");
     assertOnlyOriginalRemains();
   });
 
@@ -145,7 +145,7 @@ describe("uploading over an existing file", () => {
       return request.send();
     });
 
-    assert.equal((await upload("prices.csv", "new", "replace")).state, "cancelled");
+    assert.equal((await uploadFile("prices.csv", "new", "replace")).state, "cancelled");
     assertOnlyOriginalRemains();
   });
 });
@@ -156,21 +156,21 @@ test("does not overwrite a file that appears during the transfer", async () => {
     return request.send();
   });
 
-  assert.equal((await upload("prices.csv", "new")).errorCode, "name_conflict");
+  assert.equal((await uploadFile("prices.csv", "new")).errorCode, "name_conflict");
   assertOnlyOriginalRemains();
 });
 
 test("transfers nothing to a device that has no space for the file", async () => {
   tree.capacityBytes = 2;
 
-  assert.equal((await upload("prices.csv", "new")).errorCode, "storage_full");
+  assert.equal((await uploadFile("prices.csv", "new")).errorCode, "storage_full");
   assert.equal(phone.requests.includes("file"), false);
 });
 
 test("removes the partial file of an upload that a power loss interrupted", async () => {
   tree.addFile(`Documents/${PARTIAL_FILE_NAME}`, "ne");
 
-  await upload("prices.csv", "new");
+  await uploadFile("prices.csv", "new");
 
   assert.deepEqual(tree.listNames("Documents"), ["prices.csv"]);
 });

@@ -183,11 +183,18 @@ describe("Locate", () => {
 });
 
 describe("a geofence that locks on exit", () => {
-  test("ignores an inaccurate fix and a precise outlier, and locks once for the real exit", async () => {
+  test("ignores an inaccurate fix and a precise outlier", async () => {
     const phone = await startPhoneInGeofence("lock");
+
     await deliverFixes(phone, [200], 900);
     await deliverFixes(phone, [OUTSIDE, INSIDE]);
+
     assert.equal(phone.store.getState().isLocked, false);
+  });
+
+  test("locks once for an exit that follows an outlier", async () => {
+    const phone = await startPhoneInGeofence("lock");
+    await deliverFixes(phone, [OUTSIDE, INSIDE]);
 
     await deliverFixes(phone, [OUTSIDE, OUTSIDE, OUTSIDE, OUTSIDE]);
 

@@ -11,14 +11,26 @@ async function applyPolicy(phone, change) {
   await phone.synchronize();
 }
 
-test("enforces every setting and checks in once afterwards", async () => {
+test("enforces every setting", async () => {
   const phone = await startEnrolledPhone();
   const settings = { passcodeMinLength: 6, cameraAllowed: false, usbTransferAllowed: false, lockTimeoutSec: 30 };
-  phone.requests.length = 0;
 
   await applyPolicy(phone, settings);
 
   assert.deepEqual(phone.store.getState().restrictions, settings);
+});
+
+test("checks in once after applying a version", async () => {
+  const phone = await startEnrolledPhone();
+  phone.requests.length = 0;
+
+  await applyPolicy(phone, {
+    passcodeMinLength: 6,
+    cameraAllowed: false,
+    usbTransferAllowed: false,
+    lockTimeoutSec: 30,
+  });
+
   assert.deepEqual(phone.requests, ["checkin", "running", "succeeded", "checkin"]);
 });
 
@@ -53,13 +65,21 @@ test("stops reporting a policy as applied when a postponed setting fails", async
   assert.deepEqual((await phone.getDetail()).violations, ["policy"]);
 });
 
-test("never shows a failed version as applied, and applies the next one after 25 h offline", async () => {
+test("never shows a failed version as applied", async () => {
   const phone = await startEnrolledPhone();
   phone.store.setState({ faults: USB_FAULT });
   await applyPolicy(phone, { cameraAllowed: false });
   await phone.synchronize();
+
   assert.notEqual((await phone.getDetail()).appliedPolicyVersion, 2);
   assert.equal(phone.store.getState().restrictions.cameraAllowed, true);
+});
+
+test("applies the version that follows a failed one after 25 h offline", async () => {
+  const phone = await startEnrolledPhone();
+  phone.store.setState({ faults: USB_FAULT });
+  await applyPolicy(phone, { cameraAllowed: false });
+  await phone.synchronize();
   phone.store.setState({ faults: {}, isOnline: false });
   await applyPolicy(phone, { lockTimeoutSec: 45 });
   await server.advanceTime(25 * HOUR_MS);

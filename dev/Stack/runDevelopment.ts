@@ -4,9 +4,11 @@ import { startServer } from "../../server/src/server.ts";
 import { DEMO_EMAIL } from "../Demo/organization.ts";
 import { startDemo } from "../Demo/startDemo.ts";
 import { allowLoopbackOrigins } from "./crossOrigin.ts";
+import { prepareDatabase } from "./developmentDatabase.ts";
 import { startExpo } from "./expoProcess.ts";
 import { MAIL_FROM, startMailServer, type ReceivedMail } from "./mailServer.ts";
-import { getFreePort, prepareDatabase, SetupError } from "./preparation.ts";
+import { getFreePort } from "./ports.ts";
+import { SetupError } from "./SetupError.ts";
 import { stopServerAtOnce } from "./stopServer.ts";
 
 const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/tetherline_dev";

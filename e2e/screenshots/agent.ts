@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import type { AdminClient } from "../../dev/Stack/adminClient.ts";
 import type { TestServer } from "../../dev/Stack/testServer.ts";
 import { encodeEnrollmentQr } from "../../src/Model/enrollmentQr.ts";
@@ -12,8 +11,8 @@ import {
   scanEnrollmentQr,
   toggleDeviceSwitches,
 } from "../support/agentPhone.ts";
-import { capture, expect, test } from "../support/fixtures.ts";
-import { getButton, getVisibleText } from "../support/steps.ts";
+import { captureScreenshots, captureWithText, test } from "../support/fixtures.ts";
+import { getButton } from "../support/steps.ts";
 
 const LONG_ORGANIZATION_NAME = "Northern Distribution and Cold Storage Cooperative, Region 4";
 const STRICT_SETTINGS = `name = 'Warehouse handhelds and vehicle terminals, night shift rules', passcode_min_length = 8,
@@ -24,24 +23,19 @@ async function updatePolicy(server: TestServer, admin: AdminClient, assignments:
   await server.pool.query(`UPDATE policies SET ${assignments} WHERE id = $1`, [id]);
 }
 
-async function captureWithText(page: Page, name: string, text: string): Promise<void> {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await capture(page, name);
-}
-
 test("enrollment by QR code", async ({ openPhone, server, browserLog }) => {
   browserLog.allowStatus(400, 401, 403, 404);
   const page = await openPhone();
   await getButton(page, /^Agent/).click();
-  await captureWithText(page, "enroll", "Enroll this device");
+  await captureWithText(page, "Enroll this device", "enroll");
   await getButton(page, "Scan QR code").click();
-  await captureWithText(page, "scan", "Point the camera");
+  await captureWithText(page, "Point the camera", "scan");
   await presentQrCode(page, "https://fieldops.example/menu");
-  await captureWithText(page, "scan-foreign-code", "isn’t a Tetherline enrollment code");
+  await captureWithText(page, "isn’t a Tetherline enrollment code", "scan-foreign-code");
   await presentQrCode(page, encodeEnrollmentQr({ serverUrl: server.url, code: "7K4MQ9XD" }));
-  await captureWithText(page, "scan-confirm", "Enroll with this server?");
+  await captureWithText(page, "Enroll with this server?", "scan-confirm");
   await getButton(page, "Enroll").click();
-  await captureWithText(page, "scan-token-invalid", "Token invalid or expired");
+  await captureWithText(page, "Token invalid or expired", "scan-token-invalid");
 });
 
 test("enrollment without the camera", async ({ openPhone, browserLog }) => {
@@ -50,14 +44,14 @@ test("enrollment without the camera", async ({ openPhone, browserLog }) => {
   await operateDevicePanel(page, () => page.getByRole("radio", { name: "Denied" }).click());
   await getButton(page, /^Agent/).click();
   await getButton(page, "Scan QR code").click();
-  await captureWithText(page, "camera-denied", "Camera access is needed");
+  await captureWithText(page, "Camera access is needed", "camera-denied");
   await operateDevicePanel(page, () => page.getByRole("radio", { name: "Blocked" }).click());
   await getButton(page, "Allow camera").click();
-  await captureWithText(page, "camera-blocked", "Camera is blocked");
+  await captureWithText(page, "Camera is blocked", "camera-blocked");
   await getButton(page, "Type the token instead").click();
   await page.getByRole("textbox", { name: "Token" }).fill("7k4m q9xd");
   await getButton(page, "Enroll").click();
-  await captureWithText(page, "typed-token-invalid", "Token invalid or expired");
+  await captureWithText(page, "Token invalid or expired", "typed-token-invalid");
 });
 
 test("permission steps", async ({ openPhone, admin }) => {
@@ -67,17 +61,17 @@ test("permission steps", async ({ openPhone, admin }) => {
   await scanEnrollmentQr(page, encodeEnrollmentQr({ serverUrl: admin.serverUrl, code }));
   for (const [index, title] of PERMISSION_TITLES.entries()) {
     await expectHeading(page, title);
-    await capture(page, `step-${index + 1}`);
+    await captureScreenshots(page, `step-${index + 1}`);
     if (title === "Device administration") {
       await toggleDeviceSwitches(page, "Accept prompts");
       await getButton(page, "Grant").click();
-      await captureWithText(page, "step-restricted", "Not granted yet");
+      await captureWithText(page, "Not granted yet", "step-restricted");
     }
     await getButton(page, "Skip for now").click();
   }
-  await captureWithText(page, "step-battery", "Stay reachable");
+  await captureWithText(page, "Stay reachable", "step-battery");
   await getButton(page, "Skip for now").click();
-  await captureWithText(page, "home-nothing-granted", "Non-compliant");
+  await captureWithText(page, "Non-compliant", "home-nothing-granted");
 });
 
 test("managed home", async ({ openPhone, admin, server, browserLog }) => {
@@ -87,22 +81,22 @@ test("managed home", async ({ openPhone, admin, server, browserLog }) => {
   const deviceId = await enrollPhone(page, admin, { isFullyManaged: true, skippedTitles: ["Location"] });
   await expectHeading(page, "Compliant");
   await admin.sendCommand(deviceId, { type: "lock", payload: {} });
-  await captureWithText(page, "phone-locked", "lock screen");
+  await captureWithText(page, "lock screen", "phone-locked");
   await getButton(page, "Unlock").click();
   await admin.sendCommand(deviceId, { type: "ring", payload: {} });
-  await captureWithText(page, "ringing", "This device is ringing");
+  await captureWithText(page, "This device is ringing", "ringing");
   await getButton(page, "Stop ringing").click();
-  await captureWithText(page, "home", "Device was made to ring");
+  await captureWithText(page, "Device was made to ring", "home");
   await admin.sendCommand(deviceId, { type: "reboot", payload: {} });
   await getButton(page, "All actions").click();
-  await captureWithText(page, "actions", "Device was enrolled");
+  await captureWithText(page, "Device was enrolled", "actions");
   await getButton(page, "Back").click();
   await toggleDeviceSwitches(page, "Network");
   await getButton(page, "Sync now").click();
-  await captureWithText(page, "home-offline", "Offline");
+  await captureWithText(page, "Offline", "home-offline");
   await toggleDeviceSwitches(page, "Network");
   await admin.api.POST("/devices/{id}/retire", { params: { path: { id: deviceId } } });
-  await captureWithText(page, "released", "No longer managed");
+  await captureWithText(page, "No longer managed", "released");
 });
 
 test("violations with long names", async ({ openPhone, admin, server, browserLog }) => {
@@ -115,16 +109,16 @@ test("violations with long names", async ({ openPhone, admin, server, browserLog
   const page = await openPhone();
   await operateDevicePanel(page, () => page.getByRole("radio", { name: "400 days old" }).click());
   const deviceId = await enrollPhone(page, admin, { skippedTitles: ["Accessibility service"] });
-  await captureWithText(page, "home-violations", "Security update is too old");
+  await captureWithText(page, "Security update is too old", "home-violations");
   await getButton(page, /^Not fully managed/).click();
-  await captureWithText(page, "not-fully-managed", "Full management needs");
+  await captureWithText(page, "Full management needs", "not-fully-managed");
   await getButton(page, "Done").click();
   await getButton(page, /^Warehouse handhelds/).click();
-  await captureWithText(page, "policy", "Not enforced on this device");
+  await captureWithText(page, "Not enforced on this device", "policy");
   await getButton(page, "Back").click();
   await server.pool.query("DELETE FROM devices WHERE id = $1", [deviceId]);
   await getButton(page, "Sync now").click();
-  await captureWithText(page, "home-credential-rejected", "doesn’t recognize this device");
+  await captureWithText(page, "doesn’t recognize this device", "home-credential-rejected");
 });
 
 test("provisioning", async ({ openPhone, server, browserLog }) => {
@@ -133,7 +127,7 @@ test("provisioning", async ({ openPhone, server, browserLog }) => {
   const page = await openPhone({
     "simulator.device": JSON.stringify({ capabilities: ["deviceOwner"], provisioningExtras }),
   });
-  await captureWithText(page, "provisioning-failed", "Token invalid or expired");
+  await captureWithText(page, "Token invalid or expired", "provisioning-failed");
   await openDevicePanel(page);
-  await capture(page, "simulated-device");
+  await captureScreenshots(page, "simulated-device");
 });

@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import { createPackage } from "../../dev/Simulator/Apps/packageState.ts";
 import { putPackage } from "../../dev/Simulator/Apps/simulatedPackages.ts";
 import { GRANTABLE_CAPABILITIES } from "../../dev/Simulator/deviceState.ts";
@@ -13,10 +12,10 @@ import {
   openCatalog,
   openDeviceApps,
 } from "../support/appSteps.ts";
-import { capture, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
 import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
 import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
-import { getButton, getVisibleText } from "../support/steps.ts";
+import { getButton } from "../support/steps.ts";
 
 const STOCK_COUNT_APK = { ...STOCK_COUNT, paddingBytes: 2_400_000 };
 const ROUTE_PLANNER_APK = { packageName: "com.fieldops.routes", label: "Route Planner", versionCode: 2 };
@@ -26,11 +25,6 @@ const LONG_NAME_APK = {
   versionCode: 20270110,
   versionName: "2027.01.10-enterprise-release-candidate.4",
 };
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await capture(page, name);
-}
 
 async function fillCatalog(admin: AdminClient) {
   return {
@@ -96,7 +90,7 @@ test("a catalog that loads, fails and has no match", async ({ admin, browserLog,
     await route.fulfill({ status: 500, contentType: "application/problem+json", json: problem });
   });
   await openCatalog(page);
-  await capture(page, "catalog-loading");
+  await captureScreenshots(page, "catalog-loading");
 
   release.resolve(null);
   await captureWithText(page, "The server had a problem", "catalog-error");

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { signIn, signUpOwner } from "../../dev/Stack/adminClient.ts";
 import { readData } from "../../src/Api/client.ts";
-import { capture, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, expect, test } from "../support/fixtures.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
 import { getButton, getVisibleText, openTab } from "../support/steps.ts";
 
@@ -28,21 +28,21 @@ test("the audit log and its filters", async ({ admin, advanceTime, openConsole, 
   const page = await openConsole();
   await getButton(page, "Audit log").click();
   await expect(page.getByRole("heading", { name: "Yesterday" })).toBeVisible();
-  await capture(page, "audit");
+  await captureScreenshots(page, "audit");
 
   await getButton(page, "Action").click();
-  await capture(page, "audit-action-filter");
+  await captureScreenshots(page, "audit-action-filter");
   await page.getByRole("radio", { name: /^Files/ }).click();
   await getButton(page, "Device").click();
-  await capture(page, "audit-device-filter");
+  await captureScreenshots(page, "audit-device-filter");
   await page.getByRole("radio", { name: /^Northern/ }).click();
   await expect(getVisibleText(page, "No results")).toBeVisible();
-  await capture(page, "audit-no-results");
+  await captureScreenshots(page, "audit-no-results");
 
   await getButton(page, "Clear filters").click();
   await page.context().setOffline(true);
   await expect(getVisibleText(page, /^Offline · Last updated/)).toBeVisible();
-  await capture(page, "audit-offline");
+  await captureScreenshots(page, "audit-offline");
 });
 
 test("the audit log while it loads and after it failed", async ({ browserLog, consolePage: page }) => {
@@ -54,11 +54,11 @@ test("the audit log while it loads and after it failed", async ({ browserLog, co
     await route.fulfill({ status: 500, contentType: "application/problem+json", json });
   });
   await getButton(page, "Audit log").click();
-  await capture(page, "audit-loading");
+  await captureScreenshots(page, "audit-loading");
 
   failure.resolve(undefined);
   await expect(page.getByText("The server had a problem. Try again.")).toBeVisible();
-  await capture(page, "audit-error");
+  await captureScreenshots(page, "audit-error");
 });
 
 test("settings and administrators", async ({ admin, advanceTime, openConsole, server }) => {
@@ -68,44 +68,44 @@ test("settings and administrators", async ({ admin, advanceTime, openConsole, se
   await sendInvite(admin, createEmail("northern-distribution-centre-night-shift"));
   const page = await openConsole();
   await openTab(page, "Settings");
-  await capture(page, "settings");
+  await captureScreenshots(page, "settings");
   await page.getByText("Map data from Natural Earth").scrollIntoViewIfNeeded();
-  await capture(page, "about");
+  await captureScreenshots(page, "about");
   await getButton(page, /^Rename/).click();
-  await capture(page, "rename");
+  await captureScreenshots(page, "rename");
   await getButton(page, "Cancel").click();
 
   await getButton(page, /^Administrators/).click();
   await expect(page.getByText(/^Expired on/)).toBeVisible();
-  await capture(page, "administrators");
+  await captureScreenshots(page, "administrators");
   await getButton(page, "Invite").click();
-  await capture(page, "invite");
+  await captureScreenshots(page, "invite");
   await getButton(page, "Cancel").click();
   await getButton(page, `Actions for ${support.email}`).click();
   await page.getByRole("menuitem", { name: /^Remove/ }).click();
-  await capture(page, "remove");
+  await captureScreenshots(page, "remove");
 
   const supportPage = await openConsole(support);
   await openTab(supportPage, "Settings");
-  await capture(supportPage, "settings-not-owner");
+  await captureScreenshots(supportPage, "settings-not-owner");
   await getButton(supportPage, /^Administrators/).click();
   await expect(supportPage.getByText("Only the owner changes this list")).toBeVisible();
-  await capture(supportPage, "administrators-not-owner");
+  await captureScreenshots(supportPage, "administrators-not-owner");
 });
 
 test("the offer to join", async ({ admin, openConsole, server }) => {
   const email = createEmail("support");
   const page = await openConsole(await signIn(server, email));
   await expect(page.getByText("Joining an existing one?")).toBeVisible();
-  await capture(page, "not-invited");
+  await captureScreenshots(page, "not-invited");
 
   await sendInvite(admin, email);
   await getButton(page, "Check for an invite").click();
   await expect(page.getByText("You’re invited")).toBeVisible();
-  await capture(page, "join");
+  await captureScreenshots(page, "join");
 
   await sendInvite(await signUpOwner(server, LONG_ORGANIZATION_NAME), email);
   await page.reload();
   await expect(page.getByText(LONG_ORGANIZATION_NAME)).toBeVisible();
-  await capture(page, "join-several");
+  await captureScreenshots(page, "join-several");
 });

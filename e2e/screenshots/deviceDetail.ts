@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { HOUR_MS } from "../../src/Model/formatTime.ts";
-import { capture, expect, test as baseTest } from "../support/fixtures.ts";
+import { captureScreenshots, captureWithText, expect, test as baseTest } from "../support/fixtures.ts";
 import { enrollScriptedFleet, LONG_DEVICE_NAME, type ScriptedFleet } from "../support/scriptedFleet.ts";
 
 const test = baseTest.extend<{ fleet: ScriptedFleet; openDevice(name: string): Promise<Page> }>({
@@ -21,11 +21,6 @@ const test = baseTest.extend<{ fleet: ScriptedFleet; openDevice(name: string): P
 async function chooseMenuItem(page: Page, name: RegExp) {
   await page.getByRole("button", { name: "More actions" }).click();
   await page.getByRole("menuitem", { name }).click();
-}
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await capture(page, name);
 }
 
 test("a device with a violation and a command history", async ({ admin, fleet: { scanner }, openDevice }) => {
@@ -56,7 +51,7 @@ test("a device that is not fully managed", async ({ openDevice }) => {
   await captureWithText(page, "Reboot needs a fully managed device.", "long-name");
 
   await page.getByText(/^This device is not fully managed/).evaluate((footnote) => footnote.scrollIntoView());
-  await capture(page, "capabilities");
+  await captureScreenshots(page, "capabilities");
 
   await page.getByRole("button", { name: "More actions" }).click();
   await captureWithText(page, "Wipe needs a fully managed device.", "menu");
@@ -79,7 +74,7 @@ test("a reboot confirmation, then airplane mode", async ({ openDevice }) => {
 
   await page.context().setOffline(true);
   await expect(page.getByRole("button", { name: "Lock", exact: true })).toBeDisabled();
-  await capture(page, "console-offline");
+  await captureScreenshots(page, "console-offline");
 });
 
 test("a wipe of an unreachable device", async ({ openDevice, advanceTime }) => {
@@ -93,7 +88,7 @@ test("a wipe of an unreachable device", async ({ openDevice, advanceTime }) => {
 
   await chooseMenuItem(page, /^Wipe/);
   await page.getByLabel("Type the device name").fill("Van 7");
-  await capture(page, "wipe-confirmation");
+  await captureScreenshots(page, "wipe-confirmation");
 
   await page.getByRole("button", { name: "Wipe device" }).click();
   await captureWithText(page, "Wipe is waiting", "wipe-waiting");

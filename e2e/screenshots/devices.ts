@@ -1,36 +1,36 @@
-import { capture, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, expect, test } from "../support/fixtures.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
 
 const DEVICE_LIST_URL = /\/devices(\?.*)?$/;
 
 test("an organization without devices", async ({ consolePage: page }) => {
   await expect(page.getByText("No devices yet")).toBeVisible();
-  await capture(page, "empty");
+  await captureScreenshots(page, "empty");
 });
 
 test("the list, its filters and airplane mode", async ({ server, admin, openConsole }) => {
   await enrollScriptedFleet(server, admin);
   const page = await openConsole();
   await expect(page.getByText("Field Ops · 6 devices")).toBeVisible();
-  await capture(page, "list");
+  await captureScreenshots(page, "list");
 
   await page.getByRole("button", { name: "Status", exact: true }).click();
-  await capture(page, "status-filter");
+  await captureScreenshots(page, "status-filter");
   await page.getByRole("radio", { name: "All", exact: true }).click();
 
   await page.getByRole("checkbox", { name: "2 Non-compliant" }).click();
   await expect(page.getByText("Lobby kiosk")).toBeHidden();
-  await capture(page, "non-compliant");
+  await captureScreenshots(page, "non-compliant");
 
   await page.getByRole("searchbox").fill("forklift");
   await expect(page.getByText("No results")).toBeVisible();
-  await capture(page, "no-results");
+  await captureScreenshots(page, "no-results");
 
   await page.getByRole("button", { name: "Clear filters" }).click();
   await expect(page.getByText("Lobby kiosk")).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByText(/^Offline · Last updated/)).toBeVisible();
-  await capture(page, "offline");
+  await captureScreenshots(page, "offline");
 });
 
 test("the list while it loads and after it failed", async ({ consolePage: page, browserLog }) => {
@@ -47,9 +47,9 @@ test("the list while it loads and after it failed", async ({ consolePage: page, 
   await page.evaluate(() => sessionStorage.removeItem("simulator.storage.console.queries"));
   await page.reload();
   await expect(page.getByLabel("Loading devices")).toBeVisible();
-  await capture(page, "loading");
+  await captureScreenshots(page, "loading");
 
   failure.resolve(undefined);
   await expect(page.getByText("The server had a problem. Try again.")).toBeVisible();
-  await capture(page, "error");
+  await captureScreenshots(page, "error");
 });

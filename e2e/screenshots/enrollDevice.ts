@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { createNodeApiClient, signUpOwner } from "../../dev/Stack/adminClient.ts";
 import { startTestServer } from "../../dev/Stack/testServer.ts";
 import { DAY_MS } from "../../src/Model/formatTime.ts";
-import { capture, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, expect, test } from "../support/fixtures.ts";
 
 async function openEnrollScreen(page) {
   await expect(page.getByText("No devices yet")).toBeVisible();
@@ -21,23 +21,23 @@ test("a token from its creation to its use", async ({ admin, consolePage: page }
   await admin.createGroup("Warehouse");
   await admin.createGroup("Delivery vans of the northern region, night and late shift");
   await openEnrollScreen(page);
-  await capture(page, "choices");
+  await captureScreenshots(page, "choices");
 
   await page.getByRole("button", { name: "No group, Group" }).click();
-  await capture(page, "groups");
+  await captureScreenshots(page, "groups");
   await page.getByRole("radio", { name: /^Warehouse/ }).click();
   const { code } = await createToken(page);
-  await capture(page, "token");
+  await captureScreenshots(page, "token");
 
   await page.getByRole("button", { name: /^Full management/ }).click();
-  await capture(page, "full-management");
+  await captureScreenshots(page, "full-management");
   await page.getByRole("button", { name: "Done" }).click();
 
   const identity = { name: "Dock 3 scanner", model: "Zebra TC58", osVersion: "14", hardwareId: randomUUID() };
   const body = { ...identity, code, deviceSecret: randomBytes(32).toString("hex") };
   await createNodeApiClient(admin.serverUrl).POST("/enroll", { body });
   await expect(page.getByText("Dock 3 scanner is enrolled")).toBeVisible();
-  await capture(page, "enrolled");
+  await captureScreenshots(page, "enrolled");
 });
 
 test("open tokens, and tokens that close unused", async ({ admin, advanceTime, consolePage: page }) => {
@@ -45,21 +45,21 @@ test("open tokens, and tokens that close unused", async ({ admin, advanceTime, c
   await openEnrollScreen(page);
   await createToken(page);
   await page.getByRole("button", { name: "Back" }).click();
-  await capture(page, "open-tokens");
+  await captureScreenshots(page, "open-tokens");
 
   await page.context().setOffline(true);
   await expect(page.getByRole("button", { name: "Offline" })).toBeVisible();
-  await capture(page, "offline");
+  await captureScreenshots(page, "offline");
   await page.context().setOffline(false);
 
   await page.getByRole("button", { name: /^Created by you/ }).click();
-  await capture(page, "other-phone");
+  await captureScreenshots(page, "other-phone");
 
   await page.getByRole("button", { name: "Revoke token" }).click();
-  await capture(page, "revoke");
+  await captureScreenshots(page, "revoke");
   await page.getByRole("button", { name: "Revoke", exact: true }).click();
   await expect(page.getByText("Token revoked")).toBeVisible();
-  await capture(page, "revoked");
+  await captureScreenshots(page, "revoked");
 
   await page.getByRole("button", { name: "Create a new token" }).click();
   await expect(page.getByText("Waiting for the device")).toBeVisible();
@@ -67,7 +67,7 @@ test("open tokens, and tokens that close unused", async ({ admin, advanceTime, c
   // Another token's event refetches this one sooner than the screen's next tick.
   await admin.createEnrollmentToken();
   await expect(page.getByText("Token expired")).toBeVisible();
-  await capture(page, "expired");
+  await captureScreenshots(page, "expired");
 });
 
 test("a factory-reset device", async ({ openConsole }) => {
@@ -82,7 +82,7 @@ test("a factory-reset device", async ({ openConsole }) => {
     await openEnrollScreen(page);
     await createToken(page);
     await page.getByRole("radio", { name: "Factory-reset device" }).click();
-    await capture(page, "factory-reset");
+    await captureScreenshots(page, "factory-reset");
     await page.close();
   } finally {
     await server.stop();

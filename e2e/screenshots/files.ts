@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import {
   chooseEntryAction,
   createFolder,
@@ -9,15 +8,10 @@ import {
   test,
   uploadFiles,
 } from "../support/fileBrowser.ts";
-import { capture, expect } from "../support/fixtures.ts";
+import { captureScreenshots, captureWithText, expect } from "../support/fixtures.ts";
 import { getButton, getVisibleText } from "../support/steps.ts";
 
 const LONG_NAME = "Quarterly cold-chain compliance inspection records, north site";
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await capture(page, name);
-}
 
 test("browsing and changing a directory", async ({ page }) => {
   await openDirectories(page, "Documents", "Site 4");
@@ -104,7 +98,7 @@ test("directories without rows", async ({ page, device }) => {
 
   await page.route("**/directory?path=Movies", () => undefined);
   await openDirectories(page, "Movies");
-  await capture(page, "loading");
+  await captureScreenshots(page, "loading");
 });
 
 test("a listing that is cut", async ({ page, device }) => {
@@ -122,7 +116,7 @@ test("an unreachable device, then airplane mode", async ({ page, device }) => {
   await createFolder(page, "Returns");
   await uploadFiles(page, { "price-list.pdf": 29_000 });
   await expect(getVisibleText(page, "Waiting for the device")).toHaveCount(2);
-  await capture(page, "waiting");
+  await captureScreenshots(page, "waiting");
 
   await page.context().setOffline(true);
   await captureWithText(page, /^Offline · /, "offline");

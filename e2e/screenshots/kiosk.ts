@@ -1,5 +1,5 @@
 import { enrollPhone, expectHeading } from "../support/agentPhone.ts";
-import { capture, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, expect, test } from "../support/fixtures.ts";
 import { enterPin, EXIT_PIN, openKioskEditor, openPinPad, saveKioskPolicy } from "../support/kiosk.ts";
 import { getButton, openDevice } from "../support/steps.ts";
 
@@ -12,25 +12,25 @@ test("the editor's section", async ({ consolePage: page, enrollDevice }) => {
   await page.getByRole("radio", { name: "Multi-app" }).click();
   await getButton(page, "Review and save").click();
   await getButton(page, /^Exit PIN/).scrollIntoViewIfNeeded();
-  await capture(page, "editor-invalid");
+  await captureScreenshots(page, "editor-invalid");
 
   await getButton(page, /^Add app/).click();
-  await capture(page, "app-picker");
+  await captureScreenshots(page, "app-picker");
   await page.getByRole("searchbox", { name: "App or package name" }).fill("com.android.chrome");
   await getButton(page, /com\.android\.chrome/).click();
   await getButton(page, /^Add app/).click();
   await page.getByRole("searchbox", { name: "App or package name" }).fill(MISSING_APP);
-  await capture(page, "app-typed");
+  await captureScreenshots(page, "app-typed");
   await getButton(page, /^Use this package name/).click();
 
   await getButton(page, /^Exit PIN/).click();
   await page.getByRole("textbox", { name: "New PIN" }).fill(EXIT_PIN);
-  await capture(page, "set-pin");
+  await captureScreenshots(page, "set-pin");
   await getButton(page, "Set PIN").click();
   await getButton(page, /^Exit PIN/).scrollIntoViewIfNeeded();
-  await capture(page, "editor");
+  await captureScreenshots(page, "editor");
   await getButton(page, "Review and save").click();
-  await capture(page, "review");
+  await captureScreenshots(page, "review");
 });
 
 test("the launcher", async ({ admin, openPhone }) => {
@@ -38,17 +38,17 @@ test("the launcher", async ({ admin, openPhone }) => {
   await enrollPhone(page, admin, { isFullyManaged: true });
   await saveKioskPolicy(admin, "multi", [...INSTALLED_APPS, MISSING_APP]);
   await expect(getButton(page, "Open Maps")).toBeVisible();
-  await capture(page, "multi-app");
+  await captureScreenshots(page, "multi-app");
 
   await saveKioskPolicy(admin, "single", [MISSING_APP]);
   await expectHeading(page, "An app is missing");
-  await capture(page, "missing-app");
+  await captureScreenshots(page, "missing-app");
 
   await saveKioskPolicy(admin, "single", ["com.android.chrome"]);
   await expectHeading(page, "Chrome");
   // The launcher shows for only two seconds, so the simulated app that covers it is hidden.
   await page.getByTestId("foreground-app").evaluate((element) => (element.style.display = "none"));
-  await capture(page, "single-app");
+  await captureScreenshots(page, "single-app");
 });
 
 test("the PIN pad and an exit", async ({ admin, openConsole, openPhone }) => {
@@ -58,22 +58,22 @@ test("the PIN pad and an exit", async ({ admin, openConsole, openPhone }) => {
   await expect(getButton(page, "Open Maps")).toBeVisible();
   await openPinPad(page);
   for (const digit of "11111") await getButton(page, digit).click();
-  await capture(page, "pin");
+  await captureScreenshots(page, "pin");
   await getButton(page, "Enter").click();
-  await capture(page, "pin-wrong");
+  await captureScreenshots(page, "pin-wrong");
   await enterPin(page, EXIT_PIN);
   await expect(page.getByText("Kiosk mode is paused")).toBeVisible();
-  await capture(page, "paused");
+  await captureScreenshots(page, "paused");
 
   const consolePage = await openConsole();
   await openDevice(consolePage, "Pixel 8a");
   await expect(consolePage.getByText("Kiosk mode was exited")).toBeVisible();
-  await capture(consolePage, "console-exited");
+  await captureScreenshots(consolePage, "console-exited");
 
   await getButton(page, "Re-enter kiosk mode").click();
   await expect(getButton(page, "Open Maps")).toBeVisible();
   await openPinPad(page);
   for (let attempt = 0; attempt < 5; attempt++) await enterPin(page, "1111");
   await expect(page.getByText(/^Too many attempts/)).toBeVisible();
-  await capture(page, "pin-throttled");
+  await captureScreenshots(page, "pin-throttled");
 });

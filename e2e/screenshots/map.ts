@@ -3,10 +3,10 @@ import { DEFAULT_POSITION as DEPOT } from "../../dev/Simulator/deviceState.ts";
 import { readData } from "../../src/Api/client.ts";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/Model/formatTime.ts";
 import { offsetCoordinate } from "../../src/Model/geodesy.ts";
-import { capture, expect, test as baseTest } from "../support/fixtures.ts";
+import { captureScreenshots, captureWithText, expect, test as baseTest } from "../support/fixtures.ts";
 import { enrollScriptedFleet, LONG_DEVICE_NAME, type ScriptedFleet } from "../support/scriptedFleet.ts";
 import { createGeofence, insertPoints } from "../support/scriptedLocations.ts";
-import { getButton, getVisibleText, openDevice, openTab } from "../support/steps.ts";
+import { getButton, openDevice, openTab } from "../support/steps.ts";
 
 const VAN_TRACK = [
   { lat: 51.9225, lng: 4.4792, ageMs: 4 * MINUTE_MS },
@@ -41,11 +41,6 @@ async function openMap(page: Page): Promise<Page> {
   return page;
 }
 
-async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await capture(page, name);
-}
-
 async function zoomOut(page: Page, stepCount: number): Promise<void> {
   for (let step = 0; step < stepCount; step++) await getButton(page, "Zoom out").click();
 }
@@ -55,17 +50,17 @@ test("the fleet at several zoom levels", async ({ fleet: _, consolePage }) => {
   await captureWithText(page, "5 devices located", "fleet");
   await getButton(page, /^3 devices/).click();
   await expect(getButton(page, /^2 devices/)).toBeVisible();
-  await capture(page, "close-in");
+  await captureScreenshots(page, "close-in");
   await getButton(page, /^2 devices/).click();
   await captureWithText(page, "2 devices here", "coincident-devices");
   await getButton(page, "Close sheet").click({ position: { x: 10, y: 10 } });
   await getButton(page, "Fit to devices").click();
   await zoomOut(page, 2);
-  await capture(page, "region");
+  await captureScreenshots(page, "region");
   await zoomOut(page, 2);
-  await capture(page, "continent");
+  await captureScreenshots(page, "continent");
   await zoomOut(page, 3);
-  await capture(page, "world");
+  await captureScreenshots(page, "world");
 });
 
 test("a device's history", async ({ fleet: _, consolePage }) => {
@@ -87,7 +82,7 @@ test("the map without locations", async ({ browserLog, consolePage: page }) => {
     await route.fulfill({ status: 500, contentType: "application/problem+json", json: { code: "internal_error" } });
   });
   await openMap(page);
-  await capture(page, "loading");
+  await captureScreenshots(page, "loading");
   release(undefined);
   await captureWithText(page, "Retry", "error");
   await page.unrouteAll();
@@ -124,7 +119,7 @@ test("geofences in the policy editor", async ({ admin, depotId, consolePage: pag
   await openTab(page, "Policies");
   await getButton(page, /^Default policy/).click();
   await getButton(page, "Add geofence").evaluate((row) => row.scrollIntoView({ block: "center" }));
-  await capture(page, "policy-editor");
+  await captureScreenshots(page, "policy-editor");
   await getButton(page, "Add geofence").click();
   await captureWithText(page, "Airport cargo area", "policy-add-geofence");
 });
@@ -149,5 +144,5 @@ test("a device with an alert and an alternate policy", async ({
   await captureWithText(page, "Switched to On the road", "device-detail");
   await getButton(page, /^Located/).click();
   await page.getByRole("checkbox", { name: /Moved 8/ }).click();
-  await capture(page, "device-location");
+  await captureScreenshots(page, "device-location");
 });

@@ -1,5 +1,5 @@
 import { readData } from "../../src/Api/client.ts";
-import { capture, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, expect, test } from "../support/fixtures.ts";
 import { createPolicy, getSwitch, openPolicy } from "../support/policySteps.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
 import { getButton, getVisibleText, openTab } from "../support/steps.ts";
@@ -30,20 +30,20 @@ test("the list, the rollout and the history", async ({ server, admin, openConsol
   const page = await openConsole();
   await openTab(page, "Policies");
   await expect(page.getByText("3 applied")).toBeVisible();
-  await capture(page, "list");
+  await captureScreenshots(page, "list");
 
   await openPolicy(page, "Warehouse policy");
   await getButton(page, /^Applied on/).click();
   await expect(page.getByText("Android refused the request.")).toBeVisible();
-  await capture(page, "rollout-failed");
+  await captureScreenshots(page, "rollout-failed");
   await page.getByRole("radio", { name: "2 Waiting" }).click();
   await expect(getButton(page, /^Van 7, /)).toBeVisible();
-  await capture(page, "rollout-waiting");
+  await captureScreenshots(page, "rollout-waiting");
 
   await getButton(page, "Back").click();
   await getButton(page, "Version history").click();
   await expect(page.getByText("Current")).toBeVisible();
-  await capture(page, "history");
+  await captureScreenshots(page, "history");
 });
 
 test("the editor, the review and a conflict", async ({ server, admin, openConsole }) => {
@@ -52,28 +52,28 @@ test("the editor, the review and a conflict", async ({ server, admin, openConsol
   await openPolicy(page, "Warehouse policy");
   await getButton(page, "Increase passcode length").click();
   await getSwitch(page, "Camera").click();
-  await capture(page, "editor");
+  await captureScreenshots(page, "editor");
 
   await getButton(page, /^Screen lock timeout/).click();
-  await capture(page, "presets");
+  await captureScreenshots(page, "presets");
   await getButton(page, /^Custom/).click();
   await page.getByRole("textbox", { name: "Number of minutes" }).fill("45");
   await getButton(page, "Set").click();
-  await capture(page, "out-of-range");
+  await captureScreenshots(page, "out-of-range");
   await getButton(page, "Cancel").click();
 
   await getButton(page, "Review and save").click();
-  await capture(page, "review");
+  await captureScreenshots(page, "review");
   await admin.updateDefaultPolicy({ passcodeMinLength: 6, locationIntervalMin: 30 });
   await expect(page.getByText(`${admin.email} saved version 4`)).toBeVisible();
-  await capture(page, "conflict");
+  await captureScreenshots(page, "conflict");
   await page.keyboard.press("Escape");
-  await capture(page, "conflict-notice");
+  await captureScreenshots(page, "conflict-notice");
 
   await getButton(page, /^Delete/).scrollIntoViewIfNeeded();
-  await capture(page, "deletion-blocked");
+  await captureScreenshots(page, "deletion-blocked");
   await getButton(page, "Back").click();
-  await capture(page, "discard");
+  await captureScreenshots(page, "discard");
 });
 
 test("a new policy, a long name, deletion and airplane mode", async ({ admin, consolePage: page }) => {
@@ -81,16 +81,16 @@ test("a new policy, a long name, deletion and airplane mode", async ({ admin, co
   await openTab(page, "Policies");
   await getButton(page, "New policy").click();
   await getButton(page, "Create policy").click();
-  await capture(page, "new-invalid");
+  await captureScreenshots(page, "new-invalid");
   await getButton(page, "Back").click();
 
   await openPolicy(page, LONG_POLICY_NAME);
   await page.context().setOffline(true);
   await expect(getVisibleText(page, /^Offline · Last updated/)).toBeVisible();
-  await capture(page, "long-name-offline");
+  await captureScreenshots(page, "long-name-offline");
   await page.context().setOffline(false);
   await getButton(page, "Delete").click();
-  await capture(page, "delete");
+  await captureScreenshots(page, "delete");
 });
 
 test("the list while it loads and after it failed", async ({ consolePage: page, browserLog }) => {
@@ -102,9 +102,9 @@ test("the list while it loads and after it failed", async ({ consolePage: page, 
     await route.fulfill({ status: 500, contentType: "application/problem+json", json });
   });
   await openTab(page, "Policies");
-  await capture(page, "loading");
+  await captureScreenshots(page, "loading");
 
   failure.resolve(undefined);
   await expect(page.getByText("The server had a problem. Try again.")).toBeVisible();
-  await capture(page, "error");
+  await captureScreenshots(page, "error");
 });

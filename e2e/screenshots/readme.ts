@@ -1,5 +1,5 @@
 import { chooseEntryAction, openDirectories, test as filesTest } from "../support/fileBrowser.ts";
-import { capture, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, expect, test } from "../support/fixtures.ts";
 import { getSwitch, openPolicy } from "../support/policySteps.ts";
 import { setRemoteControlSwitch } from "../support/remoteSessions.ts";
 import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
@@ -53,16 +53,16 @@ test("the device list, a device and the policy editor", async ({ server, admin, 
   }
   const page = await openConsole();
   await expect(page.getByText("Field Ops · 23 devices")).toBeVisible();
-  await capture(page, "devices");
+  await captureScreenshots(page, "devices");
 
   await openDevice(page, "Dock 3 scanner");
   await expect(getVisibleText(page, "Succeeded")).toHaveCount(2);
-  await capture(page, "device-detail");
+  await captureScreenshots(page, "device-detail");
 
   await getButton(page, "Back").click();
   await openPolicy(page, "Warehouse policy");
   await getSwitch(page, "USB file transfer").click();
-  await capture(page, "policy-editor");
+  await captureScreenshots(page, "policy-editor");
 });
 
 filesTest("a directory during a download", async ({ page, device }) => {
@@ -70,5 +70,5 @@ filesTest("a directory during a download", async ({ page, device }) => {
   device.services.fileTransfer.upload = ({ onProgress }) => new Promise(() => onProgress(18_000_000));
   await chooseEntryAction(page, "scanner-logs.zip", "Download");
   await expect(getVisibleText(page, /18 of 27 MB/)).toBeVisible();
-  await capture(page, "files");
+  await captureScreenshots(page, "files");
 });

@@ -1,7 +1,6 @@
-import type { Page } from "@playwright/test";
 import { INITIAL_DESKTOP } from "../../dev/Simulator/Screen/desktop.ts";
 import { enrollPhone } from "../support/agentPhone.ts";
-import { capture, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
 import {
   allowRemoteControl,
   answerPrompt,
@@ -13,28 +12,23 @@ import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
 import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
 import { getButton, getVisibleText, openDevice, openTab } from "../support/steps.ts";
 
-async function captureWithText(page: Page, name: string, text: string | RegExp) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await capture(page, name);
-}
-
 test.beforeEach(({ admin }) => allowRemoteControl(admin));
 
 test("a live session", async ({ enrollDevice, consolePage: page }) => {
   const device = await enrollDevice({ name: "Dock 3 scanner" });
   await requestSession(page, "Dock 3 scanner");
-  await capture(page, "waiting");
+  await captureScreenshots(page, "waiting");
   await answerPrompt(device, "allowed");
   await expect(getButton(page, "Home on the device")).toBeEnabled();
-  await capture(page, "live");
+  await captureScreenshots(page, "live");
   device.screen.store.setState({ desktop: { ...INITIAL_DESKTOP, view: "app" } });
   await getButton(page, "Back").click();
-  await captureWithText(page, "confirm-end", "End this session?");
+  await captureWithText(page, "End this session?", "confirm-end");
   await getButton(page, "Stay").click();
   device.screen.store.setState({ isSecure: true });
-  await captureWithText(page, "protected", "Screen is hidden");
+  await captureWithText(page, "Screen is hidden", "protected");
   device.screen.pressStop();
-  await captureWithText(page, "stopped", "Session ended");
+  await captureWithText(page, "Session ended", "stopped");
 });
 
 test("a tablet with a long name, close to the time limit", async ({ server, enrollDevice, consolePage: page }) => {
@@ -42,25 +36,25 @@ test("a tablet with a long name, close to the time limit", async ({ server, enro
   device.screen.store.setState({ desktop: { ...INITIAL_DESKTOP, view: "app" } });
   await startSession(page, device);
   await server.pool.query("UPDATE sessions SET expires_at = now() + '110 s' WHERE device_id = $1", [device.id]);
-  await captureWithText(page, "live-tablet", /^1:\d\d left/);
+  await captureWithText(page, /^1:\d\d left/, "live-tablet");
   await page.context().setOffline(true);
-  await captureWithText(page, "reconnecting", "Reconnecting");
+  await captureWithText(page, "Reconnecting", "reconnecting");
 });
 
 test("requests that do not start a session", async ({ admin, enrollDevice, advanceTime, consolePage: page }) => {
   const device = await enrollDevice({ name: "Van 12" });
   await requestSession(page, "Van 12");
   await answerPrompt(device, "denied");
-  await captureWithText(page, "denied", "Request denied");
+  await captureWithText(page, "Request denied", "denied");
   await getButton(page, "Ask again").click();
   await expect(getVisibleText(page, "Waiting for an answer")).toBeVisible();
   await advanceTime(60_000);
-  await captureWithText(page, "timed-out", "Request timed out");
+  await captureWithText(page, "Request timed out", "timed-out");
   device.store.setState({ isOnline: false });
   await getButton(page, "Ask again").click();
-  await captureWithText(page, "contacting", "Contacting the device");
+  await captureWithText(page, "Contacting the device", "contacting");
   await setRemoteControlSwitch(admin, false);
-  await captureWithText(page, "withdrawn", "Request cancelled");
+  await captureWithText(page, "Request cancelled", "withdrawn");
 });
 
 test("the switch and the accessibility service", async ({ admin, openConsole }) => {
@@ -68,33 +62,33 @@ test("the switch and the accessibility service", async ({ admin, openConsole }) 
   await device.checkIn({ capabilities: ["notifications", "location", "allFiles", "deviceAdmin", "deviceOwner"] });
   const page = await openConsole();
   await openTab(page, "Settings");
-  await captureWithText(page, "settings", "Allow remote control");
+  await captureWithText(page, "Allow remote control", "settings");
   await openTab(page, "Devices");
   await openDevice(page, "Van 7");
-  await captureWithText(page, "button-disabled", "Remote session needs");
+  await captureWithText(page, "Remote session needs", "button-disabled");
   await getButton(page, "How to turn on the accessibility service").click();
-  await captureWithText(page, "accessibility-help", "Android lets only the device user");
+  await captureWithText(page, "Android lets only the device user", "accessibility-help");
 });
 
 test("the device user's side", async ({ admin, openPhone, openConsole }) => {
   const phone = await openPhone();
   await enrollPhone(phone, admin);
   await requestSession(await openConsole(), "Pixel 8a");
-  await captureWithText(phone, "consent", "Share your screen?");
+  await captureWithText(phone, "Share your screen?", "consent");
   await getButton(phone, "Allow").click();
-  await captureWithText(phone, "banner", "Screen is being viewed");
+  await captureWithText(phone, "Screen is being viewed", "banner");
 });
 
 test("a session without a frame yet", async ({ enrollDevice, consolePage: page }) => {
   const device = await enrollDevice({ name: "Van 12", faults: { captureFrame: "hang" } });
   await requestSession(page, "Van 12");
   await answerPrompt(device, "allowed");
-  await captureWithText(page, "first-frame", "Waiting for the first picture");
+  await captureWithText(page, "Waiting for the first picture", "first-frame");
 });
 
 test("the switch for an administrator who is not the owner", async ({ admin, server, openConsole }) => {
   await server.pool.query("UPDATE admins SET role = 'admin' WHERE email = $1", [admin.email]);
   const page = await openConsole();
   await openTab(page, "Settings");
-  await captureWithText(page, "settings-not-owner", "Only the owner can change this");
+  await captureWithText(page, "Only the owner can change this", "settings-not-owner");
 });

@@ -1,5 +1,6 @@
-import { test, type Page } from "@playwright/test";
+import { expect, test, type Page } from "@playwright/test";
 import { getScreenshotPath, VARIANTS } from "./screenshotFiles.ts";
+import { getVisibleText } from "./steps.ts";
 
 const IDLE_DURATION_MS = 200;
 /** A spinner never stops changing the page. */
@@ -46,7 +47,7 @@ async function scaleText(page: Page, fontScale: number): Promise<void> {
 }
 
 /** Saves the page's current state in every variant. `name` is unique within the spec file. */
-export async function capture(page: Page, name: string): Promise<void> {
+export async function captureScreenshots(page: Page, name: string): Promise<void> {
   const testInfo = test.info();
   // The pointer would leave a hover tint on whatever was clicked last.
   await page.mouse.move(0, 0);
@@ -59,4 +60,10 @@ export async function capture(page: Page, name: string): Promise<void> {
     await scaleText(page, 1);
   }
   testInfo.annotations.push({ type: "screenshot", description: name });
+}
+
+/** Waits until `text` shows on the top screen before it saves the screenshots. */
+export async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreenshots(page, name);
 }

@@ -14,7 +14,7 @@ import { startPreviewServer, type PreviewServer } from "./previewServer.ts";
 import { createSignedInStorage } from "./signedInStorage.ts";
 
 export { expect };
-export { capture } from "./capture.ts";
+export { captureScreenshots, captureWithText } from "./capture.ts";
 
 type WorkerFixtures = { workerServer: TestServer; previewServer: PreviewServer };
 

@@ -22,7 +22,7 @@ beforeEach(async () => {
   owner = await createOwner(server);
 });
 
-const enroll = (code, overrides) => server.anonymous.post("/enroll", createEnrollmentRequest(code, overrides));
+const postEnrollment = (code, overrides) => server.anonymous.post("/enroll", createEnrollmentRequest(code, overrides));
 const listDevices = async () => (await owner.get("/devices")).body.items;
 
 describe("tokens", () => {
@@ -34,7 +34,7 @@ describe("tokens", () => {
 
   test("lists only open tokens, without their codes", async () => {
     const open = await createEnrollmentToken(owner);
-    await enroll((await createEnrollmentToken(owner)).code);
+    await postEnrollment((await createEnrollmentToken(owner)).code);
     await owner.post(`/enrollment-tokens/${(await createEnrollmentToken(owner)).id}/revoke`);
 
     const { body } = await owner.get("/enrollment-tokens");
@@ -44,7 +44,7 @@ describe("tokens", () => {
 
   test("shows the device that used it", async () => {
     const token = await createEnrollmentToken(owner);
-    const { body: enrollment } = await enroll(token.code);
+    const { body: enrollment } = await postEnrollment(token.code);
 
     const { body } = await owner.get(`/enrollment-tokens/${token.id}`);
 
@@ -53,7 +53,7 @@ describe("tokens", () => {
 
   test("cannot be revoked once used", async () => {
     const token = await createEnrollmentToken(owner);
-    await enroll(token.code);
+    await postEnrollment(token.code);
 
     expect((await owner.post(`/enrollment-tokens/${token.id}/revoke`)).body.code).toBe("token_already_used");
   });
@@ -90,18 +90,18 @@ describe("enrolling", () => {
   test("accepts a token typed in lower case with a dash", async () => {
     const { code } = await createEnrollmentToken(owner);
 
-    expect((await enroll(` ${code.slice(0, 4)}–${code.slice(4)} `.toLowerCase())).status).toBe(200);
+    expect((await postEnrollment(` ${code.slice(0, 4)}–${code.slice(4)} `.toLowerCase())).status).toBe(200);
   });
 
   test.each([
-    ["used", (token) => enroll(token.code)],
+    ["used", (token) => postEnrollment(token.code)],
     ["revoked", (token) => owner.post(`/enrollment-tokens/${token.id}/revoke`)],
     ["expired", () => server.advanceClock({ hours: 24 })],
   ])("rejects a token that is %s", async (_, closeToken) => {
     const token = await createEnrollmentToken(owner);
     await closeToken(token);
 
-    expect((await enroll(token.code)).body).toMatchObject({ status: 400, title: "Token invalid or expired" });
+    expect((await postEnrollment(token.code)).body).toMatchObject({ status: 400, title: "Token invalid or expired" });
   });
 
   test("returns the same device for a retry with the same secret", async () => {
@@ -114,7 +114,7 @@ describe("enrolling", () => {
   test("enrolls one device for twenty concurrent uses of a token", async () => {
     const { code } = await createEnrollmentToken(owner);
 
-    const responses = await Promise.all(Array.from({ length: 20 }, () => enroll(code)));
+    const responses = await Promise.all(Array.from({ length: 20 }, () => postEnrollment(code)));
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, ...Array(19).fill(400)]);
   });
@@ -122,7 +122,7 @@ describe("enrolling", () => {
   test("refuses the secret of another device", async () => {
     const device = await createDevice(owner);
 
-    const { body } = await enroll((await createEnrollmentToken(owner)).code, { deviceSecret: device.token });
+    const { body } = await postEnrollment((await createEnrollmentToken(owner)).code, { deviceSecret: device.token });
 
     expect(body.code).toBe("device_secret_in_use");
   });
@@ -140,9 +140,9 @@ describe("enrolling", () => {
   });
 
   test("blocks an address after 30 failures, even with a valid token", async () => {
-    for (let count = 1; count <= 30; count++) await enroll("00000000");
+    for (let count = 1; count <= 30; count++) await postEnrollment("00000000");
 
-    expect((await enroll((await createEnrollmentToken(owner)).code)).body.code).toBe("rate_limited");
+    expect((await postEnrollment((await createEnrollmentToken(owner)).code)).body.code).toBe("rate_limited");
   });
 
   test("does not limit successful enrollments", async () => {

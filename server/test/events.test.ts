@@ -63,11 +63,11 @@ describe("console stream", () => {
   });
 
   test("carries nothing from another organization", async () => {
-    const stranger = await createOwner(server);
-    const stream = await openEventStream(stranger, "/events");
+    const foreignOwner = await createOwner(server);
+    const stream = await openEventStream(foreignOwner, "/events");
 
     await sendCommand(owner, device, "lock");
-    await createGroup(stranger);
+    await createGroup(foreignOwner);
 
     expect(await stream.readEvent("change")).toEqual({ changes: [{ topic: "audit" }, { topic: "groups" }] });
   });

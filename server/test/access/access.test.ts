@@ -5,11 +5,11 @@ import { useTestServer } from "../support/testServer.ts";
 import { callRoute, operationCases, unscopedOperations } from "./operationCases.ts";
 
 const server = useTestServer();
-let stranger, strangerDevice;
+let foreignOwner, foreignDevice;
 
 beforeAll(async () => {
-  stranger = await createOwner(server);
-  strangerDevice = await createDevice(stranger);
+  foreignOwner = await createOwner(server);
+  foreignDevice = await createDevice(foreignOwner);
 });
 
 const listRoutes = (...accessLevels) => routes.filter(({ access }) => accessLevels.includes(access));
@@ -21,11 +21,11 @@ describe("credentials", () => {
   });
 
   test.each(listRoutes("user", "admin", "owner"))("$operationId refuses a device credential", async (route) => {
-    expect((await callRoute(strangerDevice, route)).body.code).toBe("unauthorized");
+    expect((await callRoute(foreignDevice, route)).body.code).toBe("unauthorized");
   });
 
   test.each(listRoutes("device"))("$operationId refuses an administrator's token", async (route) => {
-    expect((await callRoute(stranger, route)).body.code).toBe("unauthorized");
+    expect((await callRoute(foreignOwner, route)).body.code).toBe("unauthorized");
   });
 
   test.each(listRoutes("admin", "owner"))("$operationId refuses a user without an organization", async (route) => {
@@ -33,7 +33,7 @@ describe("credentials", () => {
   });
 
   test.each(listRoutes("owner"))("$operationId refuses an administrator who is not the owner", async (route) => {
-    expect((await callRoute(await createAdmin(stranger), route)).body.code).toBe("owner_required");
+    expect((await callRoute(await createAdmin(foreignOwner), route)).body.code).toBe("owner_required");
   });
 });
 
@@ -47,7 +47,7 @@ describe("isolation", () => {
     const request = await operationCases[route.operationId]({ owner, device });
     const isAgentRoute = route.access === "device";
 
-    const foreignResponse = await callRoute(isAgentRoute ? await createDevice(owner) : stranger, route, request);
+    const foreignResponse = await callRoute(isAgentRoute ? await createDevice(owner) : foreignOwner, route, request);
     const ownResponse = await callRoute(request.caller ?? (isAgentRoute ? device : owner), route, request);
 
     expect(ownResponse.status, ownResponse.text).toBeLessThan(300);

@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 /**
  * Each *.cases.ts file here exports:
  * - `cases`: per operationId, a function of `{ owner, device }` that returns a request which succeeds for them, as
- *   `{ params, query, body, headers }`. A stranger must get 404, or, if `privateText` is given, a response without it.
+ *   `{ params, query, body, headers }`. Another organization must get 404, or, if `privateText` is given, a response
+ *   without it.
  *   `caller` replaces the owner or the device as the one for whom the request succeeds.
  * - `unscopedOperations` (optional): the operations that refer to no existing resource.
  */

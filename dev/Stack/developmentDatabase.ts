@@ -1,32 +1,13 @@
-import { once } from "node:events";
-import { createServer } from "node:net";
 import pg from "pg";
+import { SetupError } from "./SetupError.ts";
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const SQL_STATE_UNKNOWN_DATABASE = "3D000";
-
-/** A problem with the machine or the settings, which one line explains better than a stack trace. */
-export class SetupError extends Error {}
 
 function describeCause(error: unknown): string {
   // A refused connection to a host with several addresses is an AggregateError without a message.
   const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
   return cause instanceof Error ? cause.message : String(cause);
-}
-
-/** Returns the port in the environment variable `variableName`, after checking that nothing listens on it. */
-export async function getFreePort(variableName: string, defaultPort: number): Promise<number> {
-  const port = Number(process.env[variableName] || defaultPort);
-  if (!Number.isInteger(port) || port < 1 || port > 65535) {
-    throw new SetupError(`${variableName} must be a port from 1 to 65535, but is "${process.env[variableName]}".`);
-  }
-  const probe = createServer().listen(port, "127.0.0.1");
-  await once(probe, "listening").catch((error: NodeJS.ErrnoException) => {
-    const reason = error.code === "EADDRINUSE" ? "is in use" : `cannot be opened (${error.code})`;
-    throw new SetupError(`Port ${port} ${reason}. Free it, or set ${variableName} to another port.`);
-  });
-  await once(probe.close(), "close");
-  return port;
 }
 
 async function executeStatement(databaseUrl: URL, statement: string): Promise<void> {

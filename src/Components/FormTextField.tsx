@@ -1,11 +1,5 @@
 import type { ReactNode } from "react";
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-  type UseControllerProps,
-} from "react-hook-form";
+import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
 import { TextField, type TextFieldProps } from "./TextField.tsx";
 
 type Props<Values extends FieldValues, Name extends FieldPathByValue<Values, string>> = Omit<
@@ -14,21 +8,22 @@ type Props<Values extends FieldValues, Name extends FieldPathByValue<Values, str
 > & {
   control: Control<Values>;
   name: Name;
-  rules?: UseControllerProps<Values, Name>["rules"];
+  /** Returns the message for invalid `text`, or null. */
+  validate?: (text: string) => string | null;
 };
 
 /** A `TextField` bound to a string field of a react-hook-form form. */
 export function FormTextField<Values extends FieldValues, Name extends FieldPathByValue<Values, string>>({
   control,
   name,
-  rules,
+  validate,
   error,
   ...fieldProps
 }: Props<Values, Name>): ReactNode {
   const {
     field: { ref: registerInput, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name, rules });
+  } = useController({ control, name, rules: { validate: (text) => validate?.(text) ?? true } });
   return (
     <TextField
       {...fieldProps}

@@ -67,7 +67,7 @@ function PromptForm({
         {...inputProps}
         control={control}
         name="text"
-        rules={{ validate: (text) => validate?.(text.trim()) ?? true }}
+        validate={validate && ((text) => validate(text.trim()))}
         label={label}
         helper={helper}
         error={currentText === submittedText ? error : null}

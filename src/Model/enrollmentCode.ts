@@ -9,15 +9,14 @@ export function compactEnrollmentCode(typedCode: string): string {
     .toUpperCase();
 }
 
-/** A react-hook-form `validate` rule. It catches typing errors before they count as failed attempts on the server. */
-export function validateEnrollmentCode(typedCode: string): true | string {
+/** Returns the message for a mistyped code, or null. On the server it would count as a failed attempt. */
+export function validateEnrollmentCode(typedCode: string): string | null {
   const code = compactEnrollmentCode(typedCode);
   if (code === "") return "Enter the token from your administrator.";
   if (!/^[\dA-Z]+$/.test(code)) return "A token has only digits and the letters A to Z.";
-  return (
-    code.length === ENROLLMENT_CODE_LENGTH ||
-    `A token has ${ENROLLMENT_CODE_LENGTH} characters; this one has ${code.length}.`
-  );
+  return code.length === ENROLLMENT_CODE_LENGTH
+    ? null
+    : `A token has ${ENROLLMENT_CODE_LENGTH} characters; this one has ${code.length}.`;
 }
 
 /** Gives every spelling of one token the same text. Like the server, it reads O as 0 and I or L as 1. */

@@ -49,10 +49,10 @@ export function parseServerAddress(input: string): ServerAddressResult {
   return { isValid: true, serverUrl };
 }
 
-/** A react-hook-form `validate` rule. */
-export function validateServerAddress(input: string): true | string {
+/** Returns the message for an invalid address, or null. */
+export function validateServerAddress(input: string): string | null {
   const result = parseServerAddress(input);
-  return result.isValid || result.message;
+  return result.isValid ? null : result.message;
 }
 
 /** The shortest text that `parseServerAddress` converts back to `serverUrl`. */

@@ -16,7 +16,7 @@ for (const [input, code] of [
 }
 
 test("accepts an e-mail address with capitals and surrounding spaces", () => {
-  assert.equal(validateEmail(" IT@FieldOps.example "), true);
+  assert.equal(validateEmail(" IT@FieldOps.example "), null);
 });
 
 test("rejects an e-mail address without a top-level domain", () => {

@@ -10,12 +10,12 @@ export function normalizeEmail(input: string): string {
   return normalizeTypedText(input).trim().toLowerCase();
 }
 
-/** A react-hook-form `validate` rule. */
-export function validateEmail(input: string): true | string {
+/** Returns the message for an invalid address, or null. */
+export function validateEmail(input: string): string | null {
   const email = normalizeEmail(input);
   if (email === "") return "Enter an e-mail address.";
   if (email.length > EMAIL_LIMITS.maxLength) return `An address has at most ${EMAIL_LIMITS.maxLength} characters.`;
-  return new RegExp(EMAIL_LIMITS.pattern).test(email) || "That isn’t a complete address, such as it@example.com.";
+  return new RegExp(EMAIL_LIMITS.pattern).test(email) ? null : "That isn’t a complete address, such as it@example.com.";
 }
 
 /** Returns the code within typed or pasted text, such as the e-mail's subject, or else the digits typed so far. */

@@ -48,7 +48,7 @@ export function TypeTokenScreen({ navigation }: AgentScreenProps<"TypeToken">): 
         <FormTextField
           control={control}
           name="serverAddress"
-          rules={{ validate: validateServerAddress }}
+          validate={validateServerAddress}
           label="Server address"
           placeholder="mdm.example.com"
           editable={managingServerUrl === undefined}
@@ -62,7 +62,7 @@ export function TypeTokenScreen({ navigation }: AgentScreenProps<"TypeToken">): 
         <FormTextField
           control={control}
           name="code"
-          rules={{ validate: validateEnrollmentCode }}
+          validate={validateEnrollmentCode}
           label="Token"
           helper="The 8 characters below the QR code"
           autoCapitalize="characters"

@@ -5,11 +5,6 @@ import { PromptSheet } from "../../../Components/PromptSheet.tsx";
 import { useToast } from "../../../Components/useToast.ts";
 import { normalizeEmail, validateEmail } from "../../../Model/signInInput.ts";
 
-function findEmailError(text: string): string | null {
-  const result = validateEmail(text);
-  return result === true ? null : result;
-}
-
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
   const toast = useToast();
   const sendInvite = useSendInvite();
@@ -28,7 +23,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
       label="E-mail address"
       helper="They get an e-mail that explains how to join, and can then manage every device."
       submitLabel="Send invite"
-      validate={findEmailError}
+      validate={validateEmail}
       onSubmit={submitEmail}
       pending={sendInvite.isPending}
       error={sendInvite.error && describeError(sendInvite.error)}

@@ -25,7 +25,7 @@ export function ConfigEntrySheet({ entry, otherEntries, onSubmit, onClose }: Pro
       <FormTextField
         control={control}
         name="key"
-        rules={{ validate: (key) => validateConfigKey(key, otherEntries) ?? true }}
+        validate={(key) => validateConfigKey(key, otherEntries)}
         label="Key"
         helper="Exactly as the app’s maker documents it."
         autoCapitalize="none"
@@ -38,7 +38,7 @@ export function ConfigEntrySheet({ entry, otherEntries, onSubmit, onClose }: Pro
       <FormTextField
         control={control}
         name="value"
-        rules={{ validate: (value) => validateConfigValue(value) ?? true }}
+        validate={validateConfigValue}
         label="Value"
         helper="Text, a whole number, true or false, or a list with commas."
         autoCapitalize="none"

@@ -17,6 +17,7 @@ import { useToast } from "../../../Components/useToast.ts";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { toGeofenceFormValues, toGeofenceInput, type GeofenceFormValues } from "../../../Model/geofenceForm.ts";
 import { formatPolicyNames, listPoliciesWithGeofence } from "../../../Model/geofenceText.ts";
+import { validateName } from "../../../Model/validateName.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { AreaSection } from "./AreaSection.tsx";
 import { DeleteGeofenceButton } from "./DeleteGeofenceButton.tsx";
@@ -88,7 +89,7 @@ export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"
           name="name"
           label="Name"
           maxLength={constraints.GeofenceInput.name.maxLength}
-          rules={{ validate: (name) => name.trim() !== "" || "Enter a name." }}
+          validate={(name) => validateName(name.trim(), constraints.GeofenceInput.name)}
         />
       </Card>
       <AreaSection form={form} />

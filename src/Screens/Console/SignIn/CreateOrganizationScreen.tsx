@@ -49,7 +49,7 @@ export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): R
       <FormTextField
         control={form.control}
         name="name"
-        rules={{ validate: (name) => validateOrganizationName(name) ?? true }}
+        validate={validateOrganizationName}
         label="Organization name"
         helper="Shown on every device that you manage."
         autoCapitalize="words"

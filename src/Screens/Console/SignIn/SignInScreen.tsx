@@ -69,7 +69,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactNo
       <FormTextField
         control={form.control}
         name="serverAddress"
-        rules={{ validate: validateServerAddress }}
+        validate={validateServerAddress}
         label="Server address"
         placeholder="mdm.example.com"
         helper="Where your organization runs Tetherline."
@@ -85,7 +85,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactNo
       <FormTextField
         control={form.control}
         name="email"
-        rules={{ validate: validateEmail }}
+        validate={validateEmail}
         label="E-mail address"
         inputMode="email"
         autoCapitalize="none"

@@ -23,18 +23,12 @@ type Props = {
 export function CatalogAppFields({ control, app, apk, isStoreApp }: Props): ReactNode {
   return (
     <Section title="Details" padded>
-      <FormTextField
-        control={control}
-        name="label"
-        rules={{ validate: (label) => validateAppLabel(label) ?? true }}
-        label="Name"
-        autoCapitalize="words"
-      />
+      <FormTextField control={control} name="label" validate={validateAppLabel} label="Name" autoCapitalize="words" />
       {!app && (
         <FormTextField
           control={control}
           name="packageName"
-          rules={{ validate: (text) => validatePackageName(text, apk?.packageName) ?? true }}
+          validate={(text) => validatePackageName(text, apk?.packageName)}
           label={isStoreApp ? "Google Play link or package name" : "Package name"}
           helper={isStoreApp ? "In Google Play, open the app and choose Share." : undefined}
           autoCapitalize="none"
@@ -45,7 +39,7 @@ export function CatalogAppFields({ control, app, apk, isStoreApp }: Props): Reac
       <FormTextField
         control={control}
         name="versionCode"
-        rules={{ validate: (text) => validateVersionCode(text, apk && app?.versionCode) ?? true }}
+        validate={(text) => validateVersionCode(text, apk && app?.versionCode)}
         label="Version code"
         helper={
           isStoreApp

@@ -13,7 +13,7 @@ export function NameField(): ReactNode {
       <FormTextField
         control={control}
         name="name"
-        rules={{ validate: (name) => validateName(name.trim(), constraints.PolicyInput.name) ?? true }}
+        validate={(name) => validateName(name.trim(), constraints.PolicyInput.name)}
         label="Policy name"
         helper="Device users see this name."
         autoCapitalize="sentences"

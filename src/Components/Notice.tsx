@@ -45,7 +45,7 @@ export function Notice({ tone = "primary", icon, title, message, pending, action
     >
       <View style={styles.content}>
         {pending ? <Spinner color={tone} /> : <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />}
-        <View style={[styles.texts, !action && styles.textsWithoutAction]}>
+        <View style={styles.texts}>
           {title ? <AppText variant="rowTitle">{title}</AppText> : null}
           {message ? (
             <AppText
@@ -88,13 +88,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   // An action that would leave the text less than this basis moves to a line of its own.
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 228, flexDirection: "row", alignItems: "center", paddingLeft: 14 },
-  texts: { flex: 1, gap: 1, paddingLeft: spacing.md, paddingVertical: 11 },
-  textsWithoutAction: { paddingRight: 14 },
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: 240, flexDirection: "row", alignItems: "center", paddingLeft: 14 },
+  texts: { flex: 1, gap: 1, paddingLeft: spacing.md, paddingRight: 14, paddingVertical: 11 },
   soleMessage: { fontSize: 14, lineHeight: 19 },
   action: {
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
+    marginLeft: -spacing.md,
     justifyContent: "center",
     paddingHorizontal: 14,
     borderRadius: radii.card,

@@ -15,5 +15,5 @@ export async function chooseEntryAction(name: string, action: string): Promise<v
 
 /** Waits until the commands of `type` that the console has sent match `payloads`. */
 export function waitForPayloads(app: OpenedFiles, type: Command["type"], payloads: object[]): Promise<void> {
-  return waitFor(() => expect(app.listSent(type).map(({ payload }) => payload)).toMatchObject(payloads));
+  return waitFor(() => expect(app.listSentCommands(type).map(({ payload }) => payload)).toMatchObject(payloads));
 }

@@ -8,9 +8,9 @@ import type { RenderedApp } from "./renderApp.tsx";
 
 export type OpenedFiles = RenderedApp & {
   /** The commands of `type` that the console has sent, oldest first. */
-  listSent(type: Command["type"]): Command[];
+  listSentCommands(type: Command["type"]): Command[];
   /** Reports `update` for the latest command of `type`, as the device would. */
-  report(type: Command["type"], update: Parameters<typeof stepCommand>[2]): Promise<void>;
+  reportCommand(type: Command["type"], update: Parameters<typeof stepCommand>[2]): Promise<void>;
 };
 
 /** A name that ends with "/" is a directory. */
@@ -41,11 +41,12 @@ export async function openFiles(
   await userEvent.press(screen.getByRole("button", { name: "Files" }));
   await screen.findByText(/GB free$/);
 
-  const listSent = (type: Command["type"]) =>
+  const listSentCommands = (type: Command["type"]) =>
     app.standIn.state.commands.filter((command) => command.type === type).reverse();
   return {
     ...app,
-    listSent,
-    report: (type, update) => act(async () => void stepCommand(app.standIn, String(listSent(type).at(-1)?.id), update)),
+    listSentCommands,
+    reportCommand: (type, update) =>
+      act(async () => void stepCommand(app.standIn, String(listSentCommands(type).at(-1)?.id), update)),
   };
 }

@@ -1,4 +1,3 @@
-import { screen, userEvent } from "@testing-library/react-native";
 import { createAgent } from "../../src/Agent/agent.ts";
 import { ALL_CAPABILITIES, type SimulatedDeviceState } from "../Simulator/deviceState.ts";
 import { SERVER_URL } from "../StandIn/fixtures.ts";
@@ -33,8 +32,4 @@ export function renderEnrolledAgent(options: Options = {}): Promise<RenderedApp>
       prepare?.(phone);
     },
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { HOUR_MS } from "../../src/Model/formatTime.ts";
 import { captureScreenshots, captureWithText, expect, test as baseTest } from "../support/fixtures.ts";
 import { enrollScriptedFleet, LONG_DEVICE_NAME, type ScriptedFleet } from "../support/scriptedFleet.ts";
+import { chooseMenuItem } from "../support/steps.ts";
 
 const test = baseTest.extend<{ fleet: ScriptedFleet; openDevice(name: string): Promise<Page> }>({
   async fleet({ server, admin }, provide) {
@@ -17,11 +18,6 @@ const test = baseTest.extend<{ fleet: ScriptedFleet; openDevice(name: string): P
     });
   },
 });
-
-async function chooseMenuItem(page: Page, name: RegExp) {
-  await page.getByRole("button", { name: "More actions" }).click();
-  await page.getByRole("menuitem", { name }).click();
-}
 
 test("a device with a violation and a command history", async ({ admin, fleet: { scanner }, openDevice }) => {
   const reports = [
@@ -86,7 +82,7 @@ test("a wipe of an unreachable device", async ({ openDevice, advanceTime }) => {
   await captureWithText(page, "Cancel command", "waiting-command");
   await page.keyboard.press("Escape");
 
-  await chooseMenuItem(page, /^Wipe/);
+  await chooseMenuItem(page, "Wipe");
   await page.getByLabel("Type the device name").fill("Van 7");
   await captureScreenshots(page, "wipe-confirmation");
 
@@ -109,7 +105,7 @@ test("a wipe that starts and is then confirmed", async ({ admin, fleet: { van12 
 
 test("a retirement before and after its delivery", async ({ fleet: { van7 }, openDevice }) => {
   const page = await openDevice("Van 7");
-  await chooseMenuItem(page, /^Retire/);
+  await chooseMenuItem(page, "Retire");
   await captureWithText(page, "Retire Van 7?", "retire-confirmation");
 
   await page.getByRole("button", { name: "Retire device" }).click();

@@ -4,8 +4,9 @@ import { presentQrCode, setCameraAccess } from "../../../../dev/Preview/scanner.
 import { SERVER_URL } from "../../../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { ENROLLMENT_CODE } from "../../../../dev/StandIn/Routes/agent.ts";
-import { pressButton, renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
+import { renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { encodeEnrollmentQr } from "../../../Model/enrollmentQr.ts";
 
 const TOKEN = { serverUrl: SERVER_URL, code: ENROLLMENT_CODE };

@@ -4,7 +4,8 @@ import { AppState } from "react-native";
 import { ALL_CAPABILITIES, GRANTABLE_CAPABILITIES } from "../../../../dev/Simulator/deviceState.ts";
 import { ADMIN_EMAIL, createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
-import { pressButton, renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
+import { renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 
 function createUploadEntry(id) {
   const command = { action: "command.succeeded", commandType: "upload", detail: `report-${id}.pdf` };

@@ -4,7 +4,8 @@ import { createPackage } from "../../../../dev/Simulator/Apps/packageState.ts";
 import { putPackage } from "../../../../dev/Simulator/Apps/simulatedPackages.ts";
 import { simulatedCryptography } from "../../../../dev/Simulator/simulatedCryptography.ts";
 import { pressHome } from "../../../../dev/Simulator/simulatedKiosk.ts";
-import { pressButton, renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
+import { renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { hashPin } from "../../../Model/kioskPin.ts";
 
 const PIN = "4071";

@@ -1,7 +1,8 @@
 import { expect, test } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native";
 import { GRANTABLE_CAPABILITIES, setCapability } from "../../../../dev/Simulator/deviceState.ts";
-import { pressButton, renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
+import { renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 
 const renderSteps = (device = {}) =>
   renderEnrolledAgent({ isSetupFinished: false, device: { capabilities: [], ...device } });

@@ -4,9 +4,8 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { ADMIN_EMAIL, createOrganization, createTimestamp, SERVER_URL } from "../../../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { createAdmin, createInvite } from "../../../../dev/StandIn/Routes/admins.ts";
-import { pressButton } from "../../../../dev/Testing/renderAgent.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
-import { pressAndroidBack } from "../../../../dev/Testing/userActions.ts";
+import { pressAndroidBack, pressButton } from "../../../../dev/Testing/userActions.ts";
 import { DAY_MS } from "../../../Model/formatTime.ts";
 
 const support = createAdmin({ id: randomUUID(), email: "support@fieldops.example", role: "admin" });

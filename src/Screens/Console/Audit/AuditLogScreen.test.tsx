@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 import { expect, test } from "@jest/globals";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { ADMIN_EMAIL, ADMIN_ID, createDevice, createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
-import { pressButton } from "../../../../dev/Testing/renderAgent.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { DAY_MS } from "../../../Model/formatTime.ts";
 
 const van = createDevice({ name: "Van 7" });

@@ -23,7 +23,7 @@ test("shows the last listing with its age and the free space before the device a
 test("refreshes the listing in place when the device answers", async () => {
   const app = await openFiles({ "": ["old.csv"] });
 
-  await app.report("listDir", { state: "succeeded", result: createListing(["new.csv"]) });
+  await app.reportCommand("listDir", { state: "succeeded", result: createListing(["new.csv"]) });
 
   expect(await findEntryRow("new.csv")).toBeVisible();
   expect(screen.getByText(/Listed just now/)).toBeVisible();
@@ -105,7 +105,7 @@ test("limits the number of selected entries that one action takes", async () => 
 test("says when a listing was cut", async () => {
   const app = await openFiles({ "": [] });
 
-  await app.report("listDir", { state: "succeeded", result: createListing(["a", "b"], 23_500) });
+  await app.reportCommand("listDir", { state: "succeeded", result: createListing(["a", "b"], 23_500) });
 
   expect(await screen.findByText(/^Only 2 of this folder’s 23,500 items are shown/)).toBeVisible();
 });
@@ -120,7 +120,7 @@ test("keeps the listing readable when the device is unreachable", async () => {
 test("keeps the listing and gives the reason when a refresh fails", async () => {
   const app = await openFiles({ "": ["prices.csv"] });
 
-  await app.report("listDir", { state: "failed", errorCode: "needs_all_files" });
+  await app.reportCommand("listDir", { state: "failed", errorCode: "needs_all_files" });
 
   expect(await screen.findByText("All-files access is turned off on the device.")).toBeVisible();
   expect(await findEntryRow("prices.csv")).toBeVisible();
@@ -137,12 +137,12 @@ test("disables actions while the console is offline", async () => {
 
 test("asks for a new listing when the console is back online", async () => {
   const app = await openFiles({ "": ["prices.csv"] });
-  const requestCount = app.listSent("listDir").length;
+  const requestCount = app.listSentCommands("listDir").length;
 
   await app.setConnected(false);
   await app.setConnected(true);
 
-  await waitFor(() => expect(app.listSent("listDir")).toHaveLength(requestCount + 1));
+  await waitFor(() => expect(app.listSentCommands("listDir")).toHaveLength(requestCount + 1));
 });
 
 test("disables the Files tile with the reason when the device lacks all-files access", async () => {

@@ -25,7 +25,7 @@ async function finishDownload(content) {
   const app = await openFiles({ "": ["prices.pdf"] });
   serveDownload(app, content);
   await chooseEntryAction("prices.pdf", "Download");
-  await app.report("download", { state: "succeeded", result: DOWNLOAD_RESULT });
+  await app.reportCommand("download", { state: "succeeded", result: DOWNLOAD_RESULT });
   return app;
 }
 

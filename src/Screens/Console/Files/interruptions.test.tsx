@@ -21,7 +21,10 @@ async function downloadFile(app) {
     return 200;
   });
   await chooseAction("Download");
-  await app.report("download", { state: "succeeded", result: { ...DIGEST, expiresAt: createTimestamp(3_600_000) } });
+  await app.reportCommand("download", {
+    state: "succeeded",
+    result: { ...DIGEST, expiresAt: createTimestamp(3_600_000) },
+  });
 }
 
 describe("a download's copy on the phone", () => {
@@ -60,14 +63,14 @@ test("a change that was queued although its response was lost can be cancelled",
   await pressButton("New folder");
   await userEvent.paste(screen.getByLabelText("Folder name"), "Reports");
   await pressButton("Create");
-  await waitFor(() => expect(app.listSent("mkdir")).toHaveLength(1));
-  await app.report("mkdir", { state: "delivered" });
+  await waitFor(() => expect(app.listSentCommands("mkdir")).toHaveLength(1));
+  await app.reportCommand("mkdir", { state: "delivered" });
   await screen.findByText("Creating…");
   await app.advanceClock(WAITING_DELAY_MS);
 
   await pressButton("Cancel Reports");
 
-  await waitFor(() => expect(app.listSent("mkdir")).toMatchObject([{ state: "cancelled" }]));
+  await waitFor(() => expect(app.listSentCommands("mkdir")).toMatchObject([{ state: "cancelled" }]));
 });
 
 test("a file is not deleted before the device has sent its download", async () => {
@@ -78,5 +81,5 @@ test("a file is not deleted before the device has sent its download", async () =
   await pressButton("Delete");
 
   expect(await screen.findByText(/A download still needs this/)).toBeVisible();
-  expect(app.listSent("delete")).toEqual([]);
+  expect(app.listSentCommands("delete")).toEqual([]);
 });

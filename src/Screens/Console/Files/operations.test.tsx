@@ -27,7 +27,7 @@ describe("changes", () => {
     await createDirectory(" Reports ");
     await screen.findByText("Creating…");
 
-    await app.report("mkdir", { state: "succeeded", result: { entry: createEntry("Reports/") } });
+    await app.reportCommand("mkdir", { state: "succeeded", result: { entry: createEntry("Reports/") } });
 
     expect(await findEntryRow("Reports")).toBeVisible();
   });
@@ -50,7 +50,7 @@ describe("changes", () => {
     await pressButton("Cancel Reports");
 
     await waitFor(() => expect(screen.queryByText("Reports")).toBeNull());
-    expect(app.listSent("mkdir")[0].state).toBe("cancelled");
+    expect(app.listSentCommands("mkdir")[0].state).toBe("cancelled");
   });
 
   test("the confirmation says that a folder's contents go too", async () => {
@@ -66,9 +66,9 @@ describe("changes", () => {
     await chooseEntryAction("a.txt", "Delete");
     await pressButton("Delete");
 
-    await app.report("delete", { state: "failed", errorCode: "path_not_found" });
+    await app.reportCommand("delete", { state: "failed", errorCode: "path_not_found" });
     await screen.findByRole("button", { name: "Retry a.txt" });
-    await app.report("listDir", { state: "succeeded", result: createListing(["b.txt"]) });
+    await app.reportCommand("listDir", { state: "succeeded", result: createListing(["b.txt"]) });
 
     await findEntryRow("b.txt");
     expect(screen.getByText(/^It is no longer on the device/)).toBeVisible();
@@ -77,7 +77,7 @@ describe("changes", () => {
   test("Retry after a failure on the device sends a new command", async () => {
     const app = await openFiles({ "": [] });
     await createDirectory("Reports");
-    await app.report("mkdir", { state: "failed", errorCode: "storage_full" });
+    await app.reportCommand("mkdir", { state: "failed", errorCode: "storage_full" });
 
     await pressButton("Retry Reports");
 
@@ -179,7 +179,7 @@ describe("uploads", () => {
     await waitForPayloads(app, "upload", [{}]);
 
     const progress = { phase: "transferring", transferredBytes: 640_000, totalBytes: 29_000_000 };
-    await app.report("upload", { state: "running", progress });
+    await app.reportCommand("upload", { state: "running", progress });
 
     expect(await screen.findByText("Sending to device · 640 kB of 29 MB")).toBeVisible();
   });
@@ -188,7 +188,7 @@ describe("uploads", () => {
     const app = await openFiles({ "": [] });
     await uploadFiles(app, ["prices.pdf"]);
     await waitForPayloads(app, "upload", [{}]);
-    await app.report("upload", { state: "failed", errorCode: "storage_full" });
+    await app.reportCommand("upload", { state: "failed", errorCode: "storage_full" });
 
     await pressButton("Retry prices.pdf");
 

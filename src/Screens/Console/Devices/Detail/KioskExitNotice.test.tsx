@@ -1,8 +1,8 @@
 import { expect, test } from "@jest/globals";
 import { screen, userEvent } from "@testing-library/react-native";
 import { createDevice, createPolicy, createTimestamp } from "../../../../../dev/StandIn/fixtures.ts";
-import { pressButton } from "../../../../../dev/Testing/renderAgent.ts";
 import { renderApp } from "../../../../../dev/Testing/renderApp.tsx";
+import { pressButton } from "../../../../../dev/Testing/userActions.ts";
 
 async function openExitedKiosk() {
   const device = createDevice({ policy: createPolicy({ kioskMode: "single" }) });

@@ -2,8 +2,8 @@ import { expect, test } from "@jest/globals";
 import { screen, userEvent } from "@testing-library/react-native";
 import { simulatedCryptography } from "../../../../../../dev/Simulator/simulatedCryptography.ts";
 import { createPolicy } from "../../../../../../dev/StandIn/fixtures.ts";
-import { pressButton } from "../../../../../../dev/Testing/renderAgent.ts";
 import { renderApp } from "../../../../../../dev/Testing/renderApp.tsx";
+import { pressButton } from "../../../../../../dev/Testing/userActions.ts";
 import { verifyPin } from "../../../../../Model/kioskPin.ts";
 
 const MULTI_APP_KIOSK = {

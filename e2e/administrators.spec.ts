@@ -29,7 +29,7 @@ test("an invited address joins from its e-mail, and loses access when the owner 
 
   await getButton(ownerPage, `Actions for ${email}`).click();
   await ownerPage.getByRole("menuitem", { name: /^Remove/ }).click();
-  await getButton(ownerPage, "Remove").click();
+  await getButton(ownerPage, "Remove access").click();
   await expect(invitedPage.getByText("You were signed out")).toBeVisible();
 });
 

@@ -31,7 +31,7 @@ test("enrollment by QR code", async ({ openPhone, server, browserLog }) => {
   await getButton(page, "Scan QR code").click();
   await captureWithText(page, "Point the camera", "scan");
   await presentQrCode(page, "https://fieldops.example/menu");
-  await captureWithText(page, "isn’t a Tetherline enrollment code", "scan-foreign-code");
+  await captureWithText(page, "isn’t a Tetherline enrollment token", "scan-foreign-code");
   await presentQrCode(page, encodeEnrollmentQr({ serverUrl: server.url, code: "7K4MQ9XD" }));
   await captureWithText(page, "Enroll with this server?", "scan-confirm");
   await getButton(page, "Enroll").click();

@@ -116,7 +116,7 @@ test("the apps of a fully managed device", async ({ admin, enrollDevice, openCon
   await getButton(page, "Back").click();
 
   await getAppRow(page, "Route Planner").click();
-  await captureWithText(page, "Try again", "actions-failed");
+  await captureWithText(page, "Send again", "actions-failed");
   await getButton(page, "Close sheet").click();
   await getAppRow(page, "Stock Count").click();
   await captureWithText(page, "2 settings", "actions");

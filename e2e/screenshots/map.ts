@@ -109,7 +109,7 @@ test("the geofence list and editor", async ({ admin, fleet: _, consolePage }) =>
   await getButton(page, /^Depot/).click();
   await getButton(page, "Increase radius").click();
   await captureWithText(page, "Saving sends a new version", "editor");
-  await getButton(page, "Delete geofence").click();
+  await getButton(page, "Delete").click();
   await captureWithText(page, "Delete Depot?", "delete");
 });
 

@@ -24,7 +24,7 @@ test("a live session", async ({ enrollDevice, consolePage: page }) => {
   device.screen.store.setState({ desktop: { ...INITIAL_DESKTOP, view: "app" } });
   await getButton(page, "Back").click();
   await captureWithText(page, "End this session?", "confirm-end");
-  await getButton(page, "Stay").click();
+  await getButton(page, "Keep viewing").click();
   device.screen.store.setState({ isSecure: true });
   await captureWithText(page, "Screen is hidden", "protected");
   device.screen.pressStop();

@@ -10,7 +10,7 @@ test("parses the server address and the code that it encoded", () => {
 
 for (const text of ["", "https://example.com/?server=a.example&code=7K4MQ9XD", "tetherline://enroll?server=%&code=1"]) {
   test(`rejects ${JSON.stringify(text)} as another kind of code`, () => {
-    assert.match(parseEnrollmentQr(text).message, /isn’t a Tetherline enrollment code/);
+    assert.match(parseEnrollmentQr(text).message, /isn’t a Tetherline enrollment token/);
   });
 }
 

@@ -23,7 +23,7 @@ export function parseEnrollmentQr(scannedText: string): EnrollmentQrResult {
   const server = parameters.get("server");
   const code = parameters.get("code");
   if (!server || !code || !CODE_PATTERN.test(code)) {
-    return { isValid: false, message: "This isn’t a Tetherline enrollment code." };
+    return { isValid: false, message: "This isn’t a Tetherline enrollment token." };
   }
   const address = parseServerAddress(server);
   return address.isValid ? { ...address, code } : address;

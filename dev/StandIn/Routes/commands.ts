@@ -28,12 +28,19 @@ export function stepCommand(
   return command;
 }
 
+/** As on the server, an install takes its subject and its package name from the catalog. */
+function resolveRequest(standIn: StandIn, request: Partial<Command>): Partial<Command> {
+  if (request.type !== "installApp" || !request.payload) return request;
+  const { label, packageName } = findById(standIn.state.apps.catalog, request.payload.catalogAppId);
+  return { ...request, subject: label, payload: { ...request.payload, packageName } };
+}
+
 export const commandRoutes = [
   defineRoute("post", "/devices/{id}/commands", ({ standIn, params, body }) => {
     const { commands } = standIn.state;
     const repeatedCommand = commands.find((command) => command.id === body.id);
     if (repeatedCommand) return repeatedCommand;
-    commands.unshift(createCommand({ ...(body as Partial<Command>), deviceId: params.id }));
+    commands.unshift(createCommand({ ...resolveRequest(standIn, body as Partial<Command>), deviceId: params.id }));
     return stepCommand(standIn, body.id, { state: "queued" });
   }),
   defineRoute("get", "/devices/{id}/commands", ({ standIn, params, query }) => {

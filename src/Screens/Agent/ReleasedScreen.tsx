@@ -18,7 +18,6 @@ export function ReleasedScreen(): ReactNode {
     <Screen scroll plainFooter footer={<Button label="Done" onPress={returnToModeChoice} />}>
       <Illustration
         icon="link-variant-off"
-        tone="neutral"
         title="No longer managed"
         message={`${retiredBy ?? "Your organization"} retired this device. Its rules are lifted, and your files and apps were kept.`}
       >

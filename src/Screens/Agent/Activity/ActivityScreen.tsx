@@ -1,8 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { describeError } from "../../../Api/describeError.ts";
 import { NetworkError } from "../../../Api/errors.ts";
 import { CardSegment } from "../../../Components/Card.tsx";
+import { Notice } from "../../../Components/Notice.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
 import { loadNextPage, PagingFooter } from "../../../Components/PagingFooter.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
@@ -13,7 +15,7 @@ import { spacing } from "../../../Model/theme.ts";
 import type { AgentScreenProps } from "../navigationTypes.ts";
 import { ActivityPlaceholder } from "./ActivityPlaceholder.tsx";
 import { AuditRow } from "./AuditRow.tsx";
-import { useOwnAudit } from "./useOwnAudit.ts";
+import { useOwnAudit, type OwnAuditQuery } from "./useOwnAudit.ts";
 
 export function ActivityScreen({ navigation }: AgentScreenProps<"Activity">): ReactNode {
   const now = useNow();
@@ -32,13 +34,9 @@ export function ActivityScreen({ navigation }: AgentScreenProps<"Activity">): Re
 
   return (
     <Screen header={header}>
-      {audit.error instanceof NetworkError && (
+      {audit.isError && (
         <View style={styles.banner}>
-          <OfflineBanner
-            updatedAt={audit.dataUpdatedAt}
-            onRetry={() => void audit.refetch()}
-            isRetrying={audit.isFetching}
-          />
+          <RefreshFailure audit={audit} />
         </View>
       )}
       <FlashList
@@ -55,6 +53,21 @@ export function ActivityScreen({ navigation }: AgentScreenProps<"Activity">): Re
         contentContainerStyle={styles.list}
       />
     </Screen>
+  );
+}
+
+function RefreshFailure({ audit }: { audit: OwnAuditQuery }): ReactNode {
+  const retryQuery = () => void audit.refetch();
+  if (audit.error instanceof NetworkError) {
+    return <OfflineBanner updatedAt={audit.dataUpdatedAt} onRetry={retryQuery} isRetrying={audit.isFetching} />;
+  }
+  return (
+    <Notice
+      tone="error"
+      title="This may be out of date"
+      message={describeError(audit.error)}
+      action={{ label: "Retry", onPress: retryQuery, pending: audit.isFetching }}
+    />
   );
 }
 

@@ -66,7 +66,7 @@ export function ScanScreen({ navigation }: AgentScreenProps<"Scan">): ReactNode 
             <Notice tone="error" message={scanError} />
           ) : (
             <AppText color="onSurfaceVariant" centered style={styles.hint}>
-              Point the camera at your administrator’s code.
+              Point the camera at your administrator’s QR code.
             </AppText>
           )}
         </>

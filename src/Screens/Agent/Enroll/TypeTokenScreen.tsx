@@ -52,6 +52,7 @@ export function TypeTokenScreen({ navigation }: AgentScreenProps<"TypeToken">): 
           label="Server address"
           placeholder="mdm.example.com"
           editable={managingServerUrl === undefined}
+          helper={managingServerUrl && "This device can enroll again only with this server."}
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
@@ -64,7 +65,7 @@ export function TypeTokenScreen({ navigation }: AgentScreenProps<"TypeToken">): 
           name="code"
           validate={validateEnrollmentCode}
           label="Token"
-          helper="The 8 characters below the QR code"
+          helper="The 8 characters below the QR code."
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

@@ -71,7 +71,7 @@ describe("scanning", () => {
   test("rejects a QR code of another app", async () => {
     await openScanner();
     await scanText("https://fieldops.example/menu");
-    expect(await screen.findByText("This isn’t a Tetherline enrollment code.")).toBeOnTheScreen();
+    expect(await screen.findByText("This isn’t a Tetherline enrollment token.")).toBeOnTheScreen();
   });
 
   test("opens the app's settings when the camera is blocked", async () => {

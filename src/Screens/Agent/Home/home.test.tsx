@@ -134,6 +134,15 @@ describe("actions on this device", () => {
     await waitFor(() => expect(standIn.requests.at(-1).query).toEqual({ cursor: "50" }));
   });
 
+  test("the full list says when it could not be refreshed", async () => {
+    const auditEntries = Array.from({ length: 60 }, (_, index) => createUploadEntry(index));
+    const { standIn } = await renderHome({ server: { auditEntries } });
+    await pressButton("All actions");
+    standIn.failRoute("get", "/agent/audit");
+    await pressButton("Load more");
+    expect(await screen.findByText("This may be out of date")).toBeOnTheScreen();
+  });
+
   test("a failed load can be retried", async () => {
     let restoreRoute;
     await renderHome({ prepare: ({ standIn }) => (restoreRoute = standIn.failRoute("get", "/agent/audit")) });

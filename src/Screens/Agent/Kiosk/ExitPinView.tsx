@@ -45,7 +45,9 @@ export function ExitPinView({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Screen scroll header={<ScreenHeader title="Exit kiosk mode" closeLabel="Cancel" onBack={onClose} />}>
       <View style={styles.prompt}>
-        <AppText variant="headline">Enter the exit PIN</AppText>
+        <AppText variant="headline" role="heading" centered>
+          Enter the exit PIN
+        </AppText>
         <View accessible role="status" aria-label={`${formatCount(pin.length, "digit")} entered`} style={styles.dots}>
           {Array.from({ length: Math.max(pin.length, PIN_LIMITS.minLength) }, (_, index) => (
             <Icon
@@ -56,7 +58,13 @@ export function ExitPinView({ onClose }: { onClose: () => void }): ReactNode {
             />
           ))}
         </View>
-        <AppText centered color={problem ? "error" : "onSurfaceVariant"} role={problem ? "alert" : undefined}>
+        {/* Android announces only live regions. The countdown is not one, because it changes every second. */}
+        <AppText
+          centered
+          aria-live={delayMs > 0 ? "off" : "polite"}
+          color={problem ? "error" : "onSurfaceVariant"}
+          role={problem ? "alert" : undefined}
+        >
           {problem ?? "Your administrators see every exit."}
         </AppText>
       </View>

@@ -44,7 +44,12 @@ export function PinPad({ pin, onChange, onSubmit, disabled }: Props): ReactNode 
         </View>
       ))}
       <View style={styles.row}>
-        <Touchable label="Delete" onPress={() => onChange(pin.slice(0, -1))} disabled={!canDelete} style={styles.key}>
+        <Touchable
+          label="Delete last digit"
+          onPress={() => onChange(pin.slice(0, -1))}
+          disabled={!canDelete}
+          style={styles.key}
+        >
           <Icon name="backspace-outline" size={26} color={canDelete ? "onSurface" : "disabled"} />
         </Touchable>
         {renderDigit("0")}

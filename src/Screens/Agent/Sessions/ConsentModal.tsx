@@ -12,6 +12,7 @@ import { SECOND_MS } from "../../../Model/formatTime.ts";
 import { CONSENT_TIMEOUT_MS } from "../../../Model/sessionText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { useOrganizationName } from "../AgentContext.ts";
+import { useIsCompactHeight } from "../Illustration.tsx";
 import { PointRow } from "../PointRow.tsx";
 import { useConsentPrompt } from "./useConsentPrompt.ts";
 
@@ -29,6 +30,7 @@ export function ConsentModal(): ReactNode {
 function ConsentContent({ prompt }: { prompt: ConsentPrompt }): ReactNode {
   const organizationName = useOrganizationName();
   const now = useNow(SECOND_MS);
+  const isCompact = useIsCompactHeight();
   return (
     <Screen
       scroll
@@ -45,10 +47,14 @@ function ConsentContent({ prompt }: { prompt: ConsentPrompt }): ReactNode {
         </>
       }
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
         <View style={styles.heading}>
-          <CountdownRing remainingMs={prompt.deadline - now} totalMs={CONSENT_TIMEOUT_MS} />
-          <AppText variant="headline" role="heading" centered style={styles.title}>
+          <CountdownRing
+            remainingMs={prompt.deadline - now}
+            totalMs={CONSENT_TIMEOUT_MS}
+            size={isCompact ? 104 : 120}
+          />
+          <AppText variant="headline" role="heading" centered style={!isCompact && styles.title}>
             Share your screen?
           </AppText>
           <AppText color="onSurfaceVariant" centered>
@@ -68,6 +74,7 @@ function ConsentContent({ prompt }: { prompt: ConsentPrompt }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, paddingHorizontal: spacing.md },
+  compactContent: { gap: spacing.md, paddingHorizontal: spacing.xs },
   heading: { alignItems: "center", gap: 6 },
   title: { marginTop: 14 },
   adminEmail: { fontWeight: "700" },

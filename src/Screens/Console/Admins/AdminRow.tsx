@@ -62,7 +62,7 @@ function RemoveAdminSheet({ admin, onClose }: { admin: Admin; onClose: () => voi
       icon="account-remove-outline"
       title={`Remove ${admin.email}?`}
       message="They are signed out at once. Their commands that haven’t started are cancelled and their unused enrollment tokens are revoked. The audit log keeps what they did."
-      confirmLabel="Remove"
+      confirmLabel="Remove access"
       onConfirm={confirmRemoval}
       destructive
       pending={removeAdmin.isPending}

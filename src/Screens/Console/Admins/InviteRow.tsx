@@ -83,7 +83,7 @@ function RevokeInviteSheet({ invite, onClose }: { invite: Invite; onClose: () =>
       icon="email-remove-outline"
       title="Revoke this invite?"
       message={`${invite.email} can no longer join. You can invite them again later.`}
-      confirmLabel="Revoke"
+      confirmLabel="Revoke invite"
       onConfirm={confirmRevocation}
       destructive
       pending={revokeInvite.isPending}

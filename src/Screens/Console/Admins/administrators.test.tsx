@@ -79,13 +79,13 @@ describe("the owner", () => {
   });
 
   test.each([
-    ["Revoke", invite.email],
-    ["Remove", support.email],
-  ])("confirms %s for %s", async (verb, email) => {
+    ["Revoke", invite.email, "Revoke invite"],
+    ["Remove", support.email, "Remove access"],
+  ])("confirms %s for %s", async (verb, email, confirmLabel) => {
     await openAdministrators();
     await chooseAction(email, verb);
 
-    await pressButton(verb);
+    await pressButton(confirmLabel);
 
     await waitFor(() => expect(screen.queryByText(email)).toBeNull());
   });

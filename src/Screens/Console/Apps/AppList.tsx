@@ -48,7 +48,7 @@ export function AppList<Item extends { packageName: string }>(props: Props<Item>
         tone="neutral"
         title="No results"
         message="No app has that name or package name."
-        action={{ label: "Show all apps", onPress: () => onSearchChange("") }}
+        action={{ label: "Clear filters", onPress: () => onSearchChange("") }}
       />
     );
   }

@@ -100,12 +100,12 @@ describe("the catalog", () => {
 });
 
 describe("a device's apps", () => {
-  async function openDeviceApps(installedApps, { commands = [], ...deviceFields } = {}) {
+  async function openDeviceApps(installedApps, { commands = [], catalog = [], ...deviceFields } = {}) {
     const device = createDevice(deviceFields);
     const app = await renderApp({
       state: {
         devices: [device],
-        apps: createAppRouteState({ inventories: { [device.id]: installedApps } }),
+        apps: createAppRouteState({ catalog, inventories: { [device.id]: installedApps } }),
         commands: commands.map((command) => createCommand({ ...command, deviceId: device.id })),
       },
     });
@@ -142,6 +142,33 @@ describe("a device's apps", () => {
 
     expect(await screen.findByText("Uninstall waiting for the device")).toBeOnTheScreen();
     expect(findLastBody(app, "post")).toMatchObject({ type: "uninstallApp", payload: { packageName } });
+  });
+
+  test("a catalog app is installed from the list that Install opens", async () => {
+    const catalogApp = createCatalogApp();
+    const app = await openDeviceApps([CHROME], { catalog: [catalogApp] });
+    await screen.findByText("Chrome");
+    await pressButton("Install");
+
+    await pressButton("Install Stock Count");
+
+    expect(await screen.findByText("Install waiting for the device")).toBeOnTheScreen();
+    expect(findLastBody(app, "post")).toMatchObject({ type: "installApp", payload: { catalogAppId: catalogApp.id } });
+  });
+
+  test("an added setting is sent as the app's managed configuration", async () => {
+    const app = await openDeviceApps([createDeviceApp()]);
+    await pressButton(/^Stock Count · /);
+    await pressButton(/^Managed configuration/);
+    await pressButton("Add setting");
+    await fillField("Key", "scan_sound");
+    await fillField("Value", "true");
+    await pressButton("Done");
+
+    await pressButton("Send to device");
+
+    const payload = { packageName, managedConfig: [{ key: "scan_sound", value: "true" }] };
+    await waitFor(() => expect(findLastBody(app, "post")).toMatchObject({ type: "setAppConfig", payload }));
   });
 
   test("configuring says that it needs a fully managed device", async () => {

@@ -20,7 +20,7 @@ import { formatPolicyNames, listPoliciesWithGeofence } from "../../../Model/geof
 import { validateName } from "../../../Model/validateName.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { AreaSection } from "./AreaSection.tsx";
-import { DeleteGeofenceButton } from "./DeleteGeofenceButton.tsx";
+import { DeleteGeofenceRow } from "./DeleteGeofenceRow.tsx";
 import { RuleSection } from "./RuleSection.tsx";
 
 export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"GeofenceEditor">): ReactNode {
@@ -51,24 +51,12 @@ export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"
   return (
     <Screen
       scroll
-      header={
-        <ScreenHeader
-          title={geofence?.name ?? "New geofence"}
-          onBack={navigation.goBack}
-          actions={
-            geofence && (
-              <DeleteGeofenceButton
-                geofence={geofence}
-                usingPolicies={usingPolicies}
-                onDeleted={() => leaveWithToast(`${geofence.name} deleted`)}
-              />
-            )
-          }
-        />
-      }
+      header={<ScreenHeader title={geofence?.name ?? "New geofence"} onBack={navigation.goBack} />}
       footer={
         <>
           {errors.root && <Notice tone="error" message={errors.root.message} />}
+          {/* Unlike a text field, the policy row is not scrolled into view by its error. */}
+          {errors.altPolicyId && <Notice tone="error" message="Choose an alternate policy to save." />}
           {isDirty && usingPolicies.length > 0 && (
             <AppText variant="secondary" centered numberOfLines={2}>
               Saving sends a new version of {formatPolicyNames(usingPolicies)}.
@@ -96,6 +84,13 @@ export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"
       <RuleSection control={form.control} usingPolicies={usingPolicies} />
       {usingPolicies.length === 0 && (
         <Notice tone="neutral" message="A geofence takes effect once you add it to a policy, under Location." />
+      )}
+      {geofence && (
+        <DeleteGeofenceRow
+          geofence={geofence}
+          usingPolicies={usingPolicies}
+          onDeleted={() => leaveWithToast(`${geofence.name} deleted`)}
+        />
       )}
       {discardSheet}
     </Screen>

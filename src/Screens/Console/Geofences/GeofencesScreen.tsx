@@ -42,7 +42,7 @@ export function GeofencesScreen({ navigation }: ConsoleScreenProps<"Geofences">)
       header={
         <ScreenHeader
           title="Geofences"
-          subtitle={geofences?.length ? formatCount(geofences.length, "area") : undefined}
+          subtitle={geofences?.length ? formatCount(geofences.length, "geofence") : undefined}
           onBack={navigation.goBack}
         />
       }

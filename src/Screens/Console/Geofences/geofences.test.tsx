@@ -101,9 +101,9 @@ test("an edit names the policy that gets a new version", async () => {
 
 test("a confirmed deletion returns to the list without the geofence", async () => {
   await openEditor(/^Depot/, createStateWithUsedGeofence());
-  await pressButton("Delete geofence");
-
   await pressButton("Delete");
+
+  await pressButton("Delete geofence");
 
   expect(await screen.findByText("No geofences yet")).toBeOnTheScreen();
 });

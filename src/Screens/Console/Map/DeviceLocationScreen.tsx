@@ -20,7 +20,7 @@ export function DeviceLocationScreen({ navigation, route }: ConsoleScreenProps<"
 
   if (query.data === null) {
     return (
-      <Screen header={header}>
+      <Screen scroll header={header}>
         <EmptyState
           icon="map-marker-off-outline"
           title="No recent location"
@@ -31,7 +31,11 @@ export function DeviceLocationScreen({ navigation, route }: ConsoleScreenProps<"
     );
   }
   if (!device || !query.data) {
-    return <Screen header={header}>{query.isError ? <QueryErrorState query={query} /> : <MapSkeleton />}</Screen>;
+    return (
+      <Screen scroll={query.isError} header={header}>
+        {query.isError ? <QueryErrorState query={query} /> : <MapSkeleton />}
+      </Screen>
+    );
   }
   const location = { ...query.data, ...device };
   return (

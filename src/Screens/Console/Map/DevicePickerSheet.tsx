@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import type { DeviceLocation } from "../../../Api/locations.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
+import { SearchSheet } from "../../../Components/SearchSheet.tsx";
 import { Sheet } from "../../../Components/Sheet.tsx";
-import { TextField } from "../../../Components/TextField.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { formatAccuracy } from "../../../Model/formatLocation.ts";
 import { capitalizeFirst, formatNumber, joinDetails } from "../../../Model/formatText.ts";
@@ -21,51 +21,54 @@ type ListProps = { locations: DeviceLocation[]; onSelect: (location: DeviceLocat
 
 type Props = ListProps & { visible: boolean; title: string; onClose: () => void };
 
-export function DevicePickerSheet({ locations, onSelect, ...sheetProps }: Props): ReactNode {
+export function DevicePickerSheet({ visible, title, locations, onSelect, onClose }: Props): ReactNode {
+  if (!visible) return null;
   const selectLocation = (location: DeviceLocation) => {
-    sheetProps.onClose();
+    onClose();
     onSelect(location);
   };
+  if (locations.length > MAX_ROW_COUNT) {
+    return <LocationSearchSheet title={title} locations={locations} onSelect={selectLocation} onClose={onClose} />;
+  }
   return (
-    <Sheet {...sheetProps} flush>
-      <LocationList locations={locations} onSelect={selectLocation} />
+    <Sheet visible title={title} onClose={onClose} flush>
+      <LocationRows locations={locations} onSelect={selectLocation} />
     </Sheet>
   );
 }
 
-function LocationList({ locations, onSelect }: ListProps): ReactNode {
-  const now = useNow();
+function LocationSearchSheet({ locations, onSelect, ...sheetProps }: Omit<Props, "visible">): ReactNode {
   const [search, setSearch] = useState("");
   const matches = filterByName(locations, search);
   return (
-    <>
-      {locations.length > MAX_ROW_COUNT && (
-        <View style={styles.inset}>
-          <TextField label="Device name" value={search} onChangeText={setSearch} autoCorrect={false} />
-        </View>
-      )}
-      {matches.slice(0, MAX_ROW_COUNT).map((location) => {
-        const { icon, tone } = toPin(location);
-        const age = capitalizeFirst(formatRelativeTime(location.recordedAt, now));
-        return (
-          <ListRow
-            key={location.id}
-            leading={<IconTile icon={icon} tone={tone} />}
-            title={location.name}
-            description={joinDetails(age, formatAccuracy(location.accuracyM))}
-            onPress={() => onSelect(location)}
-          />
-        );
-      })}
+    <SearchSheet {...sheetProps} placeholder="Search name" value={search} onChangeText={setSearch}>
+      <LocationRows locations={matches.slice(0, MAX_ROW_COUNT)} onSelect={onSelect} />
       {(matches.length === 0 || matches.length > MAX_ROW_COUNT) && (
-        <AppText variant="secondary" style={styles.inset}>
+        <AppText color="onSurfaceVariant" centered style={styles.note}>
           {matches.length === 0
-            ? "No located device has that name."
+            ? `No located device matches “${search.trim()}”.`
             : `${formatNumber(matches.length - MAX_ROW_COUNT)} more. Type a name to find one.`}
         </AppText>
       )}
-    </>
+    </SearchSheet>
   );
 }
 
-const styles = StyleSheet.create({ inset: { paddingHorizontal: 14, paddingVertical: spacing.sm } });
+function LocationRows({ locations, onSelect }: ListProps): ReactNode {
+  const now = useNow();
+  return locations.map((location) => {
+    const { icon, tone } = toPin(location);
+    const age = capitalizeFirst(formatRelativeTime(location.recordedAt, now));
+    return (
+      <ListRow
+        key={location.id}
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={location.name}
+        description={joinDetails(age, formatAccuracy(location.accuracyM))}
+        onPress={() => onSelect(location)}
+      />
+    );
+  });
+}
+
+const styles = StyleSheet.create({ note: { padding: spacing.xl } });

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { describeError } from "../../../Api/describeError.ts";
 import type { DeviceLocation, LocationPoint } from "../../../Api/locations.ts";
 import { AppText } from "../../../Components/AppText.tsx";
@@ -64,7 +64,7 @@ function HistoryList({ history, selectedPointId, onSelectPoint }: ListProps): Re
   if (history.isPending) return <SkeletonRows rowCount={3} label="Loading history" />;
   if (!history.data?.length) {
     return (
-      <View style={styles.message}>
+      <ScrollView contentContainerStyle={styles.message}>
         {history.isError ? (
           <Notice
             tone="error"
@@ -80,7 +80,7 @@ function HistoryList({ history, selectedPointId, onSelectPoint }: ListProps): Re
             message="The pin shows the last position that the device reported."
           />
         )}
-      </View>
+      </ScrollView>
     );
   }
   return (

@@ -78,6 +78,25 @@ test("devices at one position are offered in a list", async () => {
   expect(screen.getByRole("button", { name: /^Dock 3 scanner, Just now/ })).toBeOnTheScreen();
 });
 
+test("a long list of devices at one position can be searched", async () => {
+  const devices = Array.from({ length: 21 }, (_, index) => createDevice({ name: `Scanner ${index}` }));
+  await openMap({ devices, locationPoints: Object.fromEntries(devices.map(({ id }) => [id, vanPoints])) });
+  await pressButton(/^21 devices/);
+
+  await fireEvent.changeText(screen.getByLabelText("Search name"), "scanner 20");
+
+  expect(screen.getByRole("button", { name: /^Scanner \d+, Just now/ })).toHaveTextContent(/Scanner 20/);
+});
+
+test("a device's last position opens its history", async () => {
+  await renderApp({ state: { devices: [van], locationPoints: { [van.id]: vanPoints } } });
+  await userEvent.press(await screen.findByText("Van 7"));
+
+  await pressButton(/^Located just now/);
+
+  expect(await screen.findByRole("heading", { name: "Yesterday" })).toBeOnTheScreen();
+});
+
 test("the pins stay while offline", async () => {
   const app = await openMap();
 

@@ -40,8 +40,21 @@ export function MapScreen({ navigation }: ConsoleTabProps<"Map">): ReactNode {
   );
   if (locations === undefined) {
     return (
-      <Screen header={header}>
+      <Screen scroll={query.isError} header={header}>
         {query.isError ? <QueryErrorState query={query} onRetry={refreshAll} /> : <MapSkeleton />}
+      </Screen>
+    );
+  }
+  if (locations.length === 0) {
+    return (
+      <Screen scroll header={header} onRefresh={refreshAll}>
+        <StaleDataNotice query={query} onRetry={refreshAll} />
+        <EmptyState
+          icon="map-marker-off-outline"
+          title="No locations yet"
+          message="Turn on location reporting in a policy, and its devices appear here."
+          action={{ label: "Open policies", onPress: () => navigation.navigate("Policies") }}
+        />
       </Screen>
     );
   }
@@ -50,21 +63,12 @@ export function MapScreen({ navigation }: ConsoleTabProps<"Map">): ReactNode {
       <View style={styles.notice}>
         <StaleDataNotice query={query} onRetry={refreshAll} spaced />
       </View>
-      {locations.length === 0 ? (
-        <EmptyState
-          icon="map-marker-off-outline"
-          title="No locations yet"
-          message="Turn on location reporting in a policy, and its devices appear here."
-          action={{ label: "Open policies", onPress: () => navigation.navigate("Policies") }}
-        />
-      ) : (
-        <FleetMap
-          locations={locations}
-          selected={selected}
-          onSelect={setSelectedId}
-          onOpenDevice={(deviceId) => navigation.navigate("DeviceDetail", { deviceId })}
-        />
-      )}
+      <FleetMap
+        locations={locations}
+        selected={selected}
+        onSelect={setSelectedId}
+        onOpenDevice={(deviceId) => navigation.navigate("DeviceDetail", { deviceId })}
+      />
     </Screen>
   );
 }

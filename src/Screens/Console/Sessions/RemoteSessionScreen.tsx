@@ -62,7 +62,7 @@ function SessionViewer({ sessionId, deviceId, deviceName }: ConsoleStackParams["
           icon="monitor-off"
           title="End this session?"
           message={`To see ${deviceName} again, its user has to allow a new session.`}
-          cancelLabel="Stay"
+          cancelLabel="Keep viewing"
           confirmLabel="End session"
           onConfirm={() => endAndLeave(blockedAction)}
           destructive

@@ -15,7 +15,7 @@ export function OrganizationCard(): ReactNode {
       <IconTile icon="domain" size={56} />
       <View style={styles.texts}>
         <AppText variant="screenTitle">{organization.name}</AppText>
-        <AppText variant="secondary">Organization · created {formatDate(organization.createdAt, now)}</AppText>
+        <AppText variant="secondary">Created on {formatDate(organization.createdAt, now)}</AppText>
       </View>
     </Card>
   );

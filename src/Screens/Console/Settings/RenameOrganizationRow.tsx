@@ -18,7 +18,7 @@ export function RenameOrganizationRow(): ReactNode {
         icon="pencil-outline"
         title="Rename"
         description="The name shown on every managed device"
-        disabledReason={role === "owner" ? offlineReason : "Only the owner can rename the organization."}
+        disabledReason={role === "owner" ? offlineReason : "Only the owner can change the name"}
         chevron
         onPress={() => setIsRenaming(true)}
       />

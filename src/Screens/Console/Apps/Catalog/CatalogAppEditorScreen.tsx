@@ -18,7 +18,7 @@ import type { LocalFile } from "../../../../Services/FilePicker.ts";
 import { ConfigSection } from "../ConfigSection.tsx";
 import { CatalogAppFields } from "./CatalogAppFields.tsx";
 import { InstallerCard } from "./InstallerCard.tsx";
-import { RemoveAppButton } from "./RemoveAppButton.tsx";
+import { RemoveAppRow } from "./RemoveAppRow.tsx";
 import { useInstallerPicker } from "./useInstallerPicker.ts";
 
 const FIELDS_BY_PROBLEM = { package_mismatch: "packageName", version_not_newer: "versionCode" } as const;
@@ -138,7 +138,7 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
           />
         </>
       )}
-      {app && <RemoveAppButton app={app} onRemoved={leaveEditor} />}
+      {app && <RemoveAppRow app={app} onRemoved={leaveEditor} />}
       {discardSheet}
     </Screen>
   );

@@ -28,7 +28,7 @@ import { UninstallSheet } from "./UninstallSheet.tsx";
 
 type Props = { device: KnownDevice; item: DeviceAppItem; onClose: () => void };
 
-const BUSY_REASON = "Available when the current action ends.";
+const BUSY_REASON = "Available when the current command ends.";
 
 /** A config that is still on its way or that failed is the latest one typed, so editing continues from it. */
 function getEditedConfig({ app, command }: DeviceAppItem): Schemas["ConfigEntry"][] {
@@ -93,7 +93,7 @@ export function AppActionsSheet({ device, item, onClose }: Props): ReactNode {
       {catalogAppId && !isAppBusy(item) && (
         <ListRow
           icon={hasFailedInstall ? "refresh" : "download-outline"}
-          title={hasFailedInstall ? "Try again" : "Update"}
+          title={hasFailedInstall ? "Send again" : "Update"}
           description={app?.update ? formatAppVersion(app.update) : undefined}
           onPress={() => sendCommand.mutate({ type: "installApp", payload: { catalogAppId } }, { onSuccess: onClose })}
           pending={sendCommand.isPending}

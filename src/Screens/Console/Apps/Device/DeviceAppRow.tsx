@@ -7,7 +7,6 @@ import { ProgressBar } from "../../../../Components/ProgressBar.tsx";
 import { StatusChip } from "../../../../Components/StatusChip.tsx";
 import { describeAppActivity, formatAppVersion, type DeviceAppItem } from "../../../../Model/deviceApps.ts";
 import { joinDetails } from "../../../../Model/formatText.ts";
-import { spacing } from "../../../../Model/theme.ts";
 import { AppRow } from "../AppRow.tsx";
 import { InstallButton } from "./InstallButton.tsx";
 
@@ -56,6 +55,6 @@ export function DeviceAppRow({ device, item, now, onOpen }: Props): ReactNode {
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
   activity: { gap: 6, marginTop: 6 },
-  line: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xs },
+  line: { flexDirection: "row", alignItems: "center", gap: 6 },
   activityText: { flex: 1 },
 });

@@ -2,11 +2,13 @@ import { useState, type ReactNode } from "react";
 import { useRemoveCatalogApp, type CatalogApp } from "../../../../Api/catalog.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import { useIsOffline } from "../../../../Api/useApi.ts";
-import { Button } from "../../../../Components/Button.tsx";
+import { Card } from "../../../../Components/Card.tsx";
 import { ConfirmSheet } from "../../../../Components/ConfirmSheet.tsx";
+import { ListRow } from "../../../../Components/ListRow.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
+import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 
-export function RemoveAppButton({ app, onRemoved }: { app: CatalogApp; onRemoved: () => void }): ReactNode {
+export function RemoveAppRow({ app, onRemoved }: { app: CatalogApp; onRemoved: () => void }): ReactNode {
   const toast = useToast();
   const isOffline = useIsOffline();
   const removeApp = useRemoveCatalogApp();
@@ -26,12 +28,15 @@ export function RemoveAppButton({ app, onRemoved }: { app: CatalogApp; onRemoved
     });
   return (
     <>
-      <Button
-        variant="destructiveText"
-        label="Remove from catalog"
-        onPress={() => setIsConfirming(true)}
-        disabled={isOffline}
-      />
+      <Card>
+        <ListRow
+          icon="trash-can-outline"
+          title="Remove from catalog"
+          destructive
+          disabledReason={isOffline ? OFFLINE_REASON : null}
+          onPress={() => setIsConfirming(true)}
+        />
+      </Card>
       <ConfirmSheet
         visible={isConfirming}
         destructive

@@ -3,14 +3,15 @@ import { describeError } from "../../../Api/describeError.ts";
 import { useDeleteGeofence, type Geofence } from "../../../Api/geofences.ts";
 import type { Policy } from "../../../Api/types.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
+import { Card } from "../../../Components/Card.tsx";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
-import { IconButton } from "../../../Components/IconButton.tsx";
+import { ListRow } from "../../../Components/ListRow.tsx";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { formatPolicyNames } from "../../../Model/geofenceText.ts";
 
 type Props = { geofence: Geofence; usingPolicies: Policy[]; onDeleted: () => void };
 
-export function DeleteGeofenceButton({ geofence, usingPolicies, onDeleted }: Props): ReactNode {
+export function DeleteGeofenceRow({ geofence, usingPolicies, onDeleted }: Props): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const isOffline = useIsOffline();
   const deleteGeofence = useDeleteGeofence(geofence.id);
@@ -26,14 +27,22 @@ export function DeleteGeofenceButton({ geofence, usingPolicies, onDeleted }: Pro
 
   return (
     <>
-      <IconButton icon="trash-can-outline" label="Delete geofence" onPress={openConfirmation} />
+      <Card>
+        <ListRow
+          icon="trash-can-outline"
+          title="Delete"
+          destructive
+          disabledReason={isOffline ? OFFLINE_REASON : null}
+          onPress={openConfirmation}
+        />
+      </Card>
       <ConfirmSheet
         visible={isConfirming}
         onClose={() => setIsConfirming(false)}
         icon="map-marker-remove-outline"
         title={`Delete ${geofence.name}?`}
         message={`${consequence} This cannot be undone.`}
-        confirmLabel={isOffline ? OFFLINE_REASON : "Delete"}
+        confirmLabel={isOffline ? OFFLINE_REASON : "Delete geofence"}
         confirmDisabled={isOffline}
         destructive
         pending={deleteGeofence.isPending}

@@ -37,7 +37,7 @@ export function EnrollScreen({ navigation }: AgentScreenProps<"Enroll">): ReactN
       <Illustration
         icon="cellphone-link"
         title="Enroll this device"
-        message="Ask your administrator for an enrollment token. Once this device is enrolled:"
+        message="Ask your administrator for a token. Once this device is enrolled:"
       >
         <Card divided>
           <PointRow icon="shield-check-outline" color="primary" text="Your organization’s policy applies" />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { describeError } from "../../../Api/describeError.ts";
 import { NetworkError } from "../../../Api/errors.ts";
+import { Button } from "../../../Components/Button.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
 import { useAgentState } from "../AgentContext.ts";
@@ -17,13 +18,15 @@ export function ConnectionNotice({ onRetry, isRetrying, onEnrollAgain }: Props):
   }
   if (isCredentialRejected) {
     return (
-      <Notice
-        tone="error"
-        icon="cellphone-link-off"
-        title="The server doesn’t recognize this device"
-        message="The policy stays in force. Ask your administrator for a new token."
-        action={{ label: "Enroll again", onPress: onEnrollAgain }}
-      />
+      <>
+        <Notice
+          tone="error"
+          icon="cellphone-link-off"
+          title="The server doesn’t recognize this device"
+          message="The policy stays in force. Ask your administrator for a new token."
+        />
+        <Button label="Enroll again" onPress={onEnrollAgain} />
+      </>
     );
   }
   if (syncError instanceof NetworkError) {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
-import { Card } from "../../../Components/Card.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Sheet } from "../../../Components/Sheet.tsx";
 import { PointRow } from "../PointRow.tsx";
@@ -32,11 +32,11 @@ export function PartialManagementRow(): ReactNode {
         <AppText color="onSurfaceVariant">
           This device was already in use when it was enrolled, so {organizationName} cannot:
         </AppText>
-        <Card>
+        <View style={styles.abilities}>
           {WITHHELD_ABILITIES.map((ability) => (
             <PointRow key={ability} icon="close" text={ability} />
           ))}
-        </Card>
+        </View>
         <AppText color="onSurfaceVariant">
           Full management needs a factory reset, which erases the device. Ask your administrator first.
         </AppText>
@@ -45,3 +45,6 @@ export function PartialManagementRow(): ReactNode {
     </>
   );
 }
+
+// Cancels the padding of the rows, so that their icons line up with the text above.
+const styles = StyleSheet.create({ abilities: { marginHorizontal: -14 } });

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { Button } from "../../../Components/Button.tsx";
 import { Card } from "../../../Components/Card.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
@@ -11,6 +12,9 @@ import { Illustration } from "../Illustration.tsx";
 import { PointRow } from "../PointRow.tsx";
 import { useOrganizationName } from "../AgentContext.ts";
 import { useSystemScreen } from "../useSystemScreen.ts";
+
+const RESTRICTED_SETTING_HELP =
+  "If Android says “Restricted setting”, open App info, tap ⋮ and choose “Allow restricted settings”.";
 
 type Props = { permission: Permission; header: ReactNode; onSkip: () => void };
 
@@ -33,30 +37,33 @@ export function PermissionStep({ permission, header, onSkip }: Props): ReactNode
       plainFooter
       footer={
         <>
-          {wasRequested && (
-            <Notice
-              tone="warning"
-              title="Not granted yet"
-              message={
-                isRestrictedSetting
-                  ? "If Android says “Restricted setting”, open App info, tap ⋮ and choose “Allow restricted settings”."
-                  : (instruction ?? "Tap Grant and allow it, or skip it for now.")
-              }
-              action={isRestrictedSetting ? { label: "App info", onPress: openAppInfo } : undefined}
-            />
-          )}
           <Button label="Grant" onPress={requestPermission} pending={isOpen} />
           <Button variant="text" label="Skip for now" onPress={onSkip} />
         </>
       }
     >
       <Illustration icon={icon} title={label} message={`${organizationName} ${reason}`}>
+        {/* Above the card, where a small screen shows it without scrolling. */}
+        {instruction && !wasRequested && <Notice message={instruction} />}
+        {wasRequested && (
+          <View aria-live="polite">
+            <Notice
+              tone="warning"
+              title="Not granted yet"
+              message={
+                isRestrictedSetting
+                  ? RESTRICTED_SETTING_HELP
+                  : (instruction ?? "Tap Grant and allow it, or skip it for now.")
+              }
+            />
+          </View>
+        )}
+        {wasRequested && isRestrictedSetting && <Button variant="tonal" label="Open App info" onPress={openAppInfo} />}
         <Card divided>
           <PointRow icon="check" color="success" text={points.allows} />
           <PointRow icon="close" text={points.excludes} />
           <PointRow icon="eye-outline" color="primary" text={points.shows} />
         </Card>
-        {instruction && !wasRequested && <Notice message={instruction} />}
       </Illustration>
     </Screen>
   );

@@ -4,7 +4,6 @@ import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { Section } from "../../../Components/Section.tsx";
-import { StatusChip } from "../../../Components/StatusChip.tsx";
 import { PERMISSIONS } from "../../../Model/permissionText.ts";
 import type { AgentScreenProps } from "../navigationTypes.ts";
 import { useAgentState, useOrganizationName } from "../AgentContext.ts";
@@ -45,7 +44,9 @@ export function PolicyScreen({ navigation }: AgentScreenProps<"Policy">): ReactN
               icon={icon}
               title={text}
               titleLineCount={RULE_LINE_COUNT}
-              trailing={status === "notMet" && <StatusChip tone="error" icon="alert-circle" label="Not met" />}
+              description={status === "notMet" ? "Not met on this device" : undefined}
+              descriptionColor="error"
+              iconColor={status === "notMet" ? "error" : undefined}
             />
           ))}
         </Section>

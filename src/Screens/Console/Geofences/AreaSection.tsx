@@ -80,10 +80,8 @@ export function AreaSection({ form }: { form: UseFormReturn<GeofenceFormValues> 
             <AppText variant="secondary">Tap the map to {centre ? "move" : "place"} the centre</AppText>
           </View>
           <RadiusField control={control} />
-          <View style={styles.row}>
-            <DegreesField control={control} axis="lat" label="Latitude" onPastePair={setCentre} />
-            <DegreesField control={control} axis="lng" label="Longitude" onPastePair={setCentre} />
-          </View>
+          <DegreesField control={control} axis="lat" label="Latitude" onPastePair={setCentre} />
+          <DegreesField control={control} axis="lng" label="Longitude" onPastePair={setCentre} />
         </View>
         <Divider />
         <ListRow
@@ -127,18 +125,16 @@ function DegreesField({ control, axis, label, onPastePair }: DegreesFieldProps):
   }
 
   return (
-    <View style={styles.field}>
-      <TextField
-        ref={registerInput}
-        label={label}
-        keyboardType="numeric"
-        maxLength={60}
-        value={value}
-        onChangeText={changeText}
-        onBlur={onBlur}
-        error={fieldState.error?.message}
-      />
-    </View>
+    <TextField
+      ref={registerInput}
+      label={label}
+      keyboardType="numeric"
+      maxLength={60}
+      value={value}
+      onChangeText={changeText}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
   );
 }
 

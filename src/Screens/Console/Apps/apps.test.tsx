@@ -58,7 +58,7 @@ describe("the catalog", () => {
     await chooseSource(/^Google Play app/);
 
     await fillField("Name", "Firefox");
-    await fillField(/^Google Play link/, "https://play.google.com/store/apps/details?id=org.mozilla.firefox&hl=en");
+    await fillField(/^Link or package name/, "https://play.google.com/store/apps/details?id=org.mozilla.firefox&hl=en");
     await pressButton("Add to catalog");
 
     await screen.findByRole("button", { name: /^Firefox · / });

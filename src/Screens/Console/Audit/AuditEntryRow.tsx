@@ -1,7 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import type { AuditEntry } from "../../../Api/types.ts";
-import { AppText } from "../../../Components/AppText.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { describeAuditEntry, getAuditActorName } from "../../../Model/auditText.ts";
@@ -17,14 +15,7 @@ export function AuditEntryRow({ entry, ownId }: { entry: AuditEntry; ownId: stri
       leading={<IconTile icon={icon} tone={tone} size={36} />}
       title={sentence}
       titleLineCount={6}
-      description={joinDetails(entry.deviceName, actorName)}
-      trailing={
-        <AppText variant="secondary" style={styles.time}>
-          {formatClockTime(entry.at)}
-        </AppText>
-      }
+      description={joinDetails(entry.deviceName, actorName, formatClockTime(entry.at))}
     />
   );
 }
-
-const styles = StyleSheet.create({ time: { fontVariant: ["tabular-nums"] } });

@@ -62,7 +62,7 @@ async function expectOnlyLockEntry() {
 test("shows each entry below its day, with the device and the administrator", async () => {
   await openAuditLog();
 
-  for (const text of ["Today", LOCK_TEXT, "Van 7 · support@fieldops.example", "Yesterday", "You"]) {
+  for (const text of ["Today", LOCK_TEXT, "Van 7 · support@fieldops.example · 10:00", "Yesterday", "You · 10:00"]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

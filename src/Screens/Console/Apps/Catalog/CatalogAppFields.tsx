@@ -29,8 +29,8 @@ export function CatalogAppFields({ control, app, apk, isStoreApp }: Props): Reac
           control={control}
           name="packageName"
           validate={(text) => validatePackageName(text, apk?.packageName)}
-          label={isStoreApp ? "Google Play link or package name" : "Package name"}
-          helper={isStoreApp ? "In Google Play, open the app and choose Share." : undefined}
+          label={isStoreApp ? "Link or package name" : "Package name"}
+          helper={isStoreApp ? "For the link, open the app in Google Play and choose Share." : undefined}
           autoCapitalize="none"
           autoCorrect={false}
           inputMode="url"

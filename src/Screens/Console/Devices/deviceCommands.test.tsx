@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { stepCommand } from "../../../../dev/StandIn/Routes/commands.ts";
@@ -33,6 +33,19 @@ test("a second tap sends nothing while the first command is open", async () => {
 
   await pressButton("Lock");
 
+  expect(standIn.state.commands).toHaveLength(1);
+});
+
+test("a double tap sends one command", async () => {
+  const { standIn } = await openDevice();
+  const lockButton = await screen.findByRole("button", { name: "Lock" });
+
+  await act(async () => {
+    await fireEvent.press(lockButton);
+    await fireEvent.press(lockButton);
+  });
+
+  await screen.findAllByRole("button", { name: /^Lock, Waiting/ });
   expect(standIn.state.commands).toHaveLength(1);
 });
 

@@ -29,17 +29,23 @@ export function useDeviceAction(device: Device, type: "lock" | "ring" | "locate"
     else toast.showError(outcome.message);
   }, [sentCommand, device.name, toast]);
 
+  // `isPending` disables the control only at the next render, which a double tap can precede.
+  const isSending = useRef(false);
   const send = () => {
+    if (isSending.current) return;
     if (openCommand) return toast.showSuccess(waitingMessage);
-    sendCommand.mutate(
-      { type, payload: {} },
-      {
-        onSuccess: () => {
+    isSending.current = true;
+    void sendCommand
+      .mutateAsync({ type, payload: {} })
+      .then(
+        () => {
           if (device.status !== "active") toast.showSuccess(waitingMessage);
         },
-        onError: (error) => toast.showError(describeError(error)),
-      },
-    );
+        (error: Error) => toast.showError(describeError(error)),
+      )
+      .finally(() => {
+        isSending.current = false;
+      });
   };
   const isUnderway = openCommand !== undefined && openCommand.state !== "queued" && device.status === "active";
   return { send, isPending: sendCommand.isPending || isUnderway };

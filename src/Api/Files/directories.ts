@@ -8,7 +8,7 @@ import { invalidateByKey } from "../invalidation.ts";
 import type { Schemas } from "../types.ts";
 import { useConnection, useConsoleEvents } from "../useApi.ts";
 
-export type Directory = Schemas["Directory"];
+type Directory = Schemas["Directory"];
 
 /** No topic invalidates these keys: a listing can be large, so only the end of a `listDir` command refetches it. */
 function getDirectoryKey(deviceId: string, path?: string): string[] {

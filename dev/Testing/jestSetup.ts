@@ -1,4 +1,4 @@
-import { beforeAll, jest } from "@jest/globals";
+import { jest } from "@jest/globals";
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
@@ -26,7 +26,3 @@ timeoutManager.setTimeoutProvider({
 
 // The default of one second is too short for the first render on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
-
-// The whole app runs on real timers, so the tab navigator and FlashList also render between a test's steps. Tests wait
-// for what they expect; `act` and `userEvent` set this flag for their own duration.
-beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));

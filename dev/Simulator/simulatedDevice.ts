@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { createSerialExecutor } from "../../src/Model/serialExecutor.ts";
 import type { AgentServices } from "../../src/Services/AgentServices.ts";
-import { systemClock, type Clock } from "../../src/Services/Clock.ts";
+import type { Clock } from "../../src/Services/Clock.ts";
 import type { KeyValueStorage } from "../../src/Services/KeyValueStorage.ts";
 import type { Permissions } from "../../src/Services/Permissions.ts";
 import type { PushChannel } from "../../src/Services/PushChannel.ts";
@@ -22,6 +22,7 @@ import { createSimulatedNetwork } from "./simulatedNetwork.ts";
 import { createSimulatedNotifications } from "./simulatedNotifications.ts";
 import { createSimulatedPermissions } from "./simulatedPermissions.ts";
 import { createStreamPushChannel } from "./streamPushChannel.ts";
+import { systemClock } from "./systemClock.ts";
 
 const STATE_KEY = "simulator.device";
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createApiClient, readData, type ApiClient } from "../../src/Api/client.ts";
 import type { Command, Policy, Schemas } from "../../src/Api/types.ts";
-import { systemClock } from "../../src/Services/Clock.ts";
+import { systemClock } from "../Simulator/systemClock.ts";
 import type { MailServer } from "./mailServer.ts";
 
 export type ServerAccess = { url: string; mail: MailServer };

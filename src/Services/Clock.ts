@@ -4,11 +4,3 @@ export type Clock = {
   /** Calls `callback` once after `delayMs` and returns a function that cancels the call. */
   schedule(delayMs: number, callback: () => void): () => void;
 };
-
-export const systemClock: Clock = {
-  now: () => Date.now(),
-  schedule(delayMs, callback) {
-    const timer = setTimeout(callback, delayMs);
-    return () => clearTimeout(timer);
-  },
-};

@@ -18,6 +18,17 @@ test("a Lock that succeeds updates its row and is confirmed", async () => {
   expect(await screen.findByText("Van 7 is locked")).toBeOnTheScreen();
 });
 
+test("a command's outcome refreshes the device's figures", async () => {
+  const { standIn } = await openDevice();
+  await pressButton("Lock");
+  await screen.findByRole("button", { name: /^Lock, Waiting/ });
+  standIn.state.devices[0].batteryPct = 13;
+
+  await act(() => stepCommand(standIn, standIn.state.commands[0].id, { state: "succeeded" }));
+
+  expect(await screen.findByText("13%")).toBeOnTheScreen();
+});
+
 test("a command for an offline device says that it waits and when it expires", async () => {
   await openDevice({ status: "offline" });
 

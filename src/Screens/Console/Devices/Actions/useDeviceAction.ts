@@ -1,6 +1,7 @@
 import { useEffect, useRef } from "react";
 import { useCommandHistory, useSendCommand } from "../../../../Api/commands.ts";
 import { describeError } from "../../../../Api/describeError.ts";
+import { useDevice } from "../../../../Api/devices.ts";
 import type { Device } from "../../../../Api/types.ts";
 import { useToast } from "../../../../Components/useToast.ts";
 import { describeCommandOutcome } from "../../../../Model/commandOutcome.ts";
@@ -13,6 +14,7 @@ type DeviceAction = { send: () => void; isPending: boolean };
 export function useDeviceAction(device: Device, type: "lock" | "ring" | "locate" | "reboot"): DeviceAction {
   const toast = useToast();
   const sendCommand = useSendCommand(device.id);
+  const { refetch: refetchDevice } = useDevice(device.id);
   const commands = useCommandHistory(device.id).data ?? [];
   const openCommand = commands.find((command) => command.type === type && isCommandOpen(command));
   const sentCommand = commands.find((command) => command.id === sendCommand.data?.id);
@@ -24,10 +26,12 @@ export function useDeviceAction(device: Device, type: "lock" | "ring" | "locate"
     const outcome = describeCommandOutcome(sentCommand, device.name);
     if (outcome === null) return;
     reportedCommandId.current = sentCommand.id;
+    // The device has just checked in, and its last-seen time and battery level send no event.
+    void refetchDevice();
     if (outcome.tone === "success") toast.showSuccess(outcome.message);
     else if (outcome.tone === "warning") toast.showWarning(outcome.message);
     else toast.showError(outcome.message);
-  }, [sentCommand, device.name, toast]);
+  }, [sentCommand, device.name, toast, refetchDevice]);
 
   // `isPending` disables the control only at the next render, which a double tap can precede.
   const isSending = useRef(false);

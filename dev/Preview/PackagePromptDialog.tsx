@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Dialog } from "react-native-paper";
 import { useStore } from "zustand";
 import { Button } from "../../src/Components/Button.tsx";
 import { EmptyState } from "../../src/Components/EmptyState.tsx";
+import { darkTheme } from "../../src/Model/theme.ts";
 import { answerPackagePrompt } from "../Simulator/Apps/simulatedPackages.ts";
 import type { DeviceStore } from "../Simulator/deviceState.ts";
 
@@ -18,7 +20,7 @@ export function PackagePromptDialog({ store }: { store: DeviceStore }): ReactNod
   if (!prompt) return null;
   const { icon, verb, message } = PROMPT_TEXTS[prompt.kind];
   return (
-    <Dialog visible onDismiss={() => answerPackagePrompt(store, false)}>
+    <Dialog visible style={styles.dialog} onDismiss={() => answerPackagePrompt(store, false)}>
       <Dialog.Content>
         <EmptyState compact icon={icon} tone="neutral" title={`${verb} ${prompt.label}?`} message={message} />
       </Dialog.Content>
@@ -29,3 +31,5 @@ export function PackagePromptDialog({ store }: { store: DeviceStore }): ReactNod
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ dialog: { backgroundColor: darkTheme.surface } });

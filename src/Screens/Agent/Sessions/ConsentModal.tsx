@@ -54,7 +54,7 @@ function ConsentContent({ prompt }: { prompt: ConsentPrompt }): ReactNode {
             totalMs={CONSENT_TIMEOUT_MS}
             size={isCompact ? 104 : 120}
           />
-          <AppText variant="headline" role="heading" centered style={!isCompact && styles.title}>
+          <AppText variant="headline" role="heading" centered style={isCompact ? styles.compactTitle : styles.title}>
             Share your screen?
           </AppText>
           <AppText color="onSurfaceVariant" centered>
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
   compactContent: { gap: spacing.md, paddingHorizontal: spacing.xs },
   heading: { alignItems: "center", gap: 6 },
   title: { marginTop: 14 },
+  compactTitle: { marginTop: spacing.xs },
   adminEmail: { fontWeight: "700" },
 });

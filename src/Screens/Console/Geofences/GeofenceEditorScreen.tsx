@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { useForm, useFormState } from "react-hook-form";
+import { useForm, useFormState, useWatch } from "react-hook-form";
 import { constraints } from "../../../Api/constraints.ts";
 import { setFormErrors } from "../../../Api/formErrors.ts";
 import { useGeofences, useSaveGeofence, type Geofence } from "../../../Api/geofences.ts";
@@ -33,6 +33,7 @@ export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"
   const usingPolicies = listPoliciesWithGeofence(usePolicies().data ?? [], geofence?.id);
   const form = useForm<GeofenceFormValues>({ defaultValues: toGeofenceFormValues(geofence) });
   const { isDirty, errors } = useFormState({ control: form.control });
+  const action = useWatch({ control: form.control, name: "action" });
   const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
 
   function leaveWithToast(message: string): void {
@@ -56,7 +57,9 @@ export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"
         <>
           {errors.root && <Notice tone="error" message={errors.root.message} />}
           {/* Unlike a text field, the policy row is not scrolled into view by its error. */}
-          {errors.altPolicyId && <Notice tone="error" message="Choose an alternate policy to save." />}
+          {action === "altPolicy" && errors.altPolicyId && (
+            <Notice tone="error" message="Choose an alternate policy to save." />
+          )}
           {isDirty && usingPolicies.length > 0 && (
             <AppText variant="secondary" centered numberOfLines={2}>
               Saving sends a new version of {formatPolicyNames(usingPolicies)}.

@@ -5,7 +5,9 @@ CREATE TABLE commands (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   sequence bigint GENERATED ALWAYS AS IDENTITY,
   org_id uuid NOT NULL,
-  device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
+  -- No foreign key: checking it locks each device's row, which nearly doubles the time to queue a rollout. Only a
+  -- retired device is ever deleted; it takes no new commands, and its purge deletes the old ones.
+  device_id uuid NOT NULL,
   -- No foreign key: history outlives the administrator. Null when the server queued the command.
   admin_id uuid,
   admin_email text,

@@ -117,6 +117,7 @@ describe("retire", () => {
 
   describe("after 30 days", () => {
     beforeEach(async () => {
+      await sendCommand(owner, device, "lock");
       await retireDevice().expect(200);
       server.advanceClock({ hours: 30 * 24 });
       await server.runJobs();
@@ -124,6 +125,12 @@ describe("retire", () => {
 
     test("has cleared the record", async () => {
       expect((await (await createUser(server, owner.email)).get(`/devices/${device.id}`)).status).toBe(404);
+    });
+
+    test("has deleted the device's commands", async () => {
+      const commands = server.database.selectFrom("commands").select("id").where("deviceId", "=", device.id);
+
+      expect(await commands.execute()).toEqual([]);
     });
 
     test("still releases a device that connects late", async () => {

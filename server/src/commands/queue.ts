@@ -1,6 +1,7 @@
+import { randomBytes } from "node:crypto";
 import { addHours } from "date-fns/addHours";
 import { sql } from "kysely";
-import { v7 as createOrderedId } from "uuid";
+import { v7 as createUuidV7 } from "uuid";
 import type { Scope } from "../database/scope.ts";
 import { publishCommandChanges, type CommandSummary } from "./announcements.ts";
 import type { CommandContent } from "./definition.ts";
@@ -10,6 +11,7 @@ import type { CommandType } from "./types.ts";
 const DESTRUCTIVE_TYPES: CommandType[] = ["wipe", "delete", "uninstallApp"];
 const DESTRUCTIVE_LIFETIME_HOURS = 72;
 const LIFETIME_HOURS = 24;
+const UUID_BYTES = 16;
 
 export type Sender = { id: string; email: string };
 
@@ -20,6 +22,12 @@ export type NewCommand = CommandContent & {
   /** The client's ID of a command for one device. Its sender is waiting and is told of each state at once. */
   interactiveId?: string;
 };
+
+/** Time-ordered IDs keep a fleet's commands on a few pages of the primary key. One call supplies their randomness. */
+function createOrderedIds(count: number): string[] {
+  const random = randomBytes(count * UUID_BYTES);
+  return Array.from({ length: count }, (_, index) => createUuidV7({ random: random.subarray(index * UUID_BYTES) }));
+}
 
 /** Queues `command` for each device in one statement and wakes the devices. A taken `interactiveId` queues nothing. */
 export async function insertCommands(
@@ -39,10 +47,10 @@ export async function insertCommands(
     type,
     subject,
   };
-  // Time-ordered IDs keep a fleet's commands on a few pages of the primary key.
-  const commands = deviceIds.map((deviceId) => ({
+  const ids = isInteractive ? [interactiveId.toLowerCase()] : createOrderedIds(deviceIds.length);
+  const commands = deviceIds.map((deviceId, index) => ({
     ...shared,
-    id: interactiveId?.toLowerCase() ?? createOrderedId(),
+    id: String(ids[index]),
     deviceId,
     state: "queued" as const,
   }));
@@ -53,7 +61,7 @@ export async function insertCommands(
     )
     SELECT id, device_id, ${orgId}, ${shared.adminId}, ${shared.adminEmail}, ${isInteractive}, ${type}, ${subject},
       ${payload}, ${now}, ${now}, ${expiresAt}
-    FROM unnest(${commands.map(({ id }) => id)}::uuid[], ${deviceIds}::uuid[]) AS target (id, device_id)
+    FROM unnest(${ids}::uuid[], ${deviceIds}::uuid[]) AS target (id, device_id)
     ${isInteractive ? sql`ON CONFLICT (id) DO NOTHING` : sql``}`.execute(database);
   if (numAffectedRows === 0n) return [];
   for (const { deviceId } of commands) transaction.publish({ kind: "wakeDevice", deviceId });

@@ -79,6 +79,7 @@ export function purgeRetiredDevices(scope: Scope): Promise<void> {
     const credentials = devices.map(({ secretHash }) => ({ secretHash }));
     const deviceIds = devices.map(({ id }) => id);
     await database.insertInto("retiredCredentials").values(credentials).execute();
+    await database.deleteFrom("commands").where("deviceId", "in", deviceIds).execute();
     await database.deleteFrom("devices").where("id", "in", deviceIds).execute();
     for (const { orgId } of devices) transaction.publish({ kind: "change", orgId, topic: "devices" });
   });

@@ -13,7 +13,7 @@ export function TabHeader({ title, subtitle, actions }: Props): ReactNode {
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
       <View style={styles.titles}>
-        <AppText variant="tabTitle" role="heading" numberOfLines={1}>
+        <AppText variant="tabTitle" role="heading" numberOfLines={2}>
           {title}
         </AppText>
         {subtitle ? (

@@ -77,6 +77,18 @@ describe("the catalog", () => {
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Stock");
   });
 
+  test("shows why the server refused the default configuration", async () => {
+    const app = await openCatalog({ catalog: [createCatalogApp()] });
+    const errors = [{ field: "managedConfig", message: "must not repeat a key" }];
+    app.standIn.failRoute("patch", "/catalog-apps/{id}", createProblem(400, "invalid_request", { errors }));
+    await pressButton(/^Stock Count · /);
+
+    await fillField("Name", "Stock");
+    await pressButton("Save");
+
+    expect(await screen.findByText("Must not repeat a key.")).toBeOnTheScreen();
+  });
+
   test("refuses another app's installer as a newer version", async () => {
     const app = await openCatalog({ catalog: [createCatalogApp({ packageName: "com.fieldops.other" })] });
     offerFile(app);

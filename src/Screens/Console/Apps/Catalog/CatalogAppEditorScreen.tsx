@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { useForm, useFormState, useWatch } from "react-hook-form";
+import { useController, useForm, useFormState } from "react-hook-form";
 import { useSaveCatalogApp } from "../../../../Api/catalog.ts";
 import { setFormErrors } from "../../../../Api/formErrors.ts";
 import { useInstallerUpload, type Installer } from "../../../../Api/installerUpload.ts";
@@ -37,7 +37,7 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
   const saveApp = useSaveCatalogApp();
   const form = useForm({ defaultValues: toCatalogAppValues(app) });
   const { errors, isDirty } = useFormState({ control: form.control });
-  const managedConfig = useWatch({ control: form.control, name: "managedConfig" });
+  const { field: managedConfig } = useController({ control: form.control, name: "managedConfig" });
   const hasEdits = isDirty || upload.isPending || upload.installer !== undefined;
   const { discardSheet, allowLeaving } = useDiscardGuard(hasEdits);
 
@@ -101,6 +101,9 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
       footer={
         <>
           {errors.root && <Notice tone="error" message={errors.root.message} />}
+          {errors.managedConfig && (
+            <Notice tone="error" title="Check the default configuration" message={errors.managedConfig.message} />
+          )}
           <Button
             label={isOffline ? OFFLINE_REASON : getSubmitLabel(!app, upload.file !== undefined)}
             onPress={submitApp}
@@ -133,8 +136,8 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
           <ConfigSection
             title="Default configuration"
             footnote="Applied when the app is installed on a fully managed device that has no settings for it yet."
-            entries={managedConfig}
-            onChange={(entries) => form.setValue("managedConfig", entries, { shouldDirty: true })}
+            entries={managedConfig.value}
+            onChange={managedConfig.onChange}
           />
         </>
       )}

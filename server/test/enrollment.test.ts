@@ -111,6 +111,14 @@ describe("enrolling", () => {
     expect((await server.anonymous.post("/enroll", request)).body).toEqual(first.body);
   });
 
+  test("returns the same device for concurrent retries", async () => {
+    const request = createEnrollmentRequest((await createEnrollmentToken(owner)).code);
+
+    const responses = await Promise.all([1, 2, 3].map(() => server.anonymous.post("/enroll", request).expect(200)));
+
+    expect(new Set(responses.map(({ body }) => body.deviceId)).size).toBe(1);
+  });
+
   test("enrolls one device for twenty concurrent uses of a token", async () => {
     const { code } = await createEnrollmentToken(owner);
 
@@ -160,6 +168,12 @@ describe("enrolling known hardware again", () => {
     const device = await createDevice(owner, { hardwareId, groupId: group.id });
 
     expect(await listDevices()).toMatchObject([{ id: device.id, status: "active", groupId: group.id }]);
+  });
+
+  test("gives the new record the name that the old one had", async () => {
+    const { hardwareId } = await createDevice(owner);
+
+    expect((await createPendingDevice(owner, { hardwareId })).name).toBe("Pixel 8");
   });
 
   test("gives the new record no command of a wipe that never finished", async () => {

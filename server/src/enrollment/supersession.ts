@@ -1,6 +1,6 @@
 import { recordAudit } from "../audit/record.ts";
-import { runTransaction, type Scope } from "../database/scope.ts";
-import { reserveUniqueName } from "../devices/names.ts";
+import type { Scope } from "../database/scope.ts";
+import { runWithUniqueName } from "../devices/names.ts";
 import { lockDevice, type DeviceRow } from "../devices/queries.ts";
 
 /**
@@ -23,14 +23,13 @@ export async function supersedeDevices(transaction: Scope, orgId: string, hardwa
 }
 
 /** Shows a superseded record again, because its credential checked in. */
-export function restoreSupersededDevice(scope: Scope, { id: deviceId, orgId }: DeviceRow): Promise<void> {
-  return runTransaction(scope, async (transaction) => {
+export function restoreSupersededDevice(scope: Scope, { id: deviceId, orgId, name }: DeviceRow): Promise<void> {
+  return runWithUniqueName(scope, { orgId, name }, async (transaction, uniqueName) => {
     const device = await lockDevice(transaction, orgId, deviceId);
     if (!device.supersededAt) return;
-    const name = await reserveUniqueName(transaction, orgId, device.name);
     await transaction.database
       .updateTable("devices")
-      .set({ name, supersededAt: null })
+      .set({ name: uniqueName, supersededAt: null })
       .where("id", "=", deviceId)
       .execute();
     await recordAudit(transaction, { orgId, actor: "device", action: "device.returned", deviceId });

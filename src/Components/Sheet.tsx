@@ -1,6 +1,13 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { Animated, Easing, Modal, PanResponder, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, PanResponder, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, spacing, type Theme } from "../Model/theme.ts";
 import { AppText } from "./AppText.tsx";
@@ -36,18 +43,16 @@ export function Sheet({ visible, ...props }: Props): ReactNode {
 function OpenSheet({ onClose, ...bodyProps }: Omit<Props, "visible">): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const [isShown, setIsShown] = useState(false);
   const isSettled = useDebouncedValue(isShown, WINDOW_FOCUS_DELAY_MS);
 
-  useEffect(() => {
-    slideToRest(offset);
-    return () => offset.stopAnimation();
-  }, [offset]);
+  useEffect(() => slideToRest(offset), [offset]);
 
   const dragResponder = PanResponder.create({
     onStartShouldSetPanResponder: () => true,
-    onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+    onPanResponderMove: (_, { dy }) => offset.set(Math.max(0, dy)),
     onPanResponderRelease: (_, { dy }) => {
       slideToRest(offset);
       if (dy > DISMISS_DISTANCE) onClose();
@@ -76,7 +81,7 @@ function OpenSheet({ onClose, ...bodyProps }: Omit<Props, "visible">): ReactNode
           onPress={onClose}
           style={[styles.scrim, { minHeight: insets.top + spacing.xl }]}
         />
-        <Animated.View style={[styles.sheet, { transform: [{ translateY: offset }] }]}>
+        <Animated.View style={[styles.sheet, slideStyle]}>
           <View {...dragResponder.panHandlers} style={styles.handleArea}>
             <View style={styles.handle} />
           </View>
@@ -124,13 +129,8 @@ function SheetBody({ title, subtitle, flush, footer, children }: Omit<Props, "vi
   );
 }
 
-function slideToRest(offset: Animated.Value): void {
-  Animated.timing(offset, {
-    toValue: 0,
-    duration: SLIDE_DURATION_MS,
-    easing: Easing.out(Easing.cubic),
-    useNativeDriver: true,
-  }).start();
+function slideToRest(offset: SharedValue<number>): void {
+  offset.set(withTiming(0, { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) }));
 }
 
 const createStyles = (theme: Theme) =>

@@ -1,8 +1,9 @@
 import { expect, test } from "@jest/globals";
 import { render, screen } from "@testing-library/react-native";
 import { makeMutable } from "react-native-reanimated";
+import { countSceneElements } from "../../../dev/Testing/sceneElements.ts";
 import { projectCoordinate } from "../../Model/Map/camera.ts";
-import { countSceneElements, createScene, getCanvasViewport } from "../../Model/Map/scene.ts";
+import { createScene, getCanvasViewport } from "../../Model/Map/scene.ts";
 import { bundledTileSource } from "./bundledTiles.ts";
 import { MapCanvas } from "./MapCanvas.tsx";
 

@@ -11,6 +11,7 @@ export function createPreviewServices({ services, localFiles }: SimulatedDevice)
   return {
     ...services,
     appVersion: "Development",
+    backButton: host.backButton,
     clipboard: {
       readText: () => Clipboard.getStringAsync(),
       writeText: async (text) => void (await Clipboard.setStringAsync(text)),

@@ -3,11 +3,14 @@ import NetInfo from "@react-native-community/netinfo";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
+import { androidBackButton } from "../../src/Services/Android/androidBackButton.ts";
+import type { BackButton } from "../../src/Services/BackButton.ts";
 import type { KeyValueStorage } from "../../src/Services/KeyValueStorage.ts";
 
 /** What differs between the two places where the dev entry runs: a browser tab and an Android development build. */
 export type Host = {
   storage: KeyValueStorage;
+  backButton: BackButton;
   /** The `server` query parameter. */
   serverUrl: string | null;
   /** A test drives the browser. */
@@ -18,6 +21,20 @@ export type Host = {
   saveFile(name: string, content: Uint8Array<ArrayBuffer>): Promise<void>;
 };
 
+/** Escape stands in for Back. As on Android, an open modal takes the key before it reaches the window. */
+function createEscapeKeyBackButton(): BackButton {
+  const handlers = new Set<() => void>();
+  window.addEventListener("keyup", ({ key }) => {
+    if (key === "Escape") [...handlers].at(-1)?.();
+  });
+  return {
+    intercept(onPress) {
+      handlers.add(onPress);
+      return () => void handlers.delete(onPress);
+    },
+  };
+}
+
 function createBrowserHost(): Host {
   return {
     // Each tab has its own sessionStorage, which makes it a phone of its own.
@@ -26,6 +43,7 @@ function createBrowserHost(): Host {
       setItem: async (key, value) => sessionStorage.setItem(key, value),
       removeItem: async (key) => sessionStorage.removeItem(key),
     },
+    backButton: createEscapeKeyBackButton(),
     serverUrl: new URLSearchParams(location.search).get("server"),
     isAutomated: navigator.webdriver,
     watchConnectivity(listener) {
@@ -44,6 +62,7 @@ function createBrowserHost(): Host {
 function createAndroidHost(): Host {
   return {
     storage: AsyncStorage,
+    backButton: androidBackButton,
     serverUrl: null,
     isAutomated: false,
     watchConnectivity: (listener) => void NetInfo.addEventListener((state) => listener(state.isConnected !== false)),

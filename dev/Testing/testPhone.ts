@@ -1,4 +1,5 @@
 import { jest } from "@jest/globals";
+import { androidBackButton } from "../../src/Services/Android/androidBackButton.ts";
 import type { Services } from "../../src/Services/Services.ts";
 import { simulatedScanner } from "../Preview/scanner.tsx";
 import { createFakePushChannel } from "../Simulator/fakePushChannel.ts";
@@ -25,6 +26,7 @@ export function createTestPhone(state?: Partial<StandInState>): TestPhone {
   const services: Services = {
     ...simulator.services,
     appVersion: "1.2.3",
+    backButton: androidBackButton,
     clipboard: { readText: async () => clipboardText, writeText: async (text) => void (clipboardText = text) },
     defaultServerUrl: "",
     filePicker: { pickFiles: jest.fn(async () => []) },

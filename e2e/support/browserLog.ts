@@ -2,8 +2,8 @@ import type { BrowserContext } from "@playwright/test";
 
 /** What `context.setOffline` and `route.abort` produce. A CORS failure also logs a message of its own. */
 const SIMULATED_NETWORK_FAILURE = /^Failed to load resource: net::ERR_(INTERNET_DISCONNECTED|FAILED)/;
-/** react-native-web reports these two Android features, which toasts, sheets and Back handling use. */
-const PHONE_ONLY_FEATURE = /^(Animated: `useNativeDriver` is not supported|BackHandler is not supported on web)/;
+/** Paper's `TextInput` and the toast library always request the native driver, which only a phone has. */
+const LIBRARY_ANIMATION_NOTICE = /^Animated: `useNativeDriver` is not supported because the native animated module/;
 const FAILURE_STATUS = /^Failed to load resource: the server responded with a status of (\d+)/;
 
 export type BrowserLog = {
@@ -19,7 +19,7 @@ export function createBrowserLog(): BrowserLog {
   const allowedStatuses = new Set<number>();
 
   function isExpected(message: string): boolean {
-    if (PHONE_ONLY_FEATURE.test(message)) return true;
+    if (LIBRARY_ANIMATION_NOTICE.test(message)) return true;
     return SIMULATED_NETWORK_FAILURE.test(message) || allowedStatuses.has(Number(FAILURE_STATUS.exec(message)?.[1]));
   }
 

@@ -3,7 +3,9 @@ import { createNavigationContainerRef, NavigationContainer } from "@react-naviga
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render, screen } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { createTestPhone } from "../../dev/Testing/testPhone.ts";
 import { pressAndroidBack, pressButton } from "../../dev/Testing/userActions.ts";
+import { ServicesContext } from "../Services/ServicesContext.ts";
 import { Button } from "./Button.tsx";
 import { ThemeProvider } from "./ThemeProvider.tsx";
 import { useBackHandler } from "./useBackHandler.ts";
@@ -35,17 +37,19 @@ function GuardedScreen({ hasEdits, navigation }) {
 async function renderStack(Component, props) {
   const navigation = createNavigationContainerRef();
   await render(
-    <SafeAreaProvider>
-      <ThemeProvider>
-        <NavigationContainer ref={navigation}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Home" component={BlankScreen} />
-            <Stack.Screen name="Subject">{(screenProps) => <Component {...screenProps} {...props} />}</Stack.Screen>
-            <Stack.Screen name="Detail" component={BlankScreen} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </ThemeProvider>
-    </SafeAreaProvider>,
+    <ServicesContext value={createTestPhone().services}>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <NavigationContainer ref={navigation}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Home" component={BlankScreen} />
+              <Stack.Screen name="Subject">{(screenProps) => <Component {...screenProps} {...props} />}</Stack.Screen>
+              <Stack.Screen name="Detail" component={BlankScreen} />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </ServicesContext>,
   );
   await act(async () => navigation.navigate("Subject"));
   return navigation;

@@ -1,17 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
-import { BackHandler } from "react-native";
+import { useServices } from "../Services/ServicesContext.ts";
 
 /** While `isEnabled` and the screen is focused, Android Back calls `onBack` instead of leaving the screen. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
+  const { backButton } = useServices();
   useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled) return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isEnabled, onBack]),
+    useCallback(() => (isEnabled ? backButton.intercept(onBack) : undefined), [backButton, isEnabled, onBack]),
   );
 }

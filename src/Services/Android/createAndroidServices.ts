@@ -15,6 +15,7 @@ import { sharedStorageModule } from "../../../modules/device-agent/src/SharedSto
 import { systemScreensModule } from "../../../modules/device-agent/src/SystemScreensModule.ts";
 import { timerModule } from "../../../modules/device-agent/src/TimerModule.ts";
 import type { Services } from "../Services.ts";
+import { androidBackButton } from "./androidBackButton.ts";
 import { createAndroidClock } from "./androidClock.ts";
 import { androidCryptography } from "./androidCryptography.ts";
 import { createAndroidDeviceControl } from "./androidDeviceControl.ts";
@@ -45,6 +46,7 @@ export function createAndroidServices(): AndroidServices {
 
   return {
     appVersion: Constants.expoConfig?.version ?? "",
+    backButton: androidBackButton,
     clipboard: {
       readText: () => Clipboard.getStringAsync(),
       async writeText(text) {

@@ -4,6 +4,7 @@ import type { Services } from "../Services/Services.ts";
 import { createApiClient, type ApiClient } from "./client.ts";
 import { hasProblemCode, NetworkError } from "./errors.ts";
 import { ISSUED_TOKENS_KEY } from "./issuedTokenStorage.ts";
+import { POLICY_DRAFTS_KEY } from "./policyDraftStorage.ts";
 import { createQueryClient } from "./queryClient.ts";
 import { QUERY_CACHE_KEY } from "./queryPersistence.ts";
 import { isCurrentSession, useSessionStore, type Session } from "./sessionStore.ts";
@@ -42,6 +43,8 @@ export async function endSession({ session, services }: Connection, reason: "sig
   await Promise.all([
     services.storage.removeItem(QUERY_CACHE_KEY),
     services.secureStorage.removeItem(ISSUED_TOKENS_KEY),
+    // After a rejection, unsaved drafts wait for the next sign-in.
+    reason === "signedOut" && services.secureStorage.removeItem(POLICY_DRAFTS_KEY),
   ]);
 }
 

@@ -16,8 +16,19 @@ const inputArbitrary = fc
   .record({ passcodeMinLength: fc.nat(2), cameraAllowed: fc.boolean(), lockTimeoutSec: fc.constantFrom(30, 60) })
   .map((fields) => ({ ...base, ...fields }));
 
-test("spaces around the name and the order of a list are no change", () => {
-  assert.deepEqual(listChangedFields(base, { ...base, name: " Warehouse ", geofenceIds: ["yard", "depot"] }), []);
+test("spaces around the name are no change", () => {
+  assert.deepEqual(listChangedFields(base, { ...base, name: " Warehouse " }), []);
+});
+
+test("another order of geofences is no change", () => {
+  assert.deepEqual(listChangedFields(base, { ...base, geofenceIds: ["yard", "depot"] }), []);
+});
+
+test("another order of kiosk apps is a change", () => {
+  const before = { ...base, kioskPackages: ["com.android.chrome", "com.android.settings"] };
+  const after = { ...base, kioskPackages: ["com.android.settings", "com.android.chrome"] };
+
+  assert.deepEqual(listChangedFields(before, after), ["kioskPackages"]);
 });
 
 test("a new PIN is a change", () => {

@@ -27,14 +27,15 @@ export function toPolicyInput(settings: Schemas["PolicySettings"]): PolicyInput 
   return { ...NEW_POLICY_INPUT, ...pickFields(settings, POLICY_FIELD_NAMES), kioskExitPinHash: null };
 }
 
-/** Spaces around a text and the order of a list make no difference. */
-function toComparable(value: PolicyInput[PolicyFieldName]): unknown {
-  if (Array.isArray(value)) return [...value].sort().join();
+/** Ignores spaces around a text and the order of geofences. The order of kiosk apps is their order in the launcher. */
+function toComparable(input: PolicyInput, name: PolicyFieldName): unknown {
+  const value = name === "geofenceIds" ? [...input.geofenceIds].sort() : input[name];
+  if (Array.isArray(value)) return value.join();
   return typeof value === "string" ? value.trim() : (value ?? null);
 }
 
 export function listChangedFields(before: PolicyInput, after: PolicyInput): PolicyFieldName[] {
-  return POLICY_FIELD_NAMES.filter((name) => toComparable(before[name]) !== toComparable(after[name]));
+  return POLICY_FIELD_NAMES.filter((name) => toComparable(before, name) !== toComparable(after, name));
 }
 
 /** Applies to `latest` only what `draft` changed in `base`, so that the other changes in `latest` survive. */

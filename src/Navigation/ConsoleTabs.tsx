@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { CatalogScreen } from "../Screens/Console/Apps/Catalog/CatalogScreen.tsx";
 import { DevicesScreen } from "../Screens/Console/Devices/DevicesScreen.tsx";
+import { useDraftRestoration } from "../Screens/Console/Policies/interruptedDrafts.ts";
 import { PoliciesScreen } from "../Screens/Console/Policies/PoliciesScreen.tsx";
 import { MapScreen } from "../Screens/Console/Map/MapScreen.tsx";
 import { SettingsScreen } from "../Screens/Console/Settings/SettingsScreen.tsx";
@@ -11,6 +12,7 @@ import type { ConsoleTabParams } from "./types.ts";
 const Tabs = createBottomTabNavigator<ConsoleTabParams>();
 
 export function ConsoleTabs(): ReactNode {
+  useDraftRestoration();
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Devices" component={DevicesScreen} options={createTabOptions("cellphone")} />

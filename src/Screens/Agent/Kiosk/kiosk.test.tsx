@@ -42,6 +42,12 @@ test("the launcher offers only the allowed apps", async () => {
   ]);
 });
 
+test("the launcher lists the apps in the policy's order", async () => {
+  await renderKiosk("multi", [MAPS, CHROME]);
+
+  expect(screen.getAllByRole("button")[0]).toHaveAccessibleName("Open Maps");
+});
+
 test("a single app opens again after a press of Home", async () => {
   const app = await renderKiosk("single", [CHROME]);
   await pressHomeRepeatedly(app, 1, 2000);

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { setFormErrors } from "../../../Api/formErrors.ts";
 import { useCreatePolicy, type PolicyInput } from "../../../Api/policies.ts";
+import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useDiscardGuard } from "../../../Components/useDiscardGuard.tsx";
@@ -12,13 +13,17 @@ import { EditorFooter } from "./Editor/EditorFooter.tsx";
 import { NameField } from "./Editor/NameField.tsx";
 import { PolicySections } from "./Editor/PolicySections.tsx";
 import { usePolicyValues } from "./Editor/usePolicyValues.ts";
+import { useDraftBackup } from "./interruptedDrafts.ts";
 
-export function NewPolicyScreen({ navigation }: ConsoleScreenProps<"NewPolicy">): ReactNode {
+export function NewPolicyScreen({ navigation, route }: ConsoleScreenProps<"NewPolicy">): ReactNode {
+  const { values: initialValues = NEW_POLICY_INPUT, isFromDeletedPolicy } = route.params ?? {};
   const toast = useToast();
   const createPolicy = useCreatePolicy();
-  const form = useForm<PolicyInput>({ defaultValues: NEW_POLICY_INPUT, mode: "onChange" });
+  const form = useForm<PolicyInput>({ defaultValues: initialValues, mode: "onChange" });
   const values = usePolicyValues(form.control);
-  const { discardSheet, allowLeaving } = useDiscardGuard(listChangedFields(NEW_POLICY_INPUT, values).length > 0);
+  const hasDraft = listChangedFields(NEW_POLICY_INPUT, values).length > 0;
+  const { discardSheet, allowLeaving } = useDiscardGuard(hasDraft);
+  useDraftBackup(hasDraft ? { base: null, values } : null);
 
   const submitPolicy = (input: PolicyInput) =>
     createPolicy.mutate(input, {
@@ -45,6 +50,14 @@ export function NewPolicyScreen({ navigation }: ConsoleScreenProps<"NewPolicy">)
           />
         }
       >
+        {isFromDeletedPolicy && (
+          <Notice
+            tone="warning"
+            icon="shield-off-outline"
+            title="This policy was deleted"
+            message="Your draft is kept. You can create a new policy from it."
+          />
+        )}
         <NameField />
         <PolicySections policy={undefined} />
         {discardSheet}

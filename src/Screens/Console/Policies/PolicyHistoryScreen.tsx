@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { hasProblemCode } from "../../../Api/errors.ts";
 import { usePolicyVersions, type PolicyVersion } from "../../../Api/policies.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { loadNextPage, PagingFooter } from "../../../Components/PagingFooter.tsx";
@@ -11,6 +12,7 @@ import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
+import { DeletedPolicyScreen } from "./DeletedPolicyScreen.tsx";
 import { VersionCard } from "./History/VersionCard.tsx";
 
 export function PolicyHistoryScreen({ navigation, route }: ConsoleScreenProps<"PolicyHistory">): ReactNode {
@@ -28,6 +30,7 @@ export function PolicyHistoryScreen({ navigation, route }: ConsoleScreenProps<"P
     navigation.popTo("PolicyEditor", { policyId, versionToLoad });
   };
 
+  if (hasProblemCode(query.error, "not_found")) return <DeletedPolicyScreen />;
   if (versions === undefined) {
     return (
       <Screen scroll header={header}>

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { hasProblemCode } from "../../../Api/errors.ts";
 import { usePolicy, type PolicyDetail } from "../../../Api/policies.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Card } from "../../../Components/Card.tsx";
@@ -17,6 +18,7 @@ import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { CountTile } from "../Devices/List/CountTile.tsx";
 import { QueryErrorState } from "../QueryStates.tsx";
+import { DeletedPolicyScreen } from "./DeletedPolicyScreen.tsx";
 import { RolloutBar } from "./Rollout/RolloutBar.tsx";
 import { RolloutDeviceList } from "./Rollout/RolloutDeviceList.tsx";
 
@@ -25,6 +27,7 @@ export function PolicyRolloutScreen({ navigation, route }: ConsoleScreenProps<"P
   const policy = query.data;
   const subtitle = policy && joinDetails(`Version ${policy.version}`, policy.name);
   const header = <ScreenHeader title="Rollout" subtitle={subtitle} onBack={navigation.goBack} />;
+  if (hasProblemCode(query.error, "not_found")) return <DeletedPolicyScreen />;
   if (policy === undefined) {
     return (
       <Screen scroll header={header}>

@@ -1,7 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import type { PolicyDetail, PolicyVersion } from "../../../../Api/policies.ts";
+import type { RestoredDraft } from "../../../../Api/policyDraftStorage.ts";
 import { IconButton } from "../../../../Components/IconButton.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Screen } from "../../../../Components/Screen.tsx";
@@ -12,6 +13,8 @@ import { formatCount } from "../../../../Model/formatText.ts";
 import { toPolicyInput } from "../../../../Model/policyDraft.ts";
 import { describeAffectedDevices } from "../../../../Model/policyRollout.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
+import { DeletedPolicyScreen } from "../DeletedPolicyScreen.tsx";
+import { useDraftBackup } from "../interruptedDrafts.ts";
 import { RolloutCard } from "../Rollout/RolloutCard.tsx";
 import { EditorFooter } from "./EditorFooter.tsx";
 import { ManagementSection } from "./ManagementSection.tsx";
@@ -22,20 +25,26 @@ import { usePolicyDraft } from "./usePolicyDraft.ts";
 type Props = {
   /** The latest version that the console knows. */
   policy: PolicyDetail;
+  isDeleted: boolean;
+  /** The draft to start with, after an expired sign-in. */
+  restoredDraft: RestoredDraft | undefined;
   /** A version chosen in the history, whose settings replace the draft. */
   versionToLoad: PolicyVersion | undefined;
   staleDataNotice: ReactNode;
   onRefresh: () => Promise<unknown>;
 };
 
-export function PolicyEditor({ policy, versionToLoad, staleDataNotice, onRefresh }: Props): ReactNode {
+export function PolicyEditor(props: Props): ReactNode {
+  const { policy, isDeleted, restoredDraft, versionToLoad, staleDataNotice, onRefresh } = props;
   const navigation = useNavigation<ConsoleNavigation>();
+  const isFocused = useIsFocused();
   const toast = useToast();
-  const draft = usePolicyDraft(policy);
+  const draft = usePolicyDraft(policy, restoredDraft);
   const hasDraft = draft.changeCount > 0;
   const { discardSheet, allowLeaving } = useDiscardGuard(hasDraft);
   const [isReviewOpen, setIsReviewOpen] = useState(false);
   const policyId = policy.id;
+  useDraftBackup(hasDraft ? { base: { ...policy, ...draft.base }, values: draft.values } : null);
 
   const loadVersion = useEffectEvent(({ version, settings }: PolicyVersion) => {
     draft.resetTo(policy);
@@ -47,12 +56,22 @@ export function PolicyEditor({ policy, versionToLoad, staleDataNotice, onRefresh
     if (versionToLoad) loadVersion(versionToLoad);
   }, [versionToLoad]);
 
+  const continueAsNewPolicy = useEffectEvent(() => {
+    allowLeaving();
+    navigation.replace("NewPolicy", { values: draft.values, isFromDeletedPolicy: true });
+  });
+  useEffect(() => {
+    // `replace` acts on the top screen of the stack.
+    if (isDeleted && hasDraft && isFocused) continueAsNewPolicy();
+  }, [isDeleted, hasDraft, isFocused]);
+
   const leaveEditor = () => {
     allowLeaving();
     navigation.goBack();
   };
   const openHistory = () => navigation.navigate("PolicyHistory", { policyId, hasDraft });
 
+  if (isDeleted && !hasDraft) return <DeletedPolicyScreen />;
   return (
     <FormProvider {...draft.form}>
       <Screen

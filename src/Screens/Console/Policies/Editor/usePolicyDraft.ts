@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { createStore, useStore } from "zustand";
 import type { PolicyInput } from "../../../../Api/policies.ts";
+import type { RestoredDraft } from "../../../../Api/policyDraftStorage.ts";
 import type { Policy } from "../../../../Api/types.ts";
 import { listChangedFields, rebaseDraft, toPolicyInput } from "../../../../Model/policyDraft.ts";
 import { usePolicyValues } from "./usePolicyValues.ts";
@@ -21,11 +22,12 @@ export type PolicyDraft = {
 };
 
 /** An unchanged draft follows `latest`; a changed one is never overwritten. */
-export function usePolicyDraft(latest: Policy): PolicyDraft {
+export function usePolicyDraft(latest: Policy, restoredDraft: RestoredDraft | undefined): PolicyDraft {
   // Like the form's values, `base` is kept outside React state, so that an effect replaces both in one render.
-  const [baseStore] = useState(() => createStore(() => latest));
+  const [baseStore] = useState(() => createStore<Policy>(() => restoredDraft?.base ?? latest));
   const base = useStore(baseStore);
-  const form = useForm<PolicyInput>({ defaultValues: toPolicyInput(latest), mode: "onChange" });
+  const defaultValues = restoredDraft?.values ?? toPolicyInput(latest);
+  const form = useForm<PolicyInput>({ defaultValues, mode: "onChange" });
   const values = usePolicyValues(form.control);
   const changeCount = listChangedFields(toPolicyInput(base), values).length;
   const isOutdated = latest.version > base.version;

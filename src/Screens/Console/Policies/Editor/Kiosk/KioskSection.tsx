@@ -23,7 +23,7 @@ const MODE_OPTIONS = (["off", "single", "multi"] as const).map((value) => ({
 
 const MODE_DESCRIPTIONS: Record<Exclude<KioskMode, "off">, string> = {
   single: "The device opens one app and returns to it. Nothing else can be used.",
-  multi: "The home screen shows only these apps. Nothing else can be used.",
+  multi: "The home screen shows only these apps, in this order. Nothing else can be used.",
 };
 
 export function KioskSection({ policy }: SectionProps): ReactNode {

@@ -55,6 +55,17 @@ test("the review names a picked app by its label", async () => {
   expect(await screen.findByLabelText("Kiosk apps: from Chrome and Settings to Maps")).toBeOnTheScreen();
 });
 
+test("the review shows a new order of the same apps", async () => {
+  await openEditor(MULTI_APP_KIOSK, "Multi-app");
+  await pressButton("Remove Chrome");
+  await pressButton("Add app");
+  await pressButton(/^Chrome/);
+
+  await pressButton("Review and save");
+
+  expect(await screen.findByLabelText("Kiosk apps: from Chrome and Settings to Settings and Chrome")).toBeOnTheScreen();
+});
+
 test("an unknown package can be typed, and the saved PIN is kept", async () => {
   const app = await openEditor(MULTI_APP_KIOSK, "Multi-app");
   await pressButton("Add app");

@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import type { IconName } from "../Model/iconName.ts";
 import { radii, spacing, TOUCH_TARGET_SIZE, type ColorName } from "../Model/theme.ts";
 import { AppText } from "./AppText.tsx";
@@ -7,6 +7,8 @@ import { Icon } from "./Icon.tsx";
 import { Spinner } from "./Spinner.tsx";
 import { Touchable } from "./Touchable.tsx";
 import { useTheme } from "./useTheme.ts";
+
+const ICON_SIZE = 19;
 
 /** True where the parent sets the width of buttons, so that the label can use all of it. */
 export const ButtonStretchedContext = createContext(false);
@@ -48,6 +50,8 @@ export function Button({
   const isStretched = use(ButtonStretchedContext);
   const colors = VARIANT_COLORS[variant];
   const isDimmed = disabled && !pending;
+  // A spinner beside the label would widen the button, and could make its `ButtonRow` stack.
+  const isLabelCovered = pending && isStretched && !icon;
   const foreground = isDimmed ? "disabled" : colors.foreground;
   const containerStyle = colors.background
     ? { backgroundColor: theme[isDimmed ? "outlineVariant" : colors.background] }
@@ -60,9 +64,13 @@ export function Button({
       aria-busy={pending}
       style={[styles.button, containerStyle, isStretched && styles.stretched, style]}
     >
-      {pending && <Spinner size={18} color={foreground} />}
-      {!pending && icon && <Icon name={icon} size={19} color={foreground} />}
-      <AppText variant="button" color={foreground} centered style={styles.label}>
+      {pending && (
+        <View style={isLabelCovered && styles.spinnerOverlay}>
+          <Spinner size={ICON_SIZE} color={foreground} />
+        </View>
+      )}
+      {!pending && icon && <Icon name={icon} size={ICON_SIZE} color={foreground} />}
+      <AppText variant="button" color={foreground} centered style={[styles.label, isLabelCovered && styles.covered]}>
         {label}
       </AppText>
     </Touchable>
@@ -81,6 +89,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   textButton: { paddingHorizontal: spacing.md },
-  stretched: { paddingHorizontal: spacing.sm },
+  stretched: { paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
+  covered: { opacity: 0 },
+  spinnerOverlay: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
 });

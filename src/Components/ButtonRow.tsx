@@ -1,12 +1,10 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { MAX_COMPACT_FONT_SCALE, spacing } from "../Model/theme.ts";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../Model/theme.ts";
 import { ButtonStretchedContext } from "./Button.tsx";
 
-/** Lays out buttons side by side in equal widths, or one above the other when the system font is very large. */
+/** Lays out two buttons side by side in equal widths, or one above the other when a label needs more than its half. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  const isStacked = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
-  if (isStacked) return <View style={styles.stack}>{children}</View>;
   return (
     <View style={styles.row}>
       <ButtonStretchedContext value>
@@ -17,7 +15,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.sm },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  cell: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
+  // Two cells of exactly 50% can exceed the row by a rounding error, and wrap.
+  cell: { flexGrow: 1, minWidth: "49.9%", maxWidth: "100%", padding: spacing.xs },
 });

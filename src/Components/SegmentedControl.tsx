@@ -16,6 +16,8 @@ type Props<Value> = {
 
 export function SegmentedControl<Value>({ label, options, value, onChange, disabled }: Props<Value>): ReactNode {
   const styles = useStyles(createStyles);
+  // The selected segment exceeds its equal share when the check mark and the label need more.
+  const selectedStyle = [styles.selected, { minWidth: `${100 / options.length}%` as const }];
   return (
     <View role="radiogroup" aria-label={label} style={[styles.control, disabled && styles.disabled]}>
       {options.map((option, index) => {
@@ -28,7 +30,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange, disab
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, index > 0 && styles.separated, isSelected && styles.selected]}
+            style={[styles.segment, index > 0 && styles.separated, isSelected ? selectedStyle : styles.unselected]}
           >
             {isSelected && <Icon name="check" size={16} color="primary" />}
             <AppText variant="label" color={isSelected ? "primary" : "onSurface"} centered compact style={styles.label}>
@@ -52,15 +54,14 @@ const createStyles = (theme: Theme) =>
     },
     disabled: { opacity: 0.5 },
     segment: {
-      flex: 1,
       minHeight: TOUCH_TARGET_SIZE,
       flexDirection: "row",
       alignItems: "center",
       justifyContent: "center",
       gap: spacing.xs,
-      paddingHorizontal: spacing.xs,
     },
     separated: { borderLeftWidth: 1, borderLeftColor: theme.outlineVariant },
-    selected: { backgroundColor: theme.primaryContainer },
+    selected: { maxWidth: "65%", paddingHorizontal: 6, backgroundColor: theme.primaryContainer },
+    unselected: { flex: 1, paddingHorizontal: 2 },
     label: { flexShrink: 1 },
   });

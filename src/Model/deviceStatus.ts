@@ -13,7 +13,7 @@ export const DEVICE_STATUSES: Record<DeviceStatus, { label: string; description:
   offline: { label: "Offline", description: "Not seen for more than 2 hours", tone: "neutral" },
   pending: { label: "Pending", description: "Enrolled, but not seen yet", tone: "warning" },
   retired: { label: "Retired", description: "No longer managed", tone: "neutral" },
-  wiped: { label: "Wiped", description: "Erased from the console", tone: "error" },
+  wiped: { label: "Wiped", description: "Reset to factory settings", tone: "error" },
 };
 
 export const FORM_FACTOR_ICONS: Record<FormFactor, IconName> = { phone: "cellphone", tablet: "tablet" };

@@ -14,11 +14,13 @@ type Props = {
   tone: Tone;
   /** `radio` where exactly one tile is always selected. */
   role?: "checkbox" | "radio";
+  /** For the longest label in a row of three: the tile exceeds its third when the label needs more. */
+  fitLabel?: boolean;
   selected: boolean;
   onPress: () => void;
 };
 
-export function CountTile({ label, count, tone, role = "checkbox", selected, onPress }: Props): ReactNode {
+export function CountTile({ label, count, tone, role = "checkbox", fitLabel, selected, onPress }: Props): ReactNode {
   const theme = useTheme();
   const countText = count === undefined ? "–" : formatNumber(count);
   const backgroundColor = selected ? getContainerColor(theme, tone) : theme.surface;
@@ -28,7 +30,12 @@ export function CountTile({ label, count, tone, role = "checkbox", selected, onP
       role={role}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor }, selected && [styles.selected, { outlineColor: theme[tone] }]]}
+      style={[
+        styles.tile,
+        fitLabel ? styles.fitted : styles.flexible,
+        { backgroundColor },
+        selected && [styles.selected, { outlineColor: theme[tone] }],
+      ]}
     >
       <View style={[styles.strip, { backgroundColor: theme[tone] }]} />
       <View style={styles.content}>
@@ -38,7 +45,7 @@ export function CountTile({ label, count, tone, role = "checkbox", selected, onP
           </AppText>
           {selected && <Icon name="check-circle" size={18} color={tone} />}
         </View>
-        <AppText variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="secondary" compact numberOfLines={1}>
           {label}
         </AppText>
       </View>
@@ -47,11 +54,13 @@ export function CountTile({ label, count, tone, role = "checkbox", selected, onP
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, borderRadius: radii.tile },
+  tile: { borderRadius: radii.tile },
+  flexible: { flex: 1 },
+  fitted: { minWidth: "32%" },
   // The neutral tint alone barely differs from the page.
   selected: { outlineWidth: 1, outlineOffset: -1, outlineStyle: "solid" },
   strip: { height: 4 },
-  content: { paddingLeft: spacing.md, paddingRight: 6, paddingVertical: 10 },
-  countLine: { flexDirection: "row", alignItems: "center" },
-  count: { flex: 1 },
+  content: { paddingLeft: spacing.md, paddingRight: spacing.sm, paddingVertical: 10 },
+  countLine: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  count: { flexShrink: 1 },
 });

@@ -79,6 +79,7 @@ export function DeviceFilters({ filter, onChange, counts }: Props): ReactNode {
         <CountTile
           label="Non-compliant"
           tone="error"
+          fitLabel
           count={counts?.nonCompliant}
           selected={isNonCompliantSelected}
           onPress={toggleNonCompliant}

@@ -34,3 +34,20 @@ export function offsetCoordinate(origin: Coordinate, distanceM: number, bearingD
 export function toAccuracyCircle({ lat, lng, accuracyM }: Coordinate & { accuracyM: number }): GeoCircle {
   return { lat, lng, radiusM: accuracyM };
 }
+
+/** The same meridian, from -180 to 180. */
+export function wrapLongitude(lng: number): number {
+  return Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360);
+}
+
+/** The middle of the narrowest range of longitudes that holds all `coordinates`. It may cross the antimeridian. */
+export function findCentralLongitude(coordinates: readonly Coordinate[]): number {
+  const longitudes = coordinates.map(({ lng }) => lng).sort((first, second) => first - second);
+  let previousLng = (longitudes.at(-1) ?? 0) - 360;
+  let widestGap = { width: 0, eastLng: 180 };
+  for (const lng of longitudes) {
+    if (lng - previousLng > widestGap.width) widestGap = { width: lng - previousLng, eastLng: lng };
+    previousLng = lng;
+  }
+  return wrapLongitude(widestGap.eastLng + (360 - widestGap.width) / 2);
+}

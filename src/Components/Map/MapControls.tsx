@@ -1,13 +1,29 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { Size } from "../../Model/geometry.ts";
 import { MAX_ZOOM, MIN_ZOOM, type Camera } from "../../Model/Map/camera.ts";
 import { createScaleBar } from "../../Model/Map/grid.ts";
+import type { Box } from "../../Model/Map/labels.ts";
+import { CANVAS_MARGIN } from "../../Model/Map/scene.ts";
 import { getMapColors } from "../../Model/mapTheme.ts";
 import { radii, spacing, type Theme } from "../../Model/theme.ts";
 import { AppText } from "../AppText.tsx";
 import { Divider } from "../Card.tsx";
 import { IconButton } from "../IconButton.tsx";
 import { useStyles } from "../useTheme.ts";
+
+/** From the corner of the view, margins included. The scale bar is at its widest and has large text. */
+const SCALE_AREA: Size = { width: 140, height: 50 };
+const BUTTON_AREA: Size = { width: 64, height: 170 };
+
+/** The parts of the canvas that the controls of a view of `size` cover. */
+export function listControlBoxes(size: Size, bottomInset: number): Box[] {
+  const bottom = CANVAS_MARGIN + size.height - bottomInset;
+  return [
+    { ...SCALE_AREA, x: CANVAS_MARGIN + SCALE_AREA.width / 2, y: bottom - SCALE_AREA.height / 2 },
+    { ...BUTTON_AREA, x: CANVAS_MARGIN + size.width - BUTTON_AREA.width / 2, y: bottom - BUTTON_AREA.height / 2 },
+  ];
+}
 
 type Props = {
   camera: Camera;

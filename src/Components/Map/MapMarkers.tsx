@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 import { formatCount, formatNumber } from "../../Model/formatText.ts";
 import type { Coordinate } from "../../Model/geodesy.ts";
 import type { Size } from "../../Model/geometry.ts";
-import { projectCoordinate, toScreenPoint, type Camera } from "../../Model/Map/camera.ts";
+import { findNearestCopy, projectCoordinate, toScreenPoint, type Camera } from "../../Model/Map/camera.ts";
 import type { Cluster, Pin } from "../../Model/Map/markers.ts";
 import { getMapColors } from "../../Model/mapTheme.ts";
 import { radii, TOUCH_TARGET_SIZE, type Theme } from "../../Model/theme.ts";
@@ -21,21 +21,24 @@ type AnchorProps = {
   size: Size;
   /** False lets touches through to the map. */
   isInteractive: boolean;
+  /** For a marker that is only context for another. */
+  isDimmed?: boolean;
   children: ReactNode;
 };
 
 /** Keeps its children centred on `coordinate`, at a constant size, from the UI thread. */
-export function MapAnchor({ coordinate, liveCamera, size, isInteractive, children }: AnchorProps): ReactNode {
+export function MapAnchor({ coordinate, liveCamera, size, isInteractive, isDimmed, children }: AnchorProps): ReactNode {
   const styles = useStyles(createStyles);
   const worldPoint = projectCoordinate(coordinate);
   const animatedStyle = useAnimatedStyle(() => {
-    const { x, y } = toScreenPoint(worldPoint, { camera: liveCamera.get(), size });
+    const camera = liveCamera.get();
+    const { x, y } = toScreenPoint(findNearestCopy(worldPoint, camera), { camera, size });
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
   return (
     <Animated.View
       aria-hidden={!isInteractive}
-      style={[styles.anchor, !isInteractive && styles.passive, animatedStyle]}
+      style={[styles.anchor, !isInteractive && styles.passive, isDimmed && styles.dimmed, animatedStyle]}
     >
       {children}
     </Animated.View>
@@ -80,9 +83,9 @@ export function ClusterMarker({ cluster, onPress }: { cluster: Cluster; onPress:
 }
 
 /** Marks a geofence's centre, or one point of a track. */
-export function PointMarker(): ReactNode {
+export function PointMarker({ isOnTrack }: { isOnTrack: boolean }): ReactNode {
   const styles = useStyles(createStyles);
-  return <View style={styles.point} />;
+  return <View style={[styles.point, isOnTrack && styles.trackPoint]} />;
 }
 
 const createStyles = (theme: Theme) => {
@@ -99,6 +102,7 @@ const createStyles = (theme: Theme) => {
       height: ANCHOR_SIZE,
       pointerEvents: "box-none",
     },
+    dimmed: { opacity: 0.4 },
     passive: { pointerEvents: "none" },
     target: { ...centred, width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, borderRadius: radii.card },
     pin: { ...centred, ...outline, width: 32, height: 32, boxShadow: `0 1px 3px ${theme.shadow}` },
@@ -122,5 +126,6 @@ const createStyles = (theme: Theme) => {
       backgroundColor: zone,
       boxShadow: `0 1px 3px ${theme.shadow}`,
     },
+    trackPoint: { backgroundColor: theme.primary },
   });
 };

@@ -17,7 +17,7 @@ import { getMapColors } from "../../Model/mapTheme.ts";
 import { useTheme } from "../useTheme.ts";
 import { bundledTileSource } from "./bundledTiles.ts";
 import { MapCanvas } from "./MapCanvas.tsx";
-import { MapControls } from "./MapControls.tsx";
+import { listControlBoxes, MapControls } from "./MapControls.tsx";
 import { ClusterMarker, MapAnchor, PinMarker, PointMarker } from "./MapMarkers.tsx";
 import { useMapCamera } from "./useMapCamera.ts";
 
@@ -92,7 +92,8 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactNode {
   const markerIndex = useMemo(() => createMarkerIndex(pins), [pins]);
   const canvas = getCanvasViewport({ camera: drawnCamera, size });
   const markers = markerIndex.listMarkers(canvas);
-  const scene = createScene(bundledTileSource, canvas, { markers, zones, track });
+  const controlBoxes = listControlBoxes(size, bottomInset);
+  const scene = createScene(bundledTileSource, canvas, { markers, zones, track, controlBoxes });
 
   function expandCluster(cluster: Cluster): void {
     const zoom = markerIndex.findExpansionZoom(cluster);
@@ -116,6 +117,7 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactNode {
               key={getMarkerKey(marker)}
               coordinate={marker}
               isInteractive={!onPressCoordinate}
+              isDimmed={Boolean(onPressCoordinate && point)}
               {...{ liveCamera, size }}
             >
               {marker.kind === "pin" ? (
@@ -131,7 +133,7 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactNode {
           ))}
           {point && (
             <MapAnchor coordinate={point} isInteractive={false} {...{ liveCamera, size }}>
-              <PointMarker />
+              <PointMarker isOnTrack={track.length > 0} />
             </MapAnchor>
           )}
         </View>

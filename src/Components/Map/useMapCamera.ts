@@ -9,7 +9,14 @@ import {
 import { Easing, useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Point, Size } from "../../Model/geometry.ts";
-import { getCameraTransform, panCamera, toWorldPoint, zoomCamera, type Camera } from "../../Model/Map/camera.ts";
+import {
+  findNearestCopy,
+  getCameraTransform,
+  panCamera,
+  toWorldPoint,
+  zoomCamera,
+  type Camera,
+} from "../../Model/Map/camera.ts";
 import { CANVAS_MARGIN } from "../../Model/Map/scene.ts";
 
 const MOVE_DURATION_MS = 280;
@@ -102,7 +109,8 @@ export function useMapCamera(initialCamera: Camera, size: Size, onTap?: (worldPo
 
   const gesture = useSimultaneousGestures(pan, pinch, tap);
 
-  function moveCamera(target: Camera): void {
+  function moveCamera(camera: Camera): void {
+    const target = { ...findNearestCopy(camera, liveCamera.get()), zoom: camera.zoom };
     const { x, y, scale } = getCameraTransform(liveCamera.get(), target);
     const isNearby = Math.hypot(x, y) < size.height * 2 && Math.abs(Math.log2(scale)) <= MAX_ANIMATED_ZOOM_CHANGE;
     animateCamera(target, isNearby ? MOVE_DURATION_MS : 0);

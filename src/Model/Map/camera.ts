@@ -1,7 +1,16 @@
-import { EARTH_RADIUS_M, offsetCoordinate, RADIANS_PER_DEGREE, type Coordinate, type GeoCircle } from "../geodesy.ts";
+import {
+  EARTH_RADIUS_M,
+  findCentralLongitude,
+  offsetCoordinate,
+  RADIANS_PER_DEGREE,
+  wrapLongitude,
+  type Coordinate,
+  type GeoCircle,
+} from "../geodesy.ts";
 import { clampNumber, type Point, type Size } from "../geometry.ts";
 
 // A point is in Web Mercator coordinates from 0 to 1 ("world"), or in dp from a view's top left corner ("screen").
+// The world repeats to the east and west: world points whose `x` differ by a whole number are the same place.
 
 /** The world point at the centre of the view. Each step of `zoom` doubles the scale. */
 export type Camera = Point & { zoom: number };
@@ -28,6 +37,12 @@ function getWorldSize(zoom: number): number {
   return WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
 }
 
+/** The repetition of `worldPoint` that is closest to `reference`. */
+export function findNearestCopy(worldPoint: Point, reference: Point): Point {
+  "worklet";
+  return { x: worldPoint.x - Math.round(worldPoint.x - reference.x), y: worldPoint.y };
+}
+
 export function toScreenPoint(worldPoint: Point, { camera, size }: Viewport): Point {
   "worklet";
   const worldSize = getWorldSize(camera.zoom);
@@ -46,12 +61,12 @@ export function toWorldPoint(screenPoint: Point, { camera, size }: Viewport): Po
   };
 }
 
-/** Moves the map's content by `offset` dp. The centre of the view never leaves the world. */
+/** Moves the map's content by `offset` dp. The centre of the view never passes a pole. */
 export function panCamera(camera: Camera, offset: Point): Camera {
   "worklet";
   const worldSize = getWorldSize(camera.zoom);
   return {
-    x: clampNumber(camera.x - offset.x / worldSize, 0, 1),
+    x: camera.x - offset.x / worldSize,
     y: clampNumber(camera.y - offset.y / worldSize, 0, 1),
     zoom: camera.zoom,
   };
@@ -82,21 +97,30 @@ export function projectCoordinate({ lat, lng }: Coordinate): Point {
   return { x: lng / 360 + 0.5, y: 0.5 - Math.atanh(Math.sin(latitude)) / (2 * Math.PI) };
 }
 
+function toLongitude(worldX: number): number {
+  return (worldX - 0.5) * 360;
+}
+
 export function unprojectPoint({ x, y }: Point): Coordinate {
   return {
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
-    lng: clampNumber((x - 0.5) * 360, -180, 180),
+    lng: wrapLongitude(toLongitude(x)),
   };
 }
 
 export function locateOnScreen(coordinate: Coordinate, viewport: Viewport): Point {
-  return toScreenPoint(projectCoordinate(coordinate), viewport);
+  return toScreenPoint(findNearestCopy(projectCoordinate(coordinate), viewport.camera), viewport);
 }
 
-export function getVisibleCorners(viewport: Viewport): { northWest: Coordinate; southEast: Coordinate } {
+/** In degrees. The longitudes are not wrapped, so `west` is below `east` also across the antimeridian. */
+export function getVisibleBounds(viewport: Viewport): Record<"north" | "south" | "west" | "east", number> {
+  const topLeft = toWorldPoint({ x: 0, y: 0 }, viewport);
+  const bottomRight = toWorldPoint({ x: viewport.size.width, y: viewport.size.height }, viewport);
   return {
-    northWest: unprojectPoint(toWorldPoint({ x: 0, y: 0 }, viewport)),
-    southEast: unprojectPoint(toWorldPoint({ x: viewport.size.width, y: viewport.size.height }, viewport)),
+    north: unprojectPoint(topLeft).lat,
+    south: unprojectPoint(bottomRight).lat,
+    west: toLongitude(topLeft.x),
+    east: toLongitude(bottomRight.x),
   };
 }
 
@@ -110,8 +134,9 @@ export function fitCamera(circles: readonly GeoCircle[], size: Size, bottomInset
   if (circles.length === 0) return WORLD_CAMERA;
   const minimum = { x: Infinity, y: Infinity };
   const maximum = { x: -Infinity, y: -Infinity };
+  const centralPoint = projectCoordinate({ lat: 0, lng: findCentralLongitude(circles) });
   for (const circle of circles) {
-    const centre = projectCoordinate(circle);
+    const centre = findNearestCopy(projectCoordinate(circle), centralPoint);
     const radius = Math.abs(centre.y - projectCoordinate(offsetCoordinate(circle, circle.radiusM, 0)).y);
     for (const axis of ["x", "y"] as const) {
       minimum[axis] = Math.min(minimum[axis], centre[axis] - radius);

@@ -1,7 +1,8 @@
 import { formatDistance } from "../formatLocation.ts";
+import { wrapLongitude } from "../geodesy.ts";
 import {
   getMetresPerDp,
-  getVisibleCorners,
+  getVisibleBounds,
   locateOnScreen,
   unprojectPoint,
   type Camera,
@@ -33,7 +34,7 @@ function listGridLines(from: number, to: number, length: number, hemispheres: "N
   const decimalCount = Math.max(0, Math.ceil(-Math.log10(majorStep) - 1e-9));
   const lines: GridLine[] = [];
   for (let index = Math.ceil(from / minorStep); index * minorStep <= to; index++) {
-    const degrees = index * minorStep;
+    const degrees = wrapLongitude(index * minorStep);
     const text = `${Math.abs(degrees).toFixed(decimalCount)}° ${hemispheres.charAt(degrees < 0 ? 1 : 0)}`;
     lines.push({ degrees, isMajor: index % MINOR_LINES_PER_MAJOR_LINE === 0, text });
   }
@@ -43,13 +44,13 @@ function listGridLines(from: number, to: number, length: number, hemispheres: "N
 /** Parallels and meridians at round degrees. Their labels are `margin` dp inside the canvas, where the view begins. */
 export function createGrid(viewport: Viewport, margin: number): Grid {
   const { width, height } = viewport.size;
-  const { northWest, southEast } = getVisibleCorners(viewport);
-  const parallels = listGridLines(southEast.lat, northWest.lat, height, "NS").map((line) => {
+  const { north, south, west, east } = getVisibleBounds(viewport);
+  const parallels = listGridLines(south, north, height, "NS").map((line) => {
     const y = Math.round(locateOnScreen({ lat: line.degrees, lng: 0 }, viewport).y);
     const x = margin + LABEL_INSET / 2 + estimateLabelSize("grid", line.text).width / 2;
     return { ...line, path: `M0 ${y}H${width}`, anchor: { x, y } };
   });
-  const meridians = listGridLines(northWest.lng, southEast.lng, width, "EW").map((line) => {
+  const meridians = listGridLines(west, east, width, "EW").map((line) => {
     const x = Math.round(locateOnScreen({ lat: 0, lng: line.degrees }, viewport).x);
     return { ...line, path: `M${x} 0V${height}`, anchor: { x, y: margin + LABEL_INSET } };
   });

@@ -1,8 +1,8 @@
 import Supercluster from "supercluster";
-import type { Coordinate } from "../geodesy.ts";
+import { findCentralLongitude, wrapLongitude, type Coordinate } from "../geodesy.ts";
 import type { IconName } from "../iconName.ts";
 import type { Tone } from "../theme.ts";
-import { getVisibleCorners, MAX_ZOOM, type Viewport } from "./camera.ts";
+import { getVisibleBounds, MAX_ZOOM, type Viewport } from "./camera.ts";
 
 export type Pin = Coordinate & {
   id: string;
@@ -29,6 +29,8 @@ export type MarkerIndex = {
 const CLUSTER_RADIUS = 60;
 
 export function createMarkerIndex(pins: readonly Pin[]): MarkerIndex {
+  // Supercluster never joins points across the antimeridian, so it gets longitudes relative to the middle of the pins.
+  const centralLng = findCentralLongitude(pins);
   const index = new Supercluster<Pin, { errorCount: number }>({
     radius: CLUSTER_RADIUS,
     extent: 256,
@@ -41,20 +43,18 @@ export function createMarkerIndex(pins: readonly Pin[]): MarkerIndex {
     pins.map((pin) => ({
       type: "Feature",
       properties: pin,
-      geometry: { type: "Point", coordinates: [pin.lng, pin.lat] },
+      geometry: { type: "Point", coordinates: [wrapLongitude(pin.lng - centralLng), pin.lat] },
     })),
   );
 
   return {
     listMarkers(viewport) {
-      const { northWest, southEast } = getVisibleCorners(viewport);
-      const features = index.getClusters(
-        [northWest.lng, southEast.lat, southEast.lng, northWest.lat],
-        viewport.camera.zoom,
-      );
+      const { north, south, west, east } = getVisibleBounds(viewport);
+      const features = index.getClusters([west - centralLng, south, east - centralLng, north], viewport.camera.zoom);
       return features.map(({ properties, geometry }): Marker => {
         if (!("cluster" in properties)) return { ...properties, kind: "pin" };
-        const [lng = 0, lat = 0] = geometry.coordinates;
+        const [relativeLng = 0, lat = 0] = geometry.coordinates;
+        const lng = wrapLongitude(relativeLng + centralLng);
         const { cluster_id: clusterId, point_count: pinCount, errorCount } = properties;
         return { kind: "cluster", lat, lng, clusterId, pinCount, errorCount };
       });

@@ -1,7 +1,7 @@
 import { clipPolygon, clipPolyline, type BoundingBox, type Point as Vertex } from "lineclip";
 import { offsetCoordinate, type Coordinate, type GeoCircle } from "../geodesy.ts";
 import { clampNumber, type Point, type Size } from "../geometry.ts";
-import { getMetresPerDp, locateOnScreen, type Viewport } from "./camera.ts";
+import { findNearestCopy, getMetresPerDp, projectCoordinate, toScreenPoint, type Viewport } from "./camera.ts";
 import type { DeltaPath, LineLayer, PolygonLayer, PositionedTile } from "./tiles.ts";
 
 // Close in, a tile is millions of dp wide. Android draws paths with 32-bit floats and drops oversized ones, so every
@@ -68,9 +68,14 @@ export function createLineLayerPath(tiles: PositionedTile[], layer: LineLayer, s
     .join("");
 }
 
-function toVertex(coordinate: Coordinate, viewport: Viewport): Vertex {
-  const { x, y } = locateOnScreen(coordinate, viewport);
-  return [x, y];
+/** Starts near the world point `origin` and takes the short way between neighbours, also across the antimeridian. */
+function projectLine(coordinates: readonly Coordinate[], origin: Point, viewport: Viewport): Vertex[] {
+  let worldPoint = origin;
+  return coordinates.map((coordinate) => {
+    worldPoint = findNearestCopy(projectCoordinate(coordinate), worldPoint);
+    const { x, y } = toScreenPoint(worldPoint, viewport);
+    return [x, y];
+  });
 }
 
 export function getScreenRadius(circle: GeoCircle, zoom: number): number {
@@ -82,15 +87,19 @@ export function createCirclePath(circle: GeoCircle, viewport: Viewport): string 
   // 8 √r segments keep each chord within 0.1 dp of the arc.
   const idealCount = Math.ceil(8 * Math.sqrt(getScreenRadius(circle, viewport.camera.zoom)));
   const segmentCount = clampNumber(idealCount, CIRCLE_SEGMENT_COUNTS.minimum, CIRCLE_SEGMENT_COUNTS.maximum);
-  const vertices = Array.from({ length: segmentCount }, (_, index) =>
-    toVertex(offsetCoordinate(circle, circle.radiusM, (360 * index) / segmentCount), viewport),
+  const outline = Array.from({ length: segmentCount }, (_, index) =>
+    offsetCoordinate(circle, circle.radiusM, (360 * index) / segmentCount),
   );
-  return createRingPath(vertices, viewport.size);
+  return createRingPath(projectLine(outline, viewport.camera, viewport), viewport.size);
 }
 
+/** A track around half of the world can reach the view from the world's repetition on either side. */
 export function createTrackPath(coordinates: readonly Coordinate[], viewport: Viewport): string {
-  const vertices = coordinates.map((coordinate) => toVertex(coordinate, viewport));
-  return createLinePath(vertices, viewport.size);
+  const { camera, size } = viewport;
+  return [-1, 0, 1]
+    .map((worldOffset) => projectLine(coordinates, { x: camera.x + worldOffset, y: camera.y }, viewport))
+    .map((vertices) => createLinePath(vertices, size))
+    .join("");
 }
 
 export function isOnCanvas({ x, y }: Point, { width, height }: Size): boolean {

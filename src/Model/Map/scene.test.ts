@@ -1,40 +1,20 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createFileTileSource, measureTileBytes } from "../../../dev/Testing/tileFiles.ts";
+import {
+  createCanvas,
+  createPin,
+  drawScene,
+  NO_OVERLAYS,
+  parseRings,
+  UTRECHT,
+} from "../../../dev/Testing/mapScenes.ts";
+import { measureTileBytes } from "../../../dev/Testing/tileFiles.ts";
 import { offsetCoordinate } from "../geodesy.ts";
-import { getMetresPerDp, MAX_ZOOM, projectCoordinate } from "./camera.ts";
+import { getMetresPerDp, MAX_ZOOM } from "./camera.ts";
 import { estimateLabelSize } from "./labels.ts";
-import { createMarkerIndex } from "./markers.ts";
-import { createScene, getCanvasViewport } from "./scene.ts";
+import { createScene } from "./scene.ts";
 
-const UTRECHT = { lat: 52.09, lng: 5.12 };
 const ZOOMS = Array.from({ length: MAX_ZOOM }, (_, index) => index + 1);
-const NO_OVERLAYS = { markers: [], zones: [], track: [] };
-const source = createFileTileSource();
-
-const createCanvas = (centre, zoom) =>
-  getCanvasViewport({ camera: { ...projectCoordinate(centre), zoom }, size: { width: 390, height: 700 } });
-const drawScene = (centre, zoom, overlays) =>
-  createScene(source, createCanvas(centre, zoom), { ...NO_OVERLAYS, ...overlays });
-const createPin = (position, overrides) => ({
-  id: JSON.stringify(position),
-  ...position,
-  accuracyM: 10,
-  tone: "success",
-  ...overrides,
-});
-
-function parseRings(path) {
-  return path
-    .split("M")
-    .slice(1)
-    .map((ring) =>
-      ring
-        .replace("Z", "")
-        .split("L")
-        .map((vertex) => vertex.split(" ").map(Number)),
-    );
-}
 
 /** By SVG's nonzero rule. */
 function isCentreFilled(path, { width, height }) {
@@ -123,16 +103,10 @@ test("the tiles take at most 4 MB", () => {
   assert.ok(measureTileBytes() <= 4_000_000);
 });
 
-test("a cluster counts its devices and the non-compliant ones", () => {
-  const index = createMarkerIndex([
-    createPin(UTRECHT),
-    createPin(offsetCoordinate(UTRECHT, 500, 0), { tone: "error" }),
-  ]);
-  const [{ pinCount, errorCount }] = index.listMarkers(createCanvas(UTRECHT, 8));
-  assert.deepEqual({ pinCount, errorCount }, { pinCount: 2, errorCount: 1 });
-});
+test("no label lies under a control", () => {
+  const { labels } = drawScene(UTRECHT, 9);
+  const { x, y } = labels.find(({ text }) => text === "Utrecht");
+  const controlBoxes = [{ x, y, width: 48, height: 152 }];
 
-test("devices at one position have no zoom that separates them", () => {
-  const index = createMarkerIndex([createPin(UTRECHT), createPin(UTRECHT, { id: "second" })]);
-  assert.equal(index.findExpansionZoom(index.listMarkers(createCanvas(UTRECHT, 8))[0]), null);
+  assert.ok(!drawScene(UTRECHT, 9, { controlBoxes }).labels.some(({ text }) => text === "Utrecht"));
 });

@@ -22,6 +22,8 @@ export type Overlays = {
   markers: Marker[];
   zones: readonly MapZone[];
   track: readonly Coordinate[];
+  /** What the controls cover, on the canvas. */
+  controlBoxes?: Box[];
 };
 
 /** Everything that the map draws as SVG. Each path holds all shapes of its kind, so their number is fixed. */
@@ -59,6 +61,8 @@ const MIN_CIRCLE_RADIUS = 6;
 const MIN_NAMED_ZONE_RADIUS = 24;
 const MARKER_SIZE = 42;
 const MAX_TRACK_DOT_COUNT = 300;
+const TRACK_DOT_RADIUS = 3;
+const TRACK_DOT_SIZE = { width: 10, height: 10 };
 
 export function getCanvasViewport({ camera, size }: Viewport): Viewport {
   return { camera, size: { width: size.width + 2 * CANVAS_MARGIN, height: size.height + 2 * CANVAS_MARGIN } };
@@ -112,6 +116,7 @@ export function createScene(source: TileSource, canvas: Viewport, overlays: Over
   const trackPoints = overlays.track
     .map((coordinate) => locateOnScreen(coordinate, canvas))
     .filter((point) => isOnCanvas(point, size));
+  const trackDots = trackPoints.length <= MAX_TRACK_DOT_COUNT ? trackPoints : [];
   const markerBoxes = overlays.markers.map((marker): Box => ({
     ...locateOnScreen(marker, canvas),
     width: MARKER_SIZE,
@@ -122,7 +127,13 @@ export function createScene(source: TileSource, canvas: Viewport, overlays: Over
     ...listTileLabels(tiles, canvas, markerBoxes),
     ...(grid?.labels ?? []),
   ];
-  const labels = placeLabels(candidates, [...markerBoxes, ...listViewEdges(size)], size);
+  const obstacles = [
+    ...markerBoxes,
+    ...trackDots.map((point) => ({ ...point, ...TRACK_DOT_SIZE })),
+    ...(overlays.controlBoxes ?? []),
+    ...listViewEdges(size),
+  ];
+  const labels = placeLabels(candidates, obstacles, size);
 
   return {
     size,
@@ -143,7 +154,7 @@ export function createScene(source: TileSource, canvas: Viewport, overlays: Over
     zones: zones.map((zone) => createCirclePath(zone, canvas)).join(""),
     accuracyCircles: createAccuracyCircles(overlays.markers, canvas),
     track: createTrackPath(overlays.track, canvas),
-    trackDots: trackPoints.length <= MAX_TRACK_DOT_COUNT ? createDotsPath(trackPoints, 3) : "",
+    trackDots: createDotsPath(trackDots, TRACK_DOT_RADIUS),
     placeDots: createDotsPath(
       labels.flatMap((label) => label.dot ?? []),
       2.25,

@@ -59,14 +59,16 @@ export function createTileSource(loadArchive: (level: TileLevel) => TileArchive)
 export function loadVisibleTiles(source: TileSource, viewport: Viewport): PositionedTile[] {
   const { level } = TILE_LEVELS.findLast(({ minZoom }) => minZoom <= viewport.camera.zoom) ?? TILE_LEVELS[0];
   const tileCount = 2 ** level;
-  const toIndex = (worldCoordinate: number) => clampNumber(Math.floor(worldCoordinate * tileCount), 0, tileCount - 1);
+  const toColumn = (worldX: number) => Math.floor(worldX * tileCount);
+  const toRow = (worldY: number) => clampNumber(Math.floor(worldY * tileCount), 0, tileCount - 1);
   const topLeft = toWorldPoint({ x: 0, y: 0 }, viewport);
   const bottomRight = toWorldPoint({ x: viewport.size.width, y: viewport.size.height }, viewport);
 
   const tiles: PositionedTile[] = [];
-  for (let column = toIndex(topLeft.x); column <= toIndex(bottomRight.x); column++) {
-    for (let row = toIndex(topLeft.y); row <= toIndex(bottomRight.y); row++) {
-      const tile = source(level, column, row);
+  for (let column = toColumn(topLeft.x); column <= toColumn(bottomRight.x); column++) {
+    for (let row = toRow(topLeft.y); row <= toRow(bottomRight.y); row++) {
+      const wrappedColumn = ((column % tileCount) + tileCount) % tileCount;
+      const tile = source(level, wrappedColumn, row);
       if (!tile) continue;
       const origin = toScreenPoint({ x: column / tileCount, y: row / tileCount }, viewport);
       const rightEdge = toScreenPoint({ x: (column + 1) / tileCount, y: 0 }, viewport).x;

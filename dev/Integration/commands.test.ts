@@ -67,8 +67,8 @@ test("lists the actions on the device for its user, newest first", async () => {
   await runCommand(phone, "lock");
   await runCommand(phone, "ring");
 
-  const firstPage = await phone.getAgent().listAudit({ limit: 1 });
-  const secondPage = await phone.getAgent().listAudit({ limit: 1, cursor: firstPage.nextCursor });
+  const firstPage = await phone.getAgent().features.audit.fetchPage({ limit: 1 });
+  const secondPage = await phone.getAgent().features.audit.fetchPage({ limit: 1, cursor: firstPage.nextCursor });
 
   assert.deepEqual([firstPage.items[0].commandType, secondPage.items[0].commandType], ["ring", "lock"]);
 });

@@ -16,7 +16,7 @@ const OUTSIDE = 400;
 const getStatus = (phone) => readData(phone.admin.api.GET("/devices/{id}/geofence-status", getPath(phone)));
 
 async function listCrossingActions(phone) {
-  const { items } = await phone.getAgent().listAudit();
+  const { items } = await phone.getAgent().features.audit.fetchPage();
   return items
     .map(({ action }) => action)
     .filter((action) => action.startsWith("geofence."))

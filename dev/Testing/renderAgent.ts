@@ -1,3 +1,4 @@
+import { act, screen } from "@testing-library/react-native";
 import { createAgent } from "../../src/Agent/agent.ts";
 import { ALL_CAPABILITIES, type SimulatedDeviceState } from "../Simulator/deviceState.ts";
 import { SERVER_URL } from "../StandIn/fixtures.ts";
@@ -32,4 +33,12 @@ export function renderEnrolledAgent(options: Options = {}): Promise<RenderedApp>
       prepare?.(phone);
     },
   });
+}
+
+/** Resolves when the managed home shows and the agent's first check-in is over. */
+export async function renderHome(options?: Options): Promise<RenderedApp> {
+  const app = await renderEnrolledAgent(options);
+  await screen.findByText("manages this device");
+  await act(() => app.getAgent().waitUntilIdle());
+  return app;
 }

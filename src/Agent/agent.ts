@@ -1,6 +1,3 @@
-import { readData } from "../Api/client.ts";
-import type { Page } from "../Api/pagination.ts";
-import type { AuditEntry } from "../Api/types.ts";
 import { MINUTE_MS } from "../Model/formatTime.ts";
 import { createSerialExecutor } from "../Model/serialExecutor.ts";
 import type { AgentServices } from "../Services/AgentServices.ts";
@@ -38,8 +35,6 @@ export type Agent = {
   finishSetup(): Promise<void>;
   dismissRetirementNotice(): Promise<void>;
   stopRinging(): Promise<void>;
-  /** Returns a page of the actions taken on this device, newest first. */
-  listAudit(query?: { cursor?: string; limit?: number }): Promise<Page<AuditEntry>>;
 };
 
 export function createAgent(services: AgentServices): Agent {
@@ -159,6 +154,5 @@ export function createAgent(services: AgentServices): Agent {
     finishSetup: () => store.save({ isSetupFinished: true }),
     dismissRetirementNotice: () => store.save({ retiredBy: null }),
     stopRinging: () => deviceControl.stopRinging(),
-    listAudit: async (query) => readData(runtime.getApi().GET("/agent/audit", { params: { query } })),
   };
 }

@@ -1,5 +1,6 @@
 import type { AgentFeature, FeatureContext } from "./AgentFeature.ts";
 import { createAppManagement } from "./Apps/appManagement.ts";
+import { createOwnAudit } from "./Audit/ownAudit.ts";
 import { createDeviceActions } from "./Commands/deviceActions.ts";
 import { createFileManagement } from "./Files/fileManagement.ts";
 import { createKioskMode } from "./Kiosk/kioskMode.ts";
@@ -10,6 +11,7 @@ import { createRemoteSessions } from "./Sessions/remoteSessions.ts";
 /** Policies are enforced in this order and lifted in reverse. A feature may return more members for its screens. */
 const FEATURE_FACTORIES = {
   apps: createAppManagement,
+  audit: createOwnAudit,
   deviceActions: createDeviceActions,
   files: createFileManagement,
   kiosk: createKioskMode,

@@ -9,14 +9,19 @@ const AUDIT_KEY = ["agentAudit"];
 
 export type OwnAuditQuery = UseInfiniteQueryResult<AuditEntry[]>;
 
-/** The actions taken on this device since it was enrolled, newest first. */
+/** The actions taken on this device since it was enrolled, newest first. It starts from the stored page. */
 export function useOwnAudit(): OwnAuditQuery {
-  const agent = useAgent();
+  const { audit } = useAgent().features;
   const { enrollment } = useAgentState();
   return useInfiniteQuery({
     ...cursorPaging,
     queryKey: [...AUDIT_KEY, enrollment?.deviceId],
-    queryFn: ({ pageParam }) => agent.listAudit({ cursor: pageParam }),
+    queryFn: ({ pageParam }) => audit.fetchPage({ cursor: pageParam }),
+    initialData() {
+      const stored = audit.getStoredPage();
+      return stored ? { pages: [stored.page], pageParams: [cursorPaging.initialPageParam] } : undefined;
+    },
+    initialDataUpdatedAt: () => audit.getStoredPage()?.fetchedAt,
     select: flattenPages,
   });
 }

@@ -12,12 +12,34 @@ export type LocationPoint = Schemas["LocationPoint"];
 /** Routine reports send no event, and a device makes one every five minutes at most. */
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
+/** About 450 kB, which leaves half of the stored cache to the other screens. */
+export const MAX_STORED_LOCATION_COUNT = 2000;
+
+/** Locations are by far the largest responses, so they must not displace anything else from the stored cache. */
+const STORAGE_PRIORITIES = { fleet: -1, history: -2 };
+
+/** `items` holds fewer than `totalCount` devices if a large fleet was restored from the stored cache. */
+type FleetLocations = { items: DeviceLocation[]; totalCount: number };
+
+function selectMostRecent(fleet: FleetLocations): FleetLocations {
+  if (fleet.items.length <= MAX_STORED_LOCATION_COUNT) return fleet;
+  // ISO timestamps in UTC sort as text.
+  const items = [...fleet.items].sort((first, second) => (first.recordedAt < second.recordedAt ? 1 : -1));
+  return { ...fleet, items: items.slice(0, MAX_STORED_LOCATION_COUNT) };
+}
+
 /** Every managed device that has reported a location. It is refreshed periodically while `isPolling`. */
-export function useDeviceLocations(isPolling = false): UseQueryResult<DeviceLocation[]> {
+export function useDeviceLocations(isPolling = false): UseQueryResult<FleetLocations> {
   const api = useApi();
   return useQuery({
-    queryKey: ["locations", "fleet"] satisfies TopicKey,
-    queryFn: () => fetchAllPages(({ cursor }) => readData(api.GET("/locations", { params: { query: { cursor } } }))),
+    queryKey: ["locations", "map"] satisfies TopicKey,
+    async queryFn() {
+      const items = await fetchAllPages(({ cursor }) =>
+        readData(api.GET("/locations", { params: { query: { cursor } } })),
+      );
+      return { items, totalCount: items.length };
+    },
+    meta: { storagePriority: STORAGE_PRIORITIES.fleet, selectStoredData: selectMostRecent },
     refetchInterval: isPolling && POLL_INTERVAL_MS,
   });
 }
@@ -32,6 +54,7 @@ export function useLocationHistory(deviceId: string | undefined): UseQueryResult
       fetchAllPages(({ cursor }) =>
         readData(api.GET("/devices/{id}/locations", { params: { path, query: { cursor } } })),
       ),
+    meta: { storagePriority: STORAGE_PRIORITIES.history },
     enabled: deviceId !== undefined,
     refetchInterval: POLL_INTERVAL_MS,
   });

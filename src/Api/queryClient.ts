@@ -5,8 +5,14 @@ import { repeatCancelledRefetches } from "./invalidation.ts";
 declare module "@tanstack/react-query" {
   // Module augmentation requires an interface.
   interface Register {
-    /** `persist: false` keeps a query out of the stored cache. */
-    queryMeta: { persist?: boolean };
+    queryMeta: {
+      /** False keeps a query out of the stored cache. */
+      persist?: boolean;
+      /** Defaults to 0. When the stored cache is full, queries with a lower value are left out first. */
+      storagePriority?: number;
+      /** Returns the part of the query's data that is stored. */
+      selectStoredData?(data: unknown): unknown;
+    };
   }
 }
 

@@ -55,3 +55,18 @@ test("stores the last response and its time after a failed refetch", async () =>
 
   assert.deepEqual({ status, data, dataUpdatedAt }, { status: "success", data: "cached", dataUpdatedAt: 5 });
 });
+
+test("a large query of low priority displaces no older one", async () => {
+  const queryClient = new QueryClient();
+  queryClient.setQueryData(["devices", "list"], "x".repeat(200_000), { updatedAt: 1 });
+  await queryClient.prefetchQuery({
+    queryKey: ["locations", "map"],
+    queryFn: () => "x".repeat(900_000),
+    meta: { storagePriority: -1 },
+  });
+
+  assert.deepEqual(
+    readStoredQueries(queryClient).map((query) => query.queryKey),
+    [["devices", "list"]],
+  );
+});

@@ -31,14 +31,17 @@ function limitPages(data: unknown): unknown {
 
 /** Stores the last good response of a query, also when its latest refetch failed. */
 function keepLastResponse(query: StoredQuery): StoredQuery {
-  const data = limitPages(query.state.data);
+  const data = (query.meta?.selectStoredData ?? limitPages)(query.state.data);
   return { ...query, state: { ...query.state, data, status: "success", error: null, fetchFailureReason: null } };
 }
 
-/** The console cannot open offline without the account, so its topic comes before the most recent data. */
+/** The console cannot open offline without the account, so its topic has the highest priority. */
+function getPriority({ queryKey, meta }: StoredQuery): number {
+  return queryKey[0] === "organization" ? 1 : (meta?.storagePriority ?? 0);
+}
+
 function comparePriority(first: StoredQuery, second: StoredQuery): number {
-  const topicOrder = Number(second.queryKey[0] === "organization") - Number(first.queryKey[0] === "organization");
-  return topicOrder || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+  return getPriority(second) - getPriority(first) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
 }
 
 export function serializeCache(client: PersistedClient): string {

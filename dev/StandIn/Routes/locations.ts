@@ -10,9 +10,9 @@ const NO_GEOFENCE_STATUS: Schemas["GeofenceStatus"] = {
 
 export const locationRoutes = [
   defineRoute("get", "/locations", ({ standIn: { state } }) => ({
-    items: state.devices.flatMap((device) => {
-      const [latestPoint] = state.locationPoints[device.id] ?? [];
-      return latestPoint ? [{ ...latestPoint, ...device }] : [];
+    items: state.devices.flatMap(({ id, name, formFactor, status, compliant }) => {
+      const [latestPoint] = state.locationPoints[id] ?? [];
+      return latestPoint ? [{ ...latestPoint, id, name, formFactor, status, compliant }] : [];
     }),
     nextCursor: null,
   })),

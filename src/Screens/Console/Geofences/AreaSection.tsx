@@ -28,7 +28,7 @@ const MAP_HEIGHT = 264;
 export function AreaSection({ form }: { form: UseFormReturn<GeofenceFormValues> }): ReactNode {
   const { control } = form;
   const locationsQuery = useDeviceLocations();
-  const locations = locationsQuery.data ?? [];
+  const locations = locationsQuery.data?.items ?? [];
   const [lat, lng, radiusText] = useWatch({ control, name: ["lat", "lng", "radiusM"] });
   const [isPickingDevice, setIsPickingDevice] = useState(false);
   const [tappedArea, setTappedArea] = useState<string | null>(null);

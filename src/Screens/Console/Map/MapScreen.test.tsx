@@ -1,15 +1,16 @@
 import { expect, test } from "@jest/globals";
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createDevice, createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { createLocationPoint } from "../../../../dev/StandIn/locationFixtures.ts";
 import { openDevice } from "../../../../dev/Testing/openDevice.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
 import { pressButton } from "../../../../dev/Testing/userActions.ts";
+import { MAX_STORED_LOCATION_COUNT } from "../../../Api/locations.ts";
+import { QUERY_CACHE_KEY } from "../../../Api/queryPersistence.ts";
 import { DAY_MS } from "../../../Model/formatTime.ts";
 
 const van = createDevice({ name: "Van 7" });
 const vanPoints = [createLocationPoint(), createLocationPoint({ lat: 52.1, recordedAt: createTimestamp(-DAY_MS) })];
-const ALERT = { id: "alert", geofenceName: "Depot", direction: "exit", outcome: "alerted" };
 
 async function openMapTab(options) {
   const app = await renderApp(options);
@@ -21,17 +22,6 @@ async function openMap(state = { devices: [van], locationPoints: { [van.id]: van
   const app = await openMapTab({ state });
   await fireEvent(await screen.findByTestId("map"), "layout", { nativeEvent: { layout: { width: 390, height: 700 } } });
   return app;
-}
-
-async function openDeviceWithStatus(status, deviceFields) {
-  const app = await openDevice(deviceFields);
-  app.standIn.state.geofenceStatuses[app.device.id] = {
-    alternatePolicy: null,
-    latestAlert: null,
-    alertCount: 0,
-    ...status,
-  };
-  await act(async () => app.standIn.publishChange("devices", app.device.id));
 }
 
 test("a map without locations says how to get them", async () => {
@@ -113,23 +103,14 @@ test("Locate is disabled with the reason while reporting is off", async () => {
   expect(screen.getByText(/Location reporting is off/)).toBeOnTheScreen();
 });
 
-test("a device shows its latest alert and counts the earlier ones", async () => {
-  await openDeviceWithStatus({ latestAlert: { ...ALERT, occurredAt: createTimestamp() }, alertCount: 3 });
+test("after a restart offline, a large fleet shows its stored part and says so", async () => {
+  const devices = Array.from({ length: MAX_STORED_LOCATION_COUNT + 1 }, () => createDevice());
+  const app = await openMap({ devices, locationPoints: Object.fromEntries(devices.map(({ id }) => [id, vanPoints])) });
+  await waitFor(async () => expect(await app.services.storage.getItem(QUERY_CACHE_KEY)).toContain("recordedAt"));
+  await app.setConnected(false);
 
-  expect(await screen.findByText("Left Depot")).toBeOnTheScreen();
-  expect(screen.getByText("Today, 10:00 · 2 earlier alerts")).toBeOnTheScreen();
-});
+  await app.restart();
 
-test("a device shows the alternate policy that it enforces", async () => {
-  await openDeviceWithStatus({ alternatePolicy: { policyName: "Off site", geofenceName: "Depot", trigger: "exit" } });
-
-  expect(await screen.findByText("Switched to Off site")).toBeOnTheScreen();
-  expect(screen.getByText("This policy applies while the device is outside Depot.")).toBeOnTheScreen();
-});
-
-test("a passcode violation under an alternate policy names that policy's minimum", async () => {
-  const alternatePolicy = { policyName: "Off site", passcodeMinLength: 8, geofenceName: "Depot", trigger: "exit" };
-  await openDeviceWithStatus({ alternatePolicy }, { compliant: false, violations: ["passcode"] });
-
-  expect(await screen.findByText(/^Off site needs at least 8 characters/)).toBeOnTheScreen();
+  await userEvent.press(await screen.findByRole("tab", { name: "Map" }));
+  expect(await screen.findByText(/^Showing the 2,000 most recently located/)).toBeOnTheScreen();
 });

@@ -3,12 +3,13 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useGeofences } from "../../../Api/geofences.ts";
 import { useDeviceLocations } from "../../../Api/locations.ts";
+import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
-import { formatCount } from "../../../Model/formatText.ts";
+import { formatCount, formatNumber } from "../../../Model/formatText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleTabProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
@@ -19,7 +20,8 @@ export function MapScreen({ navigation }: ConsoleTabProps<"Map">): ReactNode {
   const query = useDeviceLocations(useIsFocused());
   const geofences = useGeofences();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const locations = query.data;
+  const locations = query.data?.items;
+  const totalCount = query.data?.totalCount ?? 0;
   const selected = locations?.find(({ id }) => id === selectedId);
   useBackHandler(selected !== undefined, () => setSelectedId(null));
   const refreshAll = () => Promise.all([query.refetch(), geofences.refetch()]);
@@ -27,7 +29,7 @@ export function MapScreen({ navigation }: ConsoleTabProps<"Map">): ReactNode {
   const header = (
     <TabHeader
       title="Map"
-      subtitle={locations?.length ? `${formatCount(locations.length, "device")} located` : undefined}
+      subtitle={totalCount > 0 ? `${formatCount(totalCount, "device")} located` : undefined}
       actions={
         <Button
           variant="text"
@@ -62,6 +64,11 @@ export function MapScreen({ navigation }: ConsoleTabProps<"Map">): ReactNode {
     <Screen header={header}>
       <View style={styles.notice}>
         <StaleDataNotice query={query} onRetry={refreshAll} spaced />
+        {locations.length < totalCount && !selected && (
+          <AppText variant="secondary" style={styles.partialNote}>
+            Showing the {formatNumber(locations.length)} most recently located, which are saved on this phone.
+          </AppText>
+        )}
       </View>
       <FleetMap
         locations={locations}
@@ -73,4 +80,7 @@ export function MapScreen({ navigation }: ConsoleTabProps<"Map">): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.md },
+  partialNote: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -4,7 +4,7 @@ import { Notice } from "../../Components/Notice.tsx";
 import { Screen } from "../../Components/Screen.tsx";
 import { useSettingsStore } from "../../Model/settingsStore.ts";
 import { useAgent, useAgentState } from "./AgentContext.ts";
-import { Illustration } from "./Illustration.tsx";
+import { Illustration } from "../../Components/Illustration.tsx";
 
 export function ReleasedScreen(): ReactNode {
   const agent = useAgent();

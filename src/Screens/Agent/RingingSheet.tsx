@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Button } from "../../Components/Button.tsx";
 import { Sheet } from "../../Components/Sheet.tsx";
 import { useAgent, useAgentState, useOrganizationName } from "./AgentContext.ts";
-import { Illustration } from "./Illustration.tsx";
+import { Illustration } from "../../Components/Illustration.tsx";
 
 export function RingingSheet(): ReactNode {
   const agent = useAgent();

@@ -6,7 +6,7 @@ import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
 import { useSettingsStore } from "../../../Model/settingsStore.ts";
 import { useIsAgentModeLocked } from "../AgentContext.ts";
-import { Illustration } from "../Illustration.tsx";
+import { Illustration } from "../../../Components/Illustration.tsx";
 import type { AgentScreenProps } from "../navigationTypes.ts";
 import { PointRow } from "../PointRow.tsx";
 

@@ -6,7 +6,7 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { Spinner } from "../../../Components/Spinner.tsx";
 import { useSettingsStore } from "../../../Model/settingsStore.ts";
 import { useAgent, useAgentState } from "../AgentContext.ts";
-import { Illustration } from "../Illustration.tsx";
+import { Illustration } from "../../../Components/Illustration.tsx";
 
 /** The enrollment that device-owner provisioning started without the device user. */
 export function ProvisioningScreen(): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Button } from "../../../Components/Button.tsx";
 import { Card } from "../../../Components/Card.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
-import { Illustration } from "../Illustration.tsx";
+import { Illustration } from "../../../Components/Illustration.tsx";
 import { PointRow } from "../PointRow.tsx";
 import type { BatteryExemption } from "../useBatteryExemption.ts";
 

@@ -8,7 +8,7 @@ import { CAPABILITIES } from "../../../Model/capabilities.ts";
 import { PERMISSIONS } from "../../../Model/permissionText.ts";
 import type { Permission } from "../../../Services/Permissions.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
-import { Illustration } from "../Illustration.tsx";
+import { Illustration } from "../../../Components/Illustration.tsx";
 import { PointRow } from "../PointRow.tsx";
 import { useOrganizationName } from "../AgentContext.ts";
 import { useSystemScreen } from "../useSystemScreen.ts";

@@ -12,7 +12,7 @@ import { SECOND_MS } from "../../../Model/formatTime.ts";
 import { CONSENT_TIMEOUT_MS } from "../../../Model/sessionText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { useOrganizationName } from "../AgentContext.ts";
-import { useIsCompactHeight } from "../Illustration.tsx";
+import { useIsCompactHeight } from "../../../Components/Illustration.tsx";
 import { PointRow } from "../PointRow.tsx";
 import { useConsentPrompt } from "./useConsentPrompt.ts";
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { AppText } from "../../Components/AppText.tsx";
-import { IconTile } from "../../Components/IconTile.tsx";
-import type { IconName } from "../../Model/iconName.ts";
-import { spacing, type Tone } from "../../Model/theme.ts";
+import { AppText } from "./AppText.tsx";
+import { IconTile } from "./IconTile.tsx";
+import type { IconName } from "../Model/iconName.ts";
+import { spacing, type Tone } from "../Model/theme.ts";
 
 /** Below this window height, at normal text size, the full-size icon would push the explanation under the footer. */
 const COMPACT_HEIGHT = 720;

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { createDevice, createOwner, createPolicy, getDevice, listAuditEntries, PIN_HASH } from "./support/factories.ts";
 import { useTestServer } from "./support/testServer.ts";
 
@@ -50,11 +50,55 @@ test("clears a passcode violation without a policy save", async () => {
   expect((await device.checkIn({ passcodeStatus: "sufficient" })).violations).toEqual([]);
 });
 
-test("audits each change of compliance once", async () => {
-  const device = await createDeviceWithPolicy({ passcodeMinLength: 8 });
+describe("the audit log", () => {
+  const SETTINGS = { locationIntervalMin: 15, remoteControl: true };
 
-  for (const passcodeStatus of ["insufficient", "insufficient", "sufficient"]) await device.checkIn({ passcodeStatus });
+  async function listComplianceEntries() {
+    const entries = (await listAuditEntries(owner)).filter(({ action }) => action.startsWith("compliance."));
+    return entries.map(({ action, detail }) => [action, detail]);
+  }
 
-  const entries = (await listAuditEntries(owner)).filter(({ action }) => action.startsWith("compliance."));
-  expect(entries).toMatchObject([{ action: "compliance.violated", detail: "passcode" }, { action: "compliance.met" }]);
+  test("records each change of compliance once", async () => {
+    const device = await createDeviceWithPolicy({ passcodeMinLength: 8 });
+
+    for (const passcodeStatus of ["insufficient", "insufficient", "sufficient"])
+      await device.checkIn({ passcodeStatus });
+
+    expect(await listComplianceEntries()).toEqual([
+      ["compliance.violated", "passcode"],
+      ["compliance.met", ""],
+    ]);
+  });
+
+  test("records one violation for a device whose user grants the permissions one at a time", async () => {
+    const device = await createDeviceWithPolicy(SETTINGS, { capabilities: [] });
+
+    for (const capability of ["location", "accessibility", "deviceAdmin"]) {
+      await device.checkIn({ capabilities: [...device.state.capabilities, capability] });
+    }
+
+    expect(await listComplianceEntries()).toEqual([
+      ["compliance.violated", "capability:deviceAdmin,capability:location,capability:accessibility"],
+      ["compliance.met", ""],
+    ]);
+  });
+
+  test("records a new violation of a device that is already non-compliant", async () => {
+    const device = await createDeviceWithPolicy(SETTINGS, { capabilities: ["deviceAdmin", "location"] });
+
+    await device.checkIn({ capabilities: ["deviceAdmin", "accessibility"] });
+
+    expect(await listComplianceEntries()).toEqual([
+      ["compliance.violated", "capability:accessibility"],
+      ["compliance.violated", "capability:location"],
+    ]);
+  });
+
+  test("records nothing for a device that is out of date during a rollout", async () => {
+    const device = await createDeviceWithPolicy({}, { appliedPolicyVersion: 0 });
+
+    await device.checkIn({ appliedPolicyVersion: 1 });
+
+    expect(await listComplianceEntries()).toEqual([]);
+  });
 });

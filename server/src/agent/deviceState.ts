@@ -23,15 +23,19 @@ const ANNOUNCED_FIELDS = [
 export type StateChange = { device: DeviceRow; state: CheckInRequest & { violations: Violation[] } };
 
 /** Every device is briefly out of date in every rollout, and `applyPolicy` is audited by itself. */
-function joinAuditedViolations(violations: Violation[]): string {
-  return violations.filter((violation) => violation !== "policy").join(",");
+function listAuditedViolations(violations: Violation[]): Violation[] {
+  return violations.filter((violation) => violation !== "policy");
 }
 
+/** Audits a new violation and the end of the last one. A device that fixes one of several is still non-compliant. */
 function listAuditEntries({ device, state }: StateChange): AuditInput[] {
-  const detail = joinAuditedViolations(state.violations);
-  if (detail === joinAuditedViolations(device.violations)) return [];
-  const action = detail === "" ? "compliance.met" : "compliance.violated";
-  return [{ orgId: device.orgId, actor: "system", action, deviceId: device.id, detail }];
+  const previousViolations = listAuditedViolations(device.violations);
+  const violations = listAuditedViolations(state.violations);
+  const entry = { orgId: device.orgId, actor: "system", deviceId: device.id } as const;
+  if (violations.some((violation) => !previousViolations.includes(violation))) {
+    return [{ ...entry, action: "compliance.violated", detail: violations.join(",") }];
+  }
+  return violations.length === 0 && previousViolations.length > 0 ? [{ ...entry, action: "compliance.met" }] : [];
 }
 
 function announceChange(scope: Scope, { device, state }: StateChange): void {

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import type { CommandRow } from "../commands/queries.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import type { DeviceRow } from "../devices/queries.ts";
+import { addReportedApps } from "./reportedApps.ts";
 import type { DeviceApp, InstalledApp } from "./schemas.ts";
 
 /** How long the outcome of a command stays beside its app. The command history keeps it afterwards. */
@@ -14,26 +15,14 @@ export type Inventory = { apps: InstalledApp[]; reportedAt: Date | null };
 
 export function storeInventory(scope: Scope, { id, orgId }: DeviceReference, apps: InstalledApp[]): Promise<void> {
   const inventory = { apps: JSON.stringify(apps), reportedAt: scope.now };
-  const launchableApps = apps
-    .filter(({ isLaunchable }) => isLaunchable)
-    .map(({ packageName, label }) => ({ orgId, packageName, label: label || packageName }))
-    // Devices that insert in the same order cannot deadlock.
-    .sort((first, second) => first.packageName.localeCompare(second.packageName));
-
-  return runTransaction(scope, async ({ database, publish }) => {
-    await database
+  return runTransaction(scope, async (transaction) => {
+    await transaction.database
       .insertInto("appInventories")
       .values({ deviceId: id, ...inventory })
       .onConflict((conflict) => conflict.column("deviceId").doUpdateSet(inventory))
       .execute();
-    if (launchableApps.length > 0) {
-      await database
-        .insertInto("reportedApps")
-        .values(launchableApps)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
-    publish({ kind: "change", orgId, topic: "deviceApps", deviceId: id });
+    await addReportedApps(transaction, orgId, apps);
+    transaction.publish({ kind: "change", orgId, topic: "deviceApps", deviceId: id });
   });
 }
 

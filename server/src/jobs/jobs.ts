@@ -1,4 +1,5 @@
 import { purgeInvites } from "../admins/invites.ts";
+import { rebuildReportedApps } from "../apps/reportedApps.ts";
 import { purgeAuthTokens } from "../auth/authTokens.ts";
 import { purgeSignInCodes } from "../auth/signInCodes.ts";
 import { purgeBulkActions } from "../bulk/bulkActions.ts";
@@ -15,6 +16,8 @@ const MINUTE_MS = 60_000;
 /** Bounds how long a consent prompt outlives its request. The query reads only open sessions. */
 const SESSION_INTERVAL_MS = 2_000;
 const PURGE_INTERVAL_MS = 10 * MINUTE_MS;
+/** The rebuild reads every inventory, and an uninstalled app that stays searchable meanwhile is harmless. */
+const REBUILD_INTERVAL_MS = 6 * 60 * MINUTE_MS;
 
 /** A job is a function of `scope.now`. Every process runs every job, so each must tolerate running concurrently. */
 export type Job = { intervalMs: number; run(scope: Scope, context: Context): Promise<void> };
@@ -31,4 +34,5 @@ export const jobs: Job[] = [
   { intervalMs: PURGE_INTERVAL_MS, run: purgeInvites },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeSignInCodes },
   { intervalMs: PURGE_INTERVAL_MS, run: purgeAuthTokens },
+  { intervalMs: REBUILD_INTERVAL_MS, run: rebuildReportedApps },
 ];

@@ -9,8 +9,8 @@ import { DEFAULT_POSITION, setCapability } from "../Simulator/deviceState.ts";
 import { startEnrolledPhone } from "./fixtures.ts";
 import { INTERVAL_MIN, deliverFixes, getPath, reconnectPhone, restartAgent } from "./locationFixtures.ts";
 
+/** Distances from the geofence's centre, in metres. */
 const INSIDE = 0;
-
 const OUTSIDE = 400;
 
 const getStatus = (phone) => readData(phone.admin.api.GET("/devices/{id}/geofence-status", getPath(phone)));
@@ -39,6 +39,11 @@ async function startPhoneInGeofence(action) {
   await phone.synchronize();
   await deliverFixes(phone, [INSIDE]);
   return { ...phone, geofence, alternate };
+}
+
+async function updateGeofence({ admin, geofence, synchronize }, changes) {
+  await admin.api.PUT("/geofences/{id}", { params: { path: geofence }, body: { ...geofence, ...changes } });
+  await synchronize();
 }
 
 /** Returns a function that hands the agent a fix with the given time of measurement. */
@@ -119,9 +124,7 @@ describe("a geofence that locks on exit", () => {
 
   test("does not take a moved geofence for an exit", async () => {
     const phone = await startPhoneInGeofence("lock");
-    const { geofence } = phone;
-    await phone.admin.api.PUT("/geofences/{id}", { params: { path: geofence }, body: { ...geofence, lat: 10 } });
-    await phone.synchronize();
+    await updateGeofence(phone, { lat: 10 });
     await deliverFixes(phone, [INSIDE, INSIDE, INSIDE]);
     assert.equal(phone.store.getState().isLocked, false);
   });
@@ -189,6 +192,33 @@ describe("an alternate policy", () => {
     await phone.admin.api.DELETE("/geofences/{id}", { params: { path: phone.geofence } });
     await phone.synchronize();
     assert.equal(isCameraAllowed(phone), true);
+  });
+
+  test("is audited as withdrawn when its geofence is deleted", async () => {
+    const phone = await startPhoneOffSite();
+    await phone.admin.api.DELETE("/geofences/{id}", { params: { path: phone.geofence } });
+    await phone.synchronize();
+    const { items } = await phone.getAgent().listAudit();
+    assert.equal(items.find(({ action }) => action === "geofence.policyWithdrawn")?.detail, "Depot");
+  });
+
+  for (const [description, changes] of [
+    ["gets another action", { action: "alert", altPolicyId: null }],
+    ["gets the opposite trigger", { trigger: "enter" }],
+    ["grows to include the device", { radiusM: 2 * OUTSIDE }],
+  ]) {
+    test(`is audited as withdrawn when its geofence ${description}`, async () => {
+      const phone = await startPhoneOffSite();
+      await updateGeofence(phone, changes);
+      await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
+      assert.deepEqual(await listCrossingActions(phone), ["geofence.policyApplied", "geofence.policyWithdrawn"]);
+    });
+  }
+
+  test("is not audited as withdrawn when its geofence is renamed", async () => {
+    const phone = await startPhoneOffSite();
+    await updateGeofence(phone, { name: "Yard" });
+    assert.deepEqual(await listCrossingActions(phone), ["geofence.policyApplied"]);
   });
 
   test("raises an alert on a device that lacks the capability for one of its rules", async () => {

@@ -59,6 +59,7 @@ const PROBLEM_MESSAGES: Record<ProblemCode, string> = {
   file_too_large: `The file is larger than the ${MAX_FILE_SIZE_TEXT} limit.`,
   checksum_mismatch: "The file was damaged on its way and was discarded.",
   file_expired: "The server’s copy of this file has expired.",
+  download_in_progress: "A download still needs this. Retry when it has finished, or cancel it on the device’s page.",
   file_store_full: "The server has no space left for files. Ask whoever runs it.",
 
   apk_invalid: "This file isn’t an APK. App bundles (.aab) and split packages (.xapk, .apks) can’t be installed.",
@@ -70,6 +71,7 @@ const PROBLEM_MESSAGES: Record<ProblemCode, string> = {
 
   session_in_progress: "This device is already in a remote session. Try again when it has ended.",
   session_not_active: "The remote session has ended.",
+  input_expired: "The connection is too slow, so that wasn’t sent to the device. Try again.",
 
   policy_version_conflict: "Someone else saved this policy while you were editing it.",
   policy_in_use: "This policy is still in use.",

@@ -1,9 +1,10 @@
 import type { InfiniteData } from "@tanstack/react-query";
+import { queryConstraints } from "./constraints.ts";
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
-/** The largest `limit` that the server accepts. */
-const MAX_PAGE_SIZE = 200;
+/** Every list accepts the device list's largest `limit`. */
+const MAX_PAGE_SIZE = queryConstraints.listDevices.limit.maximum;
 
 /** Spread into the options of `useInfiniteQuery`, whose `queryFn` then passes `pageParam` as the cursor. */
 export const cursorPaging = {

@@ -71,10 +71,14 @@ export function usePolledSession(sessionId: string): PolledSession {
   return polled;
 }
 
-/** Not a mutation, since each one would rewrite the stored cache. */
-export function useSendControlInput(sessionId: string): (input: Schemas["ControlInput"]) => Promise<unknown> {
+/**
+ * Not a mutation, since each one would rewrite the stored cache. The server refuses input that arrives long after it
+ * sent `session`.
+ */
+export function useSendControlInput(session: RemoteSession): (input: Schemas["ControlInput"]) => Promise<unknown> {
   const api = useApi();
-  return (body) => api.POST("/sessions/{id}/events", { params: { path: { id: sessionId } }, body });
+  const params = { path: { id: session.id }, query: { viewedAt: session.viewedAt } };
+  return (body) => api.POST("/sessions/{id}/events", { params, body });
 }
 
 export function useEndSession(sessionId: string): UseMutationResult<RemoteSession, Error, void> {

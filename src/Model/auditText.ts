@@ -90,6 +90,10 @@ const ACTIONS: Record<Exclude<AuditAction, CommandAction>, ActionText> = {
     icon: "shield-sync-outline",
     describe: (movement) => `Device ${movement}, which lifted the alternate policy`,
   },
+  "geofence.policyWithdrawn": {
+    icon: "shield-sync-outline",
+    describe: (name) => `Alternate policy was lifted because geofence ${name} was changed or removed`,
+  },
 
   "app.added": { icon: "package-variant-closed-plus", describe: (label) => `${label} was added to the catalog` },
   "app.updated": { icon: "package-variant-closed", describe: (label) => `${label} was edited in the catalog` },
@@ -140,6 +144,7 @@ const COMMAND_STEPS: Record<Exclude<CommandAction, "command.succeeded">, { predi
   "command.requested": { predicate: "was requested", tone: "neutral" },
   "command.started": { predicate: "started", tone: "neutral" },
   "command.failed": { predicate: "failed", tone: "error" },
+  "command.stopRequested": { predicate: "was asked to stop", tone: "neutral" },
   "command.cancelled": { predicate: "was cancelled", tone: "neutral" },
   "command.cancelRefused": { predicate: "could no longer be cancelled", tone: "warning" },
   "command.expired": { predicate: "expired", tone: "warning" },

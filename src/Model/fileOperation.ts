@@ -1,8 +1,8 @@
 import type { CommandOfType } from "../Api/types.ts";
 import type { LocalFile } from "../Services/FilePicker.ts";
 import type { FileEntry } from "./fileListing.ts";
-import { foldName, isSameName } from "./fileName.ts";
-import { getBaseName, getParentPath, joinPath } from "./storagePath.ts";
+import { isSameName } from "./fileName.ts";
+import { getBaseName, getParentPath } from "./storagePath.ts";
 
 export type FileCommand = CommandOfType<"mkdir" | "rename" | "delete" | "upload" | "download">;
 
@@ -76,23 +76,6 @@ export function getRequestTarget({ payload }: FileRequest): { directoryPath: str
 /** Returns the name that `request` gives to an entry. */
 export function getRequestedName(request: FileRequest): string {
   return request.type === "rename" ? request.payload.newName : getRequestTarget(request).name;
-}
-
-/** Returns the paths whose content `request` deletes, moves or replaces. */
-function listRemovedPaths(request: FileRequest): string[] {
-  if (request.type === "download" || request.type === "mkdir") return [];
-  if (request.type === "delete") return [request.payload.path];
-  const targetPath = joinPath(getRequestTarget(request).directoryPath, getRequestedName(request));
-  const replacedPaths = request.payload.onConflict === "replace" ? [targetPath] : [];
-  return request.type === "rename" ? [request.payload.path, ...replacedPaths] : replacedPaths;
-}
-
-/** True if `change` would take away a file that `operation` has yet to fetch from the device. */
-export function wouldBreakDownload(change: FileRequest, operation: FileOperation): boolean {
-  const { request, phase } = operation;
-  if (request.type !== "download" || !isInProgress(operation) || phase === "receiving") return false;
-  const downloadPath = foldName(`${request.payload.path}/`);
-  return listRemovedPaths(change).some((path) => downloadPath.startsWith(foldName(`${path}/`)));
 }
 
 export function resolveConflict(request: FileRequest, onConflict: "replace" | "keepBoth"): FileRequest {

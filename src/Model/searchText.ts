@@ -1,5 +1,7 @@
-/** The server refuses a longer `search` parameter. */
-export const MAX_SEARCH_LENGTH = 100;
+import { queryConstraints } from "../Api/constraints.ts";
+
+/** The server refuses a longer `search` parameter, on this list and on every other. */
+export const MAX_SEARCH_LENGTH = queryConstraints.listDevices.search.maxLength;
 
 /** Without letter case and accents. */
 export function foldForSearch(text: string): string {

@@ -12,6 +12,7 @@ export const sessionRoutes = [
       promptedAt: null,
       startedAt: null,
       endedAt: null,
+      viewedAt: Date.parse(standIn.getTimestamp()),
       remainingMs: 60_000,
       frame: null,
     });

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { pageQuerySchema } from "../http/pagination.ts";
-import { createIntegerSchema, createTextSchema, createVerbatimTextSchema } from "../http/validation.ts";
+import { createIntegerSchema, createTextSchema, createVerbatimTextSchema, searchSchema } from "../http/validation.ts";
 import { packageNameSchema } from "../policies/schemas.ts";
 
 const MAX_LABEL_LENGTH = 60;
@@ -77,9 +77,7 @@ export const catalogAppSchema = z
   .meta({ id: "CatalogApp" });
 
 export const appSearchSchema = pageQuerySchema.extend({
-  search: createTextSchema(0, 100)
-    .optional()
-    .meta({ description: "Every word must occur in the label or the package name" }),
+  search: searchSchema.meta({ description: "Every word must occur in the label or the package name" }),
 });
 
 export const knownAppSchema = z.object({ packageName: z.string(), label: z.string() }).meta({ id: "KnownApp" });

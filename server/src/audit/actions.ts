@@ -34,6 +34,7 @@ export const auditActionSchema = z
     "command.started",
     "command.succeeded",
     "command.failed",
+    "command.stopRequested",
     "command.cancelled",
     "command.cancelRefused",
     "command.expired",
@@ -51,13 +52,15 @@ export const auditActionSchema = z
     "geofence.deleted", // the name
     "geofence.alertDismissed", // empty
 
-    // For every outcome of a crossing: the movement, as in "left Depot" or "entered Depot 3 hours earlier".
+    // For each of these outcomes of a crossing: the movement, as in "left Depot" or "entered Depot 3 hours earlier".
     "geofence.alerted",
     "geofence.locked",
     "geofence.lockFailed",
     "geofence.policyApplied",
     "geofence.policyFailed",
     "geofence.policyLifted",
+
+    "geofence.policyWithdrawn", // the name
 
     "app.added", // the label
     "app.updated", // the label

@@ -8,6 +8,7 @@ import type { AuditEntry, AuditQuery } from "./schemas.ts";
 const ACTIONS_HIDDEN_FROM_DEVICE: AuditAction[] = [
   "command.requested",
   "command.started",
+  "command.stopRequested",
   "command.cancelled",
   "command.cancelRefused",
   "command.expired",

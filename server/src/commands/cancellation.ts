@@ -22,7 +22,7 @@ async function attemptCancellation(transaction: Scope, admin: Admin, commandId: 
     return null;
   }
   if (command.state === "running" && getCommandDefinition(command.type).isInterruptible) {
-    await requestInterruption(transaction, (where) => where("id", "=", commandId));
+    await requestInterruption(transaction, admin, (where) => where("id", "=", commandId));
     return null;
   }
   await auditCommands(transaction, "command.cancelRefused", [command], admin);

@@ -29,15 +29,21 @@ export async function closeCommands(
 }
 
 /** Asks the agent to stop the running commands that match `condition`. They stay open until it reports. */
-export async function requestInterruption(transaction: Scope, condition: CommandCondition): Promise<void> {
+export async function requestInterruption(
+  transaction: Scope,
+  actor: Actor,
+  condition: CommandCondition,
+): Promise<void> {
   const commands = await transaction.database
     .updateTable("commands")
     .set({ cancelRequested: true, updatedAt: transaction.now })
     .where("finishedAt", "is", null)
     .where("state", "=", "running")
+    .where("cancelRequested", "=", false)
     .where(condition)
     .returning(SUMMARY_COLUMNS)
     .execute();
+  await auditCommands(transaction, "command.stopRequested", commands, actor);
   for (const { deviceId } of commands) transaction.publish({ kind: "wakeDevice", deviceId });
   publishCommandChanges(transaction, commands);
 }

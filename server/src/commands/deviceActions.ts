@@ -24,7 +24,7 @@ const wipeCommand = defineCommand({
     await closeCommands(transaction, "cancelled", admin, (where) =>
       where("deviceId", "=", device.id).and("state", "<>", "running"),
     );
-    await requestInterruption(transaction, (where) => where("deviceId", "=", device.id));
+    await requestInterruption(transaction, admin, (where) => where("deviceId", "=", device.id));
     return { subject: null, payload: {} };
   },
   // Android cannot report after erasing, so the agent reports success first and failure if the platform call throws.

@@ -46,9 +46,9 @@ async function auditTransitions(transaction: Scope, commands: CommandRow[]): Pro
       await auditCommands(transaction, "command.started", wipes);
     }
     if (state === "expired") await auditCommands(transaction, "command.expired", group, "system");
-    if (state === "succeeded" || state === "failed" || state === "cancelled") {
-      await auditCommands(transaction, `command.${state}`, group);
-    }
+    // `command.stopRequested` names the administrator, who need not be the command's sender.
+    if (state === "cancelled") await auditCommands(transaction, "command.cancelled", group, "device");
+    if (state === "succeeded" || state === "failed") await auditCommands(transaction, `command.${state}`, group);
   }
 }
 

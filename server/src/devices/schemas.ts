@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { commandBlockerSchema } from "../commands/availability.ts";
 import { commandStateSchema, commandTypeSchema } from "../commands/types.ts";
-import { allowNull, createTextSchema } from "../http/validation.ts";
+import { allowNull, createTextSchema, searchSchema } from "../http/validation.ts";
 import { policySchema } from "../policies/schemas.ts";
 import { capabilitySchema, violationSchema } from "./capabilities.ts";
 
@@ -58,7 +58,7 @@ export const deviceDetailSchema = z
   .meta({ id: "DeviceDetail" });
 
 export const deviceFilterSchema = z.object({
-  search: createTextSchema(0, 100).optional().meta({ description: "Every word must occur in the name or the model" }),
+  search: searchSchema.meta({ description: "Every word must occur in the name or the model" }),
   status: deviceStatusSchema.optional(),
   groupId: z.union([z.uuid(), z.literal("none")]).optional(),
   compliance: z.enum(["compliant", "nonCompliant"]).optional(),

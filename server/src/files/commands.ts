@@ -1,7 +1,9 @@
+import { posix } from "node:path";
 import { addHours } from "date-fns/addHours";
 import { z } from "zod";
 import { defineCommand, emptySchema } from "../commands/definition.ts";
 import { deleteOlderListings, deleteWaitingListings } from "./listings.ts";
+import { assertNoDownloadNeeds } from "./openDownloads.ts";
 import {
   conflictResolutionSchema,
   fileEntrySchema,
@@ -55,7 +57,12 @@ const renameCommand = defineCommand({
   requestSchema: renameSchema,
   payloadSchema: renameSchema,
   resultSchema: entryResultSchema,
-  prepare: async (_transaction, { request }) => ({ subject: `${request.path} → ${request.newName}`, payload: request }),
+  async prepare(transaction, { device, request }) {
+    const { path, newName } = request;
+    const replacedPaths = request.onConflict === "replace" ? [posix.join(posix.dirname(path), newName)] : [];
+    await assertNoDownloadNeeds(transaction, device.id, [path, ...replacedPaths]);
+    return { subject: `${path} → ${newName}`, payload: request };
+  },
   describeOutcome: ({ path }, { entry }) => `${path} → ${entry.name}`,
 });
 
@@ -69,7 +76,10 @@ const deleteCommand = defineCommand({
   requestSchema: deleteSchema,
   payloadSchema: deleteSchema,
   resultSchema: emptySchema,
-  prepare: async (_transaction, { request }) => ({ subject: request.path, payload: request }),
+  async prepare(transaction, { device, request }) {
+    await assertNoDownloadNeeds(transaction, device.id, [request.path]);
+    return { subject: request.path, payload: request };
+  },
 });
 
 const uploadRequestSchema = newEntrySchema.extend({ fileId: z.uuid() });
@@ -82,12 +92,11 @@ const uploadCommand = defineCommand({
   resultSchema: entryResultSchema,
   isInterruptible: true,
   async prepare(transaction, { device, request }) {
+    const path = joinPath(request.directoryPath, request.name);
+    if (request.onConflict === "replace") await assertNoDownloadNeeds(transaction, device.id, [path]);
     const expiresAt = addHours(transaction.now, UNUSED_FILE_RETENTION_HOURS);
     const { id: fileId, sizeBytes, sha256 } = await retainFile(transaction, device.orgId, request.fileId, expiresAt);
-    return {
-      subject: joinPath(request.directoryPath, request.name),
-      payload: { ...request, fileId, sizeBytes, sha256 },
-    };
+    return { subject: path, payload: { ...request, fileId, sizeBytes, sha256 } };
   },
   describeOutcome: ({ directoryPath }, { entry }) => joinPath(directoryPath, entry.name),
   // After a failure the copy stays until it expires, so that Retry need not send it again.

@@ -12,7 +12,8 @@ type Crossing = NonNullable<GeofenceStatus["latestAlert"]>;
 /** An action that failed needs an administrator as much as an alert does. */
 const ALERT_OUTCOMES: CrossingOutcome[] = ["alerted", "lockFailed", "policyFailed"];
 
-function describeCrossing({ direction, geofenceName, occurredAt }: Crossing, now: Date): string {
+function describeCrossing({ direction, geofenceName, outcome, occurredAt }: Crossing, now: Date): string {
+  if (outcome === "policyWithdrawn") return geofenceName;
   const movement = `${direction === "enter" ? "entered" : "left"} ${geofenceName}`;
   return `${movement} ${describeDelay(occurredAt, now)}`.trimEnd();
 }

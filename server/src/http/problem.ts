@@ -48,6 +48,7 @@ const PROBLEM_TYPES = {
   file_too_large: [413, "The file exceeds the size limit"],
   checksum_mismatch: [400, "The received bytes do not match sizeBytes and sha256"],
   file_expired: [404, "The stored file has expired or does not exist"],
+  download_in_progress: [409, "An open download needs a file that the command would remove"],
   file_store_full: [507, "The file store has no space left"],
 
   apk_invalid: [400, "The file is not an APK with a readable manifest"],
@@ -59,6 +60,7 @@ const PROBLEM_TYPES = {
 
   session_in_progress: [409, "The device already has an open remote session"],
   session_not_active: [409, "The remote session has not been allowed or has ended"],
+  input_expired: [409, "The input arrived too long after viewedAt"],
 
   policy_version_conflict: [409, "The policy has a newer version than the one edited"],
   policy_in_use: [409, "The policy is in use"],

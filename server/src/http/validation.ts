@@ -33,6 +33,8 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine(isPlainText, "must not contain control characters");
 }
 
+export const searchSchema = createTextSchema(0, 100).optional();
+
 /** Text that is kept exactly as sent. It only has to be something that PostgreSQL can store. */
 export function createVerbatimTextSchema(maxLength: number): z.ZodString {
   return z

@@ -29,5 +29,5 @@ export async function getActiveSession(scope: Scope, key: SessionKey): Promise<S
 
 export function toSessionView(session: SessionRow, now: Date, frame: SequencedFrame | null = null): SessionView {
   const remainingMs = session.endedAt ? 0 : session.expiresAt.getTime() - now.getTime();
-  return { ...session, remainingMs, frame };
+  return { ...session, viewedAt: now.getTime(), remainingMs, frame };
 }

@@ -1,11 +1,14 @@
 import { subMilliseconds } from "date-fns/subMilliseconds";
 import { sql } from "kysely";
 import type { Scope } from "../database/scope.ts";
+import { Problem } from "../http/problem.ts";
 import { createInactiveProblem, getActiveSession, getSession, toSessionView, type SessionKey } from "./queries.ts";
 import type { ControlInput, Frame, SequencedFrame, SessionView } from "./schemas.ts";
 
 /** The agent sends a frame every 500 ms; the difference allows for jitter on the way. */
 const MIN_FRAME_INTERVAL_MS = 400;
+/** Covers a poll interval and a slow round trip. After a longer stall the screen may show something else. */
+const MAX_INPUT_AGE_MS = 5_000;
 
 /** Replaces the latest frame. One that is unchanged or comes too early only shows that the device is reachable. */
 export async function storeFrame(scope: Scope, key: SessionKey, { jpegBase64, ...geometry }: Frame): Promise<void> {
@@ -46,9 +49,18 @@ export async function viewSession(scope: Scope, key: SessionKey, afterSequence: 
   return toSessionView(session, now, await findNewerFrame(scope, session.id, afterSequence));
 }
 
-/** Input is never stored, so an event that misses the agent's stream cannot be replayed. */
-export async function sendControlInput(scope: Scope, key: SessionKey, input: ControlInput): Promise<void> {
+/**
+ * Input is never stored, so an event that misses the agent's stream cannot be replayed. `viewedAt` came from the
+ * server's clock, so the console's clock plays no part in the input's age.
+ */
+export async function sendControlInput(
+  scope: Scope,
+  key: SessionKey,
+  input: ControlInput,
+  viewedAt = scope.now.getTime(),
+): Promise<void> {
   const { id } = await getActiveSession(scope, key);
+  if (scope.now.getTime() - viewedAt > MAX_INPUT_AGE_MS) throw new Problem("input_expired");
   const { eventSequence } = await scope.database
     .updateTable("sessions")
     .set({ eventSequence: sql`event_sequence + 1` })

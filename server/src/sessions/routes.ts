@@ -6,6 +6,7 @@ import { getSession, toSessionView } from "./queries.ts";
 import { sendControlInput, storeFrame, viewSession } from "./relay.ts";
 import {
   controlInputSchema,
+  controlQuerySchema,
   frameReceiptSchema,
   frameSchema,
   MAX_FRAME_BODY_BYTES,
@@ -48,8 +49,10 @@ const postControlInput = defineRoute({
   summary: "Forwards a tap, a swipe or a navigation key to the device",
   access: "admin",
   params: idParamsSchema,
+  query: controlQuerySchema,
   body: controlInputSchema,
-  handle: ({ scope, admin, params, body }) => sendControlInput(scope, { id: params.id, adminId: admin.id }, body),
+  handle: ({ scope, admin, params, query, body }) =>
+    sendControlInput(scope, { id: params.id, adminId: admin.id }, body, query.viewedAt),
 });
 
 const postEnd = defineRoute({

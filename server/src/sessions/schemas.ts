@@ -61,6 +61,7 @@ export const sessionSchema = z
     promptedAt: z.date().nullable(),
     startedAt: z.date().nullable(),
     endedAt: z.date().nullable(),
+    viewedAt: serverTimeSchema,
     remainingMs: z.int().meta({ description: "Until the consent deadline or the time limit, by the server's clock" }),
     frame: allowNull(sequencedFrameSchema).meta({
       description: "The latest frame, if its sequence is above afterSequence",
@@ -97,6 +98,14 @@ export const controlInputSchema = z
     z.object({ type: z.literal("key"), key: z.enum(["back", "home", "recents"]) }),
   ])
   .meta({ id: "ControlInput" });
+
+export const controlQuerySchema = z.object({
+  viewedAt: z.coerce
+    .number()
+    .int()
+    .optional()
+    .meta({ description: "That of the RemoteSession on which the input was made. Without it the age is not checked." }),
+});
 
 export const controlEventSchema = z
   .object({ sequence: z.int(), sentAt: serverTimeSchema, input: controlInputSchema })

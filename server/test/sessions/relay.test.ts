@@ -109,6 +109,21 @@ describe("control events", () => {
     expect(await stream.readEvent("control")).toMatchObject({ sequence: 2, input: { type: "key", key: "home" } });
   });
 
+  test("are accepted 5 s after the view on which they were made", async () => {
+    const { viewedAt } = await viewSession(admin, session);
+    server.advanceClock({ seconds: 5 });
+
+    expect((await postInput().query({ viewedAt })).status).toBe(204);
+  });
+
+  test("are refused 6 s after the view on which they were made, although the console polls", async () => {
+    const { viewedAt } = await viewSession(admin, session);
+    server.advanceClock({ seconds: 6 });
+    await viewSession(admin, session);
+
+    expect((await postInput().query({ viewedAt })).body.code).toBe("input_expired");
+  });
+
   test("cannot be read by another device", async () => {
     const otherDevice = await createDevice(owner);
 

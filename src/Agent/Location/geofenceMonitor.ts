@@ -13,7 +13,7 @@ import {
 
 type Geofence = Schemas["AgentGeofence"];
 type Crossing = Schemas["ReportedCrossing"];
-type DetectedCrossing = Omit<Crossing, "outcome"> & { response: Geofence["action"] | "liftPolicy" };
+type DetectedCrossing = Omit<Crossing, "outcome"> & { response: Geofence["action"] | "liftPolicy" | "withdrawPolicy" };
 
 type MonitorState = {
   /** By `getAreaKey`. */
@@ -78,13 +78,34 @@ export function createGeofenceMonitor(
     return getPresence(geofence).side !== (geofence.trigger === "exit" ? "inside" : "outside");
   }
 
+  function createCrossing(
+    { name }: Geofence,
+    direction: Crossing["direction"],
+    response: DetectedCrossing["response"],
+  ): DetectedCrossing {
+    const id = services.cryptography.createUuid();
+    return { id, deviceTimeMs: services.clock.now(), geofenceName: name, direction, response };
+  }
+
+  /** The alternate in force has the geofences as they were before the change, deleted ones included. */
+  function listWithdrawals(geofenceIds: string[]): DetectedCrossing[] {
+    return (agentStore.getState().alternatePolicy?.geofences ?? [])
+      .filter(({ id }) => geofenceIds.includes(id))
+      .map((geofence) => createCrossing(geofence, geofence.trigger, "withdrawPolicy"));
+  }
+
   async function removeObsoleteState(): Promise<void> {
-    const { presences, triggeredIds } = store.getState();
+    const { presences, triggeredIds, unhandledCrossings } = store.getState();
     const areaKeys = listGeofences().map(getAreaKey);
     const currentEntries = Object.entries(presences).filter(([key]) => areaKeys.includes(key));
     const dueIds = triggeredIds.filter(isAlternateStillDue);
     if (currentEntries.length === Object.keys(presences).length && dueIds.length === triggeredIds.length) return;
-    await store.save({ presences: Object.fromEntries(currentEntries), triggeredIds: dueIds });
+    const withdrawals = listWithdrawals(triggeredIds.filter((id) => !dueIds.includes(id)));
+    await store.save({
+      presences: Object.fromEntries(currentEntries),
+      triggeredIds: dueIds,
+      unhandledCrossings: [...unhandledCrossings, ...withdrawals],
+    });
   }
 
   async function enforceDuePolicy(): Promise<void> {
@@ -112,6 +133,7 @@ export function createGeofenceMonitor(
     if (response === "lock") return (await didSucceed(services.deviceControl.lock())) ? "locked" : "lockFailed";
     if (!isPolicyEnforced) return "policyFailed";
     if (response === "liftPolicy") return "policyLifted";
+    if (response === "withdrawPolicy") return "policyWithdrawn";
     return canEnforceAlternate() ? "policyApplied" : "policyFailed";
   }
 
@@ -131,7 +153,7 @@ export function createGeofenceMonitor(
 
   async function evaluateFix(fix: LocationFix): Promise<void> {
     const presences: MonitorState["presences"] = {};
-    const triggeredIds = [...store.getState().triggeredIds];
+    const triggeredIds = new Set(store.getState().triggeredIds);
     const unhandledCrossings = [...store.getState().unhandledCrossings];
     for (const geofence of listGeofences()) {
       const presence = advancePresence(getPresence(geofence), geofence, fix);
@@ -139,11 +161,11 @@ export function createGeofenceMonitor(
       const direction = findCrossingDirection(getPresence(geofence), presence);
       const response = direction && chooseResponse(geofence, direction);
       if (!direction || !response) continue;
-      if (response === "altPolicy") triggeredIds.push(geofence.id);
-      const identity = { id: services.cryptography.createUuid(), deviceTimeMs: services.clock.now() };
-      unhandledCrossings.push({ ...identity, geofenceName: geofence.name, direction, response });
+      if (response === "altPolicy") triggeredIds.add(geofence.id);
+      if (response === "liftPolicy") triggeredIds.delete(geofence.id);
+      unhandledCrossings.push(createCrossing(geofence, direction, response));
     }
-    await store.save({ presences, triggeredIds, unhandledCrossings });
+    await store.save({ presences, triggeredIds: [...triggeredIds], unhandledCrossings });
     await reconcileState();
   }
 

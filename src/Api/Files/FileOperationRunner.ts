@@ -4,7 +4,6 @@ import {
   isInProgress,
   isRunningLocally,
   getRequestTarget,
-  wouldBreakDownload,
   type FileCommand,
   type FileFailure,
   type FileOperation,
@@ -15,7 +14,7 @@ import type { Connection } from "../connection.ts";
 import { invalidateTopic } from "../invalidation.ts";
 import { isCurrentSession, useSessionStore } from "../sessionStore.ts";
 import { applyToCachedDirectory, requestListing } from "./directories.ts";
-import { createLocalFailure, createCommandFailure, DOWNLOAD_IN_PROGRESS_FAILURE } from "./operationFailures.ts";
+import { createLocalFailure, createCommandFailure } from "./operationFailures.ts";
 import { followCommand, receiveDownload, submitCommand, submitUpload, type StepContext } from "./operationSteps.ts";
 
 type OperationInput = Pick<FileOperation, "deviceId" | "request"> & Partial<FileOperation>;
@@ -59,10 +58,6 @@ export class FileOperationRunner {
   }
 
   start(input: OperationInput): void {
-    // Changes and downloads have separate queues on the device, so a deletion could overtake the download of its file.
-    if (this.#listInProgress(input.deviceId).some((other) => wouldBreakDownload(input.request, other))) {
-      return void this.#add({ ...input, phase: "failed", failure: DOWNLOAD_IN_PROGRESS_FAILURE });
-    }
     const context = this.#add(input);
     const submission = this.#enqueueSubmission(context);
     // If only the response was lost, the command is queued, and `followUnknown` must show it again.

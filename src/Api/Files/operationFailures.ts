@@ -14,11 +14,6 @@ const LOCAL_ERRORS: Partial<Record<CommandErrorCode, string>> = {
   path_not_found: "The file is no longer on this phone.",
 };
 
-export const DOWNLOAD_IN_PROGRESS_FAILURE: FileFailure = {
-  message: "A download still needs this. Retry when it has finished.",
-  recovery: "resume",
-};
-
 /** Returns why `file` is refused before anything is sent, or null. */
 export function describeUploadProblem(file: LocalFile): string | null {
   return describeSizeProblem(file.sizeBytes) ?? describeNameProblem(file.name);

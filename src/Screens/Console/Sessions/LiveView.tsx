@@ -27,7 +27,7 @@ type Props = OpenSessionProps & { session: RemoteSession };
 export function LiveView({ session, deviceName, error, isEnding, onEnd, onBack }: Props): ReactNode {
   const { haptics } = useServices();
   const toast = useToast();
-  const sendControlInput = useSendControlInput(session.id);
+  const sendControlInput = useSendControlInput(session);
   const isConnected = error === null;
   const frame = isConnected ? session.frame : null;
 

@@ -130,6 +130,15 @@ test("sends Back, Home and Recents", async () => {
   expect(listInputs().map(({ key }) => key)).toEqual(["back", "home", "recents"]);
 });
 
+test("sends input with the server's time of the latest poll", async () => {
+  const { standIn, updateSession } = await openLiveViewer();
+  await updateSession({ viewedAt: 1_234 });
+
+  await pressButton("Home on the device");
+
+  expect(standIn.requests.findLast(({ method }) => method === "post").query).toEqual({ viewedAt: "1234" });
+});
+
 test("removes the frame when the device user stops the session", async () => {
   const { updateSession } = await openLiveViewer();
 

@@ -21,7 +21,10 @@ export type ScreenSharing = {
   /** Calls `listener` when the device user presses Stop on the banner. Returns a function that unsubscribes. */
   onStopRequest(listener: () => void): () => void;
 
-  /** Returns null if the previous capture was too recent for this version of Android. */
+  /**
+   * Returns null if the previous capture was too recent for this version of Android, and a frame without an image for
+   * protected content. Any other failure rejects.
+   */
   captureFrame(): Promise<Schemas["Frame"] | null>;
   readDisplay(): Promise<Display>;
   /** Resolves when the stroke is over. */

@@ -8,6 +8,7 @@ import type { FeatureContext } from "../AgentFeature.ts";
 import { logFailure } from "../errors.ts";
 import { requestConsent, type PromptStore } from "./consentPrompt.ts";
 import { createControlEventHandler } from "./controlInput.ts";
+import { createFrameCapture } from "./frameCapture.ts";
 
 const FRAME_INTERVAL_MS = 500;
 
@@ -87,9 +88,10 @@ export function openRemoteSession(options: RemoteSessionOptions): RemoteSession 
   }
 
   async function uploadFrames(): Promise<void> {
+    const captureFrame = createFrameCapture(screenSharing);
     while (!signal.aborted) {
       const interval = waitForDelay(clock, FRAME_INTERVAL_MS);
-      const frame = await screenSharing.captureFrame();
+      const frame = await captureFrame();
       if (frame && !signal.aborted) await uploadFrame(frame);
       await interval;
     }

@@ -67,7 +67,8 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
-    ["expo-build-properties", { android: { minSdkVersion: 30 } }],
+    // For a target of 37, Android 17 mutes audio from a service that started in the background, and with it Ring.
+    ["expo-build-properties", { android: { minSdkVersion: 30, targetSdkVersion: 36 } }],
     ["expo-camera", { recordAudioAndroid: false }],
     ["expo-dev-client", { addGeneratedScheme: variant.id === "development" }],
     ["expo-location", { isAndroidBackgroundLocationEnabled: true }],

@@ -49,6 +49,10 @@ describe("generated Android project", () => {
     assert.match(readAndroidFile("gradle.properties"), /^android\.minSdkVersion=30$/m);
   });
 
+  test("targets Android 16, which lets the background service ring on Android 17", () => {
+    assert.match(readAndroidFile("gradle.properties"), /^android\.targetSdkVersion=36$/m);
+  });
+
   test("links the device-agent module", () => {
     const linkedModules = runNpx(["expo-modules-autolinking", "resolve", "--platform", "android", "--json"]);
 

@@ -46,6 +46,8 @@ export type SimulatedDeviceState = DeviceIdentity &
     isInCall: boolean;
     isWiped: boolean;
     rebootCount: number;
+    /** Android's Location setting. */
+    isLocationEnabled: boolean;
     /** Null while the device has no signal. */
     position: LocationFix | null;
     /** How often the agent has asked for a fix; 0 if it has not. */
@@ -83,6 +85,7 @@ export const FACTORY_STATE = {
   isLocked: false,
   isRinging: false,
   restrictions: NO_RESTRICTIONS,
+  isLocationEnabled: true,
   locationIntervalMs: 0,
   lockTaskPackages: null,
   foregroundPackage: null,
@@ -117,11 +120,16 @@ export function createDefaultState(now: number): SimulatedDeviceState {
 }
 
 /** A device owner is always a device administrator too. */
-export function listCapabilities({ capabilities }: SimulatedDeviceState): Capability[] {
+export function listGrants({ capabilities }: SimulatedDeviceState): Capability[] {
   return ALL_CAPABILITIES.filter(
     (capability) =>
       capabilities.includes(capability) || (capability === "deviceAdmin" && capabilities.includes("deviceOwner")),
   );
+}
+
+/** What the device reports: the `location` grant counts only while the Location setting is on. */
+export function listCapabilities(state: SimulatedDeviceState): Capability[] {
+  return listGrants(state).filter((grant) => grant !== "location" || state.isLocationEnabled);
 }
 
 /** Grants or revokes one capability, as the device user or provisioning would. */

@@ -14,6 +14,14 @@ test("refuses a device administrator's wipe from Android 14 on", async () => {
   await assert.rejects(device.services.deviceControl.wipe(), { code: "needs_device_owner" });
 });
 
+test("turns the Location setting on when the user accepts the location request", async () => {
+  const { services } = createSimulatedDevice({ state: { capabilities: ["location"], isLocationEnabled: false } });
+
+  await services.permissions.request("location");
+
+  assert.deepEqual((await services.deviceControl.readState()).capabilities, ["location"]);
+});
+
 test("erases the app's data on a wipe", async () => {
   const { services } = createSimulatedDevice({ state: { osVersion: "13", capabilities: ["deviceAdmin"] } });
   await services.secureStorage.setItem("credential", "5f2c");

@@ -45,7 +45,7 @@ export function createSimulatedDeviceControl(store: DeviceStore, clock: Clock, p
     },
     onStateChange: (listener) =>
       store.subscribe((state, previous) => {
-        const changedFields = ["capabilities", "passcode", "patchDate", "osVersion"] as const;
+        const changedFields = ["capabilities", "isLocationEnabled", "passcode", "patchDate", "osVersion"] as const;
         if (changedFields.some((field) => state[field] !== previous[field])) listener();
       }),
 

@@ -4,7 +4,7 @@ import type { LocationProvider, MeasuredFix } from "../../src/Services/LocationP
 import { listCapabilities, type DeviceStore } from "./deviceState.ts";
 import { admitPlatformCall } from "./platformCall.ts";
 
-/** Like Android, it delivers a fix when updates start, and none without the permission or a signal. */
+/** Like Android, it delivers a fix when updates start, and none without the capability or a signal. */
 export function createSimulatedLocationProvider(store: DeviceStore, clock: Clock): LocationProvider {
   const listeners = new Set<(fix: MeasuredFix) => void>();
   let cancelNextFix: (() => void) | undefined;

@@ -4,7 +4,9 @@ import { setCapability, type DeviceStore } from "./deviceState.ts";
 export function createSimulatedPermissions(store: DeviceStore): Permissions {
   return {
     async request(permission) {
-      if (store.getState().acceptsPrompts) setCapability(store, permission, true);
+      if (!store.getState().acceptsPrompts) return;
+      setCapability(store, permission, true);
+      if (permission === "location") store.setState({ isLocationEnabled: true });
     },
     isBatteryOptimizationExempt: async () => store.getState().isBatteryOptimizationExempt,
     async requestBatteryOptimizationExemption() {

@@ -6,11 +6,13 @@ import {
   KOTLIN_PACKAGE,
   MODULE_DIRECTORY,
   readFiles,
+  readKotlinFile,
   readKotlinModules,
   readKotlinSources,
   readTypeScriptModules,
 } from "./moduleSources.ts";
 
+const apiSchemas = JSON.parse(readFileSync("server/openapi.json", "utf8")).components.schemas;
 const kotlinModules = readKotlinModules();
 const typeScriptModules = readTypeScriptModules();
 const kotlinSource = readKotlinSources().join("\n");
@@ -46,17 +48,15 @@ describe("native module declarations", () => {
   });
 
   test("Kotlin throws only error codes of the API", () => {
-    const { components } = JSON.parse(readFileSync("server/openapi.json", "utf8"));
     const thrownCodes = new Set(findCaptures(kotlinSource, /\bDeviceException\(\s*"(\w+)"/g));
 
-    assert.deepEqual(thrownCodes.difference(new Set(components.schemas.CommandErrorCode.enum)), new Set());
+    assert.deepEqual(thrownCodes.difference(new Set(apiSchemas.CommandErrorCode.enum)), new Set());
   });
 
   test("Kotlin detects every capability of the API", () => {
-    const { components } = JSON.parse(readFileSync("server/openapi.json", "utf8"));
     const grants = findCaptures(kotlinSource, /val grants = mapOf\(([^]*?)\n {4}\)/g).join();
 
-    assert.deepEqual(findCaptures(grants, /"(\w+)" to/g).sort(), components.schemas.Capability.enum.sort());
+    assert.deepEqual(findCaptures(grants, /"(\w+)" to/g).sort(), apiSchemas.Capability.enum.sort());
   });
 
   // Without "->" the lambda also fits the overload with one parameter, which makes the call ambiguous.
@@ -64,9 +64,9 @@ describe("native module declarations", () => {
     assert.deepEqual(findCaptures(kotlinSource, /"(\w+)"\) Coroutine \{(?![\w\s:<>,.?]*->)/g), []);
   });
 
-  test("both sides know the same system screens", () => {
+  test("TypeScript and Kotlin declare the same system screens", () => {
     const [declaration] = readFiles(`${MODULE_DIRECTORY}/src/SystemScreensModule.ts`);
-    const [definition] = readFiles(`${MODULE_DIRECTORY}/android/**/SystemScreen.kt`);
+    const definition = readKotlinFile("SystemScreen");
 
     assert.deepEqual(findCaptures(declaration, /\| "(\w+)"/g), findCaptures(definition, /^ {2}\w+\("(\w+)"\),$/gm));
   });

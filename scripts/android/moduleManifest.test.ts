@@ -3,7 +3,14 @@ import { globSync } from "node:fs";
 import path from "node:path";
 import { describe, test } from "node:test";
 import configPlugins from "expo/config-plugins";
-import { findCaptures, KOTLIN_PACKAGE, MODULE_DIRECTORY, readFiles, readKotlinSources } from "./moduleSources.ts";
+import {
+  findCaptures,
+  KOTLIN_PACKAGE,
+  MODULE_DIRECTORY,
+  readFiles,
+  readKotlinFile,
+  readKotlinSources,
+} from "./moduleSources.ts";
 
 const MAIN_DIRECTORY = `${MODULE_DIRECTORY}/android/src/main`;
 const BIND_DEVICE_ADMIN = "android.permission.BIND_DEVICE_ADMIN";
@@ -70,6 +77,10 @@ describe("module manifest", () => {
     });
   }
 
+  test("disables the kiosk's home activity by default", () => {
+    assert.equal(findComponentByAction("android.intent.action.MAIN").$["android:enabled"], "false");
+  });
+
   test("holds the event stream in a foreground service without a time limit", () => {
     const streamService = service.find((element) => getName(element).endsWith(".EventStreamService"));
 
@@ -126,7 +137,7 @@ describe("the server's provisioning QR code", () => {
   });
 
   test("carries the admin extras that Kotlin reads", () => {
-    const [extrasSource] = readFiles(`${MAIN_DIRECTORY}/**/ProvisioningExtras.kt`);
+    const extrasSource = readKotlinFile("ProvisioningExtras");
     const [serverExtras] = findCaptures(serverSource, /ADMIN_EXTRAS_BUNDLE": \{ (.+) \}/g);
 
     assert.deepEqual(findCaptures(extrasSource, /_EXTRA = "(\w+)"/g), serverExtras.split(", "));

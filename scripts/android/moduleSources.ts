@@ -15,6 +15,13 @@ export function readKotlinSources(): string[] {
   return readFiles(`${MODULE_DIRECTORY}/android/src/main/**/*.kt`);
 }
 
+export function readKotlinFile(name: string): string {
+  return readFileSync(
+    `${MODULE_DIRECTORY}/android/src/main/java/${KOTLIN_PACKAGE.replaceAll(".", "/")}/${name}.kt`,
+    "utf8",
+  );
+}
+
 /** Returns the first capture group of every match of the global `pattern` in `text`. */
 export function findCaptures(text: string, pattern: RegExp): string[] {
   return [...text.matchAll(pattern)].flatMap((match) => match[1] ?? []);

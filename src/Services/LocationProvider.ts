@@ -8,13 +8,13 @@ export type MeasuredFix = LocationFix & { measuredAtMs: number };
 
 export type LocationProvider = {
   /**
-   * Delivers a fix about every `intervalMs`, also in the background. Calling it again changes the interval. Rejects
-   * while the device's Location setting is off.
+   * Delivers a fix about every `intervalMs`, also in the background. Calling it again changes the interval.
+   * Requires `location`, which is the permission together with the device's Location setting.
    */
   startUpdates(intervalMs: number): Promise<void>;
   /** Does nothing if updates are not running. */
   stopUpdates(): Promise<void>;
   onFix(listener: (fix: MeasuredFix) => void): () => void;
-  /** Measures a new fix. Rejects with a `DeviceError`. */
+  /** Measures a new fix. Requires `location` and rejects with a `DeviceError`. */
   getCurrentFix(): Promise<MeasuredFix>;
 };

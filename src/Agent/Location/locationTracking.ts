@@ -51,11 +51,11 @@ export function createLocationTracking(context: FeatureContext): AgentFeature {
     return context.getApi().POST("/agent/locations", { body: { ...content, deviceTimeMs: clock.now() } });
   }
 
-  /** 0 unless the policy has reporting on and the permission is granted. */
+  /** 0 unless the policy has reporting on and the device has the `location` capability. */
   function getPolicyIntervalMs(): number {
     const { appliedPolicy, capabilities, isRetiring } = agentStore.getState();
-    const isPermitted = capabilities.includes("location") && !isRetiring;
-    return isPermitted ? (appliedPolicy?.locationIntervalMin ?? 0) * MINUTE_MS : 0;
+    const canReport = capabilities.includes("location") && !isRetiring;
+    return canReport ? (appliedPolicy?.locationIntervalMin ?? 0) * MINUTE_MS : 0;
   }
 
   /** A failure is retried at the next check-in. */

@@ -1,4 +1,4 @@
-import { isMatch } from "date-fns";
+import { isMatch } from "date-fns/isMatch";
 import type { DeviceControlModule, DeviceStatus } from "../../../modules/device-agent/src/DeviceControlModule.ts";
 import { capitalizeFirst } from "../../Model/formatText.ts";
 import { clampNumber } from "../../Model/geometry.ts";

@@ -27,7 +27,12 @@ test("requests updates at the interval, also for a device that does not move", a
 
 test("refuses to start updates while the Location setting is off", async () => {
   const { provider } = createProvider({ hasServicesEnabledAsync: async () => false });
-  await assert.rejects(provider.startUpdates(300_000), { code: "location_unavailable" });
+  await assert.rejects(provider.startUpdates(300_000), { code: "needs_location" });
+});
+
+test("refuses to measure a fix while the Location setting is off", async () => {
+  const { provider } = createProvider({ hasServicesEnabledAsync: async () => false });
+  await assert.rejects(provider.getCurrentFix(), { code: "needs_location" });
 });
 
 test("does not stop a task that was never started", async () => {
@@ -44,17 +49,17 @@ test("delivers the latest fix of a batch", () => {
   assert.deepEqual(fixes, [{ lat: 52, lng: 5.12, accuracyM: 8, measuredAtMs: 7 }]);
 });
 
-test("does not take a missing accuracy for a perfect one", async () => {
+test("replaces a missing accuracy with a large radius", async () => {
   const { provider } = createProvider({ getCurrentPositionAsync: async () => createLocation(52, 0) });
   assert.equal((await provider.getCurrentFix()).accuracyM, 10_000);
 });
 
-test("names a missing permission", async () => {
+test("rejects with needs_location without the background permission", async () => {
   const { provider } = createProvider({ getBackgroundPermissionsAsync: async () => ({ granted: false }) });
   await assert.rejects(provider.getCurrentFix(), { code: "needs_location" });
 });
 
-test("names a position that Android cannot find", async () => {
+test("rejects with location_unavailable when Android returns no fix", async () => {
   const { provider } = createProvider({ getCurrentPositionAsync: () => Promise.reject(new Error("Unavailable")) });
   await assert.rejects(provider.getCurrentFix(), { code: "location_unavailable" });
 });

@@ -25,7 +25,7 @@ export type AndroidLocationProvider = LocationProvider & {
   deliverLocations(data: LocationTaskData): void;
 };
 
-function toFix({ coords, timestamp }: Location.LocationObject): MeasuredFix {
+function convertToFix({ coords, timestamp }: Location.LocationObject): MeasuredFix {
   // Android reports 0 when a fix has no accuracy.
   const accuracyM = coords.accuracy || UNKNOWN_ACCURACY_M;
   return { lat: coords.latitude, lng: coords.longitude, accuracyM, measuredAtMs: timestamp };
@@ -34,12 +34,19 @@ function toFix({ coords, timestamp }: Location.LocationObject): MeasuredFix {
 export function createAndroidLocationProvider(location: LocationModule): AndroidLocationProvider {
   const listeners = new Set<(fix: MeasuredFix) => void>();
 
+  async function assertLocationCapability(): Promise<void> {
+    if (!(await location.getBackgroundPermissionsAsync()).granted) {
+      throw new DeviceError("needs_location", "ACCESS_BACKGROUND_LOCATION is not granted.");
+    }
+    if (!(await location.hasServicesEnabledAsync())) {
+      throw new DeviceError("needs_location", "The Location setting is off.");
+    }
+  }
+
   return {
     async startUpdates(intervalMs) {
-      // expo-location would resolve without requesting updates, and not request them when the setting is turned on.
-      if (!(await location.hasServicesEnabledAsync())) {
-        throw new DeviceError("location_unavailable", "No location provider is enabled.");
-      }
+      // With the Location setting off, expo-location would resolve and never request updates.
+      await assertLocationCapability();
       // No `foregroundService` option: the agent has its own, and expo-location refuses to start one in the background.
       await location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
         accuracy: location.Accuracy.High,
@@ -57,19 +64,17 @@ export function createAndroidLocationProvider(location: LocationModule): Android
       return () => listeners.delete(listener);
     },
     async getCurrentFix() {
-      if (!(await location.getBackgroundPermissionsAsync()).granted) {
-        throw new DeviceError("needs_location", "ACCESS_BACKGROUND_LOCATION is not granted.");
-      }
+      await assertLocationCapability();
       // `timeInterval` is the greatest age of a cached fix that Android may return.
       const options = { accuracy: location.Accuracy.High, timeInterval: 0, mayShowUserSettingsDialog: false };
-      return location.getCurrentPositionAsync(options).then(toFix, (error: unknown) => {
+      return location.getCurrentPositionAsync(options).then(convertToFix, (error: unknown) => {
         throw new DeviceError("location_unavailable", String(error));
       });
     },
     deliverLocations({ locations }) {
       // The agent dates a fix by its arrival, so the earlier fixes of a batch would get a wrong time.
       const latest = locations.at(-1);
-      if (latest) for (const listener of listeners) listener(toFix(latest));
+      if (latest) for (const listener of listeners) listener(convertToFix(latest));
     },
   };
 }

@@ -65,6 +65,27 @@ describe("location", () => {
     assert.deepEqual(prompts, [[FINE, COARSE], [BACKGROUND]]);
   });
 
+  test("opens the Location setting when the permissions do not yield the capability", async () => {
+    const { permissions, openedScreens } = createPermissions({
+      results: { [FINE]: "granted", [BACKGROUND]: "granted" },
+    });
+
+    await permissions.request("location");
+
+    assert.deepEqual(openedScreens, ["location"]);
+  });
+
+  test("opens no settings while the Location setting is on", async () => {
+    const { permissions, openedScreens } = createPermissions({
+      results: { [FINE]: "granted", [BACKGROUND]: "granted" },
+      capabilities: ["location"],
+    });
+
+    await permissions.request("location");
+
+    assert.deepEqual(openedScreens, []);
+  });
+
   test("does not ask for background access after only approximate location was allowed", async () => {
     const { permissions, prompts } = createPermissions({ results: { [FINE]: "denied", [COARSE]: "granted" } });
 

@@ -16,11 +16,15 @@ export function createAndroidPermissions(
 ): Permissions {
   const openScreen = (screen: SystemScreen) => callNative(() => native.openScreen(screen));
 
+  async function openScreenIfMissing(capability: "location" | "notifications"): Promise<void> {
+    const { capabilities } = await deviceControl.readState();
+    if (!capabilities.includes(capability)) await openScreen(capability);
+  }
+
   // Android shows no prompt before version 13 or after two refusals; then only the settings screen can grant it.
   async function requestNotifications(): Promise<void> {
     if ((await runtimePermissions.request(POST_NOTIFICATIONS)) === "denied") return;
-    const { capabilities } = await deviceControl.readState();
-    if (!capabilities.includes("notifications")) await openScreen("notifications");
+    await openScreenIfMissing("notifications");
   }
 
   // A request that combines foreground and background location grants neither.
@@ -30,6 +34,8 @@ export function createAndroidPermissions(
     const result =
       foregroundResult === "granted" ? await runtimePermissions.request(BACKGROUND_LOCATION) : foregroundResult;
     if (result === "never_ask_again") await openScreen("appInfo");
+    // With both permissions, only the device's Location setting can still withhold the capability.
+    if (result === "granted") await openScreenIfMissing("location");
   }
 
   return {

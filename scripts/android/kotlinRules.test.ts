@@ -1,0 +1,27 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { DEFAULT_IDLE_TIMEOUT_MS } from "../../src/Agent/agent.ts";
+import { MINUTE_MS } from "../../src/Model/formatTime.ts";
+import { findCaptures, readKotlinFile } from "./moduleSources.ts";
+
+test("lock task mode keeps the lock screen for Lock and the Home button for the exit sequence", () => {
+  const features = findCaptures(readKotlinFile("LockTask"), /LOCK_TASK_FEATURE_(\w+)/g);
+
+  assert.partialDeepStrictEqual(features, ["HOME", "KEYGUARD"]);
+});
+
+test("the headless task holds its wake lock for longer than the agent may work", () => {
+  const [timeoutMinutes] = findCaptures(readKotlinFile("SyncTaskService"), /TASK_TIMEOUT_MS = (\d+) \* 60 \* 1000L/g);
+
+  assert.ok(Number(timeoutMinutes) * MINUTE_MS > DEFAULT_IDLE_TIMEOUT_MS);
+});
+
+test("only a secure window yields a frame without an image", () => {
+  const conditions = findCaptures(readKotlinFile("ScreenCapture"), /(\w+) ->\s+promise.+"jpegBase64" to null/g);
+
+  assert.deepEqual(conditions, ["ERROR_TAKE_SCREENSHOT_SECURE_WINDOW"]);
+});
+
+test("the location capability depends on the Location setting", () => {
+  assert.match(readKotlinFile("DeviceStatus"), /fun canLocateInBackground\(\).+(&&\n.+)+\.isLocationEnabled/);
+});

@@ -1,6 +1,6 @@
 import type { CommandOfType, Schemas } from "../Api/types.ts";
 import { describeCommandStatus, isCommandOpen } from "./commandState.ts";
-import { createSearchPredicate } from "./searchText.ts";
+import { createSearchPredicate, nameCollator } from "./searchText.ts";
 
 export type AppCommand = CommandOfType<"installApp" | "uninstallApp" | "setAppConfig">;
 
@@ -47,7 +47,7 @@ export function listDeviceAppItems({ apps, commands }: Schemas["DeviceApps"]): D
     }
   }
   return [...items.values()].sort(
-    (first, second) => rankItem(first) - rankItem(second) || first.label.localeCompare(second.label),
+    (first, second) => rankItem(first) - rankItem(second) || nameCollator.compare(first.label, second.label),
   );
 }
 

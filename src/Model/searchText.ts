@@ -19,7 +19,8 @@ export function createSearchPredicate(search: string): (text: string) => boolean
   };
 }
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
+/** Shared, because `localeCompare` on Hermes creates a Java collator for every comparison. */
+export const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
 /** The items, by name, whose name holds every word of `search`. Case and accents do not matter. */
 export function filterByName<Item extends { name: string }>(items: readonly Item[], search: string): Item[] {

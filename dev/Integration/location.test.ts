@@ -52,6 +52,23 @@ describe("reporting", () => {
     assert.deepEqual(intervalsMs, [0, INTERVAL_MIN * MINUTE_MS]);
   });
 
+  test("makes the device non-compliant when its Location setting is turned off", async () => {
+    const phone = await startReportingPhone();
+    phone.store.setState({ isLocationEnabled: false });
+    await phone.waitUntilIdle();
+    assert.deepEqual(phone.getAgent().store.getState().violations, ["capability:location"]);
+  });
+
+  test("resumes when the Location setting is turned on again", async () => {
+    const phone = await startReportingPhone();
+    phone.store.setState({ isLocationEnabled: false });
+    await phone.waitUntilIdle();
+    phone.clock.advance(MINUTE_MS);
+    phone.store.setState({ isLocationEnabled: true });
+    await phone.waitUntilIdle();
+    assert.equal((await listPoints(phone)).length, 2);
+  });
+
   test("stops when the device is retired", async () => {
     const phone = await startReportingPhone();
     await phone.admin.api.POST("/devices/{id}/retire", getPath(phone));

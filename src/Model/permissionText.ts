@@ -38,7 +38,7 @@ export const PERMISSIONS: Record<Permission, PermissionText> = {
     missingTitle: "Location access is missing",
     missingReason: "Needed to find this device if it is lost.",
     missingIcon: "map-marker-off-outline",
-    instruction: "Android asks twice. Choose Precise, then “Allow all the time”.",
+    instruction: "Choose Precise, then “Allow all the time”. If Location is off, turn it on.",
   },
   allFiles: {
     reason: "uses this to send you documents and collect the ones you save here.",

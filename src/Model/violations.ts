@@ -46,6 +46,8 @@ export function describeViolationFix(violation: Violation, device: ViolatingDevi
     }
     case "policy":
       return `Version ${policy.version} of ${policy.name} is not on the device yet. It is sent when the device connects.`;
+    case "capability:location":
+      return `${policy.name} needs this permission, and Location turned on. Ask the device user to open Tetherline and tap Grant.`;
     case "capability:deviceOwner":
       return `${policy.name} has rules that need a fully managed device. Reset the device and enroll it during setup, or assign another policy.`;
     default:

@@ -15,13 +15,19 @@ const DISTANCE_STEP_M = 500;
 const POOR_ACCURACY_M = 900;
 
 export function LocationSection({ device: { store } }: SectionProps): ReactNode {
-  const { position, locationIntervalMs } = useStore(store);
+  const { isLocationEnabled, position, locationIntervalMs } = useStore(store);
   const schedule =
     locationIntervalMs > 0
       ? `The agent gets a fix every ${formatDuration(locationIntervalMs)}.`
       : "The agent has asked for no fixes.";
   return (
     <Section title="Position" footnote={schedule}>
+      <SwitchRow
+        icon="crosshairs-gps"
+        title="Use location"
+        value={isLocationEnabled}
+        onChange={(isEnabled) => store.setState({ isLocationEnabled: isEnabled })}
+      />
       <SwitchRow
         icon="satellite-variant"
         title="Signal"

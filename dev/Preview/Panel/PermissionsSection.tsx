@@ -3,12 +3,12 @@ import { useStore } from "zustand";
 import { Section } from "../../../src/Components/Section.tsx";
 import { SwitchRow } from "../../../src/Components/SwitchRow.tsx";
 import { CAPABILITIES, CAPABILITY_NAMES } from "../../../src/Model/capabilities.ts";
-import { listCapabilities, setCapability } from "../../Simulator/deviceState.ts";
+import { listGrants, setCapability } from "../../Simulator/deviceState.ts";
 import type { SectionProps } from "./SectionProps.ts";
 
 export function PermissionsSection({ device: { store } }: SectionProps): ReactNode {
   const state = useStore(store);
-  const capabilities = listCapabilities(state);
+  const grants = listGrants(state);
   return (
     <Section title="Permissions">
       {CAPABILITY_NAMES.map((capability) => (
@@ -16,8 +16,8 @@ export function PermissionsSection({ device: { store } }: SectionProps): ReactNo
           key={capability}
           icon={CAPABILITIES[capability].icon}
           title={CAPABILITIES[capability].label}
-          value={capabilities.includes(capability)}
-          disabled={capability === "deviceAdmin" && capabilities.includes("deviceOwner")}
+          value={grants.includes(capability)}
+          disabled={capability === "deviceAdmin" && grants.includes("deviceOwner")}
           onChange={(isGranted) => setCapability(store, capability, isGranted)}
         />
       ))}

@@ -52,7 +52,9 @@ export function Button({
   const isDimmed = disabled && !pending;
   // A spinner beside the label would widen the button, and could make its `ButtonRow` stack.
   const isLabelCovered = pending && isStretched && !icon;
-  const foreground = isDimmed ? "disabled" : colors.foreground;
+  // A filled button's label can be the reason why it is disabled ("Offline"), so it keeps the contrast of text.
+  const dimmedForeground = colors.background ? "onSurfaceVariant" : "disabled";
+  const foreground = isDimmed ? dimmedForeground : colors.foreground;
   const containerStyle = colors.background
     ? { backgroundColor: theme[isDimmed ? "outlineVariant" : colors.background] }
     : styles.textButton;

@@ -38,6 +38,7 @@ export type ListRowProps = {
   checked?: boolean;
   /** Defaults to the title and the description. */
   accessibilityLabel?: string;
+  accessibilityHint?: string;
 };
 
 export function ListRow(props: ListRowProps): ReactNode {
@@ -52,6 +53,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       {onPress || onLongPress ? (
         <Touchable
           label={props.accessibilityLabel ?? (description ? `${title}, ${description}` : title)}
+          accessibilityHint={props.accessibilityHint}
           role={props.role}
           onPress={onPress}
           onLongPress={onLongPress}
@@ -64,7 +66,9 @@ export function ListRow(props: ListRowProps): ReactNode {
           {content}
         </Touchable>
       ) : (
-        <View style={contentStyle}>{content}</View>
+        <View accessible style={contentStyle}>
+          {content}
+        </View>
       )}
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>

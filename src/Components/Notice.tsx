@@ -44,7 +44,9 @@ export function Notice({ tone = "primary", icon, title, message, pending, action
       ]}
     >
       <View style={styles.content}>
-        {pending ? <Spinner color={tone} /> : <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />}
+        <View style={title ? styles.titleIcon : null}>
+          {pending ? <Spinner color={tone} /> : <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />}
+        </View>
         <View style={styles.texts}>
           {title ? <AppText variant="rowTitle">{title}</AppText> : null}
           {message ? (
@@ -89,7 +91,8 @@ const styles = StyleSheet.create({
   },
   // An action that would leave the text less than this basis moves to a line of its own.
   content: { flexGrow: 1, flexShrink: 1, flexBasis: 240, flexDirection: "row", alignItems: "center", paddingLeft: 14 },
-  texts: { flex: 1, gap: 1, paddingLeft: spacing.md, paddingRight: 14, paddingVertical: 11 },
+  titleIcon: { alignSelf: "flex-start", marginTop: spacing.md },
+  texts: { flex: 1, gap: 1, paddingHorizontal: 14, paddingVertical: 11 },
   soleMessage: { fontSize: 14, lineHeight: 19 },
   action: {
     minHeight: TOUCH_TARGET_SIZE,

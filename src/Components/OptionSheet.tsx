@@ -54,6 +54,7 @@ export function OptionRow({ label, isSelected, ...rowProps }: OptionRowProps): R
       role="radio"
       checked={isSelected}
       title={label}
+      titleLineCount={4}
       trailing={
         <Icon name={isSelected ? "radiobox-marked" : "radiobox-blank"} color={isSelected ? "primary" : "outline"} />
       }

@@ -8,6 +8,7 @@ import { spacing, type Theme } from "../Model/theme.ts";
 import { FAB_CLEARANCE } from "./Fab.tsx";
 import { useBottomInset } from "./useBottomInset.ts";
 import { useRefreshControl } from "./useRefreshControl.tsx";
+import { useScrollOverflow } from "./useScrollOverflow.ts";
 import { useStyles, useTheme } from "./useTheme.ts";
 
 /** Space kept below a focused field for its helper or error text. */
@@ -22,7 +23,7 @@ type Props = {
   onRefresh?: () => Promise<unknown>;
   /** A bar at the bottom that stays above the keyboard. */
   footer?: ReactNode;
-  /** Draws the footer on the page's background instead of on a bar. */
+  /** Draws the footer on the page's background instead of on a bar, with a divider only below overflowing content. */
   plainFooter?: boolean;
   fab?: ReactNode;
   children?: ReactNode;
@@ -36,6 +37,7 @@ export function Screen({ header, scroll, onRefresh, footer, plainFooter, fab, ch
   const bottomInset = useBottomInset();
   const heightBelowFooter = use(BottomTabBarHeightContext) ?? bottomInset;
   const refreshControl = useRefreshControl(onRefresh);
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   const [footerHeight, setFooterHeight] = useState(0);
   const safeAreaStyle = {
     paddingTop: header ? 0 : insets.top,
@@ -51,6 +53,7 @@ export function Screen({ header, scroll, onRefresh, footer, plainFooter, fab, ch
       <View style={styles.body}>
         {scroll ? (
           <KeyboardAwareScrollView
+            {...measurementProps}
             bottomOffset={footerHeight + FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
@@ -67,7 +70,12 @@ export function Screen({ header, scroll, onRefresh, footer, plainFooter, fab, ch
         <KeyboardStickyView offset={{ opened: heightBelowFooter }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, !plainFooter && styles.footerBar, { paddingBottom: bottomInset + spacing.md }]}
+            style={[
+              styles.footer,
+              !plainFooter && styles.footerBar,
+              (!plainFooter || isOverflowing) && styles.dividedFooter,
+              { paddingBottom: bottomInset + spacing.md },
+            ]}
           >
             {footer}
           </View>
@@ -93,7 +101,10 @@ const createStyles = (theme: Theme) =>
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: theme.background,
       backgroundColor: theme.background,
     },
-    footerBar: { backgroundColor: theme.surface, borderTopWidth: 1, borderTopColor: theme.outlineVariant },
+    footerBar: { backgroundColor: theme.surface },
+    dividedFooter: { borderTopColor: theme.outlineVariant },
   });

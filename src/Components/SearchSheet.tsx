@@ -23,7 +23,7 @@ export function SearchSheet({ title, onClose, children, ...searchProps }: Props)
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     search: {
-      marginHorizontal: spacing.md,
+      marginHorizontal: 14,
       marginBottom: spacing.sm,
       borderWidth: 1,
       borderColor: theme.outline,

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, spacing, type Theme } from "../Model/theme.ts";
 import { AppText } from "./AppText.tsx";
 import { useDebouncedValue } from "./useDebouncedValue.ts";
+import { useScrollOverflow } from "./useScrollOverflow.ts";
 import { SheetSettledContext } from "./useSheetAutoFocus.ts";
 import { useStyles } from "./useTheme.ts";
 
@@ -97,17 +98,13 @@ function OpenSheet({ onClose, ...bodyProps }: Omit<Props, "visible">): ReactNode
 function SheetBody({ title, subtitle, flush, footer, children }: Omit<Props, "visible" | "onClose">): ReactNode {
   const styles = useStyles(createStyles);
   const bottomPadding = useSafeAreaInsets().bottom + spacing.lg;
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  // Equal heights can differ by a rounded pixel.
-  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + 1;
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   return (
     <>
       <ScrollView
+        {...measurementProps}
         persistentScrollbar
         keyboardShouldPersistTaps="handled"
-        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_, height) => setContentHeight(height)}
         contentContainerStyle={{ paddingBottom: footer ? spacing.sm : bottomPadding }}
       >
         {title ? (

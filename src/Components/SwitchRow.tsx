@@ -21,6 +21,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: Props): ReactNode {
       {...rowProps}
       role="switch"
       accessibilityLabel={rowProps.disabledReason ? undefined : rowProps.title}
+      accessibilityHint={rowProps.disabledReason ? undefined : rowProps.description}
       checked={value}
       onPress={() => onChange(!value)}
       trailing={

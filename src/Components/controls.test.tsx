@@ -29,6 +29,12 @@ test("pressing a switch row reports the opposite value", async () => {
   expect(onChange).toHaveBeenCalledWith(false);
 });
 
+test("a switch row gives screen readers its description", async () => {
+  await render(<SwitchRow title="Camera" description="Allowed in every app" value onChange={jest.fn()} />);
+
+  expect(screen.getByHintText("Allowed in every app")).toBeOnTheScreen();
+});
+
 test("a stepper clamps a step to its maximum", async () => {
   const onChange = jest.fn();
   await render(<Stepper label="length" value={15} min={0} max={16} step={5} onChange={onChange} />);

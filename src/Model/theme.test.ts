@@ -6,9 +6,11 @@ const TONES = ["primary", "success", "warning", "error", "neutral"];
 const CONTAINERS = TONES.map((tone) => `${tone}Container`);
 const TEXT_PAIRS = [
   ...["onSurface", "onSurfaceVariant"].flatMap((text) =>
-    ["background", "surface", ...CONTAINERS].map((ground) => [text, ground]),
+    ["background", "surface", ...CONTAINERS].map((background) => [text, background]),
   ),
-  ...TONES.flatMap((tone) => ["background", "surface", `${tone}Container`].map((ground) => [tone, ground])),
+  ...TONES.flatMap((tone) => ["background", "surface", `${tone}Container`].map((background) => [tone, background])),
+  ["onSurfaceVariant", "outlineVariant"],
+  ["surface", "warning"],
   ["onPrimary", "primary"],
   ["onError", "error"],
   ["onHeader", "header"],
@@ -30,7 +32,9 @@ function computeContrast(firstColor, secondColor) {
 
 for (const [name, theme] of Object.entries({ light: lightTheme, dark: darkTheme })) {
   test(`every text pair of the ${name} theme has a contrast of at least 4.5`, () => {
-    const failingPairs = TEXT_PAIRS.filter(([text, ground]) => computeContrast(theme[text], theme[ground]) < 4.5);
+    const failingPairs = TEXT_PAIRS.filter(
+      ([text, background]) => computeContrast(theme[text], theme[background]) < 4.5,
+    );
     assert.deepEqual(failingPairs, []);
   });
 }

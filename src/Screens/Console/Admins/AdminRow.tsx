@@ -2,21 +2,20 @@ import { useState, type ReactNode } from "react";
 import { useMembership } from "../../../Api/account.ts";
 import { useRemoveAdmin, type Admin } from "../../../Api/admins.ts";
 import { describeError } from "../../../Api/describeError.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/useApi.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Menu, type MenuItem } from "../../../Components/Menu.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useToast } from "../../../Components/useToast.ts";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { joinDetails } from "../../../Model/formatText.ts";
 import { formatDate } from "../../../Model/formatTime.ts";
 
 export function AdminRow({ admin }: { admin: Admin }): ReactNode {
   const now = useNow();
   const { adminId: ownId, role: ownRole } = useMembership();
-  const isOffline = useIsOffline();
+  const disabledReason = useOfflineReason();
   const [isConfirming, setIsConfirming] = useState(false);
   const isOwner = admin.role === "owner";
   const removal: MenuItem = {
@@ -24,7 +23,7 @@ export function AdminRow({ admin }: { admin: Admin }): ReactNode {
     description: "End their access at once",
     icon: "account-remove-outline",
     destructive: true,
-    disabledReason: isOffline ? OFFLINE_REASON : null,
+    disabledReason,
     onPress: () => setIsConfirming(true),
   };
   return (
@@ -32,6 +31,7 @@ export function AdminRow({ admin }: { admin: Admin }): ReactNode {
       <ListRow
         leading={<IconTile icon={isOwner ? "crown-outline" : "account-outline"} />}
         title={admin.email}
+        titleLineCount={4}
         description={joinDetails(
           admin.id === ownId && "You",
           isOwner ? "Owner" : `Joined ${formatDate(admin.createdAt, now)}`,
@@ -60,8 +60,8 @@ function RemoveAdminSheet({ admin, onClose }: { admin: Admin; onClose: () => voi
       visible
       onClose={onClose}
       icon="account-remove-outline"
-      title={`Remove ${admin.email}?`}
-      message="They are signed out at once. Their commands that haven’t started are cancelled and their unused enrollment tokens are revoked. The audit log keeps what they did."
+      title="Remove this administrator?"
+      message={`${admin.email} is signed out at once. Their commands that haven’t started are cancelled and their unused enrollment tokens are revoked. The audit log keeps what they did.`}
       confirmLabel="Remove access"
       onConfirm={confirmRemoval}
       destructive

@@ -53,11 +53,8 @@ export function InviteRow({ invite }: { invite: Invite }): ReactNode {
           />
         }
         title={invite.email}
-        description={
-          isExpired
-            ? `Expired on ${formatDate(invite.expiresAt, now)}`
-            : `Expires on ${formatDate(invite.expiresAt, now)}`
-        }
+        titleLineCount={4}
+        description={`${isExpired ? "Expired" : "Expires"} on ${formatDate(invite.expiresAt, now)}`}
         descriptionColor={isExpired ? "warning" : undefined}
         pending={sendInvite.isPending}
         action={hasMenu && <Menu label={`Actions for ${invite.email}`} title={invite.email} items={items} />}

@@ -1,8 +1,9 @@
 import { expect, test } from "@jest/globals";
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createPolicy, createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { openDevice } from "../../../../dev/Testing/openDevice.ts";
+import { pressButton, pressControl } from "../../../../dev/Testing/userActions.ts";
 import { DAY_MS } from "../../../Model/formatTime.ts";
 
 function createWipe(state, startedAt = null) {
@@ -10,8 +11,8 @@ function createWipe(state, startedAt = null) {
 }
 
 async function chooseMenuItem(name) {
-  await userEvent.press(screen.getByRole("button", { name: "More actions" }));
-  await userEvent.press(screen.getByRole("menuitem", { name }));
+  await pressButton("More actions");
+  await pressControl("menuitem", name);
 }
 
 test("a violation names the rule and how to fix it", async () => {
@@ -43,7 +44,7 @@ test("a new name appears in the header", async () => {
   await chooseMenuItem("Rename");
 
   await fireEvent.changeText(screen.getByLabelText("Device name"), " Van 8 ");
-  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  await pressButton("Rename");
 
   expect(await screen.findByRole("heading", { name: "Van 8" })).toBeOnTheScreen();
 });
@@ -54,7 +55,7 @@ test("a refused name stays in its field with the reason", async () => {
   await chooseMenuItem("Rename");
 
   await fireEvent.changeText(screen.getByLabelText("Device name"), "Van 12");
-  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  await pressButton("Rename");
 
   expect(await screen.findByText("That name is already in use.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Device name")).toHaveDisplayValue("Van 12");
@@ -74,7 +75,7 @@ test("Wipe is sent once the device's name is typed", async () => {
   await chooseMenuItem(/^Wipe/);
 
   await fireEvent.changeText(screen.getByLabelText("Type the device name"), "van 7");
-  await userEvent.press(screen.getByRole("button", { name: "Wipe device" }));
+  await pressButton("Wipe device");
 
   expect(await screen.findByRole("button", { name: /^Wipe, Waiting/ })).toBeOnTheScreen();
 });
@@ -88,7 +89,7 @@ test("a running wipe is unconfirmed", async () => {
 test("an expired wipe is sent again only through the typed name", async () => {
   await openDevice({ latestWipe: createWipe("expired") });
 
-  await userEvent.press(screen.getByRole("button", { name: "Send again" }));
+  await pressButton("Send again");
 
   expect(screen.getByRole("button", { name: "Wipe device" })).toBeDisabled();
 });
@@ -96,7 +97,7 @@ test("an expired wipe is sent again only through the typed name", async () => {
 test("Retire is disabled while a wipe is open", async () => {
   await openDevice({ latestWipe: createWipe("queued") });
 
-  await userEvent.press(screen.getByRole("button", { name: "More actions" }));
+  await pressButton("More actions");
 
   expect(screen.getByRole("menuitem", { name: /^Retire, A wipe is open/ })).toBeDisabled();
 });
@@ -105,7 +106,7 @@ test("a retired device says that it has not been told yet", async () => {
   await openDevice();
   await chooseMenuItem(/^Retire/);
 
-  await userEvent.press(screen.getByRole("button", { name: "Retire device" }));
+  await pressButton("Retire device");
 
   expect(await screen.findByText("Retired, but the device has not been told")).toBeOnTheScreen();
 });
@@ -114,6 +115,12 @@ test("a delivered retirement states its date and the removal date", async () => 
   await openDevice({ status: "retired", retiredAt: createTimestamp(), retirementDeliveredAt: createTimestamp() });
 
   expect(screen.getByText(/was told on 11 Jan.*removed on 10 Feb/)).toBeOnTheScreen();
+});
+
+test("a retired device without commands does not invite one", async () => {
+  await openDevice({ status: "retired", retiredAt: createTimestamp() });
+
+  await waitFor(() => expect(screen.queryByText("Recent commands")).toBeNull());
 });
 
 test("a device that is removed while open is reported as not found", async () => {

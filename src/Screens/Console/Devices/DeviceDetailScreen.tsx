@@ -15,18 +15,20 @@ import { DeviceActions } from "./Actions/DeviceActions.tsx";
 import { DeviceMenu } from "./Actions/DeviceMenu.tsx";
 import { RecentCommands } from "./Commands/RecentCommands.tsx";
 import { AssignmentCard } from "./Detail/AssignmentCard.tsx";
-import { CapabilitiesSection, InformationSection } from "./Detail/DeviceFacts.tsx";
+import { CapabilitiesSection } from "./Detail/CapabilitiesSection.tsx";
+import { DeviceAlertNotice } from "./Detail/DeviceAlertNotice.tsx";
 import { DeviceHeader } from "./Detail/DeviceHeader.tsx";
-import { DeviceAlertNotice, ViolationNotices } from "./Detail/DeviceNotices.tsx";
+import { InformationSection } from "./Detail/InformationSection.tsx";
 import { KioskExitNotice } from "./Detail/KioskExitNotice.tsx";
+import { ViolationNotices } from "./Detail/ViolationNotices.tsx";
 
 export function DeviceDetailScreen({ navigation, route }: ConsoleScreenProps<"DeviceDetail">): ReactNode {
   const { deviceId } = route.params;
   const query = useDevice(deviceId);
-  const listed = useListedDevice(deviceId);
+  const listEntry = useListedDevice(deviceId);
   const history = useCommandHistory(deviceId);
   const detail = query.data;
-  const device: KnownDevice | undefined = detail ?? listed?.device;
+  const device: KnownDevice | undefined = detail ?? listEntry?.device;
   const isRemoved = hasProblemCode(query.error, "not_found");
   const refreshAll = () => Promise.all([query.refetch(), history.refetch()]);
 
@@ -61,7 +63,7 @@ export function DeviceDetailScreen({ navigation, route }: ConsoleScreenProps<"De
     >
       <StaleDataNotice
         query={query}
-        updatedAt={detail ? query.dataUpdatedAt : listed?.updatedAt}
+        updatedAt={detail ? query.dataUpdatedAt : listEntry?.updatedAt}
         onRetry={refreshAll}
       />
       <DeviceAlertNotice device={device} />

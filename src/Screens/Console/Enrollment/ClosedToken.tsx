@@ -3,7 +3,7 @@ import { AccessibilityInfo } from "react-native";
 import type { EnrollmentToken } from "../../../Api/enrollmentTokens.ts";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { useServices } from "../../../Services/ServicesContext.ts";
-import { AssignmentCard } from "./AssignmentCard.tsx";
+import { TokenAssignmentCard } from "./TokenAssignmentCard.tsx";
 
 export function ClosedToken({ token }: { token: EnrollmentToken }): ReactNode {
   return (
@@ -20,7 +20,7 @@ export function ClosedToken({ token }: { token: EnrollmentToken }): ReactNode {
           message="No device used it within 24 hours."
         />
       )}
-      <AssignmentCard token={token} />
+      <TokenAssignmentCard token={token} />
     </>
   );
 }

@@ -9,7 +9,6 @@ import { useIsOffline } from "../../../Api/useApi.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { Card } from "../../../Components/Card.tsx";
-import { ErrorState } from "../../../Components/ErrorState.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
@@ -19,6 +18,7 @@ import { Section } from "../../../Components/Section.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
+import { QueryErrorState } from "../QueryStates.tsx";
 import { GroupPickerRow } from "./GroupPickerRow.tsx";
 import { OpenTokensSection } from "./OpenTokensSection.tsx";
 import { PolicyPickerRow } from "./PolicyPickerRow.tsx";
@@ -40,7 +40,7 @@ export function EnrollDeviceScreen({ navigation }: ConsoleScreenProps<"EnrollDev
   // Looked up on each render, because another administrator can delete the chosen group or policy.
   const group = groups.data?.find(({ id }) => id === groupId);
   const policy = policies.data?.find(({ id }) => id === policyId) ?? findOldestPolicy(policies.data ?? []);
-  const loadError = groups.error ?? policies.error;
+  const failedQuery = [groups, policies].find((query) => query.isError);
   const refetchAll = () => Promise.all([groups.refetch(), policies.refetch(), openTokens.refetch()]);
   const openToken = (tokenId: string) => navigation.navigate("EnrollmentToken", { tokenId });
   const header = <ScreenHeader title="Enroll device" onBack={navigation.goBack} />;
@@ -48,24 +48,24 @@ export function EnrollDeviceScreen({ navigation }: ConsoleScreenProps<"EnrollDev
   if (!groups.data || !policies.data || !policy) {
     return (
       <Screen scroll header={header}>
-        {loadError ? (
-          <ErrorState message={describeError(loadError)} isOffline={isOffline} onRetry={refetchAll} />
+        {failedQuery ? (
+          <QueryErrorState query={failedQuery} onRetry={refetchAll} />
         ) : (
-          <SkeletonRows rowCount={3} />
+          <SkeletonRows rowCount={3} label="Loading groups and policies" />
         )}
       </Screen>
     );
   }
 
-  const submit = () =>
+  const submitChoices = () =>
     createToken.mutate({ policyId: policy.id, groupId: group?.id ?? null }, { onSuccess: ({ id }) => openToken(id) });
   const footer = (
     <>
       {createToken.error && !isOffline && <Notice tone="error" message={describeError(createToken.error)} />}
       <Button
-        icon={isOffline ? "cloud-off-outline" : "qrcode"}
+        icon={isOffline ? undefined : "qrcode"}
         label={isOffline ? OFFLINE_REASON : "Create token"}
-        onPress={submit}
+        onPress={submitChoices}
         pending={createToken.isPending}
         disabled={isOffline}
       />

@@ -3,9 +3,11 @@ import { describeError } from "../../../Api/describeError.ts";
 import { useCreateEnrollmentToken, useEnrollmentToken, useTokenSecret } from "../../../Api/enrollmentTokens.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
+import { ButtonRow } from "../../../Components/ButtonRow.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
+import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { ClosedToken } from "./ClosedToken.tsx";
@@ -37,17 +39,20 @@ export function EnrollmentTokenScreen({ navigation, route }: ConsoleScreenProps<
     navigation.popToTop();
     navigation.navigate("DeviceDetail", { deviceId: id });
   };
+  const nextTokenLabel = state === "used" ? "Enroll another" : "Create a new token";
   const closedFooter = (
     <>
       {createToken.error && !isOffline && <Notice tone="error" message={describeError(createToken.error)} />}
-      {deviceId && <Button label="Open device" onPress={() => openDevice(deviceId)} />}
-      <Button
-        variant={deviceId ? "tonal" : "filled"}
-        label={state === "used" ? "Enroll another" : "Create a new token"}
-        onPress={createNextToken}
-        pending={createToken.isPending}
-        disabled={isOffline}
-      />
+      <ButtonRow>
+        <Button
+          variant={deviceId ? "tonal" : "filled"}
+          label={isOffline ? OFFLINE_REASON : nextTokenLabel}
+          onPress={createNextToken}
+          pending={createToken.isPending}
+          disabled={isOffline}
+        />
+        {deviceId && <Button label="Open device" onPress={() => openDevice(deviceId)} />}
+      </ButtonRow>
     </>
   );
   return (

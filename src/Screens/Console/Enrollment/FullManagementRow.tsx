@@ -2,8 +2,8 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { TokenSecret } from "../../../Api/issuedTokenStorage.ts";
 import { AppText } from "../../../Components/AppText.tsx";
+import { BulletPoint } from "../../../Components/BulletPoint.tsx";
 import { Button } from "../../../Components/Button.tsx";
-import { Icon } from "../../../Components/Icon.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Sheet } from "../../../Components/Sheet.tsx";
@@ -24,24 +24,26 @@ const LIMITS = [
 export function FullManagementRow({ secret }: { secret: TokenSecret }): ReactNode {
   const styles = useStyles(createStyles);
   const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
+  const closeSheet = () => setIsOpen(false);
   return (
     <>
       <ListRow
         icon="shield-star-outline"
         title="Full management"
-        description="Needed for reboot, wipe, kiosk and hardware rules"
+        description="For reboot, wipe, kiosk and hardware rules"
         chevron
         onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} onClose={close} title="Full management">
+      <Sheet
+        visible={isOpen}
+        onClose={closeSheet}
+        title="Full management"
+        footer={<Button variant="tonal" label="Done" onPress={closeSheet} />}
+      >
         <View style={styles.block}>
           <AppText color="onSurfaceVariant">A device that isn’t fully managed can’t:</AppText>
           {LIMITS.map((limit) => (
-            <View key={limit} style={styles.limit}>
-              <Icon name="close" size={18} color="error" />
-              <AppText style={styles.limitText}>{limit}</AppText>
-            </View>
+            <BulletPoint key={limit} icon="close" iconColor="error" text={limit} />
           ))}
         </View>
         <View style={styles.block}>
@@ -50,7 +52,7 @@ export function FullManagementRow({ secret }: { secret: TokenSecret }): ReactNod
           </AppText>
           <AppText color="onSurfaceVariant">
             {secret.provisioningQrPayload
-              ? "Choose Factory-reset device above the QR code, and scan that code on the device’s welcome screen."
+              ? "Choose Factory reset above the QR code, and scan that code on the device’s welcome screen."
               : "This needs a download address for the Tetherline app. Ask whoever runs your server to set one."}
           </AppText>
         </View>
@@ -63,7 +65,6 @@ export function FullManagementRow({ secret }: { secret: TokenSecret }): ReactNod
           </AppText>
           <ShellCommand command={`adb shell dpm set-device-owner ${secret.deviceAdminComponent}`} />
         </View>
-        <Button variant="tonal" label="Done" onPress={close} />
       </Sheet>
     </>
   );
@@ -97,8 +98,6 @@ function ShellCommand({ command }: { command: string }): ReactNode {
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     block: { gap: 6 },
-    limit: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    limitText: { flex: 1 },
     command: {
       flexDirection: "row",
       alignItems: "center",

@@ -9,13 +9,13 @@ import { Notice } from "../../../Components/Notice.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { formatTimeLeft, toEpochMs } from "../../../Model/formatTime.ts";
 import { formatServerAddress, isLoopbackUrl } from "../../../Model/serverAddress.ts";
-import { AssignmentCard } from "./AssignmentCard.tsx";
+import { TokenAssignmentCard } from "./TokenAssignmentCard.tsx";
 import { FullManagementRow } from "./FullManagementRow.tsx";
 import { RevokeTokenButton } from "./RevokeTokenButton.tsx";
 import { TokenCard, type EnrollmentMethod } from "./TokenCard.tsx";
 
 const INSTRUCTIONS: Record<EnrollmentMethod, string> = {
-  app: "Open Tetherline on it, choose Agent and scan this code.",
+  app: "Open Tetherline on it, choose Agent, then scan this code or type the token.",
   factoryReset: "Tap its welcome screen six times in one spot, then scan this code.",
 };
 
@@ -27,13 +27,14 @@ type Props = {
 };
 
 export function OpenToken({ token, secret, onExpiryDue }: Props): ReactNode {
-  const { serverUrl } = useSession();
+  const { serverUrl, email } = useSession();
   const now = useNow();
   const [method, setMethod] = useState<EnrollmentMethod>("app");
   useEffect(() => {
     if (now >= toEpochMs(token.expiresAt)) onExpiryDue();
   }, [now, token.expiresAt, onExpiryDue]);
 
+  const creator = token.creatorEmail === email ? "you" : token.creatorEmail;
   const validity = `Single use · expires in ${formatTimeLeft(token.expiresAt, now)}`;
   return (
     <>
@@ -46,12 +47,12 @@ export function OpenToken({ token, secret, onExpiryDue }: Props): ReactNode {
             icon="eye-off-outline"
             tone="neutral"
             title="The token isn’t on this phone"
-            message={`It shows only where it was created, by ${token.creatorEmail}.`}
+            message={`It shows only on the phone where ${creator} created it.`}
           />
         </Card>
       )}
       <Notice pending title="Waiting for the device" message={secret ? INSTRUCTIONS[method] : validity} />
-      <AssignmentCard token={token} />
+      <TokenAssignmentCard token={token} />
       <Card divided>
         <ListRow
           icon="server-outline"

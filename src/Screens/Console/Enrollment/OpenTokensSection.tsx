@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { describeError } from "../../../Api/describeError.ts";
 import { useOpenEnrollmentTokens, useTokenSecret, type EnrollmentToken } from "../../../Api/enrollmentTokens.ts";
-import { useSession } from "../../../Api/useApi.ts";
+import { useIsOffline, useSession } from "../../../Api/useApi.ts";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Section, SectionTitle } from "../../../Components/Section.tsx";
@@ -20,6 +20,15 @@ type Props = { onOpenToken: (tokenId: string) => void };
 export function OpenTokensSection({ onOpenToken }: Props): ReactNode {
   const { data: tokens, error, refetch } = useOpenEnrollmentTokens();
   const [rowCount, setRowCount] = useState(ROWS_PER_STEP);
+  const isOffline = useIsOffline();
+  // The screen's offline banner has the Retry button.
+  if (!tokens && isOffline) {
+    return (
+      <Section title={TITLE}>
+        <ListRow icon="cloud-off-outline" title="Not available offline" />
+      </Section>
+    );
+  }
   if (!tokens) {
     return (
       <>
@@ -27,7 +36,7 @@ export function OpenTokensSection({ onOpenToken }: Props): ReactNode {
         {error ? (
           <Notice tone="error" message={describeError(error)} action={{ label: "Retry", onPress: refetch }} />
         ) : (
-          <SkeletonRows rowCount={1} />
+          <SkeletonRows rowCount={1} label="Loading open tokens" />
         )}
       </>
     );

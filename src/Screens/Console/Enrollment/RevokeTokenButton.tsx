@@ -3,19 +3,17 @@ import { View } from "react-native";
 import { useMembership } from "../../../Api/account.ts";
 import { describeError } from "../../../Api/describeError.ts";
 import { useRevokeEnrollmentToken } from "../../../Api/enrollmentTokens.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/useApi.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 
 export function RevokeTokenButton({ tokenId }: { tokenId: string }): ReactNode {
   const { role } = useMembership();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const revokeToken = useRevokeEnrollmentToken();
   const [isConfirming, setIsConfirming] = useState(false);
-  const roleReason = role === "owner" ? null : "Only the organization’s owner can revoke a token.";
-  const disabledReason = roleReason ?? (isOffline ? OFFLINE_REASON : null);
+  const disabledReason = role === "owner" ? offlineReason : "Only the organization’s owner can revoke a token.";
   const openConfirmation = () => {
     revokeToken.reset();
     setIsConfirming(true);

@@ -21,7 +21,7 @@ export type EnrollmentMethod = "app" | "factoryReset";
 
 const METHOD_OPTIONS: { value: EnrollmentMethod; label: string }[] = [
   { value: "app", label: "Device in use" },
-  { value: "factoryReset", label: "Factory-reset device" },
+  { value: "factoryReset", label: "Factory reset" },
 ];
 const QR_SIZE = 208;
 /** A provisioning code has more than twice as many modules on a side. */
@@ -103,7 +103,7 @@ export function TokenCard({ secret, validity, method, onChangeMethod }: Props): 
 export function TokenCardSkeleton(): ReactNode {
   const styles = useStyles(createStyles);
   return (
-    <SkeletonGroup>
+    <SkeletonGroup label="Loading the token">
       <Card padded style={styles.skeleton}>
         <Skeleton width={QR_SIZE} height={QR_SIZE} radius={radii.tile} />
         <Skeleton width={180} height={28} />

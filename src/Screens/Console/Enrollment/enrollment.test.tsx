@@ -164,7 +164,7 @@ test("changes to expired when the time is over", async () => {
 test("offers the factory-reset code when the server provides one", async () => {
   await createToken({ state: { provisioningQrPayload: "{}" } });
 
-  await userEvent.press(screen.getByRole("radio", { name: "Factory-reset device" }));
+  await userEvent.press(screen.getByRole("radio", { name: "Factory reset" }));
 
   expect(screen.getByRole("img", { name: "QR code for a factory-reset device" })).toBeOnTheScreen();
 });

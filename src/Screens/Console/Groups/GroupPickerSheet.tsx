@@ -2,12 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useGroups } from "../../../Api/groups.ts";
 import type { Schemas } from "../../../Api/types.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/useApi.ts";
 import { Divider } from "../../../Components/Card.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { OptionSheet } from "../../../Components/OptionSheet.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { formatCount } from "../../../Model/formatText.ts";
 import type { ConsoleNavigation } from "../../../Navigation/types.ts";
 import { QueryErrorState } from "../QueryStates.tsx";
@@ -22,7 +21,7 @@ type Props = {
 
 export function GroupPickerSheet({ groupId, onSelect, onClose }: Props): ReactNode {
   const navigation = useNavigation<ConsoleNavigation>();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const query = useGroups();
   const [isCreating, setIsCreating] = useState(false);
   if (isCreating) return <NewGroupSheet onCreated={onSelect} onClose={onClose} />;
@@ -53,7 +52,7 @@ export function GroupPickerSheet({ groupId, onSelect, onClose }: Props): ReactNo
         icon="plus"
         iconColor="primary"
         title="New group"
-        disabledReason={isOffline ? OFFLINE_REASON : null}
+        disabledReason={offlineReason}
         onPress={() => setIsCreating(true)}
       />
       <ListRow icon="folder-cog-outline" iconColor="primary" title="Manage groups" onPress={openGroups} />

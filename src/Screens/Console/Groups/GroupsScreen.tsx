@@ -89,6 +89,7 @@ function GroupRow({ group, onOpenSheet }: { group: GroupSummary; onOpenSheet: (s
       <ListRow
         leading={<IconTile icon="folder-account-outline" />}
         title={group.name}
+        titleLineCount={4}
         description={description}
         onPress={openMenu}
         action={<IconButton icon="dots-vertical" label={`Actions for ${group.name}`} onPress={openMenu} />}

@@ -31,7 +31,7 @@ function RenameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const toast = useToast();
   const { organization } = useMembership();
   const updateOrganization = useUpdateOrganization();
-  const handleSuccess = () => {
+  const finishRename = () => {
     onClose();
     toast.showSuccess("Organization renamed");
   };
@@ -43,9 +43,9 @@ function RenameSheet({ onClose }: { onClose: () => void }): ReactNode {
       label="Organization name"
       initialValue={organization.name}
       helper="Devices show the new name after their next check-in."
-      submitLabel="Save"
+      submitLabel="Rename"
       validate={validateOrganizationName}
-      onSubmit={(name) => updateOrganization.mutate({ name }, { onSuccess: handleSuccess })}
+      onSubmit={(name) => updateOrganization.mutate({ name }, { onSuccess: finishRename })}
       pending={updateOrganization.isPending}
       error={updateOrganization.error && describeError(updateOrganization.error)}
       inputProps={{ autoCapitalize: "words", autoComplete: "organization" }}

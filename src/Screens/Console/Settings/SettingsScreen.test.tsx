@@ -1,6 +1,8 @@
 import { expect, test } from "@jest/globals";
 import { screen, userEvent } from "@testing-library/react-native";
+import { createOrganization } from "../../../../dev/StandIn/fixtures.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
+import { pressButton, replaceText } from "../../../../dev/Testing/userActions.ts";
 
 async function openSettings(options?) {
   const app = await renderApp(options);
@@ -19,6 +21,23 @@ test("shows the organization, the account and the version", async () => {
   for (const text of ["Field Ops", "it@fieldops.example", "Owner", "mdm.fieldops.example", "Version 1.2.3"]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test("lets the owner rename the organization", async () => {
+  await openSettings();
+  await pressButton(/^Rename, /);
+  await replaceText("Organization name", " Yard Ops ");
+
+  await pressButton("Rename");
+
+  expect(await screen.findByText("Yard Ops")).toBeOnTheScreen();
+});
+
+test("tells another administrator why Rename is disabled", async () => {
+  const membership = { adminId: "support", role: "admin", organization: createOrganization() };
+  await openSettings({ state: { account: { email: "support@fieldops.example", membership } } });
+
+  expect(screen.getByRole("button", { name: /^Rename, Only the owner/ })).toBeDisabled();
 });
 
 test("keeps the chosen theme after a restart", async () => {

@@ -9,6 +9,7 @@ import { IconTile } from "../../../Components/IconTile.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
+import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { validateOrganizationName } from "../../../Model/organizationName.ts";
 import { InviteCheckNotice } from "./InviteCheckNotice.tsx";
 import { SetupScreen } from "./SetupScreen.tsx";
@@ -24,7 +25,7 @@ export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): R
 
   useBackHandler(onBack !== undefined, () => onBack?.());
 
-  const submit = form.handleSubmit(({ name }) => {
+  const submitForm = form.handleSubmit(({ name }) => {
     if (createOrganization.isPending) return;
     createOrganization.mutate({ name: name.trim() }, { onError: (error) => setFormErrors(form, error) });
   });
@@ -38,8 +39,8 @@ export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): R
       onSignOut={signOut}
       footer={
         <Button
-          label="Create organization"
-          onPress={submit}
+          label={isOffline ? OFFLINE_REASON : "Create organization"}
+          onPress={submitForm}
           pending={createOrganization.isPending}
           disabled={isOffline}
         />
@@ -55,7 +56,7 @@ export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): R
         autoCapitalize="words"
         autoComplete="organization"
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
         onPage
       />
       {errors.root && !isOffline && <Notice tone="error" message={errors.root.message} />}

@@ -68,8 +68,8 @@ export function SignInCodeScreen({ navigation, route: { params: target } }: Root
       title="Check your e-mail"
       message={
         <>
-          We sent a code that works for 10 minutes to{"\n"}
-          <AppText variant="button">{target.email}</AppText>
+          Enter the {SIGN_IN_CODE_LENGTH}-digit code that we sent to <AppText variant="button">{target.email}</AppText>.
+          It works for 10 minutes.
         </>
       }
       onBack={navigation.goBack}
@@ -87,10 +87,10 @@ export function SignInCodeScreen({ navigation, route: { params: target } }: Root
         <Button variant="tonal" icon="content-paste" label="Paste" onPress={pasteCode} />
         {resendDelayMs > 0 ? (
           <AppText color="onSurfaceVariant" style={styles.countdown}>
-            New code in {formatCountdown(resendDelayMs)}
+            Send again in {formatCountdown(resendDelayMs)}
           </AppText>
         ) : (
-          <Button variant="text" label="Send a new code" onPress={resendCode} pending={requestCode.isPending} />
+          <Button variant="text" label="Send again" onPress={resendCode} pending={requestCode.isPending} />
         )}
       </View>
     </SetupScreen>

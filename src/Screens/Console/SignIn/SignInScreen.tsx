@@ -43,7 +43,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactNo
       form.setError("serverAddress", { message: SERVER_ADDRESS_MESSAGES[error.reason] });
     else setFormErrors(form, error);
   };
-  const submit = form.handleSubmit((values) => {
+  const submitForm = form.handleSubmit((values) => {
     const address = parseServerAddress(values.serverAddress);
     if (!address.isValid || requestCode.isPending) return;
     const target = { serverUrl: address.serverUrl, email: normalizeEmail(values.email) };
@@ -56,7 +56,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactNo
       title="Sign in"
       message="We’ll e-mail you a one-time code. If you’re new, you’ll create your organization next."
       onBack={leaveConsole}
-      footer={<Button label="Send code" onPress={submit} pending={requestCode.isPending} />}
+      footer={<Button label="Send code" onPress={submitForm} pending={requestCode.isPending} />}
     >
       {wasRejected && (
         <Notice
@@ -92,7 +92,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactNo
         autoComplete="email"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
         onPage
       />
       {errors.root && <Notice tone="error" message={errors.root.message} />}

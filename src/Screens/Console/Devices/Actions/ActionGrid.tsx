@@ -1,8 +1,8 @@
 import { createContext, use, useEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../../Components/AppText.tsx";
+import { BulletPoint } from "../../../../Components/BulletPoint.tsx";
 import { Card } from "../../../../Components/Card.tsx";
-import { Icon } from "../../../../Components/Icon.tsx";
 import { IconTile } from "../../../../Components/IconTile.tsx";
 import { Touchable } from "../../../../Components/Touchable.tsx";
 import type { IconName } from "../../../../Model/iconName.ts";
@@ -23,10 +23,7 @@ export function ActionGrid({ children }: { children: ReactNode }): ReactNode {
       </View>
       {reasons.map((reason) => (
         <View key={reason} style={styles.reason}>
-          <Icon name="information-outline" size={16} />
-          <AppText variant="secondary" style={styles.reasonText}>
-            {reason}
-          </AppText>
+          <BulletPoint icon="information-outline" variant="secondary" text={reason} />
         </View>
       ))}
     </Card>
@@ -72,6 +69,5 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingVertical: spacing.sm },
   grid: { flexDirection: "row", flexWrap: "wrap" },
   tile: { width: "25%", alignItems: "center", gap: spacing.xs, padding: spacing.xs, borderRadius: radii.card },
-  reason: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: spacing.xs },
-  reasonText: { flex: 1 },
+  reason: { paddingVertical: spacing.xs },
 });

@@ -26,7 +26,7 @@ import { CommandTimeline } from "./CommandTimeline.tsx";
 
 type Props = { device: KnownDevice; command: Command; ownEmail: string | undefined; onClose: () => void };
 
-/** One command's timeline, with Cancel while it is open and Send again after it came to nothing. */
+/** One command's timeline, with Cancel while it is open and Send again after it ended without success. */
 export function CommandSheet({ device, command, ownEmail, onClose }: Props): ReactNode {
   const now = useNow();
   const toast = useToast();
@@ -53,25 +53,9 @@ export function CommandSheet({ device, command, ownEmail, onClose }: Props): Rea
       },
     });
   };
-  return (
-    <Sheet
-      visible
-      onClose={onClose}
-      title={title}
-      subtitle={joinDetails(device.name, getCommandSender(command, ownEmail))}
-    >
-      {statusText !== null && (
-        <Notice
-          tone={command.state === "succeeded" ? "warning" : state.tone}
-          icon={command.state === "queued" ? state.icon : undefined}
-          message={statusText}
-        />
-      )}
-      <CommandTimeline command={command} now={now} />
-      {command.errorCode === "platform_error" && command.error ? (
-        <AppText variant="secondary" selectable>{`The device reported: ${command.error}`}</AppText>
-      ) : null}
-      {command.type === "download" && <DownloadedCopy command={command} />}
+  const hasFooter = error !== null || canCancelCommand(command) || repeatRequest !== null;
+  const footer = (
+    <>
       {error && <Notice tone="error" message={describeError(error)} />}
       {canCancelCommand(command) && (
         <SheetAction
@@ -89,6 +73,28 @@ export function CommandSheet({ device, command, ownEmail, onClose }: Props): Rea
           onPress={sendAgain}
         />
       )}
+    </>
+  );
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={title}
+      subtitle={joinDetails(device.name, getCommandSender(command, ownEmail))}
+      footer={hasFooter && footer}
+    >
+      {statusText !== null && (
+        <Notice
+          tone={command.state === "succeeded" ? "warning" : state.tone}
+          icon={command.state === "queued" ? state.icon : undefined}
+          message={statusText}
+        />
+      )}
+      <CommandTimeline command={command} now={now} />
+      {command.errorCode === "platform_error" && command.error ? (
+        <AppText variant="secondary" selectable>{`The device reported: ${command.error}`}</AppText>
+      ) : null}
+      {command.type === "download" && <DownloadedCopy command={command} />}
     </Sheet>
   );
 }

@@ -13,24 +13,26 @@ const MARKER_SIZE = 24;
 export function CommandTimeline({ command, now }: { command: Command; now: number }): ReactNode {
   const theme = useTheme();
   const styles = useStyles(createStyles);
+  const steps = createCommandTimeline(command);
   return (
     <View>
-      {createCommandTimeline(command).map(({ label, at, tone, icon }, index) => (
-        <View key={label}>
-          {index > 0 && <View style={styles.connector} />}
-          <View accessible style={styles.step}>
+      {steps.map(({ label, at, tone, icon }, index) => (
+        <View key={label} accessible style={styles.step}>
+          <View style={styles.markerColumn}>
+            <View style={[styles.connector, index > 0 && styles.visibleConnector]} />
             <View
               style={[styles.marker, at ? { backgroundColor: getContainerColor(theme, tone) } : styles.futureMarker]}
             >
               {at && <Icon name={icon} size={15} color={tone} />}
             </View>
-            <AppText color={at ? "onSurface" : "onSurfaceVariant"} style={styles.label}>
-              {label}
-            </AppText>
-            <AppText variant="secondary">
-              {at ? `${formatDay(at, now)}, ${formatPreciseClockTime(at)}` : "Not yet"}
-            </AppText>
+            <View style={[styles.connector, index < steps.length - 1 && styles.visibleConnector]} />
           </View>
+          <AppText color={at ? "onSurface" : "onSurfaceVariant"} style={styles.label}>
+            {label}
+          </AppText>
+          <AppText variant="secondary">
+            {at ? `${formatDay(at, now)}, ${formatPreciseClockTime(at)}` : "Not yet"}
+          </AppText>
         </View>
       ))}
     </View>
@@ -40,6 +42,7 @@ export function CommandTimeline({ command, now }: { command: Command; now: numbe
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     step: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+    markerColumn: { alignSelf: "stretch", alignItems: "center", gap: 2 },
     marker: {
       width: MARKER_SIZE,
       height: MARKER_SIZE,
@@ -49,12 +52,7 @@ const createStyles = (theme: Theme) =>
       overflow: "hidden",
     },
     futureMarker: { borderWidth: 2, borderColor: theme.outlineVariant },
-    connector: {
-      width: 2,
-      height: 14,
-      marginLeft: MARKER_SIZE / 2 - 1,
-      marginVertical: 2,
-      backgroundColor: theme.outlineVariant,
-    },
-    label: { flex: 1 },
+    connector: { flexGrow: 1, width: 2 },
+    visibleConnector: { backgroundColor: theme.outlineVariant },
+    label: { flex: 1, paddingVertical: 10 },
   });

@@ -8,6 +8,7 @@ import { ListRow } from "../../../../Components/ListRow.tsx";
 import { Section } from "../../../../Components/Section.tsx";
 import { SkeletonRows } from "../../../../Components/Skeleton.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
+import { isManaged } from "../../../../Model/deviceStatus.ts";
 import { CommandRow } from "./CommandRow.tsx";
 import { CommandSheet } from "./CommandSheet.tsx";
 
@@ -45,6 +46,8 @@ export function RecentCommands({
       </Section>
     );
   }
+  // The empty state invites a command, which an unmanaged device does not take.
+  if (commands.length === 0 && !isManaged(device)) return null;
   return (
     <>
       <Section title="Recent commands">

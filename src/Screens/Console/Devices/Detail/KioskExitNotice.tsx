@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
-import { useCommandHistory, useSendCommand } from "../../../../Api/commands.ts";
-import { describeError } from "../../../../Api/describeError.ts";
+import { useCommandHistory } from "../../../../Api/commands.ts";
 import { useKioskStatus } from "../../../../Api/kiosk.ts";
 import type { DeviceDetail } from "../../../../Api/types.ts";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
-import { useToast } from "../../../../Components/useToast.ts";
 import { isCommandOpen } from "../../../../Model/commandState.ts";
 import { isManaged } from "../../../../Model/deviceStatus.ts";
 import { formatRelativeTime } from "../../../../Model/formatTime.ts";
+import { useResendPolicy } from "../Actions/useResendPolicy.ts";
 import { useUnavailableReason } from "../Actions/useUnavailableReason.ts";
 
 /** Shown from an exit with the PIN until the device is in kiosk mode again. */
@@ -19,10 +18,9 @@ export function KioskExitNotice({ device }: { device: DeviceDetail }): ReactNode
 
 function ExitNotice({ device }: { device: DeviceDetail }): ReactNode {
   const now = useNow();
-  const toast = useToast();
   const exitedAt = useKioskStatus(device.id).data?.exitedAt;
   const commands = useCommandHistory(device.id).data ?? [];
-  const sendCommand = useSendCommand(device.id);
+  const resendPolicy = useResendPolicy(device);
   const unavailableReason = useUnavailableReason(device, "applyPolicy", "Re-apply");
   if (!exitedAt) return null;
 
@@ -31,11 +29,6 @@ function ExitNotice({ device }: { device: DeviceDetail }): ReactNode {
   if (commands.some((command) => command.type === "applyPolicy" && isCommandOpen(command))) {
     return <Notice {...notice} message={`${exitText} Kiosk mode returns when the device receives its policy.`} />;
   }
-  const reapplyPolicy = () =>
-    sendCommand.mutate(
-      { type: "applyPolicy", payload: {} },
-      { onError: (error) => toast.showError(describeError(error)) },
-    );
   return (
     <Notice
       {...notice}
@@ -43,8 +36,8 @@ function ExitNotice({ device }: { device: DeviceDetail }): ReactNode {
       action={{
         label: "Re-apply",
         accessibilityLabel: "Re-apply the policy",
-        onPress: reapplyPolicy,
-        pending: sendCommand.isPending,
+        onPress: resendPolicy.send,
+        pending: resendPolicy.isPending,
         disabled: unavailableReason !== null,
       }}
     />

@@ -66,6 +66,7 @@ function OutcomeSheet({
       onClose={onClose}
       title={appliedCount > 0 ? choice.formatResult(formatCount(appliedCount, "device")) : "No device was affected"}
       subtitle={`${formatCount(skippedCount, "device")} skipped`}
+      footer={<Button variant="tonal" label="Done" onPress={onClose} />}
     >
       {skipped.map((devices) => (
         <Notice
@@ -75,7 +76,6 @@ function OutcomeSheet({
           message={listSkippedNames(devices)}
         />
       ))}
-      <Button label="Done" onPress={onClose} />
     </Sheet>
   );
 }

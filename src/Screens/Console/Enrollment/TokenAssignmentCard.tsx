@@ -4,7 +4,7 @@ import { Card } from "../../../Components/Card.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 
 /** The group and the policy that `token` applies. */
-export function AssignmentCard({ token }: { token: EnrollmentToken }): ReactNode {
+export function TokenAssignmentCard({ token }: { token: EnrollmentToken }): ReactNode {
   return (
     <Card divided>
       <ListRow icon="folder-account-outline" title={token.groupName ?? "No group"} description="Group" />

@@ -1,111 +1,113 @@
-import { randomUUID } from "node:crypto";
-import { signIn, signUpOwner } from "../../dev/Stack/adminClient.ts";
-import { readData } from "../../src/Api/client.ts";
-import { captureScreenshots, expect, test } from "../support/fixtures.ts";
+import { DAY_MS } from "../../src/Model/formatTime.ts";
+import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
+import { SERVER_ERROR_TEXT, holdRequests } from "../support/holdRequests.ts";
+import { addAdmin, createEmail, sendInvite } from "../support/invites.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
-import { getButton, getVisibleText, openTab } from "../support/steps.ts";
+import { getButton, openTab } from "../support/steps.ts";
 
-const LONG_ORGANIZATION_NAME = "Northern Distribution and Cold Chain Logistics Cooperative 2";
-
-const createEmail = (role) => `${role}-${randomUUID().slice(0, 4)}@fieldops.example`;
-
-function sendInvite(owner, email) {
-  return readData(owner.api.POST("/invites", { body: { email, serverUrl: owner.serverUrl } }));
-}
-
-async function addAdmin(server, owner, email) {
-  const { id } = await sendInvite(owner, email);
-  const admin = await signIn(server, email);
-  await admin.api.POST("/account/invites/{id}/accept", { params: { path: { id } } });
-  return admin;
+async function openAdministrators(page) {
+  await openTab(page, "Settings");
+  await getButton(page, /^Administrators/).click();
 }
 
 test("the audit log and its filters", async ({ admin, advanceTime, openConsole, server }) => {
   const fleet = await enrollScriptedFleet(server, admin);
-  await advanceTime(24 * 60 * 60_000);
-  const support = await addAdmin(server, admin, createEmail("support"));
+  await advanceTime(DAY_MS);
+  const support = await addAdmin(server, admin);
   await support.sendCommand(fleet.van7.id, { type: "lock", payload: {} });
   const page = await openConsole();
   await getButton(page, "Audit log").click();
   await expect(page.getByRole("heading", { name: "Yesterday" })).toBeVisible();
   await captureScreenshots(page, "audit");
 
+  await getButton(page, "Administrator").click();
+  await captureScreenshots(page, "audit-administrator-filter");
+  await page.getByRole("radio", { name: "All", exact: true }).click();
   await getButton(page, "Action").click();
   await captureScreenshots(page, "audit-action-filter");
   await page.getByRole("radio", { name: /^Files/ }).click();
   await getButton(page, "Device").click();
   await captureScreenshots(page, "audit-device-filter");
+  await page.getByRole("searchbox").fill("forklift");
+  await captureWithText(page, /^No device matches/, "audit-device-filter-no-results");
+  await getButton(page, "Clear search").click();
   await page.getByRole("radio", { name: /^Northern/ }).click();
-  await expect(getVisibleText(page, "No results")).toBeVisible();
-  await captureScreenshots(page, "audit-no-results");
+  await captureWithText(page, "No results", "audit-no-results");
 
   await getButton(page, "Clear filters").click();
   await page.context().setOffline(true);
-  await expect(getVisibleText(page, /^Offline · Last updated/)).toBeVisible();
-  await captureScreenshots(page, "audit-offline");
+  await captureWithText(page, /^Offline · Last updated/, "audit-offline");
 });
 
 test("the audit log while it loads and after it failed", async ({ browserLog, consolePage: page }) => {
   browserLog.allowStatus(500);
-  const failure = Promise.withResolvers();
-  await page.route(/\/audit/, async (route) => {
-    await failure.promise;
-    const json = { status: 500, code: "internal_error", title: "Internal error" };
-    await route.fulfill({ status: 500, contentType: "application/problem+json", json });
-  });
+  const failRequests = await holdRequests(page, /\/audit/);
   await getButton(page, "Audit log").click();
   await captureScreenshots(page, "audit-loading");
 
-  failure.resolve(undefined);
-  await expect(page.getByText("The server had a problem. Try again.")).toBeVisible();
-  await captureScreenshots(page, "audit-error");
+  failRequests();
+  await captureWithText(page, SERVER_ERROR_TEXT, "audit-error");
 });
 
-test("settings and administrators", async ({ admin, advanceTime, openConsole, server }) => {
-  const support = await addAdmin(server, admin, createEmail("support"));
-  await sendInvite(admin, createEmail("security"));
-  await advanceTime(8 * 24 * 60 * 60_000);
-  await sendInvite(admin, createEmail("northern-distribution-centre-night-shift"));
-  const page = await openConsole();
+test("the owner's settings", async ({ consolePage: page }) => {
   await openTab(page, "Settings");
   await captureScreenshots(page, "settings");
   await page.getByText("Map data from Natural Earth").scrollIntoViewIfNeeded();
   await captureScreenshots(page, "about");
-  await getButton(page, /^Rename/).click();
-  await captureScreenshots(page, "rename");
+  await getButton(page, "Sign out").click();
+  await captureScreenshots(page, "sign-out");
   await getButton(page, "Cancel").click();
 
-  await getButton(page, /^Administrators/).click();
-  await expect(page.getByText(/^Expired on/)).toBeVisible();
-  await captureScreenshots(page, "administrators");
+  await getButton(page, /^Rename/).click();
+  await captureScreenshots(page, "rename");
+  await page.getByLabel("Organization name").fill("Northern Distribution and Cold Chain Logistics Cooperative 2");
+  await getButton(page, "Rename").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await page.context().setOffline(true);
+  await page.getByText(/^Created on/).evaluate((text) => text.scrollIntoView({ block: "end" }));
+  await captureWithText(page, /^Offline · Last updated/, "settings-offline");
+});
+
+test("the owner's list of administrators", async ({ admin, advanceTime, openConsole, server }) => {
+  const support = await addAdmin(server, admin);
+  await sendInvite(admin, createEmail("security"));
+  await advanceTime(8 * DAY_MS);
+  const invite = await sendInvite(admin, createEmail("northern-distribution-centre-night-shift"));
+  const page = await openConsole();
+  await openAdministrators(page);
+  await captureWithText(page, /^Expired on/, "administrators");
+
   await getButton(page, "Invite").click();
   await captureScreenshots(page, "invite");
   await getButton(page, "Cancel").click();
   await getButton(page, `Actions for ${support.email}`).click();
   await page.getByRole("menuitem", { name: /^Remove/ }).click();
   await captureScreenshots(page, "remove");
+  await getButton(page, "Cancel").click();
+  await getButton(page, `Actions for ${invite.email}`).click();
+  await captureScreenshots(page, "invite-menu");
+  await page.getByRole("menuitem", { name: /^Revoke/ }).click();
+  await captureScreenshots(page, "revoke-invite");
+  await getButton(page, "Cancel").click();
 
-  const supportPage = await openConsole(support);
-  await openTab(supportPage, "Settings");
-  await captureScreenshots(supportPage, "settings-not-owner");
-  await getButton(supportPage, /^Administrators/).click();
-  await expect(supportPage.getByText("Only the owner changes this list")).toBeVisible();
-  await captureScreenshots(supportPage, "administrators-not-owner");
+  await page.context().setOffline(true);
+  await captureWithText(page, /^Offline · Last updated/, "administrators-offline");
 });
 
-test("the offer to join", async ({ admin, openConsole, server }) => {
-  const email = createEmail("support");
-  const page = await openConsole(await signIn(server, email));
-  await expect(page.getByText("Joining an existing one?")).toBeVisible();
-  await captureScreenshots(page, "not-invited");
+test("administrators while they load and after that failed", async ({ browserLog, consolePage: page }) => {
+  browserLog.allowStatus(500);
+  const failRequests = await holdRequests(page, /\/admins$/);
+  await openAdministrators(page);
+  await captureScreenshots(page, "administrators-loading");
 
-  await sendInvite(admin, email);
-  await getButton(page, "Check for an invite").click();
-  await expect(page.getByText("You’re invited")).toBeVisible();
-  await captureScreenshots(page, "join");
+  failRequests();
+  await captureWithText(page, SERVER_ERROR_TEXT, "administrators-error");
+});
 
-  await sendInvite(await signUpOwner(server, LONG_ORGANIZATION_NAME), email);
-  await page.reload();
-  await expect(page.getByText(LONG_ORGANIZATION_NAME)).toBeVisible();
-  await captureScreenshots(page, "join-several");
+test("what another administrator sees", async ({ admin, openConsole, server }) => {
+  const page = await openConsole(await addAdmin(server, admin));
+  await openTab(page, "Settings");
+  await captureScreenshots(page, "settings-not-owner");
+  await getButton(page, /^Administrators/).click();
+  await captureWithText(page, "Only the owner changes this list", "administrators-not-owner");
 });

@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
 import { HOUR_MS } from "../../src/Model/formatTime.ts";
 import { captureScreenshots, captureWithText, expect, test as baseTest } from "../support/fixtures.ts";
+import { SERVER_ERROR_TEXT, holdRequests } from "../support/holdRequests.ts";
 import { enrollScriptedFleet, LONG_DEVICE_NAME, type ScriptedFleet } from "../support/scriptedFleet.ts";
-import { chooseMenuItem } from "../support/steps.ts";
+import { chooseMenuItem, getButton, getDeviceRow } from "../support/steps.ts";
 
 const test = baseTest.extend<{ fleet: ScriptedFleet; openDevice(name: string): Promise<Page> }>({
   async fleet({ server, admin }, provide) {
@@ -12,8 +13,8 @@ const test = baseTest.extend<{ fleet: ScriptedFleet; openDevice(name: string): P
     await provide(async (name) => {
       const page = await openConsole();
       await page.getByRole("searchbox").fill(name);
-      await page.getByRole("button", { name: `${name} · ` }).click();
-      await expect(page.getByRole("button", { name: "More actions" })).toBeVisible();
+      await getDeviceRow(page, name).click();
+      await expect(getButton(page, "More actions")).toBeVisible();
       return page;
     });
   },
@@ -35,10 +36,10 @@ test("a device with a violation and a command history", async ({ admin, fleet: {
   const page = await openDevice("Dock 3 scanner");
   await captureWithText(page, "Running", "violation");
 
-  await page.getByRole("button", { name: "All commands" }).click();
+  await getButton(page, "All commands").click();
   await captureWithText(page, /^Today$/, "history");
 
-  await page.getByRole("button", { name: /^Reboot, Failed/ }).click();
+  await getButton(page, /^Reboot, Failed/).click();
   await captureWithText(page, "Send again", "failed-command");
 });
 
@@ -49,12 +50,12 @@ test("a device that is not fully managed", async ({ openDevice }) => {
   await page.getByText(/^This device is not fully managed/).evaluate((footnote) => footnote.scrollIntoView());
   await captureScreenshots(page, "capabilities");
 
-  await page.getByRole("button", { name: "More actions" }).click();
+  await getButton(page, "More actions").click();
   await captureWithText(page, "Wipe needs a fully managed device.", "menu");
 
   await page.getByRole("menuitem", { name: "Rename" }).click();
   await page.getByLabel("Device name").fill("");
-  await page.getByRole("button", { name: "Save" }).click();
+  await getButton(page, "Rename").click();
   await captureWithText(page, "Enter a name.", "rename");
 });
 
@@ -64,21 +65,21 @@ test("a device before its first check-in", async ({ openDevice }) => {
 
 test("a reboot confirmation, then airplane mode", async ({ openDevice }) => {
   const page = await openDevice("Van 12");
-  await page.getByRole("button", { name: "Reboot", exact: true }).click();
+  await getButton(page, "Reboot").click();
   await captureWithText(page, "Reboot Van 12?", "reboot-confirmation");
-  await page.getByRole("button", { name: "Cancel" }).click();
+  await getButton(page, "Cancel").click();
 
   await page.context().setOffline(true);
-  await expect(page.getByRole("button", { name: "Lock", exact: true })).toBeDisabled();
+  await expect(getButton(page, "Lock")).toBeDisabled();
   await captureScreenshots(page, "console-offline");
 });
 
 test("a wipe of an unreachable device", async ({ openDevice, advanceTime }) => {
   const page = await openDevice("Van 7");
-  await page.getByRole("button", { name: "Lock", exact: true }).click();
+  await getButton(page, "Lock").click();
   await captureWithText(page, /^Waiting for the device/, "unreachable");
 
-  await page.getByRole("button", { name: /^Lock, Waiting/ }).click();
+  await getButton(page, /^Lock, Waiting/).click();
   await captureWithText(page, "Cancel command", "waiting-command");
   await page.keyboard.press("Escape");
 
@@ -86,7 +87,7 @@ test("a wipe of an unreachable device", async ({ openDevice, advanceTime }) => {
   await page.getByLabel("Type the device name").fill("Van 7");
   await captureScreenshots(page, "wipe-confirmation");
 
-  await page.getByRole("button", { name: "Wipe device" }).click();
+  await getButton(page, "Wipe device").click();
   await captureWithText(page, "Wipe is waiting", "wipe-waiting");
 
   await advanceTime(73 * HOUR_MS);
@@ -108,9 +109,52 @@ test("a retirement before and after its delivery", async ({ fleet: { van7 }, ope
   await chooseMenuItem(page, "Retire");
   await captureWithText(page, "Retire Van 7?", "retire-confirmation");
 
-  await page.getByRole("button", { name: "Retire device" }).click();
+  await getButton(page, "Retire device").click();
   await captureWithText(page, "Retired, but the device has not been told", "retirement-undelivered");
 
   await expect(van7.checkIn()).rejects.toMatchObject({ problem: { code: "device_retired" } });
   await captureWithText(page, /^The device was told/, "retirement-delivered");
+});
+
+test("a wipe of a device with a long name that the server refuses", async ({ browserLog, fleet, openDevice }) => {
+  browserLog.allowStatus(500);
+  await fleet.longName.checkIn();
+  const page = await openDevice(LONG_DEVICE_NAME);
+  await chooseMenuItem(page, "Wipe");
+  await captureScreenshots(page, "wipe-long-name");
+
+  const failRequests = await holdRequests(page, /\/commands$/);
+  await page.getByLabel("Type the device name").fill(LONG_DEVICE_NAME);
+  await getButton(page, "Wipe device").click();
+  await captureScreenshots(page, "wipe-pending");
+
+  failRequests();
+  await captureWithText(page, SERVER_ERROR_TEXT, "wipe-error");
+});
+
+test("a policy that the device has not applied", async ({ fleet: { van12 }, openDevice }) => {
+  await van12.checkIn({ appliedPolicyVersion: null, appliedPolicyId: null });
+  await captureWithText(await openDevice("Van 12"), /^Non-compliant: /, "policy-violation");
+});
+
+test("the details while they load and after that failed", async ({ browserLog, fleet: { van12 }, openConsole }) => {
+  browserLog.allowStatus(500);
+  const page = await openConsole();
+  const failRequests = await holdRequests(page, new RegExp(`/devices/${van12.id}`));
+  await getDeviceRow(page, "Van 12").click();
+  await captureScreenshots(page, "loading");
+
+  failRequests();
+  await captureWithText(page, "This may be out of date", "error");
+});
+
+test("a device whose record is removed", async ({ browserLog, fleet: { van7 }, openDevice, server }) => {
+  browserLog.allowStatus(404);
+  const page = await openDevice("Van 7");
+  await server.pool.query("DELETE FROM devices WHERE id = $1", [van7.id]);
+  // Reconnecting refetches the open screen.
+  await page.context().setOffline(true);
+  await expect(getButton(page, "Lock")).toBeDisabled();
+  await page.context().setOffline(false);
+  await captureWithText(page, "Device not found", "not-found");
 });

@@ -1,21 +1,26 @@
-import { captureScreenshots, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
+import { SERVER_ERROR_TEXT, holdRequests, reloadWithoutCache } from "../support/holdRequests.ts";
+import { startSelection } from "../support/policySteps.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
+import { getButton, getDeviceRow } from "../support/steps.ts";
 
-const DEVICE_LIST_URL = /\/devices(\?.*)?$/;
+const DEVICE_LIST_PATH = /\/devices(\/counts)?$/;
 
 test("an organization without devices", async ({ consolePage: page }) => {
-  await expect(page.getByText("No devices yet")).toBeVisible();
-  await captureScreenshots(page, "empty");
+  await captureWithText(page, "No devices yet", "empty");
 });
 
 test("the list, its filters and airplane mode", async ({ server, admin, openConsole }) => {
   await enrollScriptedFleet(server, admin);
   const page = await openConsole();
-  await expect(page.getByText("Field Ops · 6 devices")).toBeVisible();
-  await captureScreenshots(page, "list");
+  await captureWithText(page, "Field Ops · 6 devices", "list");
 
-  await page.getByRole("button", { name: "Status", exact: true }).click();
+  await getButton(page, "Status").click();
   await captureScreenshots(page, "status-filter");
+  await page.getByRole("radio", { name: "All", exact: true }).click();
+
+  await getButton(page, "Group").click();
+  await captureScreenshots(page, "group-filter");
   await page.getByRole("radio", { name: "All", exact: true }).click();
 
   await page.getByRole("checkbox", { name: "2 Non-compliant" }).click();
@@ -23,33 +28,51 @@ test("the list, its filters and airplane mode", async ({ server, admin, openCons
   await captureScreenshots(page, "non-compliant");
 
   await page.getByRole("searchbox").fill("forklift");
-  await expect(page.getByText("No results")).toBeVisible();
-  await captureScreenshots(page, "no-results");
+  await captureWithText(page, "No results", "no-results");
 
-  await page.getByRole("button", { name: "Clear filters" }).click();
+  await getButton(page, "Clear filters").click();
   await expect(page.getByText("Lobby kiosk")).toBeVisible();
   await page.context().setOffline(true);
-  await expect(page.getByText(/^Offline · Last updated/)).toBeVisible();
-  await captureScreenshots(page, "offline");
+  await captureWithText(page, /^Offline · Last updated/, "offline");
+
+  await startSelection(page, "Dock 3 scanner");
+  await captureScreenshots(page, "selection-offline");
 });
 
 test("the list while it loads and after it failed", async ({ consolePage: page, browserLog }) => {
   browserLog.allowStatus(500);
-  const failure = Promise.withResolvers();
-  await page.route(DEVICE_LIST_URL, async (route) => {
-    await failure.promise;
-    await route.fulfill({
-      status: 500,
-      contentType: "application/problem+json",
-      json: { status: 500, code: "internal_error", title: "Internal error" },
-    });
-  });
-  await page.evaluate(() => sessionStorage.removeItem("simulator.storage.console.queries"));
-  await page.reload();
+  const failRequests = await holdRequests(page, DEVICE_LIST_PATH);
+  await reloadWithoutCache(page);
   await expect(page.getByLabel("Loading devices")).toBeVisible();
   await captureScreenshots(page, "loading");
 
-  failure.resolve(undefined);
-  await expect(page.getByText("The server had a problem. Try again.")).toBeVisible();
-  await captureScreenshots(page, "error");
+  failRequests();
+  await captureWithText(page, SERVER_ERROR_TEXT, "error");
+});
+
+test("pending and retired devices after a refresh failed", async ({ server, admin, browserLog, openConsole }) => {
+  browserLog.allowStatus(500);
+  const { kiosk, van12 } = await enrollScriptedFleet(server, admin);
+  await admin.api.POST("/devices/{id}/retire", { params: { path: { id: kiosk.id } } });
+  const page = await openConsole();
+  await page.getByRole("searchbox").fill("l");
+  await expect(getDeviceRow(page, "Yard lead")).toBeVisible();
+  await expect(getDeviceRow(page, "Dock 3 scanner")).toBeHidden();
+  const failRequests = await holdRequests(page, DEVICE_LIST_PATH);
+  failRequests();
+  await admin.api.PATCH("/devices/{id}", { params: { path: { id: van12.id } }, body: { name: "Van 13" } });
+  await captureWithText(page, "This may be out of date", "stale");
+});
+
+test("selection and a bulk action", async ({ server, admin, openConsole }) => {
+  await enrollScriptedFleet(server, admin);
+  const page = await openConsole();
+  await startSelection(page, "Dock 3 scanner");
+  await captureScreenshots(page, "selection");
+
+  await getButton(page, "Select all 6").click();
+  await getButton(page, "Reboot").click();
+  await captureScreenshots(page, "bulk-confirmation");
+  await getButton(page, "Reboot 6").click();
+  await captureWithText(page, "2 devices skipped", "bulk-outcome");
 });

@@ -2,17 +2,20 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { createNodeApiClient, signUpOwner } from "../../dev/Stack/adminClient.ts";
 import { startTestServer } from "../../dev/Stack/testServer.ts";
 import { DAY_MS } from "../../src/Model/formatTime.ts";
-import { captureScreenshots, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
+import { SERVER_ERROR_TEXT, holdRequests } from "../support/holdRequests.ts";
+import { addAdmin } from "../support/invites.ts";
+import { getButton } from "../support/steps.ts";
 
 async function openEnrollScreen(page) {
   await expect(page.getByText("No devices yet")).toBeVisible();
   await page.getByRole("button", { name: "Enroll" }).click();
-  await expect(page.getByRole("button", { name: "Create token" })).toBeVisible();
+  await expect(getButton(page, "Create token")).toBeVisible();
 }
 
 async function createToken(page) {
   const response = page.waitForResponse((candidate) => candidate.request().method() === "POST");
-  await page.getByRole("button", { name: "Create token" }).click();
+  await getButton(page, "Create token").click();
   await expect(page.getByText("Waiting for the device")).toBeVisible();
   return (await response).json();
 }
@@ -23,28 +26,27 @@ test("a token from its creation to its use", async ({ admin, consolePage: page }
   await openEnrollScreen(page);
   await captureScreenshots(page, "choices");
 
-  await page.getByRole("button", { name: "No group, Group" }).click();
+  await getButton(page, "No group, Group").click();
   await captureScreenshots(page, "groups");
   await page.getByRole("radio", { name: /^Warehouse/ }).click();
   const { code } = await createToken(page);
   await captureScreenshots(page, "token");
 
-  await page.getByRole("button", { name: /^Full management/ }).click();
+  await getButton(page, /^Full management/).click();
   await captureScreenshots(page, "full-management");
-  await page.getByRole("button", { name: "Done" }).click();
+  await getButton(page, "Done").click();
 
   const identity = { name: "Dock 3 scanner", model: "Zebra TC58", osVersion: "14", hardwareId: randomUUID() };
   const body = { ...identity, code, deviceSecret: randomBytes(32).toString("hex") };
   await createNodeApiClient(admin.serverUrl).POST("/enroll", { body });
-  await expect(page.getByText("Dock 3 scanner is enrolled")).toBeVisible();
-  await captureScreenshots(page, "enrolled");
+  await captureWithText(page, "Dock 3 scanner is enrolled", "enrolled");
 });
 
 test("open tokens, and tokens that close unused", async ({ admin, advanceTime, consolePage: page }) => {
   await admin.createEnrollmentToken();
   await openEnrollScreen(page);
   await createToken(page);
-  await page.getByRole("button", { name: "Back" }).click();
+  await getButton(page, "Back").click();
   await captureScreenshots(page, "open-tokens");
 
   await page.context().setOffline(true);
@@ -52,22 +54,20 @@ test("open tokens, and tokens that close unused", async ({ admin, advanceTime, c
   await captureScreenshots(page, "offline");
   await page.context().setOffline(false);
 
-  await page.getByRole("button", { name: /^Created by you/ }).click();
+  await getButton(page, /^Created by you/).click();
   await captureScreenshots(page, "other-phone");
 
-  await page.getByRole("button", { name: "Revoke token" }).click();
+  await getButton(page, "Revoke token").click();
   await captureScreenshots(page, "revoke");
-  await page.getByRole("button", { name: "Revoke", exact: true }).click();
-  await expect(page.getByText("Token revoked")).toBeVisible();
-  await captureScreenshots(page, "revoked");
+  await getButton(page, "Revoke").click();
+  await captureWithText(page, "Token revoked", "revoked");
 
-  await page.getByRole("button", { name: "Create a new token" }).click();
+  await getButton(page, "Create a new token").click();
   await expect(page.getByText("Waiting for the device")).toBeVisible();
   await advanceTime(DAY_MS);
   // Another token's event refetches this one sooner than the screen's next tick.
   await admin.createEnrollmentToken();
-  await expect(page.getByText("Token expired")).toBeVisible();
-  await captureScreenshots(page, "expired");
+  await captureWithText(page, "Token expired", "expired");
 });
 
 test("a factory-reset device", async ({ openConsole }) => {
@@ -81,10 +81,42 @@ test("a factory-reset device", async ({ openConsole }) => {
     const page = await openConsole(await signUpOwner(server));
     await openEnrollScreen(page);
     await createToken(page);
-    await page.getByRole("radio", { name: "Factory-reset device" }).click();
+    await captureScreenshots(page, "device-in-use");
+    await page.getByRole("radio", { name: "Factory reset" }).click();
     await captureScreenshots(page, "factory-reset");
     await page.close();
   } finally {
     await server.stop();
   }
+});
+
+test("the choices while they load and after that failed", async ({ browserLog, consolePage: page }) => {
+  browserLog.allowStatus(500);
+  const failRequests = await holdRequests(page, /\/policies$/);
+  await expect(page.getByText("No devices yet")).toBeVisible();
+  await getButton(page, "Enroll").click();
+  await captureScreenshots(page, "loading");
+
+  failRequests();
+  await captureWithText(page, SERVER_ERROR_TEXT, "error");
+});
+
+test("open tokens that fail to load, and a token that is not created", async ({ browserLog, consolePage: page }) => {
+  browserLog.allowStatus(500);
+  const failRequests = await holdRequests(page, /\/enrollment-tokens$/);
+  await openEnrollScreen(page);
+  await getButton(page, "Create token").click();
+  await captureScreenshots(page, "creation-pending");
+
+  failRequests();
+  await captureWithText(page, SERVER_ERROR_TEXT, "creation-error");
+});
+
+test("a token as another administrator sees it", async ({ admin, openConsole, server }) => {
+  await admin.createEnrollmentToken();
+  const page = await openConsole(await addAdmin(server, admin));
+  await openEnrollScreen(page);
+  await getButton(page, /^Created by/).click();
+  await page.getByText(/owner can revoke/).scrollIntoViewIfNeeded();
+  await captureScreenshots(page, "not-owner");
 });

@@ -32,7 +32,7 @@ async function scaleText(page: Page, fontScale: number): Promise<void> {
     for (const animation of document.getAnimations()) if (animation.id === id) animation.cancel();
     if (scale === 1) return;
     const scaleLength = (length: string): string => (length === "normal" ? length : `${parseFloat(length) * scale}px`);
-    const texts = [...document.querySelectorAll("[dir=auto], input, textarea")].map((element) => {
+    const texts = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input, textarea")].map((element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       return {
         element,

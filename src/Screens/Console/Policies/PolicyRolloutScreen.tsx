@@ -4,6 +4,7 @@ import { hasProblemCode } from "../../../Api/errors.ts";
 import { usePolicy, type PolicyDetail } from "../../../Api/policies.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Card } from "../../../Components/Card.tsx";
+import { CountTile } from "../../../Components/CountTile.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
@@ -16,7 +17,6 @@ import {
 } from "../../../Model/policyRollout.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
-import { CountTile } from "../Devices/List/CountTile.tsx";
 import { QueryErrorState } from "../QueryStates.tsx";
 import { DeletedPolicyScreen } from "./DeletedPolicyScreen.tsx";
 import { RolloutBar } from "./Rollout/RolloutBar.tsx";

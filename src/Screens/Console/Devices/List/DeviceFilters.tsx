@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { DeviceFilter } from "../../../../Api/devices.ts";
 import { useGroups } from "../../../../Api/groups.ts";
 import type { Schemas } from "../../../../Api/types.ts";
+import { CountTile } from "../../../../Components/CountTile.tsx";
 import { FilterChipRow } from "../../../../Components/FilterChip.tsx";
 import { OptionFilter } from "../../../../Components/OptionFilter.tsx";
 import type { Option } from "../../../../Components/OptionSheet.tsx";
@@ -13,7 +14,6 @@ import { formatCount } from "../../../../Model/formatText.ts";
 import { MAX_SEARCH_LENGTH } from "../../../../Model/searchText.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
-import { CountTile } from "./CountTile.tsx";
 
 const STATUS_OPTIONS: Option<DeviceStatus>[] = Object.entries(DEVICE_STATUSES).map(
   ([status, { label, description }]) => ({

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../../Components/AppText.tsx";
-import { Icon } from "../../../../Components/Icon.tsx";
-import { Touchable } from "../../../../Components/Touchable.tsx";
-import { useTheme } from "../../../../Components/useTheme.ts";
-import { formatNumber } from "../../../../Model/formatText.ts";
-import { getContainerColor, radii, spacing, type Tone } from "../../../../Model/theme.ts";
+import { AppText } from "./AppText.tsx";
+import { Icon } from "./Icon.tsx";
+import { Touchable } from "./Touchable.tsx";
+import { useTheme } from "./useTheme.ts";
+import { formatNumber } from "../Model/formatText.ts";
+import { getContainerColor, radii, spacing, type Tone } from "../Model/theme.ts";
 
 type Props = {
   label: string;
@@ -20,6 +20,7 @@ type Props = {
   onPress: () => void;
 };
 
+/** A large number that also selects the items that it counts. */
 export function CountTile({ label, count, tone, role = "checkbox", fitLabel, selected, onPress }: Props): ReactNode {
   const theme = useTheme();
   const countText = count === undefined ? "–" : formatNumber(count);

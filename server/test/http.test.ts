@@ -24,6 +24,10 @@ test.each([randomUUID(), "not-a-uuid"])("answers the unknown ID %s with 404", as
   expect((await owner.get(`/devices/${id}`)).status).toBe(404);
 });
 
+test("names the authentication scheme in a 401", async () => {
+  expect((await server.anonymous.get("/devices").expect(401)).headers["www-authenticate"]).toBe("Bearer");
+});
+
 test("rejects malformed JSON", async () => {
   expect((await owner.post("/groups").type("json").send('{"name":')).body.code).toBe("malformed_json");
 });

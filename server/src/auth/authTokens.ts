@@ -38,6 +38,11 @@ export async function authenticateUser({ database, now }: Scope, token: string):
   return { email, tokenHash, membership: id && orgId && role ? { id, orgId, role } : null };
 }
 
+export async function isTokenRevoked({ database }: Scope, tokenHash: string): Promise<boolean> {
+  const rows = await database.selectFrom("authTokens").select("email").where("tokenHash", "=", tokenHash).execute();
+  return rows.length === 0;
+}
+
 /** Deletes the tokens whose `column` equals `value` and closes their event streams. */
 export async function revokeAuthTokens(scope: Scope, column: "tokenHash" | "email", value: string): Promise<void> {
   const tokens = await scope.database

@@ -1,3 +1,4 @@
+import { isTokenRevoked } from "../auth/authTokens.ts";
 import { defineRoute } from "../http/route.ts";
 
 const streamAgentEvents = defineRoute({
@@ -19,8 +20,11 @@ const streamConsoleEvents = defineRoute({
   summary: 'Sends "change" (ChangeEvent) and "command" (CommandEvent) events to a console',
   access: "admin",
   rawResultType: "text/event-stream",
-  async handle({ context, admin, response }) {
-    context.consoleStreams.add(admin, context.eventStreams.open(response));
+  async handle({ context, scope, admin, response }) {
+    const stream = context.eventStreams.open(response);
+    context.consoleStreams.add(admin, stream);
+    // A revocation between the authentication and the line above found no stream to close.
+    if (await isTokenRevoked(scope, admin.tokenHash)) stream.close();
   },
 });
 

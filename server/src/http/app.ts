@@ -24,14 +24,20 @@ function createHandler(context: Context, route: Route): RequestHandler {
   const database = route.access === "device" || route.isFleetTraffic ? context.agentDatabase : context.adminDatabase;
 
   return async (request, response) => {
-    const scope = createScope(context, database);
+    const authenticate = () =>
+      authenticateRequest(context, createScope(context, database), route.access, request.headers.authorization);
     // Authentication comes first, so that an anonymous client cannot make the server parse a large body.
-    const principal = await authenticateRequest(context, scope, route.access, request.headers.authorization);
-    if (route.body) await readJsonBody(request, response);
+    let principal = await authenticate();
+    if (route.body) {
+      const isBodyPending = !request.complete;
+      await readJsonBody(request, response);
+      // The client decides how long the body takes, and its credential may have been revoked meanwhile.
+      if (isBodyPending) principal = await authenticate();
+    }
     const result = await route.handle({
       ...principal,
       context,
-      scope,
+      scope: createScope(context, database),
       params: parseParams(route, request.params),
       query: route.query ? parseInput(route.query, request.query, "query") : {},
       body: route.body && parseInput(route.body, request.body, "body"),

@@ -31,6 +31,7 @@ export function handleError(error: unknown, request: Request, response: Response
   const { body } = convertToProblem(error);
   // Only the stack is logged: a database error's other fields can quote a row, hashes included.
   if (body.status >= 500) request.log.error({ stack: error instanceof Error ? error.stack : error }, body.title);
+  if (body.status === 401) response.setHeader("WWW-Authenticate", "Bearer");
   if (body.retryAfterSec !== undefined) response.setHeader("Retry-After", body.retryAfterSec);
   response.status(body.status).type("application/problem+json").json(body);
 }

@@ -18,8 +18,6 @@ const requestCode = defineRoute({
   body: z.object({ email: emailSchema }).meta({ id: "SignInCodeRequest" }),
   async handle({ context, scope, body, request }) {
     await context.rateLimits.codesPerIpAddress.consume(String(request.ip));
-    await context.rateLimits.codesPerEmail.consume(body.email);
-    await context.rateLimits.dailyCodesPerEmail.consume(body.email);
     await sendSignInCode(context, scope, body.email);
   },
 });

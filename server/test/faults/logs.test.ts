@@ -14,7 +14,7 @@ const server = useTestServer();
 test("logs requests without any token, code, secret or PIN hash", async () => {
   const email = createEmail();
   await server.anonymous.post("/auth/code", { email }).expect(204);
-  const [, signInCode] = /code is (\d{6})/.exec(server.mail.messages.at(-1).source);
+  const signInCode = server.mail.getLastCode();
   const { body: session } = await server.anonymous.post("/auth/verify", { email, code: signInCode }).expect(200);
   const owner = await createOwner(server);
   await updatePolicy(owner, { kioskExitPinHash: PIN_HASH });

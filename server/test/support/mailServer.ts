@@ -8,6 +8,7 @@ export async function startMailServer() {
     url: "",
     messages: [],
     isFailing: false,
+    getLastCode: () => /code is (\d{6})/.exec(mailServer.messages.at(-1).source)[1],
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
   const smtp = new SMTPServer({

@@ -5,7 +5,13 @@ import type { DB } from "./generatedTypes.ts";
 
 /** Two pools and the event bus stay far below PostgreSQL's default of 100 connections, even with four processes. */
 const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** The kernel's default sends the first keep-alive probe after two hours, for which a dead connection goes unnoticed. */
+export const CONNECTION_OPTIONS: pg.ClientConfig = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 export type Database = Kysely<DB>;
 
@@ -16,9 +22,9 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 
 export function createPool(connectionString: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
     connectionString,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
     // JIT compilation adds up to a second to fleet-wide counts that take milliseconds without it.
     options: "-c jit=off",

@@ -1,4 +1,16 @@
 import pg from "pg";
+import { hasErrorCode } from "../systemErrors.ts";
+
+const NETWORK_ERROR_CODES = [
+  "EAI_AGAIN",
+  "ECONNREFUSED",
+  "ECONNRESET",
+  "EHOSTUNREACH",
+  "ENETUNREACH",
+  "ENOTFOUND",
+  "EPIPE",
+  "ETIMEDOUT",
+];
 
 /** `sqlState` is a five-character SQLSTATE code or a two-character class. */
 export function hasSqlState(error: unknown, sqlState: string): error is pg.DatabaseError {
@@ -10,13 +22,14 @@ export const SQL_STATE = {
   foreignKeyViolation: "23503",
   uniqueViolation: "23505",
   deadlock: "40P01",
+  tooManyConnections: "53300",
   operatorIntervention: "57",
 } as const;
 
 export function isConnectionError(error: unknown): boolean {
-  if (hasSqlState(error, SQL_STATE.operatorIntervention)) return true;
-  if (!(error instanceof Error)) return false;
+  if (hasSqlState(error, SQL_STATE.operatorIntervention) || hasSqlState(error, SQL_STATE.tooManyConnections))
+    return true;
+  if (hasErrorCode(error, ...NETWORK_ERROR_CODES)) return true;
   // pg gives its own connection errors no code.
-  const isSocketError = "code" in error && (error.code === "ECONNREFUSED" || error.code === "ECONNRESET");
-  return isSocketError || /^Connection terminated|^timeout exceeded|is not queryable$/.test(error.message);
+  return error instanceof Error && /^Connection terminated|^timeout exceeded|is not queryable$/.test(error.message);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import pg from "pg";
 import type { Logger } from "pino";
+import { CONNECTION_OPTIONS } from "../database/connection.ts";
 import type { BusMessage } from "./messages.ts";
 
 const CHANNEL = "tetherline";
@@ -9,6 +10,8 @@ const MAX_BATCH_BYTES = 7_800;
 /** Turns a burst of messages into one statement, at a delay that nobody notices. */
 const BATCH_DELAY_MS = 5;
 const RECONNECT_DELAY_MS = 1_000;
+/** Bounds the memory of a long disconnection. An agent whose message is dropped still polls. */
+const MAX_BACKLOG_SIZE = 100_000;
 
 export type EventBus = {
   /** Delivers `message` to this process's listeners at once and to the other processes through NOTIFY. */
@@ -76,14 +79,19 @@ export async function connectEventBus(databaseUrl: string, logger: Logger): Prom
 
   async function connectClient(): Promise<void> {
     const newClient = new pg.Client({
+      ...CONNECTION_OPTIONS,
       connectionString: databaseUrl,
       application_name: "tetherline-events",
-      keepAlive: true,
     });
     newClient.on("error", (error) => logger.warn({ reason: error.message }, "LISTEN connection failed"));
     newClient.on("notification", receiveBatch);
     await newClient.connect();
-    await newClient.query(`LISTEN ${CHANNEL}`);
+    try {
+      await newClient.query(`LISTEN ${CHANNEL}`);
+    } catch (error) {
+      await newClient.end();
+      throw error;
+    }
     if (isClosed) return newClient.end();
     newClient.once("end", scheduleReconnect);
     client = newClient;
@@ -95,7 +103,8 @@ export async function connectEventBus(databaseUrl: string, logger: Logger): Prom
     reconnectTimer = setTimeout(async () => {
       try {
         await connectClient();
-      } catch {
+      } catch (error) {
+        logger.warn({ reason: String(error) }, "LISTEN connection could not be restored");
         return scheduleReconnect();
       }
       scheduleFlush();
@@ -107,6 +116,7 @@ export async function connectEventBus(databaseUrl: string, logger: Logger): Prom
   return {
     publish(message) {
       deliverMessage(message);
+      if (client === null && unsentMessages.size >= MAX_BACKLOG_SIZE) return;
       unsentMessages.add(JSON.stringify(message));
       scheduleFlush();
     },

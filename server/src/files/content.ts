@@ -7,6 +7,7 @@ import { pipeline } from "node:stream/promises";
 import type { Response } from "express";
 import type { Config } from "../config.ts";
 import { Problem } from "../http/problem.ts";
+import { hasErrorCode } from "../systemErrors.ts";
 import { MAX_FILE_BYTES, type FileDigest } from "./schemas.ts";
 
 /** A sender that is silent this long has lost its connection. */
@@ -20,10 +21,6 @@ export function getContentPath(config: Config, fileId: string): string {
 
 function getTemporaryPath(config: Config, fileId: string): string {
   return `${getContentPath(config, fileId)}.part`;
-}
-
-function hasErrorCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof Error && "code" in error && codes.includes(String(error.code));
 }
 
 export function assertFileSize(sizeBytes: number): void {

@@ -26,10 +26,14 @@ export function createFileExpiredProblem(): Problem {
   return new Problem("file_expired");
 }
 
-/** The content goes first, so that a crash in between leaves a row for the next purge and no orphan on disk. */
-async function deleteFile({ database }: Scope, { config }: Context, fileId: string): Promise<void> {
-  await deleteContent(config, fileId);
-  await database.deleteFrom("storedFiles").where("id", "=", fileId).execute();
+/** The content goes first, so that a failure leaves a row for the next purge and no orphan on disk. Never rejects. */
+async function deleteFile({ database }: Scope, { config, logger }: Context, fileId: string): Promise<void> {
+  try {
+    await deleteContent(config, fileId);
+    await database.deleteFrom("storedFiles").where("id", "=", fileId).execute();
+  } catch (error) {
+    logger.error({ fileId, reason: String(error) }, "Deleting a stored file failed");
+  }
 }
 
 /** Stores the body of `request`. No database connection is held while it streams. */

@@ -20,6 +20,12 @@ test("fails an upload while the file store is unusable", async () => {
   expect((await postContent(owner, "/files", CONTENT)).body.code).toBe("internal_error");
 });
 
+test("logs why the upload failed, although its clean-up fails too", async () => {
+  await postContent(owner, "/files", CONTENT).expect(500);
+
+  expect(server.logLines.findLast((line) => line.includes("The server failed"))).toContain("EEXIST");
+});
+
 test("accepts uploads again once the file store is repaired", async () => {
   await postContent(owner, "/files", CONTENT).expect(500);
 

@@ -1,10 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
-import { readdir, rm } from "node:fs/promises";
+import { mkdir, readdir, rm } from "node:fs/promises";
 import http from "node:http";
 import { Readable } from "node:stream";
 import { json } from "node:stream/consumers";
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, onTestFinished, test } from "vitest";
 import { getContentPath } from "../../src/files/content.ts";
 import { MAX_FILE_BYTES } from "../../src/files/schemas.ts";
 import { releaseFile, retainFile } from "../../src/files/store.ts";
@@ -180,6 +180,17 @@ describe("retention", () => {
 
   test("removes a file that no command used within 2 hours", async () => {
     expect(await isKeptAfter({ hours: 2 }, await storeFile(owner))).toBe(false);
+  });
+
+  test("removes the other expired files when one cannot be deleted", async () => {
+    const [undeletableFile, file] = [await storeFile(owner), await storeFile(owner)];
+    const path = getContentPath(server.context.config, undeletableFile.id);
+    // A directory in place of the file makes its deletion fail, also for root.
+    await rm(path);
+    await mkdir(path);
+    onTestFinished(() => rm(path, { recursive: true }));
+
+    expect(await isKeptAfter({ hours: 2 }, file)).toBe(false);
   });
 
   test("keeps a file while its command waits for the device", async () => {

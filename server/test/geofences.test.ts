@@ -102,6 +102,12 @@ describe("policies", () => {
     expect(await getDeliveredPolicy(device)).toMatchObject({ version: 2, geofenceIds: [], geofences: [] });
   });
 
+  test("lose a geofence that is deleted by its ID in upper case", async () => {
+    const { geofence, device } = await createAlternateSetup();
+    await owner.delete(`/geofences/${geofence.id.toUpperCase()}`).expect(204);
+    expect((await getPolicy(device.policy)).geofenceIds).toEqual([]);
+  });
+
   test("get a new version that carries an edited alternate policy", async () => {
     const { alternate, device } = await createAlternateSetup();
     await updatePolicy(owner, { lockTimeoutSec: 30, kioskExitPinHash: PIN_HASH }, alternate.id);

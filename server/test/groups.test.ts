@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from "vitest";
-import { createDevice, createGroup, createOwner, getDevice } from "./support/factories.ts";
+import { createDevice, createGroup, createOwner, getDevice, listAuditEntries } from "./support/factories.ts";
 import { useTestServer } from "./support/testServer.ts";
 
 const server = useTestServer();
@@ -38,4 +38,26 @@ test("keeps the devices of a deleted group", async () => {
   await owner.delete(`/groups/${group.id}`).expect(204);
 
   expect(await getDevice(owner, device)).toMatchObject({ status: "active", groupId: null });
+});
+
+test("refuses a name that differs from another only in invisible characters", async () => {
+  await createGroup(owner, "Warehouse");
+
+  expect((await owner.post("/groups", { name: "\u200eWare\u00adhouse" })).body.code).toBe("name_taken");
+});
+
+test("refuses a name of only invisible characters", async () => {
+  expect((await owner.post("/groups", { name: "\u200b \u200b" })).body.errors).toMatchObject([{ field: "name" }]);
+});
+
+test.each(["انبار\u200cها", "Crew 👩\u200d🔧"])("keeps the joiner that shapes the name %s", async (name) => {
+  expect((await createGroup(owner, name)).name).toBe(name);
+});
+
+test("audits one of several concurrent deletions", async () => {
+  const group = await createGroup(owner);
+
+  await Promise.all([1, 2, 3, 4].map(() => owner.delete(`/groups/${group.id}`)));
+
+  expect((await listAuditEntries(owner)).filter(({ action }) => action === "group.deleted")).toHaveLength(1);
 });

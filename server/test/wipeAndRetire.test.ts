@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import {
   createDevice,
   createOwner,
+  createPolicy,
   createUser,
   getCommand,
   getDevice,
@@ -34,6 +35,14 @@ describe("wipe", () => {
     await sendCommand(owner, device, "wipe");
 
     expect((await requestCommand(owner, device, "ring")).body.code).toBe("wipe_in_progress");
+  });
+
+  test("blocks the assignment of another policy while it is open", async () => {
+    await sendCommand(owner, device, "wipe");
+
+    const { body } = await owner.patch(`/devices/${device.id}`, { policyId: (await createPolicy(owner)).id });
+
+    expect(body.code).toBe("wipe_in_progress");
   });
 
   test("does not show the device as wiped without its report", async () => {

@@ -17,10 +17,9 @@ import {
   deviceAppSchema,
   inventorySchema,
   knownAppSchema,
+  MAX_CONFIG_BODY_BYTES,
 } from "./schemas.ts";
 
-/** Fits the largest managed config in any script. */
-const MAX_CATALOG_BODY_BYTES = 500_000;
 /** Fits the largest number of apps, with managed configs. */
 const MAX_INVENTORY_BODY_BYTES = 4_000_000;
 
@@ -53,7 +52,7 @@ const postCatalogApp = defineRoute({
   summary: "Adds an installer file or a store reference to the catalog",
   access: "admin",
   body: catalogAppInputSchema,
-  maxBodyBytes: MAX_CATALOG_BODY_BYTES,
+  maxBodyBytes: MAX_CONFIG_BODY_BYTES,
   result: catalogAppSchema,
   handle: ({ scope, context, admin, body }) => addCatalogApp(scope, context.config, admin, body),
 });
@@ -66,7 +65,7 @@ const patchCatalogApp = defineRoute({
   access: "admin",
   params: idParamsSchema,
   body: catalogAppUpdateSchema,
-  maxBodyBytes: MAX_CATALOG_BODY_BYTES,
+  maxBodyBytes: MAX_CONFIG_BODY_BYTES,
   result: catalogAppSchema,
   handle: ({ scope, context, admin, params, body }) => updateCatalogApp(scope, context.config, admin, params.id, body),
 });

@@ -1,12 +1,20 @@
 import { z } from "zod";
 import { pageQuerySchema } from "../http/pagination.ts";
-import { createIntegerSchema, createTextSchema, createVerbatimTextSchema, searchSchema } from "../http/validation.ts";
+import {
+  createIntegerSchema,
+  createTextSchema,
+  createVerbatimTextSchema,
+  idSchema,
+  searchSchema,
+} from "../http/validation.ts";
 import { packageNameSchema } from "../policies/schemas.ts";
 
 const MAX_LABEL_LENGTH = 60;
 /** Android stores a manifest's version code as a signed 32-bit integer. */
 const MAX_VERSION_CODE = 2 ** 31 - 1;
 const MAX_CONFIG_ENTRIES = 50;
+/** Fits a request with the largest managed config in any script. */
+export const MAX_CONFIG_BODY_BYTES = 500_000;
 /** Several times the packages of a phone, system packages included. */
 const MAX_INVENTORY_APPS = 2000;
 
@@ -49,7 +57,7 @@ export const catalogAppInputSchema = z
     packageName: packageNameSchema,
     label: labelSchema,
     versionCode: versionCodeSchema,
-    fileId: z.uuid().nullable().meta({ description: "A stored APK, or null for the package's store listing" }),
+    fileId: idSchema.nullable().meta({ description: "A stored APK, or null for the package's store listing" }),
     managedConfig: managedConfigSchema.default([]),
   })
   .meta({ id: "CatalogAppInput" });
@@ -58,7 +66,7 @@ export const catalogAppUpdateSchema = z
   .object({
     label: labelSchema.optional(),
     versionCode: versionCodeSchema.optional(),
-    fileId: z.uuid().optional().meta({ description: "Publishes a stored APK as a newer version" }),
+    fileId: idSchema.optional().meta({ description: "Publishes a stored APK as a newer version" }),
     managedConfig: managedConfigSchema.optional(),
   })
   .meta({ id: "CatalogAppUpdate" });

@@ -5,11 +5,11 @@ import { auditCommands } from "../commands/announcements.ts";
 import {
   findCommandBlocker,
   findManagementBlocker,
-  listCommandTargets,
   type CommandBlocker,
   type CommandTarget,
 } from "../commands/availability.ts";
 import { insertCommands } from "../commands/queue.ts";
+import { listCommandTargets } from "../commands/targets.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { assignGroup, assignPolicy } from "../devices/assignment.ts";
 import { buildDeviceCondition } from "../devices/filter.ts";

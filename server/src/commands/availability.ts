@@ -1,9 +1,7 @@
-import { sql, type Expression, type SqlBool } from "kysely";
 import { z } from "zod";
-import type { Scope } from "../database/scope.ts";
 import type { Capability } from "../devices/capabilities.ts";
 import type { DeviceRow } from "../devices/queries.ts";
-import { Problem, type ProblemCode } from "../http/problem.ts";
+import type { ProblemCode } from "../http/problem.ts";
 import type { CommandType } from "./types.ts";
 
 /** From this Android version on, only a device owner can wipe. */
@@ -47,10 +45,6 @@ const MISSING_CAPABILITY_BLOCKERS = {
   location: "needs_location",
   accessibility: "needs_accessibility",
 } satisfies Partial<Record<Capability, CommandBlocker>>;
-
-export const hasOpenWipeExpression = sql<boolean>`EXISTS (
-  SELECT FROM commands WHERE device_id = devices.id AND type = 'wipe' AND finished_at IS NULL
-)`;
 
 function getRequiredCapability(type: CommandType, osVersion: string): keyof typeof MISSING_CAPABILITY_BLOCKERS | null {
   switch (type) {
@@ -99,29 +93,4 @@ export function findCommandBlocker(type: CommandType, device: CommandTarget): Co
   const capability = getRequiredCapability(type, device.osVersion);
   if (capability === null || device.capabilities.includes(capability)) return null;
   return device.lastSeenAt ? MISSING_CAPABILITY_BLOCKERS[capability] : "device_pending";
-}
-
-export function listCommandTargets({ database }: Scope, condition: Expression<SqlBool>): Promise<CommandTarget[]> {
-  return database
-    .selectFrom("devices")
-    .innerJoin("policies", "policies.id", "devices.policyId")
-    .innerJoin("organizations", "organizations.id", "devices.orgId")
-    .select([
-      "devices.id",
-      "devices.name",
-      "managementState",
-      "supersededAt",
-      "capabilities",
-      "osVersion",
-      "lastSeenAt",
-    ])
-    .select(["locationIntervalMin", "remoteControl", "remoteControlAllowed", hasOpenWipeExpression.as("hasOpenWipe")])
-    .where(condition)
-    .execute();
-}
-
-export async function getCommandTarget(scope: Scope, device: DeviceRow): Promise<CommandTarget> {
-  const [target] = await listCommandTargets(scope, sql`devices.id = ${device.id}`);
-  if (!target) throw new Problem("not_found");
-  return target;
 }

@@ -47,7 +47,7 @@ export async function insertCommands(
     type,
     subject,
   };
-  const ids = isInteractive ? [interactiveId.toLowerCase()] : createOrderedIds(deviceIds.length);
+  const ids = isInteractive ? [interactiveId] : createOrderedIds(deviceIds.length);
   const commands = deviceIds.map((deviceId, index) => ({
     ...shared,
     id: String(ids[index]),

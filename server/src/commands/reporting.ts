@@ -66,7 +66,7 @@ export function reportCommandStates(scope: Scope, inputs: ReportInput[]): Promis
     const transitions: CommandRow[] = [];
 
     const outputs = inputs.map(({ deviceId, commandId, report }) => {
-      const previous = commands.get(commandId.toLowerCase());
+      const previous = commands.get(commandId);
       if (previous?.deviceId !== deviceId) throw new Problem("not_found");
       const command = applyReport(previous, report, transaction.now);
       commands.set(command.id, command);

@@ -1,3 +1,4 @@
+import { MAX_CONFIG_BODY_BYTES } from "../apps/schemas.ts";
 import type { Scope } from "../database/scope.ts";
 import { getDevice } from "../devices/queries.ts";
 import { createPageSchema, pageQuerySchema } from "../http/pagination.ts";
@@ -23,6 +24,7 @@ const postCommand = defineRoute({
   access: "admin",
   params: idParamsSchema,
   body: commandRequestSchema,
+  maxBodyBytes: MAX_CONFIG_BODY_BYTES,
   result: commandSchema,
   handle: ({ scope, admin, params, body }) => sendCommand(scope, admin, params.id, body),
 });

@@ -3,11 +3,11 @@ import { runTransaction, type Scope } from "../database/scope.ts";
 import { lockDevice } from "../devices/queries.ts";
 import { Problem } from "../http/problem.ts";
 import { auditCommands } from "./announcements.ts";
-import { findCommandBlocker, getCommandTarget } from "./availability.ts";
 import { findCommand, type CommandRow } from "./queries.ts";
 import { insertCommands } from "./queue.ts";
 import { getCommandDefinition } from "./registry.ts";
 import type { CommandRequest } from "./schemas.ts";
+import { assertCommandAvailable } from "./targets.ts";
 
 /** Queues one command. Repeating a request returns the command that it created. */
 export function sendCommand(
@@ -22,8 +22,7 @@ export function sendCommand(
     let command = await findCommand(transaction, orgId, id);
 
     if (!command) {
-      const blocker = findCommandBlocker(type, await getCommandTarget(transaction, device));
-      if (blocker) throw new Problem(blocker);
+      await assertCommandAvailable(transaction, type, device);
       const prepared = await getCommandDefinition(type).prepare?.(transaction, { id, admin, device, request });
       const content = prepared ?? { subject: null, payload: request };
       const newCommand = { ...content, orgId, sender: admin, type, interactiveId: id };

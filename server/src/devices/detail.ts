@@ -1,5 +1,6 @@
-import { findCommandBlocker, getCommandTarget } from "../commands/availability.ts";
+import { findCommandBlocker } from "../commands/availability.ts";
 import { findLatestWipe } from "../commands/queries.ts";
+import { getCommandTarget } from "../commands/targets.ts";
 import { commandTypeSchema } from "../commands/types.ts";
 import type { Scope } from "../database/scope.ts";
 import { getGroup } from "../groups/queries.ts";

@@ -1,8 +1,8 @@
 import { subHours } from "date-fns/subHours";
 import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
-import { getCommandTarget } from "../commands/availability.ts";
 import { closeCommands } from "../commands/closing.ts";
+import { getCommandTarget } from "../commands/targets.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { Problem } from "../http/problem.ts";
 import { lockDevice, type DeviceRow } from "./queries.ts";

@@ -1,6 +1,7 @@
 import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
 import { findManagementBlocker } from "../commands/availability.ts";
+import { assertCommandAvailable } from "../commands/targets.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { Problem } from "../http/problem.ts";
 import { assignGroup, assignPolicy } from "./assignment.ts";
@@ -23,6 +24,9 @@ export function updateDevice(scope: Scope, admin: Admin, deviceId: string, updat
     if (blocker) throw new Problem(blocker);
     if (name !== undefined && name !== device.name) await renameDevice(transaction, admin, device, name);
     if (groupId !== undefined) await assignGroup(transaction, admin, [deviceId], groupId);
-    if (policyId !== undefined) await assignPolicy(transaction, admin, [deviceId], policyId);
+    if (policyId !== undefined && policyId !== device.policyId) {
+      await assertCommandAvailable(transaction, "applyPolicy", device);
+      await assignPolicy(transaction, admin, [deviceId], policyId);
+    }
   });
 }

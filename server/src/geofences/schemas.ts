@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createIntegerSchema, createTextSchema } from "../http/validation.ts";
+import { createIntegerSchema, createTextSchema, idSchema } from "../http/validation.ts";
 
 function createDegreesSchema(limit: number): z.ZodNumber {
   const error = `must be a number from -${limit} to ${limit}`;
@@ -17,7 +17,7 @@ export const geofenceInputSchema = z
     radiusM: createIntegerSchema(50, 50_000),
     trigger: directionSchema,
     action: z.enum(["alert", "lock", "altPolicy"]).meta({ id: "GeofenceAction" }),
-    altPolicyId: z.uuid().nullable().meta({ description: "Set if and only if action is altPolicy" }),
+    altPolicyId: idSchema.nullable().meta({ description: "Set if and only if action is altPolicy" }),
   })
   .meta({ id: "GeofenceInput" });
 

@@ -1,6 +1,7 @@
 import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
+import { createNotFoundProblem } from "../http/problem.ts";
 import { getGroup } from "./queries.ts";
 import type { Group } from "./schemas.ts";
 
@@ -39,8 +40,11 @@ export function renameGroup(scope: Scope, admin: Admin, id: string, name: string
 export function deleteGroup(scope: Scope, admin: Admin, id: string): Promise<void> {
   const { orgId } = admin;
   return runTransaction(scope, async (transaction) => {
-    const group = await getGroup(transaction, orgId, id);
-    await transaction.database.deleteFrom("groups").where("id", "=", id).execute();
+    const group = await transaction.database
+      .deleteFrom("groups")
+      .where(({ and }) => and({ id, orgId }))
+      .returning("name")
+      .executeTakeFirstOrThrow(createNotFoundProblem);
     await recordAudit(transaction, { orgId, actor: admin, action: "group.deleted", detail: group.name });
     for (const topic of ["groups", "devices", "enrollmentTokens"] as const) {
       transaction.publish({ kind: "change", orgId, topic });

@@ -4,13 +4,20 @@ import { createValidationProblem } from "./problem.ts";
 /** Keeps the answer to a large invalid array small. */
 const MAX_REPORTED_ERRORS = 10;
 
-export const idParamsSchema = z.object({ id: z.uuid() });
+/** Soft hyphens, zero-width spaces and direction marks come along with pasted text. Joiners shape words, and stay. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u2060\p{Bidi_Control}]/gu;
+
+/** For an ID in a request. PostgreSQL returns UUIDs in lower case, and the server compares them as strings. */
+export const idSchema = z.uuid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
 
 /** The server does not know its public address, so the console passes the one that it uses. */
 export const serverUrlSchema = z.url({ protocol: /^https?$/ }).max(200);
 
 export const emailSchema = z
   .string()
+  .overwrite(removeInvisibleCharacters)
   .normalize("NFKC")
   .trim()
   .toLowerCase()
@@ -18,16 +25,20 @@ export const emailSchema = z
   .regex(/^[^\s@"(),:;<>[\\\]]+@(?:[^\s@"(),.:;<>[\\\]]+\.)+[^\s@"(),.:;<>[\\\]]{2,}$/, "must be an e-mail address")
   .refine(isPlainText, "must not contain control characters");
 
+function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, "");
+}
+
 function isPlainText(text: string): boolean {
   return text.isWellFormed() && !/\p{Cc}/u.test(text);
 }
 
-/** One line of text in any script. Surrounding and repeated white space is removed before the length is checked. */
+/** One line of text in any script. Invisible characters and surplus white space go before the length is checked. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   const error = `must have ${minLength} to ${maxLength} characters`;
   return z
     .string()
-    .overwrite((text) => text.normalize("NFC").replace(/\s+/g, " ").trim())
+    .overwrite((text) => removeInvisibleCharacters(text).normalize("NFC").replace(/\s+/g, " ").trim())
     .min(minLength, error)
     .max(maxLength, error)
     .refine(isPlainText, "must not contain control characters");

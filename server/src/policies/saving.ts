@@ -1,6 +1,6 @@
 import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
-import { hasOpenWipeExpression } from "../commands/availability.ts";
+import { hasOpenWipeExpression } from "../commands/targets.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { isManagedExpression } from "../devices/status.ts";
 import {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { geofenceSchema } from "../geofences/schemas.ts";
-import { createIntegerSchema, createTextSchema } from "../http/validation.ts";
+import { createIntegerSchema, createTextSchema, idSchema } from "../http/validation.ts";
 
 export const packageNameSchema = z
   .string()
@@ -28,7 +28,7 @@ export const policySettingsSchema = z
       .refine((minutes) => minutes < 1 || minutes >= 5, locationIntervalError)
       .meta({ description: "0 (off) or 5 to 240" }),
     remoteControl: z.boolean(),
-    geofenceIds: z.array(z.uuid()).max(20),
+    geofenceIds: z.array(idSchema).max(20),
   })
   .meta({ id: "PolicySettings" });
 

@@ -1,8 +1,8 @@
 import { addMilliseconds } from "date-fns/addMilliseconds";
 import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
-import { findCommandBlocker, getCommandTarget } from "../commands/availability.ts";
 import { insertCommands } from "../commands/queue.ts";
+import { assertCommandAvailable } from "../commands/targets.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { lockDevice } from "../devices/queries.ts";
 import { Problem } from "../http/problem.ts";
@@ -24,8 +24,7 @@ export async function requestSession(scope: Scope, admin: Admin, deviceId: strin
       .executeTakeFirst();
     if (existingSession) return existingSession;
 
-    const blocker = findCommandBlocker("startSession", await getCommandTarget(transaction, device));
-    if (blocker) throw new Problem(blocker);
+    await assertCommandAvailable(transaction, "startSession", device);
     const commands = await insertCommands(transaction, [deviceId], {
       orgId,
       sender: admin,

@@ -1,8 +1,8 @@
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { sql, type ExpressionOrFactory, type SqlBool } from "kysely";
 import { recordAudit, type Actor, type AuditInput } from "../audit/record.ts";
-import { listCommandTargets } from "../commands/availability.ts";
 import { closeCommands } from "../commands/closing.ts";
+import { listCommandTargets } from "../commands/targets.ts";
 import type { DB, SessionEndReason } from "../database/generatedTypes.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { findEndReason, getFinalState, type SessionRow } from "./rules.ts";

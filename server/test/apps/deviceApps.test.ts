@@ -110,6 +110,13 @@ describe("commands", () => {
     expect((await requestCommand(owner, device, "uninstallApp", { packageName })).body.code).toBe("app_not_managed");
   });
 
+  test("accepts the largest config that the catalog accepts", async () => {
+    await reportInventory(device, {});
+    const managedConfig = Array.from({ length: 50 }, (_, index) => ({ key: `${index}`, value: "倉".repeat(2000) }));
+
+    expect((await requestCommand(owner, device, "setAppConfig", { packageName, managedConfig })).status).toBe(200);
+  });
+
   test.each(["uninstallApp", "setAppConfig"])("refuses %s for an app that is not installed", async (type) => {
     const { body } = await requestCommand(owner, device, type, { packageName, managedConfig: [] });
 

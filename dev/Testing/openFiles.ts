@@ -39,7 +39,7 @@ export async function openFiles(
   });
   const app = await openDevice({ name: "Van 7", ...device }, listings as Partial<Command>[]);
   await userEvent.press(screen.getByRole("button", { name: "Files" }));
-  await screen.findByText(/GB free$/);
+  await screen.findByText(/ · listed /);
 
   const listSentCommands = (type: Command["type"]) =>
     app.standIn.state.commands.filter((command) => command.type === type).reverse();

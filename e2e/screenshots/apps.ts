@@ -13,6 +13,7 @@ import {
   openDeviceApps,
 } from "../support/appSteps.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
+import { holdThenFailRequests } from "../support/heldRequests.ts";
 import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
 import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
 import { getButton } from "../support/steps.ts";
@@ -80,19 +81,46 @@ test("the catalog", async ({ admin, consolePage: page }) => {
   await captureWithText(page, "Remove Stock Count?", "remove");
 });
 
+test("an app with a long name that cannot be saved", async ({ admin, browserLog, consolePage: page }) => {
+  browserLog.allowStatus(500);
+  await fillCatalog(admin);
+  await openCatalog(page);
+  await getAppRow(page, LONG_NAME_APK.label).click();
+  await chooseFile(page, getButton(page, "Publish a newer version"), "routes.apk", createApk(ROUTE_PLANNER_APK));
+  await captureWithText(page, "This file is another app", "publish-other-app");
+
+  await getButton(page, "Discard file").click();
+  await addSetting(page, "threshold_celsius", "8");
+  const failSave = await holdThenFailRequests(page, "**/catalog-apps/*", "PATCH");
+  await getButton(page, "Save").click();
+  failSave();
+  await captureWithText(page, "The server had a problem", "save-failed");
+
+  await page.context().setOffline(true);
+  await getButton(page, "Back").click();
+  await getButton(page, "Discard").click();
+  await captureWithText(page, "Last updated", "catalog-offline");
+});
+
+test("a device with an empty catalog", async ({ enrollDevice, consolePage: page }) => {
+  await enrollDevice({ name: "Yard lead", capabilities: GRANTABLE_CAPABILITIES });
+  await openDeviceApps(page, "Yard lead");
+  await getAppRow(page, "Chrome").click();
+  await captureWithText(page, "needs a fully managed device", "actions-unmanaged");
+  await getButton(page, "Close sheet").click();
+
+  await getButton(page, "Install").click();
+  await captureWithText(page, "The catalog is empty", "install-empty");
+});
+
 test("a catalog that loads, fails and has no match", async ({ admin, browserLog, consolePage: page }) => {
   browserLog.allowStatus(500);
   await addStoreApp(admin, "org.mozilla.firefox", "Firefox");
-  const release = Promise.withResolvers<null>();
-  const problem = { status: 500, code: "internal_error", title: "The server failed" };
-  await page.route("**/catalog-apps*", async (route) => {
-    await release.promise;
-    await route.fulfill({ status: 500, contentType: "application/problem+json", json: problem });
-  });
+  const failCatalog = await holdThenFailRequests(page, "**/catalog-apps*");
   await openCatalog(page);
   await captureScreenshots(page, "catalog-loading");
 
-  release.resolve(null);
+  failCatalog();
   await captureWithText(page, "The server had a problem", "catalog-error");
 
   await page.unroute("**/catalog-apps*");
@@ -157,4 +185,7 @@ test("installs that are under way", async ({ admin, openConsole }) => {
 
   await getAppRow(page, "Firefox").click();
   await captureWithText(page, "Cancel command", "actions-waiting");
+  await getButton(page, "Close sheet").click();
+  await getButton(page, "Install").click();
+  await captureWithText(page, "In progress", "install-progress");
 });

@@ -24,11 +24,13 @@ test("browsing and changing a directory", async ({ page }) => {
   await getButton(page, "Filter by name").click();
   await page.getByRole("searchbox", { name: "Filter this folder" }).fill("invoice");
   await captureWithText(page, "No results", "no-results");
-  await getButton(page, "Clear filter").click();
+  await getButton(page, "Clear filters").click();
 
   await getEntry(page, "stock-count.csv").click();
   await captureWithText(page, "Rename", "menu");
-  await page.keyboard.press("Escape");
+  await page.getByRole("menuitem", { name: "Rename" }).click();
+  await captureWithText(page, "Rename file", "rename");
+  await getButton(page, "Cancel").click();
 
   await createFolder(page, "Q1: returns?");
   await captureWithText(page, /doesn’t allow/, "invalid-name");
@@ -47,6 +49,10 @@ test("transfers", async ({ page, device }) => {
   await uploadFiles(page, { "stock-count.csv": 318_000, "pallet-damage.jpg": 1000 });
   await captureWithText(page, /already exists/, "conflict");
   await page.keyboard.press("Escape");
+
+  await createFolder(page, "manuals");
+  await captureWithText(page, /already exists/, "conflict-folder");
+  await getButton(page, "Cancel").click();
 
   device.store.setState({ faults: { createDirectory: "hang" } });
   device.services.fileTransfer.upload = ({ onProgress }) => new Promise(() => onProgress(18_000_000));
@@ -80,6 +86,9 @@ test("long names and a failed change", async ({ page, device }) => {
 
   await renameEntry(page, "draft.docx", "final.docx");
   await captureWithText(page, /no longer on the device/, "long-names");
+
+  await chooseEntryAction(page, `${LONG_NAME} (signed copy).pdf`, "Delete");
+  await captureWithText(page, /^This deletes the file/, "long-name-delete");
 });
 
 test("directories without rows", async ({ page, device }) => {
@@ -91,26 +100,32 @@ test("directories without rows", async ({ page, device }) => {
   await captureWithText(page, "Path not accessible", "not-accessible");
   await page.getByRole("link", { name: "Go to Storage" }).click();
 
+  device.fileTree.removeNode("DCIM");
+  await openDirectories(page, "DCIM");
+  await captureWithText(page, "Folder not found", "not-found");
+  await getButton(page, "Go back").click();
+
   device.store.setState({ faults: { listDirectory: { code: "platform_error", message: "I/O error" } } });
   await openDirectories(page, "Music");
   await captureWithText(page, "Couldn’t open this folder", "error");
   await getButton(page, "Back").click();
+  await captureWithText(page, "This may be out of date", "refresh-failed");
 
   await page.route("**/directory?path=Movies", () => undefined);
   await openDirectories(page, "Movies");
   await captureScreenshots(page, "loading");
 });
 
-test("a listing that is cut", async ({ page, device }) => {
+test("a truncated listing", async ({ page, device }) => {
   for (let number = 1; number <= 23_500; number++) device.fileTree.addFile(`Pictures/scan ${number}.png`, 81_000);
   await openDirectories(page, "Pictures");
-  await captureWithText(page, /^Only 20,000/, "cut");
+  await captureWithText(page, /^Only 20,000/, "truncated");
 });
 
 test("an unreachable device, then airplane mode", async ({ page, device }) => {
   await device.runner.getAgent().stop();
   await openDirectories(page, "Music");
-  await captureWithText(page, "Waiting for Dock 3 scanner", "waiting-unlisted");
+  await captureWithText(page, "Waiting for the device", "waiting-unlisted");
 
   await getButton(page, "Back").click();
   await createFolder(page, "Returns");
@@ -120,4 +135,6 @@ test("an unreachable device, then airplane mode", async ({ page, device }) => {
 
   await page.context().setOffline(true);
   await captureWithText(page, /^Offline · /, "offline");
+  await openDirectories(page, "Documents");
+  await captureWithText(page, /hasn’t been saved/, "offline-unlisted");
 });

@@ -1,5 +1,5 @@
 import { enrollPhone, expectHeading } from "../support/agentPhone.ts";
-import { captureScreenshots, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
 import { enterPin, EXIT_PIN, openKioskEditor, openPinPad, saveKioskPolicy } from "../support/kiosk.ts";
 import { getButton, openDevice } from "../support/steps.ts";
 
@@ -16,6 +16,8 @@ test("the editor's section", async ({ consolePage: page, enrollDevice }) => {
 
   await getButton(page, /^Add app/).click();
   await captureScreenshots(page, "app-picker");
+  await page.getByRole("searchbox", { name: "App or package name" }).fill("payroll");
+  await captureWithText(page, "No app found", "app-no-results");
   await page.getByRole("searchbox", { name: "App or package name" }).fill("com.android.chrome");
   await getButton(page, /com\.android\.chrome/).click();
   await getButton(page, /^Add app/).click();
@@ -31,6 +33,11 @@ test("the editor's section", async ({ consolePage: page, enrollDevice }) => {
   await captureScreenshots(page, "editor");
   await getButton(page, "Review and save").click();
   await captureScreenshots(page, "review");
+
+  await getButton(page, "Keep editing").click();
+  await page.getByRole("radio", { name: "Single app" }).click();
+  await getButton(page, "Review and save").click();
+  await captureWithText(page, "allows one app", "editor-single-app");
 });
 
 test("the launcher", async ({ admin, openPhone }) => {

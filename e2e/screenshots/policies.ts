@@ -1,10 +1,12 @@
 import { readData } from "../../src/Api/client.ts";
-import { captureScreenshots, expect, test } from "../support/fixtures.ts";
+import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
+import { holdThenFailRequests } from "../support/heldRequests.ts";
 import { createPolicy, getSwitch, openPolicy } from "../support/policySteps.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
 import { getButton, getVisibleText, openTab } from "../support/steps.ts";
 
 const LONG_POLICY_NAME = "Northern distribution centre handhelds, night shift and hire";
+const SERVER_ERROR_TEXT = "The server had a problem. Try again.";
 
 /** Leaves version 3 applied on three devices, failed on one and waiting on two. */
 async function arrangeRollout(server, admin) {
@@ -44,6 +46,12 @@ test("the list, the rollout and the history", async ({ server, admin, openConsol
   await getButton(page, "Version history").click();
   await expect(page.getByText("Current")).toBeVisible();
   await captureScreenshots(page, "history");
+
+  await getButton(page, "Back").click();
+  await getSwitch(page, "Camera").click();
+  await getButton(page, "Version history").click();
+  await getButton(page, "Load version 1 as draft").click();
+  await captureWithText(page, "Replace your draft?", "replace-draft");
 });
 
 test("the editor, the review and a conflict", async ({ server, admin, openConsole }) => {
@@ -70,6 +78,7 @@ test("the editor, the review and a conflict", async ({ server, admin, openConsol
   await page.keyboard.press("Escape");
   await captureScreenshots(page, "conflict-notice");
 
+  await getSwitch(page, "Remote control").click();
   await getButton(page, /^Delete/).scrollIntoViewIfNeeded();
   await captureScreenshots(page, "deletion-blocked");
   await getButton(page, "Back").click();
@@ -88,23 +97,64 @@ test("a new policy, a long name, deletion and airplane mode", async ({ admin, co
   await page.context().setOffline(true);
   await expect(getVisibleText(page, /^Offline · Last updated/)).toBeVisible();
   await captureScreenshots(page, "long-name-offline");
+  await getButton(page, "Back").click();
+  await captureScreenshots(page, "list-offline");
   await page.context().setOffline(false);
+  await openPolicy(page, LONG_POLICY_NAME);
+  await getButton(page, "Duplicate").click();
+  await captureWithText(page, "Duplicate policy", "duplicate");
+  await getButton(page, "Cancel").click();
   await getButton(page, "Delete").click();
   await captureScreenshots(page, "delete");
 });
 
 test("the list while it loads and after it failed", async ({ consolePage: page, browserLog }) => {
   browserLog.allowStatus(500);
-  const failure = Promise.withResolvers();
-  await page.route(/\/policies\?/, async (route) => {
-    await failure.promise;
-    const json = { status: 500, code: "internal_error", title: "Internal error" };
-    await route.fulfill({ status: 500, contentType: "application/problem+json", json });
-  });
+  const failList = await holdThenFailRequests(page, /\/policies\?/);
   await openTab(page, "Policies");
   await captureScreenshots(page, "loading");
 
-  failure.resolve(undefined);
-  await expect(page.getByText("The server had a problem. Try again.")).toBeVisible();
-  await captureScreenshots(page, "error");
+  failList();
+  await captureWithText(page, SERVER_ERROR_TEXT, "error");
+});
+
+test("a save and a history that fail", async ({ consolePage: page, browserLog, enrollDevice }) => {
+  browserLog.allowStatus(500);
+  await enrollDevice();
+  await openPolicy(page);
+  await getButton(page, /^Applied on 1 of/).click();
+  await page.getByRole("radio", { name: "0 Failed" }).click();
+  await captureWithText(page, "No failures", "rollout-empty");
+  await getButton(page, "Back").click();
+
+  const failHistory = await holdThenFailRequests(page, /\/versions/);
+  await getButton(page, "Version history").click();
+  await captureScreenshots(page, "history-loading");
+  failHistory();
+  await captureWithText(page, SERVER_ERROR_TEXT, "history-error");
+  await getButton(page, "Back").click();
+
+  const failSave = await holdThenFailRequests(page, "**/policies/*", "PUT");
+  await getSwitch(page, "Camera").click();
+  await getButton(page, "Review and save").click();
+  await getButton(page, "Save").click();
+  await captureScreenshots(page, "saving");
+  failSave();
+  await captureWithText(page, SERVER_ERROR_TEXT, "save-failed");
+});
+
+test("a policy that is deleted elsewhere", async ({ admin, consolePage: page, browserLog }) => {
+  browserLog.allowStatus(404);
+  const deletePolicy = ({ id }) => admin.api.DELETE("/policies/{id}", { params: { path: { id } } });
+  const unchangedPolicy = await createPolicy(admin, { name: "Drivers" });
+  const editedPolicy = await createPolicy(admin, { name: LONG_POLICY_NAME });
+  await openPolicy(page, "Drivers");
+  await deletePolicy(unchangedPolicy);
+  await captureWithText(page, "Policy not found", "deleted");
+  await getButton(page, "Go back").click();
+
+  await openPolicy(page, LONG_POLICY_NAME);
+  await getSwitch(page, "Camera").click();
+  await deletePolicy(editedPolicy);
+  await captureWithText(page, "This policy was deleted", "deleted-with-draft");
 });

@@ -20,8 +20,8 @@ export type InstallerUpload = {
   isPending: boolean;
   transferredBytes: number;
   failure: { message: string; isRetryable: boolean } | null;
-  start(file: LocalFile, onInstallerRead: (installer: Installer) => void): void;
-  cancel(): void;
+  startUpload(file: LocalFile, onInstallerRead: (installer: Installer) => void): void;
+  cancelUpload(): void;
 };
 
 function describeFailure(error: Error, file: LocalFile): InstallerUpload["failure"] {
@@ -59,13 +59,13 @@ export function useInstallerUpload(): InstallerUpload {
     isPending: upload.isPending,
     transferredBytes,
     failure: upload.isError ? describeFailure(upload.error, upload.variables.file) : null,
-    start(file, onInstallerRead) {
+    startUpload(file, onInstallerRead) {
       controller.current?.abort();
       controller.current = new AbortController();
       setTransferredBytes(0);
       upload.mutate({ file, signal: controller.current.signal }, { onSuccess: onInstallerRead });
     },
-    cancel() {
+    cancelUpload() {
       controller.current?.abort();
       upload.reset();
     },

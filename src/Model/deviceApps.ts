@@ -1,5 +1,7 @@
 import type { CommandOfType, Schemas } from "../Api/types.ts";
 import { describeCommandStatus, isCommandOpen } from "./commandState.ts";
+import { formatByteProgress } from "./fileSize.ts";
+import { joinDetails } from "./formatText.ts";
 import { createSearchPredicate, nameCollator } from "./searchText.ts";
 
 export type AppCommand = CommandOfType<"installApp" | "uninstallApp" | "setAppConfig">;
@@ -67,7 +69,7 @@ function getActionWords({ type }: AppCommand, isInstalled: boolean): { noun: str
   return isInstalled ? { noun: "Update", participle: "Updating" } : { noun: "Install", participle: "Installing" };
 }
 
-/** Says what `command` is doing to its app, or why it came to nothing. */
+/** Says what `command` is doing to its app, or why it failed. */
 export function describeAppActivity(command: AppCommand, isInstalled: boolean, now: number): AppActivity {
   const { noun, participle } = getActionWords(command, isInstalled);
   const statusText = describeCommandStatus(command, now) ?? "";
@@ -80,7 +82,8 @@ export function describeAppActivity(command: AppCommand, isInstalled: boolean, n
   const { phase, transferredBytes = 0, totalBytes = 0 } = command.progress ?? {};
   if (phase === "waitingForUser") return { text: statusText, tone: "warning", progress: null };
   if (phase === "transferring" && totalBytes > 0) {
-    return { text: `Downloading · ${statusText}`, tone: "primary", progress: transferredBytes / totalBytes };
+    const text = joinDetails("Downloading", formatByteProgress(transferredBytes, totalBytes));
+    return { text, tone: "primary", progress: transferredBytes / totalBytes };
   }
   return { text: `${participle}…`, tone: "primary", progress: null };
 }

@@ -1,5 +1,6 @@
 import type { FileEntry } from "./fileListing.ts";
 import { isTransfer, getRequestTarget, type FileOperation, type FileRequest } from "./fileOperation.ts";
+import { formatByteProgress } from "./fileSize.ts";
 import { capitalizeFirst, formatByteSize, formatCount, joinDetails } from "./formatText.ts";
 
 type RequestType = FileRequest["type"];
@@ -12,14 +13,6 @@ const VERBS: Record<RequestType, { base: string; progressive: string; past: stri
   download: { base: "download", progressive: "Downloading", past: "downloaded", noun: "file" },
 };
 
-/** "18 of 29 MB", or "640 kB of 29 MB" while the units differ. */
-function formatProgress({ transferredBytes, totalBytes }: FileOperation): string | null {
-  if (transferredBytes === 0 || totalBytes === 0) return null;
-  const [amount, unit] = formatByteSize(transferredBytes).split(" ");
-  const total = formatByteSize(totalBytes);
-  return total.endsWith(` ${unit}`) ? `${amount} of ${total}` : `${amount} ${unit} of ${total}`;
-}
-
 /** The line below the name in the row of a change or a transfer. */
 export function describeOperation(operation: FileOperation): string {
   const { request, phase, failure } = operation;
@@ -30,11 +23,11 @@ export function describeOperation(operation: FileOperation): string {
   if (request.type === "rename") return `Renaming to ${request.payload.newName}…`;
   if (!isTransfer(operation)) return `${verb.progressive}…`;
 
-  if (phase === "pending") return "Waiting its turn";
+  if (phase === "pending") return "Waiting for earlier transfers";
   if (phase === "ready") return joinDetails("Downloaded", formatByteSize(operation.totalBytes));
   const deviceStep = request.type === "upload" ? "Sending to device" : "Fetching from device";
   const step = phase === "sending" ? "Sending to server" : phase === "receiving" ? "Receiving from server" : deviceStep;
-  return joinDetails(step, formatProgress(operation));
+  return joinDetails(step, formatByteProgress(operation.transferredBytes, operation.totalBytes));
 }
 
 /** "report.pdf" or "3 files". */

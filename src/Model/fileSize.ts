@@ -10,3 +10,11 @@ export function describeSizeProblem(sizeBytes: number): string | null {
   const size = formatByteSize(sizeBytes);
   return `This file is ${size === MAX_FILE_SIZE_TEXT ? `just over ${size}` : size}. The limit is ${MAX_FILE_SIZE_TEXT}.`;
 }
+
+/** "18 of 29 MB", or "640 kB of 29 MB" while the units differ. Null before the first byte. */
+export function formatByteProgress(transferredBytes: number, totalBytes: number): string | null {
+  if (transferredBytes === 0 || totalBytes === 0) return null;
+  const [amount, unit] = formatByteSize(transferredBytes).split(" ");
+  const total = formatByteSize(totalBytes);
+  return total.endsWith(` ${unit}`) ? `${amount} of ${total}` : `${amount} ${unit} of ${total}`;
+}

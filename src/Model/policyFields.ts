@@ -23,7 +23,7 @@ function formatPermission(isAllowed: boolean): string {
 
 /** How the editor, the review and the history show each field, in their order. */
 export const POLICY_FIELDS: { [Name in keyof Required<PolicyInput>]: PolicyField<PolicyInput[Name]> } = {
-  name: { label: "Name", icon: "pencil-outline", format: (name) => name },
+  name: { label: "Policy name", icon: "pencil-outline", format: (name) => name },
   passcodeMinLength: {
     label: "Passcode length",
     icon: "form-textbox-password",
@@ -74,17 +74,23 @@ export function formatPolicyField<Name extends PolicyFieldName>(
   return POLICY_FIELDS[name].format(value, itemNames);
 }
 
+/** Returns a short text for each setting that restricts or enables something. */
+export function listPolicyHighlights(policy: PolicyInput): { name: PolicyFieldName; text: string }[] {
+  const texts: [PolicyFieldName, string | false][] = [
+    ["kioskMode", policy.kioskMode !== "off" && "Kiosk"],
+    ["passcodeMinLength", policy.passcodeMinLength > 0 && `Passcode ${policy.passcodeMinLength}+`],
+    ["lockTimeoutSec", `Locks after ${formatPolicyField("lockTimeoutSec", policy.lockTimeoutSec)}`],
+    ["maxPatchAgeDays", policy.maxPatchAgeDays > 0 && `Patch within ${formatCount(policy.maxPatchAgeDays, "day")}`],
+    ["cameraAllowed", !policy.cameraAllowed && "No camera"],
+    ["usbTransferAllowed", !policy.usbTransferAllowed && "No USB transfer"],
+    ["locationIntervalMin", policy.locationIntervalMin > 0 && "Location"],
+    ["geofenceIds", policy.geofenceIds.length > 0 && formatCount(policy.geofenceIds.length, "geofence")],
+    ["remoteControl", policy.remoteControl && "Remote control"],
+  ];
+  return texts.flatMap(([name, text]) => (text ? [{ name, text }] : []));
+}
+
 /** "Passcode 8+ · Locks after 2 minutes · No camera" */
 export function summarizePolicy(policy: PolicyInput): string {
-  return joinDetails(
-    policy.kioskMode !== "off" && "Kiosk",
-    policy.passcodeMinLength > 0 && `Passcode ${policy.passcodeMinLength}+`,
-    `Locks after ${formatPolicyField("lockTimeoutSec", policy.lockTimeoutSec)}`,
-    policy.maxPatchAgeDays > 0 && `Patch within ${formatCount(policy.maxPatchAgeDays, "day")}`,
-    !policy.cameraAllowed && "No camera",
-    !policy.usbTransferAllowed && "No USB transfer",
-    policy.locationIntervalMin > 0 && "Location",
-    policy.geofenceIds.length > 0 && formatCount(policy.geofenceIds.length, "geofence"),
-    policy.remoteControl && "Remote control",
-  );
+  return joinDetails(...listPolicyHighlights(policy).map(({ text }) => text));
 }

@@ -39,7 +39,7 @@ export class FileOperationRunner {
     const unsubscribe = useSessionStore.subscribe(() => {
       if (isCurrentSession(connection.session)) return;
       unsubscribe();
-      for (const operation of this.store.getState().operations) this.dismiss(operation);
+      for (const operation of this.store.getState().operations) this.dismissOperation(operation);
       const { fileTransfer } = connection.services;
       void Promise.allSettled([...this.#downloadUris].map((uri) => fileTransfer.deleteTemporaryFile(uri)));
     });
@@ -57,55 +57,67 @@ export class FileOperationRunner {
     );
   }
 
-  start(input: OperationInput): void {
-    const context = this.#add(input);
+  startOperation(input: OperationInput): void {
+    const context = this.#addOperation(input);
     const submission = this.#enqueueSubmission(context);
-    // If only the response was lost, the command is queued, and `followUnknown` must show it again.
+    // If only the response was lost, the command is queued, and `resumeUnknownCommands` must show it again.
     submission.catch(() => this.#knownIds.delete(context.operation.id));
-    void this.#run(context, submission);
+    void this.#runOperation(context, submission);
   }
 
   /** Shows an operation that is refused before anything is sent. */
-  addRefused(input: OperationInput, message: string): void {
-    this.#add({ ...input, phase: "failed", failure: { message, recovery: "none" } });
+  addRefusedOperation(input: OperationInput, message: string): void {
+    this.#addOperation({ ...input, phase: "failed", failure: { message, recovery: "none" } });
   }
 
   /** Continues with an existing command: one that is open, or a finished download to fetch again. */
-  follow(command: FileCommand): void {
+  resumeCommand(command: FileCommand): void {
     const { id, deviceId, type, payload } = command;
-    const { localFile = null, totalBytes = 0 } = this.#find(id) ?? {};
-    this.#remove(id);
-    const context = this.#add({ id, deviceId, request: { type, payload } as FileRequest, localFile, totalBytes });
-    void this.#run(context, Promise.resolve(command));
+    const { localFile = null, totalBytes = 0 } = this.#findOperation(id) ?? {};
+    this.#removeOperation(id);
+    const context = this.#addOperation({
+      id,
+      deviceId,
+      request: { type, payload } as FileRequest,
+      localFile,
+      totalBytes,
+    });
+    void this.#runOperation(context, Promise.resolve(command));
   }
 
   /** Picks up the commands that were sent before the app started, or from another phone. */
-  followUnknown(openCommands: FileCommand[]): void {
-    for (const command of openCommands) if (!this.#knownIds.has(command.id)) this.follow(command);
+  resumeUnknownCommands(openCommands: FileCommand[]): void {
+    for (const command of openCommands) if (!this.#knownIds.has(command.id)) this.resumeCommand(command);
   }
 
-  retry(operation: FileOperation, request = operation.request): void {
+  retryOperation(operation: FileOperation, request = operation.request): void {
     const { id, deviceId, localFile, totalBytes, failure } = operation;
-    this.#remove(id);
-    this.start({ id: failure?.recovery === "resume" ? id : undefined, deviceId, request, localFile, totalBytes });
+    this.#removeOperation(id);
+    this.startOperation({
+      id: failure?.recovery === "resume" ? id : undefined,
+      deviceId,
+      request,
+      localFile,
+      totalBytes,
+    });
   }
 
   /** Rejects if the server refuses, for example because the device has started the change. */
-  async cancel({ id }: FileOperation): Promise<void> {
+  async cancelOperation({ id }: FileOperation): Promise<void> {
     // The row that was tapped can still show a phase from before the command was submitted.
-    const operation = this.#find(id);
+    const operation = this.#findOperation(id);
     if (!operation) return;
-    if (isRunningLocally(operation)) return this.dismiss(operation);
+    if (isRunningLocally(operation)) return this.dismissOperation(operation);
     await this.#connection.api.POST("/commands/{id}/cancel", { params: { path: { id } } });
     await invalidateTopic(this.#connection.queryClient, "commands", operation.deviceId);
   }
 
-  dismiss({ id }: FileOperation): void {
+  dismissOperation({ id }: FileOperation): void {
     this.#controllers.get(id)?.abort();
-    this.#remove(id);
+    this.#removeOperation(id);
   }
 
-  #find(id: string): FileOperation | undefined {
+  #findOperation(id: string): FileOperation | undefined {
     return this.store.getState().operations.find((operation) => operation.id === id);
   }
 
@@ -115,7 +127,7 @@ export class FileOperationRunner {
       .operations.filter((operation) => operation.deviceId === deviceId && isInProgress(operation));
   }
 
-  #add(input: OperationInput): StepContext {
+  #addOperation(input: OperationInput): StepContext {
     const id = input.id ?? this.#connection.services.cryptography.createUuid();
     const defaults = { phase: "pending", transferredBytes: 0, totalBytes: 0, localFile: null, failure: null } as const;
     const operation: FileOperation = { ...defaults, ...input, id };
@@ -136,7 +148,7 @@ export class FileOperationRunner {
     return { connection: this.#connection, operation, signal: controller.signal, update };
   }
 
-  #remove(id: string): void {
+  #removeOperation(id: string): void {
     this.#controllers.delete(id);
     this.store.setState(({ operations }) => ({ operations: operations.filter((operation) => operation.id !== id) }));
   }
@@ -150,17 +162,17 @@ export class FileOperationRunner {
     });
   }
 
-  async #run(context: StepContext, submission: Promise<FileCommand>): Promise<void> {
+  async #runOperation(context: StepContext, submission: Promise<FileCommand>): Promise<void> {
     let state: OperationOutcome["state"];
     try {
-      state = await this.#finish(context, await followCommand(context, await submission));
+      state = await this.#finishOperation(context, await followCommand(context, await submission));
     } catch (error) {
-      state = context.signal.aborted ? "cancelled" : this.#fail(context, createLocalFailure(error));
+      state = context.signal.aborted ? "cancelled" : this.#failOperation(context, createLocalFailure(error));
     }
     for (const listener of this.#outcomeListeners) listener({ operation: context.operation, state });
   }
 
-  async #finish(context: StepContext, command: FileCommand): Promise<OperationOutcome["state"]> {
+  async #finishOperation(context: StepContext, command: FileCommand): Promise<OperationOutcome["state"]> {
     if (command.type === "download" && command.result) {
       const localFile = await receiveDownload(context, command.result);
       this.#downloadUris.add(localFile.uri);
@@ -169,13 +181,13 @@ export class FileOperationRunner {
     }
     if (command.state === "succeeded") applyToCachedDirectory(this.#connection, command);
     const state = command.state === "succeeded" || command.state === "cancelled" ? command.state : "failed";
-    if (state === "failed") this.#fail(context, createCommandFailure(command));
-    else this.#remove(command.id);
+    if (state === "failed") this.#failOperation(context, createCommandFailure(command));
+    else this.#removeOperation(command.id);
     this.#refreshIfIdle(context.operation);
     return state;
   }
 
-  #fail({ update }: StepContext, failure: FileFailure): "failed" {
+  #failOperation({ update }: StepContext, failure: FileFailure): "failed" {
     update({ phase: "failed", failure });
     return "failed";
   }

@@ -55,7 +55,7 @@ export type DirectoryQuery = {
   /** Why the server could not be asked. A refusal by the device is in `data.failure`. */
   error: Error | null;
   isRequesting: boolean;
-  refresh(): Promise<unknown>;
+  refreshListing(): Promise<unknown>;
 };
 
 /** Returns the last known listing of `path` at once, and asks the device for a new one. */
@@ -87,6 +87,6 @@ export function useDirectory(deviceId: string, path: string, isOffline: boolean)
     data: query.data,
     error: (request.variables === path ? request.error : null) ?? query.error,
     isRequesting: request.isPending || query.isFetching,
-    refresh: () => Promise.allSettled([request.mutateAsync(path)]),
+    refreshListing: () => Promise.allSettled([request.mutateAsync(path)]),
   };
 }

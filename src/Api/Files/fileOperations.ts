@@ -34,6 +34,6 @@ export function useOpenFileCommands(deviceId: string): void {
   const { data: openCommands, dataUpdatedAt } = useQuery(createOpenCommandsQuery(useConnection(), deviceId));
   // An unchanged list counts too: it can name a command whose submission has failed since the last fetch.
   useEffect(() => {
-    if (openCommands) runner.followUnknown(openCommands);
+    if (openCommands) runner.resumeUnknownCommands(openCommands);
   }, [runner, openCommands, dataUpdatedAt]);
 }

@@ -30,8 +30,18 @@ export function createLocalFailure(error: unknown): FileFailure {
   return { message: describeError(error), recovery: "resume" };
 }
 
+/** The other codes get `restart`. Sending the same request again cannot change a `none` failure. */
+const RECOVERIES: Partial<Record<CommandErrorCode, FileFailure["recovery"]>> = {
+  name_conflict: "resolveConflict",
+  name_invalid: "none",
+  name_too_long: "none",
+  path_not_accessible: "none",
+  path_not_found: "none",
+  storage_root_protected: "none",
+};
+
 /** For a command that failed or expired. */
 export function createCommandFailure(command: FileCommand): FileFailure {
-  const recovery = command.errorCode === "name_conflict" ? "resolveConflict" : "restart";
+  const recovery = (command.errorCode && RECOVERIES[command.errorCode]) ?? "restart";
   return { message: describeCommandFailure(command), recovery };
 }

@@ -1,30 +1,9 @@
 import type { ReactNode } from "react";
-import { Image, StyleSheet, View } from "react-native";
-import { AppText } from "../../../Components/AppText.tsx";
-import { useTheme } from "../../../Components/useTheme.ts";
+import { Image } from "react-native";
+import { InitialTile } from "../../../Components/InitialTile.tsx";
 import type { KioskApp } from "./useKioskApps.ts";
 
-/** The app's own icon, or else its initial. */
 export function AppIcon({ app, size }: { app: KioskApp; size: number }): ReactNode {
-  const theme = useTheme();
-  const frame = { width: size, height: size };
-  if (app.iconUri !== null) return <Image source={{ uri: app.iconUri }} style={frame} aria-hidden />;
-  const [initial = ""] = app.label;
-  return (
-    <View
-      aria-hidden
-      style={[styles.tile, frame, { borderRadius: size * 0.32, backgroundColor: theme.primaryContainer }]}
-    >
-      <AppText
-        variant="numeral"
-        color="primary"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.45, lineHeight: size * 0.6 }}
-      >
-        {initial.toUpperCase()}
-      </AppText>
-    </View>
-  );
+  if (app.iconUri === null) return <InitialTile label={app.label} size={size} />;
+  return <Image source={{ uri: app.iconUri }} style={{ width: size, height: size }} aria-hidden />;
 }
-
-const styles = StyleSheet.create({ tile: { alignItems: "center", justifyContent: "center" } });

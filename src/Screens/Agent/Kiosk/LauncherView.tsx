@@ -1,17 +1,15 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
-import { Card } from "../../../Components/Card.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
-import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
-import { Touchable } from "../../../Components/Touchable.tsx";
 import { formatCount, formatList } from "../../../Model/formatText.ts";
-import { radii, spacing } from "../../../Model/theme.ts";
+import { spacing } from "../../../Model/theme.ts";
 import { useAgentState, useOrganizationName } from "../AgentContext.ts";
+import { AppGrid, AppGridSkeleton } from "./AppGrid.tsx";
 import { AppIcon } from "./AppIcon.tsx";
 import type { KioskApp, KioskApps } from "./useKioskApps.ts";
 
@@ -34,8 +32,7 @@ export function LauncherView({ kioskApps, singleApp, onOpenApp, onPressHeading }
   );
   return (
     <Screen scroll header={header}>
-      {kioskApps === null && <SkeletonRows rowCount={2} label="Loading apps" />}
-      {kioskApps && <MissingApps {...kioskApps} />}
+      {kioskApps === null && <AppGridSkeleton />}
       {singleApp && (
         <View style={styles.single}>
           <AppIcon app={singleApp} size={96} />
@@ -51,7 +48,8 @@ export function LauncherView({ kioskApps, singleApp, onOpenApp, onPressHeading }
           />
         </View>
       )}
-      {kioskApps && !singleApp && <AppGrid apps={kioskApps.apps} onOpenApp={onOpenApp} />}
+      {kioskApps && kioskApps.apps.length > 0 && !singleApp && <AppGrid apps={kioskApps.apps} onOpenApp={onOpenApp} />}
+      {kioskApps && <MissingApps {...kioskApps} />}
     </Screen>
   );
 }
@@ -65,43 +63,8 @@ function MissingApps({ apps, missingPackageNames }: KioskApps): ReactNode {
   return <EmptyState icon="package-variant-remove" tone="warning" title={title} message={message} />;
 }
 
-/** A tile is at least this wide, which gives a phone two columns and a tablet more. */
-const MIN_TILE_WIDTH = 150;
-
-function AppGrid({ apps, onOpenApp }: Pick<KioskApps, "apps"> & Pick<Props, "onOpenApp">): ReactNode {
-  const { width } = useWindowDimensions();
-  const columnCount = Math.max(2, Math.floor((width - 2 * spacing.md) / MIN_TILE_WIDTH));
-  return (
-    <View style={styles.grid}>
-      {apps.map((app) => (
-        <View key={app.packageName} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <Card style={styles.card}>
-            <Touchable label={`Open ${app.label}`} onPress={() => onOpenApp(app)} style={styles.tile}>
-              <AppIcon app={app} size={64} />
-              <AppText variant="rowTitle" centered numberOfLines={2}>
-                {app.label}
-              </AppText>
-            </Touchable>
-          </Card>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   single: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 6, padding: spacing.xl },
   singleLabel: { marginTop: 14 },
   singleButton: { marginTop: 18 },
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
-  cell: { padding: spacing.xs },
-  card: { flexGrow: 1 },
-  tile: {
-    flexGrow: 1,
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 20,
-    borderRadius: radii.card,
-  },
 });

@@ -6,7 +6,7 @@ import { CardSegment } from "../../../Components/Card.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { FAB_CLEARANCE } from "../../../Components/Fab.tsx";
 import { SearchBar } from "../../../Components/SearchBar.tsx";
-import { SkeletonRows } from "../../../Components/Skeleton.tsx";
+import { SkeletonCards } from "../../../Components/Skeleton.tsx";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import { MAX_SEARCH_LENGTH } from "../../../Model/searchText.ts";
 import { spacing } from "../../../Model/theme.ts";
@@ -39,7 +39,7 @@ export function AppList<Item extends { packageName: string }>(props: Props<Item>
 
   function renderPlaceholder(): ReactNode {
     if (hasFailed) return <QueryErrorState query={query} compact={hasSearchBar} />;
-    if (items === undefined) return <SkeletonRows rowCount={6} label="Loading apps" />;
+    if (items === undefined) return <SkeletonCards cardCount={5} label="Loading apps" />;
     if (!isFiltered) return emptyState;
     return (
       <EmptyState

@@ -1,17 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { CatalogApp } from "../../../Api/catalog.ts";
 import { AppText } from "../../../Components/AppText.tsx";
-import { StatusChip } from "../../../Components/StatusChip.tsx";
+import { InitialTile } from "../../../Components/InitialTile.tsx";
 import { Touchable } from "../../../Components/Touchable.tsx";
-import { useTheme } from "../../../Components/useTheme.ts";
-import { formatAppVersion } from "../../../Model/deviceApps.ts";
-import { formatByteSize, formatCount, joinDetails } from "../../../Model/formatText.ts";
-import { getContainerColor, radii, spacing } from "../../../Model/theme.ts";
+import { joinDetails } from "../../../Model/formatText.ts";
+import { spacing } from "../../../Model/theme.ts";
 
-const AVATAR_SIZE = 40;
-
-type Props = {
+export type AppRowProps = {
   label: string;
   packageName: string;
   /** Sets the organization's own apps apart from the others. */
@@ -24,10 +19,13 @@ type Props = {
   children: ReactNode;
 };
 
-export function AppRow({ label, packageName, isFromCatalog, summary, onPress, action, children }: Props): ReactNode {
+export function AppRow(props: AppRowProps): ReactNode {
+  const { label, packageName, isFromCatalog, summary, onPress, action, children } = props;
+  const accessibilityLabel = joinDetails(label, summary);
+  const contentStyle = [styles.content, action ? styles.contentBeforeAction : null];
   const content = (
     <>
-      <AppAvatar label={label} isFromCatalog={isFromCatalog} />
+      <InitialTile label={label} tone={isFromCatalog ? "primary" : "neutral"} />
       <View style={styles.texts}>
         <AppText variant="rowTitle" numberOfLines={2}>
           {label}
@@ -42,52 +40,15 @@ export function AppRow({ label, packageName, isFromCatalog, summary, onPress, ac
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable label={joinDetails(label, summary)} onPress={onPress} style={styles.content}>
+        <Touchable label={accessibilityLabel} onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View accessible aria-label={accessibilityLabel} style={contentStyle}>
+          {content}
+        </View>
       )}
       {action ? <View style={styles.action}>{action}</View> : null}
-    </View>
-  );
-}
-
-export function CatalogAppRow({
-  app,
-  ...rowProps
-}: { app: CatalogApp } & Pick<Props, "onPress" | "action">): ReactNode {
-  const source = app.sizeBytes === null ? "Google Play" : formatByteSize(app.sizeBytes);
-  // Version code 1 on a store reference accepts whatever the store has.
-  const version = app.sizeBytes === null && app.versionCode === 1 ? "Any version" : formatAppVersion(app);
-  const settingCount = app.managedConfig.length > 0 ? formatCount(app.managedConfig.length, "setting") : null;
-  return (
-    <AppRow
-      {...rowProps}
-      label={app.label}
-      packageName={app.packageName}
-      isFromCatalog
-      summary={joinDetails(version, source, settingCount)}
-    >
-      <View style={styles.chips}>
-        <StatusChip label={version} icon="tag-outline" outlined />
-        <StatusChip label={source} icon={app.sizeBytes === null ? "google-play" : "android"} outlined />
-        {settingCount !== null && !rowProps.action && <StatusChip label={settingCount} icon="tune-variant" outlined />}
-      </View>
-    </AppRow>
-  );
-}
-
-/** The label's first character stands for the icon, which stays on the device. */
-function AppAvatar({ label, isFromCatalog }: Pick<Props, "label" | "isFromCatalog">): ReactNode {
-  const theme = useTheme();
-  const tone = isFromCatalog ? "primary" : "neutral";
-  const [initial = ""] = label;
-  return (
-    <View aria-hidden style={[styles.avatar, { backgroundColor: getContainerColor(theme, tone) }]}>
-      <AppText variant="screenTitle" color={tone} maxFontSizeMultiplier={1.2}>
-        {initial.toUpperCase()}
-      </AppText>
     </View>
   );
 }
@@ -95,14 +56,7 @@ function AppAvatar({ label, isFromCatalog }: Pick<Props, "label" | "isFromCatalo
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   content: { flex: 1, flexDirection: "row", gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
+  contentBeforeAction: { paddingRight: spacing.sm },
   texts: { flex: 1 },
-  action: { paddingRight: spacing.sm },
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
-  avatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    borderRadius: radii.tile,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  action: { paddingRight: spacing.md },
 });

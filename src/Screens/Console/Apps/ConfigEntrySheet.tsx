@@ -20,8 +20,14 @@ type Props = {
 export function ConfigEntrySheet({ entry, otherEntries, onSubmit, onClose }: Props): ReactNode {
   const { control, handleSubmit, setFocus } = useForm({ defaultValues: entry ?? { key: "", value: "" } });
   const submitEntry = handleSubmit(({ key, value }) => onSubmit({ key: key.trim(), value }));
+  const footer = (
+    <ButtonRow>
+      <Button variant="tonal" label="Cancel" onPress={onClose} />
+      <Button label="Done" onPress={submitEntry} />
+    </ButtonRow>
+  );
   return (
-    <Sheet visible onClose={onClose} title={entry ? "Edit setting" : "Add setting"}>
+    <Sheet visible footer={footer} onClose={onClose} title={entry ? "Edit setting" : "Add setting"}>
       <FormTextField
         control={control}
         name="key"
@@ -47,10 +53,6 @@ export function ConfigEntrySheet({ entry, otherEntries, onSubmit, onClose }: Pro
         enterKeyHint="done"
         onSubmitEditing={() => submitEntry()}
       />
-      <ButtonRow>
-        <Button variant="tonal" label="Cancel" onPress={onClose} />
-        <Button label="Done" onPress={submitEntry} />
-      </ButtonRow>
     </Sheet>
   );
 }

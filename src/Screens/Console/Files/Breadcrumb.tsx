@@ -20,6 +20,7 @@ export function Breadcrumb({ path, onOpen }: Props): ReactNode {
       ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
+      fadingEdgeLength={spacing.xl}
       keyboardShouldPersistTaps="handled"
       onLayout={showEnd}
       onContentSizeChange={showEnd}
@@ -55,12 +56,12 @@ export function Breadcrumb({ path, onOpen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flex: 1 },
-  content: { alignItems: "center", paddingLeft: spacing.md, paddingRight: spacing.xs },
+  bar: { flexGrow: 0, flexShrink: 0, marginTop: -spacing.xs },
+  content: { alignItems: "center", paddingHorizontal: spacing.md },
   crumb: {
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
-    maxWidth: 180,
+    maxWidth: 200,
     justifyContent: "center",
     paddingHorizontal: 6,
     borderRadius: radii.chip,

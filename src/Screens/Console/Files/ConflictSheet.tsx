@@ -27,15 +27,24 @@ export function ConflictSheet({ conflict, remainingCount, onResolve }: Props): R
   const { request, existingEntry, localFile, canReplace } = conflict;
   const name = existingEntry?.name ?? getRequestedName(request);
   const submitChoice = (choice: ConflictChoice) => onResolve(choice, appliesToAll);
+  const footer = (
+    <>
+      <ButtonRow>
+        <Button variant="tonal" label="Keep both" onPress={() => submitChoice("keepBoth")} />
+        {canReplace ? <Button variant="destructive" label="Replace" onPress={() => submitChoice("replace")} /> : null}
+      </ButtonRow>
+      <Button variant="text" label="Cancel" onPress={() => submitChoice("cancel")} />
+    </>
+  );
 
   return (
-    <Sheet visible onClose={() => onResolve("cancel", true)}>
+    <Sheet visible onClose={() => onResolve("cancel", true)} footer={footer}>
       <View style={styles.texts}>
         <AppText variant="headline" role="heading" numberOfLines={4}>{`${name} already exists`}</AppText>
         <AppText color="onSurfaceVariant">
           {canReplace
             ? "Replace deletes the file on the device for good. Keep both adds a number to the new name."
-            : "Keep both adds a number to the new name. A folder is never replaced and never replaces anything."}
+            : "Only a file can replace a file. Keep both adds a number to the new name."}
         </AppText>
       </View>
       {(existingEntry || localFile) && (
@@ -61,11 +70,6 @@ export function ConflictSheet({ conflict, remainingCount, onResolve }: Props): R
           />
         </View>
       )}
-      <ButtonRow>
-        <Button variant="tonal" label="Keep both" onPress={() => submitChoice("keepBoth")} />
-        {canReplace ? <Button variant="destructive" label="Replace" onPress={() => submitChoice("replace")} /> : null}
-      </ButtonRow>
-      <Button variant="text" label="Cancel" onPress={() => submitChoice("cancel")} />
     </Sheet>
   );
 }

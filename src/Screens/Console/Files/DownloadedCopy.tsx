@@ -26,7 +26,7 @@ export function DownloadedCopy({ command }: { command: CommandOfType<"download">
   if (operation) {
     return (
       <Card style={{ backgroundColor: theme.background }}>
-        <TransferRow operation={operation} onRetry={(failedOperation) => runner.retry(failedOperation)} />
+        <TransferRow operation={operation} onRetry={(failedOperation) => runner.retryOperation(failedOperation)} />
       </Card>
     );
   }
@@ -39,7 +39,7 @@ export function DownloadedCopy({ command }: { command: CommandOfType<"download">
       <Button
         icon="download-outline"
         label="Open download"
-        onPress={() => runner.follow(command)}
+        onPress={() => runner.resumeCommand(command)}
         disabled={isOffline}
       />
       <AppText variant="secondary" centered>

@@ -7,7 +7,7 @@ import { useNow } from "../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import type { FileEntry } from "../../../Model/fileListing.ts";
 import type { FileOperation, FileRow } from "../../../Model/fileOperation.ts";
-import { formatCount } from "../../../Model/formatText.ts";
+import { formatByteSize, formatCount, joinDetails } from "../../../Model/formatText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { ChangeRow, EntryRow } from "./EntryRow.tsx";
 
@@ -16,6 +16,8 @@ const VISIBLE_ROW_COUNT = 6;
 
 type Props = {
   rows: FileRow[];
+  /** Undefined until the directory is listed. */
+  freeBytes: number | undefined;
   /** The row to start at: the directory that the user came up from. */
   initialName: string | null;
   /** Null outside the selection mode. */
@@ -29,7 +31,7 @@ type Props = {
 };
 
 export function EntryList(props: Props): ReactNode {
-  const { rows, initialName, selectedNames, placeholder, onOpen, onOpenMenu, onToggle, onRetry } = props;
+  const { rows, freeBytes, initialName, selectedNames, placeholder, onOpen, onOpenMenu, onToggle, onRetry } = props;
   const now = useNow();
   const refreshControl = useRefreshControl(props.onRefresh);
   const list = useRef<FlashListRef<FileRow>>(null);
@@ -79,7 +81,10 @@ export function EntryList(props: Props): ReactNode {
       )}
       ListFooterComponent={
         <AppText variant="secondary" centered style={styles.summary}>
-          {formatCount(rows.length, "item")}
+          {joinDetails(
+            formatCount(rows.length, "item"),
+            freeBytes !== undefined && `${formatByteSize(freeBytes)} free`,
+          )}
         </AppText>
       }
       initialScrollIndex={initialIndex >= VISIBLE_ROW_COUNT ? initialIndex - 2 : undefined}

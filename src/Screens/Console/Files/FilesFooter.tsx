@@ -25,7 +25,8 @@ export function FilesFooter(props: Props): ReactNode {
   const disabledReason = props.disabledReason ?? selectionReason;
   const isDisabled = disabledReason !== null;
   const files = selection.filter(({ kind }) => kind === "file");
-  const note = disabledReason ?? (files.length < selection.length ? "Folders can’t be downloaded, only files." : null);
+  const directoryNote = files.length === 0 ? "Folders can’t be downloaded." : "Download leaves out folders.";
+  const note = disabledReason ?? (files.length < selection.length ? directoryNote : null);
   return (
     <>
       {note !== null && (

@@ -5,15 +5,10 @@ import { useDirectory } from "../../../Api/Files/directories.ts";
 import { useFileOperations, useOpenFileCommands } from "../../../Api/Files/fileOperations.ts";
 import { WAITING_DELAY_MS } from "../../../Api/Files/operationSteps.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
-import { AppText } from "../../../Components/AppText.tsx";
-import { Button } from "../../../Components/Button.tsx";
-import { IconButton } from "../../../Components/IconButton.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
-import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SearchBar } from "../../../Components/SearchBar.tsx";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
 import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
-import { useNow } from "../../../Components/useNow.ts";
 import { findUnavailableReason, OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { filterEntries, sortEntries, type FileEntry, type SortOrder } from "../../../Model/fileListing.ts";
 import {
@@ -23,18 +18,18 @@ import {
   type FileOperation,
   type FileRow,
 } from "../../../Model/fileOperation.ts";
-import { formatByteSize, formatNumber, joinDetails } from "../../../Model/formatText.ts";
-import { formatRelativeTime } from "../../../Model/formatTime.ts";
 import { joinPath, ROOT_PATH } from "../../../Model/storagePath.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { ActionSheets, type OpenSheet } from "./ActionSheets.tsx";
 import { Breadcrumb } from "./Breadcrumb.tsx";
 import { ConflictSheet } from "./ConflictSheet.tsx";
-import { DirectoryNotice, DirectoryPlaceholder } from "./DirectoryStates.tsx";
+import { DirectoryNotice } from "./DirectoryNotice.tsx";
+import { DirectoryPlaceholder } from "./DirectoryPlaceholder.tsx";
 import { EntryList } from "./EntryList.tsx";
 import { FilesFooter } from "./FilesFooter.tsx";
-import { DEFAULT_SORT_ORDER, SortButton } from "./SortButton.tsx";
+import { DirectoryHeader, SelectionHeader } from "./FilesHeader.tsx";
+import { DEFAULT_SORT_ORDER } from "./SortButton.tsx";
 import { TransferTray } from "./TransferTray.tsx";
 import { useBrowserState } from "./useBrowserState.ts";
 import { useFileActions } from "./useFileActions.ts";
@@ -43,7 +38,6 @@ const NO_ENTRIES: FileEntry[] = [];
 
 export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">): ReactNode {
   const { deviceId } = route.params;
-  const now = useNow();
   const isOffline = useIsOffline();
   const device = useDevice(deviceId).data;
   const browser = useBrowserState();
@@ -72,11 +66,10 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
   const stateProps = { directory, deviceName, isWaiting: refreshingPath !== null && isOverdue };
   const disabledReason = isOffline ? OFFLINE_REASON : findUnavailableReason(device ?? {}, "upload", "Files");
   const isInaccessible = listing === null && Boolean(directory.data?.failure);
-  const listedAt = directory.data?.listedAt;
   const [conflict] = actions.conflicts;
 
   const goBack = () => {
-    if (selection.length > 0) browser.select([]);
+    if (selection.length > 0) browser.selectEntries([]);
     else if (filterText !== null) browser.setFilterText(null);
     else if (path !== ROOT_PATH) browser.goUp();
     else navigation.goBack();
@@ -88,32 +81,22 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
 
   const header =
     selection.length > 0 ? (
-      <ScreenHeader
-        title={`${formatNumber(selection.length)} selected`}
-        onBack={goBack}
-        closeLabel="Clear selection"
-        actions={
-          selection.length < selectableEntries.length && (
-            <Button variant="text" label="Select all" onPress={() => browser.select(selectableEntries)} />
-          )
-        }
+      <SelectionHeader
+        selectedCount={selection.length}
+        totalCount={selectableEntries.length}
+        onSelectAll={() => browser.selectEntries(selectableEntries)}
+        onClear={goBack}
       />
     ) : (
-      <ScreenHeader
-        title="Files"
-        subtitle={joinDetails(listedAt && `Listed ${formatRelativeTime(listedAt, now)}`, device?.name)}
+      <DirectoryHeader
+        deviceName={device?.name}
+        listedAt={directory.data?.listedAt}
+        hasListControls={filterText !== null || !(isInaccessible || listing?.entries.length === 0)}
+        isFilterOpen={filterText !== null}
+        onToggleFilter={() => browser.setFilterText(filterText === null ? "" : null)}
+        sortOrder={sortOrder}
+        onChangeSortOrder={setSortOrder}
         onBack={goBack}
-        actions={
-          <>
-            <IconButton
-              icon="magnify"
-              color={filterText === null ? undefined : "primary"}
-              label={filterText === null ? "Filter by name" : "Close filter"}
-              onPress={() => browser.setFilterText(filterText === null ? "" : null)}
-            />
-            <SortButton order={sortOrder} onChange={setSortOrder} />
-          </>
-        }
       />
     );
   // While filtering, the footer and the keyboard would leave a small phone room for only one row.
@@ -127,7 +110,7 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
       onUpload={actions.pickAndUpload}
       onDownload={(files) => {
         actions.downloadFiles(files);
-        browser.select([]);
+        browser.selectEntries([]);
       }}
       onDelete={() => setSheet({ type: "delete", entries: selection })}
     />
@@ -135,12 +118,7 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
 
   return (
     <Screen header={header} footer={footer}>
-      <View style={styles.location}>
-        <Breadcrumb path={path} onOpen={browser.openDirectory} />
-        {listing && (
-          <AppText variant="secondary" style={styles.freeSpace}>{`${formatByteSize(listing.freeBytes)} free`}</AppText>
-        )}
-      </View>
+      <Breadcrumb path={path} onOpen={browser.openDirectory} />
       {filterText !== null && (
         <View style={styles.filter}>
           <SearchBar
@@ -156,6 +134,7 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
         <EntryList
           key={`${path}/${sortOrder.field}/${sortOrder.isDescending}`}
           rows={rows}
+          freeBytes={listing?.freeBytes}
           initialName={browser.previousName}
           selectedNames={selection.length > 0 ? selectedNames : null}
           placeholder={
@@ -166,7 +145,7 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
               onGoUp={goBack}
             />
           }
-          onRefresh={directory.refresh}
+          onRefresh={directory.refreshListing}
           onOpen={openEntry}
           onOpenMenu={openMenu}
           onToggle={browser.toggleSelection}
@@ -182,7 +161,7 @@ export function FilesScreen({ route, navigation }: ConsoleScreenProps<"Files">):
           deviceName={deviceName}
           disabledReason={disabledReason}
           onSelect={browser.toggleSelection}
-          onDeleted={() => browser.select([])}
+          onDeleted={() => browser.selectEntries([])}
         />
       )}
       {conflict && (
@@ -206,8 +185,6 @@ function useRows(entries: FileEntry[], sortOrder: SortOrder, filterText: string,
 }
 
 const styles = StyleSheet.create({
-  location: { flexDirection: "row", alignItems: "center", marginTop: -spacing.xs },
   filter: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  freeSpace: { paddingLeft: spacing.sm, paddingRight: 18 },
   list: { flex: 1 },
 });

@@ -22,7 +22,7 @@ export function OperationControls({ operation, onRetry }: Props): ReactNode {
   const toast = useToast();
   const isOffline = useIsOffline();
   const cancellation = useMutation({
-    mutationFn: () => runner.cancel(operation),
+    mutationFn: () => runner.cancelOperation(operation),
     onError: (error) => toast.showError(describeError(error)),
   });
   const { name } = getRequestTarget(operation.request);
@@ -50,7 +50,7 @@ export function OperationControls({ operation, onRetry }: Props): ReactNode {
           disabled={isOffline}
         />
       )}
-      <IconButton icon="close" label={`Dismiss ${name}`} onPress={() => runner.dismiss(operation)} />
+      <IconButton icon="close" label={`Dismiss ${name}`} onPress={() => runner.dismissOperation(operation)} />
     </>
   );
 }

@@ -42,13 +42,13 @@ export function TransferRow({ operation, onRetry }: Props): ReactNode {
                   icon="share-variant-outline"
                   color="primary"
                   label={`Share ${name}`}
-                  onPress={() => downloadExport.share(operation)}
+                  onPress={() => downloadExport.shareFile(operation)}
                 />
                 <IconButton
                   icon="tray-arrow-down"
                   color="primary"
                   label={`Save ${name}`}
-                  onPress={() => downloadExport.save([operation])}
+                  onPress={() => downloadExport.saveFiles([operation])}
                   pending={downloadExport.isSaving}
                 />
               </>

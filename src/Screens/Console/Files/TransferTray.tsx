@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useFileOperationRunner, useFileOperations } from "../../../Api/Files/fileOperations.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
-import { Card, Divider } from "../../../Components/Card.tsx";
+import { Divider } from "../../../Components/Card.tsx";
 import { useTheme } from "../../../Components/useTheme.ts";
 import { canCancelOperation, isInProgress, isTransfer, type FileOperation } from "../../../Model/fileOperation.ts";
 import { formatCount, formatNumber, joinDetails } from "../../../Model/formatText.ts";
@@ -11,8 +11,8 @@ import { spacing, TOUCH_TARGET_SIZE } from "../../../Model/theme.ts";
 import { TransferRow } from "./TransferRow.tsx";
 import { useDownloadExport } from "./useDownloadExport.ts";
 
-/** Leaves most of a small screen to the directory. */
-const MAX_HEIGHT_RATIO = 0.25;
+/** Leaves half of a small screen to the directory. */
+const MAX_HEIGHT_RATIO = 0.3;
 /** The rows are not virtualized; the rest appear as these finish. */
 const MAX_ROW_COUNT = 20;
 
@@ -25,7 +25,7 @@ export function TransferTray({ deviceId, onRetry }: Props): ReactNode {
   const transfers = useFileOperations((operation) => operation.deviceId === deviceId && isTransfer(operation));
   if (transfers.length === 0) return null;
   return (
-    <Card style={[styles.tray, { borderColor: theme.outlineVariant }]}>
+    <View style={[styles.tray, { backgroundColor: theme.surface, borderColor: theme.outlineVariant }]}>
       {transfers.length > 1 && <TraySummary transfers={transfers} />}
       <ScrollView style={{ maxHeight: height * MAX_HEIGHT_RATIO }} persistentScrollbar>
         {transfers.slice(0, MAX_ROW_COUNT).map((operation) => (
@@ -35,7 +35,7 @@ export function TransferTray({ deviceId, onRetry }: Props): ReactNode {
           </View>
         ))}
       </ScrollView>
-    </Card>
+    </View>
   );
 }
 
@@ -52,7 +52,7 @@ function TraySummary({ transfers }: { transfers: FileOperation[] }): ReactNode {
   ];
   // A transfer that the server refuses to cancel keeps its row, which shows how it ends.
   const cancelAll = () =>
-    void Promise.allSettled(openTransfers.filter(canCancelOperation).map((other) => runner.cancel(other)));
+    void Promise.allSettled(openTransfers.filter(canCancelOperation).map((other) => runner.cancelOperation(other)));
 
   return (
     <View style={styles.summary}>
@@ -60,23 +60,27 @@ function TraySummary({ transfers }: { transfers: FileOperation[] }): ReactNode {
         {joinDetails(...counts)}
       </AppText>
       {openTransfers.length > 0 && <Button variant="text" label="Cancel all" onPress={cancelAll} />}
-      {openTransfers.length === 0 && downloads.length > 0 && (
+      {openTransfers.length === 0 && downloads.length > 1 && (
         <Button
           variant="text"
           label="Save all"
-          onPress={() => downloadExport.save(downloads)}
+          onPress={() => downloadExport.saveFiles(downloads)}
           pending={downloadExport.isSaving}
         />
       )}
       {failures.length === transfers.length && (
-        <Button variant="text" label="Clear" onPress={() => failures.forEach((failure) => runner.dismiss(failure))} />
+        <Button
+          variant="text"
+          label="Dismiss all"
+          onPress={() => failures.forEach((failure) => runner.dismissOperation(failure))}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tray: { marginHorizontal: spacing.md, marginVertical: spacing.sm, borderWidth: 1 },
+  tray: { paddingHorizontal: spacing.xs, borderTopWidth: 1 },
   summary: { minHeight: TOUCH_TARGET_SIZE, flexDirection: "row", alignItems: "center", paddingLeft: 14 },
   counts: { flex: 1 },
 });

@@ -16,8 +16,8 @@ function listShownNames() {
 test("shows the last listing with its age and the free space before the device answers", async () => {
   await openFiles({ "": ["prices.csv"] });
 
-  expect(screen.getByText(/Listed 5 min ago/)).toBeVisible();
-  expect(screen.getByText("41 GB free")).toBeVisible();
+  expect(screen.getByText("Van 7 · listed 5 min ago")).toBeVisible();
+  expect(screen.getByText(/ · 41 GB free$/)).toBeVisible();
 });
 
 test("refreshes the listing in place when the device answers", async () => {
@@ -26,7 +26,7 @@ test("refreshes the listing in place when the device answers", async () => {
   await app.reportCommand("listDir", { state: "succeeded", result: createListing(["new.csv"]) });
 
   expect(await findEntryRow("new.csv")).toBeVisible();
-  expect(screen.getByText(/Listed just now/)).toBeVisible();
+  expect(screen.getByText("Van 7 · listed just now")).toBeVisible();
 });
 
 test("sorts by size with directories first", async () => {

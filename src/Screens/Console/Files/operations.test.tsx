@@ -67,11 +67,22 @@ describe("changes", () => {
     await pressButton("Delete");
 
     await app.reportCommand("delete", { state: "failed", errorCode: "path_not_found" });
-    await screen.findByRole("button", { name: "Retry a.txt" });
+    await screen.findByRole("button", { name: "Dismiss a.txt" });
     await app.reportCommand("listDir", { state: "succeeded", result: createListing(["b.txt"]) });
 
     await findEntryRow("b.txt");
     expect(screen.getByText(/^It is no longer on the device/)).toBeVisible();
+  });
+
+  test("a failure that would only repeat offers no Retry", async () => {
+    const app = await openFiles({ "": ["a.txt"] });
+    await chooseEntryAction("a.txt", "Delete");
+    await pressButton("Delete");
+
+    await app.reportCommand("delete", { state: "failed", errorCode: "path_not_found" });
+
+    await screen.findByRole("button", { name: "Dismiss a.txt" });
+    expect(screen.queryByRole("button", { name: "Retry a.txt" })).toBeNull();
   });
 
   test("Retry after a failure on the device sends a new command", async () => {

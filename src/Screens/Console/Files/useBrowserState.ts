@@ -16,7 +16,7 @@ type BrowserControls = {
   openDirectory(path: string): void;
   goUp(): void;
   setFilterText(filterText: string | null): void;
-  select(entries: FileEntry[]): void;
+  selectEntries(entries: FileEntry[]): void;
   toggleSelection(entry: FileEntry): void;
 };
 
@@ -33,7 +33,7 @@ export function useBrowserState(): BrowserState & BrowserControls {
     openDirectory: (path) => setState(createState(path)),
     goUp: () => setState(({ path }) => createState(getParentPath(path), getBaseName(path))),
     setFilterText: (filterText) => setState((previous) => ({ ...previous, filterText, previousName: null })),
-    select: (entries) =>
+    selectEntries: (entries) =>
       setState((previous) => ({ ...previous, selectedNames: new Set(entries.map(({ name }) => name)) })),
     toggleSelection({ name }) {
       haptics.signalSelection();

@@ -6,8 +6,8 @@ import { formatCount } from "../../../Model/formatText.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
 
 type DownloadExport = {
-  share(download: FileOperation): void;
-  save(downloads: FileOperation[]): void;
+  shareFile(download: FileOperation): void;
+  saveFiles(downloads: FileOperation[]): void;
   isSaving: boolean;
 };
 
@@ -26,10 +26,10 @@ export function useDownloadExport(): DownloadExport {
       fileSharing.saveFiles(downloads.flatMap(({ localFile }) => localFile ?? [])),
     onSuccess(isSaved, downloads) {
       if (!isSaved) return;
-      for (const download of downloads) runner.dismiss(download);
+      for (const download of downloads) runner.dismissOperation(download);
       toast.showSuccess(`${formatCount(downloads.length, "file")} saved`);
     },
     onError: () => toast.showError("Couldn’t save there. Check the free space or choose another folder."),
   });
-  return { share: sharing.mutate, save: saving.mutate, isSaving: saving.isPending };
+  return { shareFile: sharing.mutate, saveFiles: saving.mutate, isSaving: saving.isPending };
 }

@@ -23,7 +23,7 @@ export type NameConflict = {
   existingEntry?: FileEntry;
   localFile: LocalFile | null;
   canReplace: boolean;
-  send(request: FileRequest): void;
+  sendRequest(request: FileRequest): void;
 };
 
 export type ConflictChoice = "replace" | "keepBoth" | "cancel";
@@ -55,38 +55,45 @@ export function useFileActions(deviceId: string, directoryPath: string, entries:
     return findConflictingEntry(otherEntries, getRequestedName(request));
   };
 
-  const askAboutConflict = (request: FileRequest, localFile: LocalFile | null, send: NameConflict["send"]) => {
+  const askAboutConflict = (
+    request: FileRequest,
+    localFile: LocalFile | null,
+    sendRequest: NameConflict["sendRequest"],
+  ) => {
     const existingEntry = findExistingEntry(request);
     const renamedEntry =
       request.type === "rename" ? findConflictingEntry(entries, getRequestTarget(request).name) : null;
     const isNewEntryFile = request.type === "upload" || renamedEntry?.kind === "file";
     const canReplace = isNewEntryFile && existingEntry?.kind !== "directory";
-    setConflicts((earlierConflicts) => [...earlierConflicts, { request, existingEntry, localFile, canReplace, send }]);
+    setConflicts((earlierConflicts) => [
+      ...earlierConflicts,
+      { request, existingEntry, localFile, canReplace, sendRequest },
+    ]);
   };
 
   const startUnlessConflicting = (request: FileRequest, localFile: LocalFile | null = null) => {
-    const send = (finalRequest: FileRequest) =>
-      runner.start({ deviceId, request: finalRequest, localFile, totalBytes: localFile?.sizeBytes ?? 0 });
-    if (findExistingEntry(request)) askAboutConflict(request, localFile, send);
-    else send(request);
+    const sendRequest = (finalRequest: FileRequest) =>
+      runner.startOperation({ deviceId, request: finalRequest, localFile, totalBytes: localFile?.sizeBytes ?? 0 });
+    if (findExistingEntry(request)) askAboutConflict(request, localFile, sendRequest);
+    else sendRequest(request);
   };
 
   const uploadFile = (localFile: LocalFile) => {
     const request = { type: "upload", payload: { directoryPath, name: localFile.name } } as const;
     const problem = describeUploadProblem(localFile);
     if (problem === null) startUnlessConflicting(request, localFile);
-    else runner.addRefused({ deviceId, request }, problem);
+    else runner.addRefusedOperation({ deviceId, request }, problem);
   };
 
   const downloadFile = ({ name, sizeBytes }: FileEntry) => {
     const request = { type: "download", payload: { path: joinPath(directoryPath, name) } } as const;
     if (runner.isDownloading(deviceId, request.payload.path)) return;
     const problem = describeSizeProblem(sizeBytes);
-    if (problem === null) runner.start({ deviceId, request, totalBytes: sizeBytes });
-    else runner.addRefused({ deviceId, request }, problem);
+    if (problem === null) runner.startOperation({ deviceId, request, totalBytes: sizeBytes });
+    else runner.addRefusedOperation({ deviceId, request }, problem);
   };
 
-  const picking = useMutation({
+  const filePicking = useMutation({
     mutationFn: () => filePicker.pickFiles({ allowsMultiple: true }),
     onSuccess: (files) => files.forEach(uploadFile),
     onError: () => toast.showError("Couldn’t open the file picker. Try again."),
@@ -98,23 +105,26 @@ export function useFileActions(deviceId: string, directoryPath: string, entries:
       startUnlessConflicting({ type: "rename", payload: { path: joinPath(directoryPath, name), newName } }),
     deleteEntries(deletedEntries) {
       for (const { name, kind } of deletedEntries) {
-        runner.start({ deviceId, request: { type: "delete", payload: { path: joinPath(directoryPath, name), kind } } });
+        runner.startOperation({
+          deviceId,
+          request: { type: "delete", payload: { path: joinPath(directoryPath, name), kind } },
+        });
       }
     },
     downloadFiles: (files) => files.forEach(downloadFile),
-    pickAndUpload: () => picking.mutate(),
-    isPicking: picking.isPending,
+    pickAndUpload: () => filePicking.mutate(),
+    isPicking: filePicking.isPending,
     retryOperation(operation) {
-      if (operation.failure?.recovery !== "resolveConflict") return runner.retry(operation);
-      askAboutConflict(operation.request, operation.localFile, (request) => runner.retry(operation, request));
+      if (operation.failure?.recovery !== "resolveConflict") return runner.retryOperation(operation);
+      askAboutConflict(operation.request, operation.localFile, (request) => runner.retryOperation(operation, request));
     },
     conflicts,
     resolveConflicts(choice, appliesToAll) {
       const resolvedConflicts = appliesToAll ? conflicts : conflicts.slice(0, 1);
       setConflicts(conflicts.slice(resolvedConflicts.length));
       if (choice === "cancel") return;
-      for (const { request, canReplace, send } of resolvedConflicts) {
-        send(resolveConflict(request, canReplace ? choice : "keepBoth"));
+      for (const { request, canReplace, sendRequest } of resolvedConflicts) {
+        sendRequest(resolveConflict(request, canReplace ? choice : "keepBoth"));
       }
     },
   };

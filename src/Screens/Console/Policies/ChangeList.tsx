@@ -30,16 +30,16 @@ export function ChangeList({ before, after }: Props): ReactNode {
               <AppText>{label}</AppText>
               <View style={styles.values}>
                 {oldText !== "" && (
-                  <>
-                    <AppText variant="secondary" style={styles.value}>
-                      {oldText}
-                    </AppText>
-                    <Icon name="arrow-right" size={15} />
-                  </>
+                  <AppText variant="secondary" style={styles.value}>
+                    {oldText}
+                  </AppText>
                 )}
-                <AppText variant="label" color="primary" style={styles.value}>
-                  {newText}
-                </AppText>
+                <View style={styles.newValue}>
+                  {oldText !== "" && <Icon name="arrow-right" size={15} />}
+                  <AppText variant="label" color="primary" style={styles.value}>
+                    {newText}
+                  </AppText>
+                </View>
               </View>
             </View>
           </View>
@@ -51,8 +51,9 @@ export function ChangeList({ before, after }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  row: { flexDirection: "row", alignItems: "center", gap: 14 },
+  row: { flexDirection: "row", gap: 14 },
   texts: { flex: 1 },
   values: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  newValue: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 6 },
   value: { flexShrink: 1, maxWidth: "100%" },
 });

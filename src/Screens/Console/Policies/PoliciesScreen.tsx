@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useMembership } from "../../../Api/account.ts";
 import { usePolicies } from "../../../Api/policies.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
@@ -28,8 +28,10 @@ export function PoliciesScreen({ navigation }: ConsoleTabProps<"Policies">): Rea
 
   if (policies === undefined) {
     return (
-      <Screen scroll header={header}>
-        {query.isError ? <QueryErrorState query={query} /> : <SkeletonCards cardCount={3} label="Loading policies" />}
+      <Screen header={header}>
+        <ScrollView contentContainerStyle={styles.placeholder}>
+          {query.isError ? <QueryErrorState query={query} /> : <SkeletonCards cardCount={3} label="Loading policies" />}
+        </ScrollView>
       </Screen>
     );
   }
@@ -63,6 +65,7 @@ export function PoliciesScreen({ navigation }: ConsoleTabProps<"Policies">): Rea
 }
 
 const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, paddingHorizontal: spacing.md },
   notice: { paddingHorizontal: spacing.md },
   content: { paddingHorizontal: spacing.md, paddingBottom: FAB_CLEARANCE },
 });

@@ -15,6 +15,7 @@ import {
   ROLLOUT_STATES,
 } from "../../../Model/policyRollout.ts";
 import { radii, spacing, type Theme } from "../../../Model/theme.ts";
+import { PolicyHighlights } from "./PolicyHighlights.tsx";
 import { RolloutBar } from "./Rollout/RolloutBar.tsx";
 
 export function PolicyCard({ policy, onPress }: { policy: PolicySummary; onPress: () => void }): ReactNode {
@@ -39,9 +40,9 @@ export function PolicyCard({ policy, onPress }: { policy: PolicySummary; onPress
             isAssigned ? formatCount(rollout.deviceCount, "device") : "No devices",
           )}
         </AppText>
-        <AppText variant="secondary" color="onSurface" style={styles.summary}>
-          {summary}
-        </AppText>
+        <View style={styles.highlights}>
+          <PolicyHighlights policy={policy} />
+        </View>
         {isAssigned && (
           <View style={styles.rollout}>
             <RolloutBar rollout={rollout} />
@@ -73,7 +74,7 @@ const createStyles = (theme: Theme) =>
       backgroundColor: theme.surface,
     },
     content: { flex: 1 },
-    summary: { marginTop: 6 },
-    rollout: { gap: spacing.sm, marginTop: 10 },
+    highlights: { marginTop: spacing.sm },
+    rollout: { gap: spacing.sm, marginTop: spacing.md },
     chips: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   });

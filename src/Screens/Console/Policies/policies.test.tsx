@@ -12,7 +12,8 @@ test("the list shows a policy's rules, device count and rollout", async () => {
 
   await pressControl("tab", "Policies");
 
-  expect(await screen.findByText("Passcode 8+ · Locks after 5 minutes · No camera")).toBeVisible();
+  expect(await screen.findByRole("button", { name: /Passcode 8\+ · Locks after 5 minutes · No camera/ })).toBeVisible();
+  expect(screen.getByText("No camera")).toBeVisible();
   expect(screen.getByText("Version 1 · 31 devices")).toBeVisible();
   expect(screen.getByText("1 failed")).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useController, useForm, useFormState } from "react-hook-form";
 import { useSaveCatalogApp } from "../../../../Api/catalog.ts";
 import { setFormErrors } from "../../../../Api/formErrors.ts";
-import { useInstallerUpload, type Installer } from "../../../../Api/installerUpload.ts";
+import { useInstallerUpload, type Installer, type InstallerUpload } from "../../../../Api/installerUpload.ts";
 import { useIsOffline } from "../../../../Api/useApi.ts";
 import { Button } from "../../../../Components/Button.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
@@ -23,9 +23,12 @@ import { useInstallerPicker } from "./useInstallerPicker.ts";
 
 const FIELDS_BY_PROBLEM = { package_mismatch: "packageName", version_not_newer: "versionCode" } as const;
 
-function getSubmitLabel(isNewApp: boolean, hasNewFile: boolean): string {
+/** The label of a disabled button gives the reason, unless the notice of a refused file already does. */
+function getSubmitLabel(isNewApp: boolean, upload: InstallerUpload, hasEdits: boolean): string {
+  if (upload.isPending) return "Waiting for the upload";
   if (isNewApp) return "Add to catalog";
-  return hasNewFile ? "Publish version" : "Save";
+  if (upload.file !== undefined) return "Publish version";
+  return hasEdits ? "Save" : "No changes";
 }
 
 /** Edits `app`, adds the installer `file`, or with neither adds a store reference. */
@@ -58,12 +61,12 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
     form.setValue("versionCode", String(versionCode), { shouldValidate: app !== undefined });
   };
   const cancelUpload = () => {
-    upload.cancel();
+    upload.cancelUpload();
     form.resetField("versionCode");
   };
   const startUpload = (file: LocalFile) => {
     form.clearErrors();
-    upload.start(file, fillFields);
+    upload.startUpload(file, fillFields);
   };
   const pickInstaller = useInstallerPicker(startUpload);
   const uploadInitialFile = useEffectEvent(() => initialFile && startUpload(initialFile));
@@ -105,7 +108,7 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
             <Notice tone="error" title="Check the default configuration" message={errors.managedConfig.message} />
           )}
           <Button
-            label={isOffline ? OFFLINE_REASON : getSubmitLabel(!app, upload.file !== undefined)}
+            label={isOffline ? OFFLINE_REASON : getSubmitLabel(!app, upload, hasEdits)}
             onPress={submitApp}
             pending={saveApp.isPending}
             disabled={isOffline || !canSubmit}
@@ -117,7 +120,7 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
         <Notice icon="google-play" message="Installing this app opens its Google Play listing for the device user." />
       ) : (
         <InstallerCard
-          upload={{ ...upload, cancel: cancelUpload }}
+          upload={{ ...upload, cancelUpload }}
           app={app}
           refusal={refusal}
           onPick={pickInstaller}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import type { CatalogApp } from "../../../../Api/catalog.ts";
 import type { Schemas } from "../../../../Api/types.ts";
 import { FormTextField } from "../../../../Components/FormTextField.tsx";
@@ -10,6 +11,7 @@ import {
   validateVersionCode,
   type CatalogAppValues,
 } from "../../../../Model/catalogAppForm.ts";
+import { spacing } from "../../../../Model/theme.ts";
 
 type Props = {
   control: Control<CatalogAppValues>;
@@ -23,31 +25,35 @@ type Props = {
 export function CatalogAppFields({ control, app, apk, isStoreApp }: Props): ReactNode {
   return (
     <Section title="Details" padded>
-      <FormTextField control={control} name="label" validate={validateAppLabel} label="Name" autoCapitalize="words" />
-      {!app && (
+      <View style={styles.fields}>
+        <FormTextField control={control} name="label" validate={validateAppLabel} label="Name" autoCapitalize="words" />
+        {!app && (
+          <FormTextField
+            control={control}
+            name="packageName"
+            validate={(text) => validatePackageName(text, apk?.packageName)}
+            label={isStoreApp ? "Link or package name" : "Package name"}
+            helper={isStoreApp ? "For the link, open the app in Google Play and choose Share." : undefined}
+            autoCapitalize="none"
+            autoCorrect={false}
+            inputMode="url"
+          />
+        )}
         <FormTextField
           control={control}
-          name="packageName"
-          validate={(text) => validatePackageName(text, apk?.packageName)}
-          label={isStoreApp ? "Link or package name" : "Package name"}
-          helper={isStoreApp ? "For the link, open the app in Google Play and choose Share." : undefined}
-          autoCapitalize="none"
-          autoCorrect={false}
-          inputMode="url"
+          name="versionCode"
+          validate={(text) => validateVersionCode(text, apk && app?.versionCode)}
+          label="Version code"
+          helper={
+            isStoreApp
+              ? "Devices with a lower code show an update. Keep 1 to accept any version."
+              : "Devices with a lower code show an update."
+          }
+          inputMode="numeric"
         />
-      )}
-      <FormTextField
-        control={control}
-        name="versionCode"
-        validate={(text) => validateVersionCode(text, apk && app?.versionCode)}
-        label="Version code"
-        helper={
-          isStoreApp
-            ? "Devices with a lower code show an update. Keep 1 to accept any version."
-            : "Devices with a lower code show an update."
-        }
-        inputMode="numeric"
-      />
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.md } });

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { useMembership } from "../../../../Api/account.ts";
 import { useCatalog } from "../../../../Api/catalog.ts";
 import { useIsOffline } from "../../../../Api/useApi.ts";
 import { EmptyState } from "../../../../Components/EmptyState.tsx";
@@ -8,15 +9,20 @@ import { Screen } from "../../../../Components/Screen.tsx";
 import { TabHeader } from "../../../../Components/TabHeader.tsx";
 import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import { MAX_FILE_SIZE_TEXT } from "../../../../Model/fileSize.ts";
+import { formatCount, joinDetails } from "../../../../Model/formatText.ts";
 import type { ConsoleTabProps } from "../../../../Navigation/types.ts";
-import { CatalogAppRow } from "../AppRow.tsx";
+import { CatalogAppRow } from "../CatalogAppRow.tsx";
 import { CatalogList } from "../CatalogList.tsx";
 import { useInstallerPicker } from "./useInstallerPicker.ts";
 
 export function CatalogScreen({ navigation }: ConsoleTabProps<"Apps">): ReactNode {
   const isOffline = useIsOffline();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const hasApps = Boolean(useCatalog(undefined).data?.length);
+  const { organization } = useMembership();
+  const catalog = useCatalog(undefined);
+  const appCount = catalog.data?.length ?? 0;
+  // The server sends no total, so the count is known only once every page is loaded.
+  const countText = appCount > 0 && !catalog.hasNextPage && formatCount(appCount, "app");
   const pickInstaller = useInstallerPicker((file) => navigation.navigate("CatalogAppEditor", { file }));
 
   const addAction = {
@@ -28,8 +34,8 @@ export function CatalogScreen({ navigation }: ConsoleTabProps<"Apps">): ReactNod
 
   return (
     <Screen
-      header={<TabHeader title="Apps" subtitle="Your catalog, ready to install on any device" />}
-      fab={hasApps && <Fab {...addAction} />}
+      header={<TabHeader title="Apps" subtitle={joinDetails(`${organization.name} catalog`, countText)} />}
+      fab={appCount > 0 && <Fab {...addAction} />}
     >
       <CatalogList
         renderRow={(app) => (

@@ -11,6 +11,7 @@ import { Notice } from "../../../../Components/Notice.tsx";
 import { ProgressBar } from "../../../../Components/ProgressBar.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { formatAppVersion } from "../../../../Model/deviceApps.ts";
+import { formatByteProgress } from "../../../../Model/fileSize.ts";
 import { formatByteSize, joinDetails } from "../../../../Model/formatText.ts";
 import { formatRelativeTime } from "../../../../Model/formatTime.ts";
 import type { LocalFile } from "../../../../Services/FilePicker.ts";
@@ -29,7 +30,7 @@ function describeUpload({ installer, isPending, transferredBytes }: InstallerUpl
   const size = formatByteSize(file.sizeBytes);
   if (!isPending) return joinDetails(installer && formatAppVersion(installer.apk), size);
   if (transferredBytes >= file.sizeBytes) return "Reading the app’s details…";
-  return `Sending to server · ${formatByteSize(transferredBytes)} of ${size}`;
+  return joinDetails("Sending to server", formatByteProgress(transferredBytes, file.sizeBytes) ?? size);
 }
 
 /** The installer file of a catalog app: the current one, and the one that is being uploaded. */
@@ -69,7 +70,7 @@ export function InstallerCard({ upload, app, refusal, onPick, onRetry }: Props):
                   <IconButton
                     icon="close"
                     label={isPending ? "Cancel upload" : "Discard file"}
-                    onPress={upload.cancel}
+                    onPress={upload.cancelUpload}
                   />
                 )
               }

@@ -32,15 +32,19 @@ export function DeviceAppRow({ device, item, now, onOpen }: Props): ReactNode {
       }
     >
       {version !== null && (
-        <View style={styles.chips}>
+        <View style={styles.details}>
+          <AppText variant="secondary" color="onSurface" numberOfLines={1} style={styles.version}>
+            {version}
+          </AppText>
           {app?.managed && <StatusChip label="Managed" icon="shield-check" tone="primary" />}
-          <StatusChip label={version} icon="tag-outline" outlined />
         </View>
       )}
       {activity && (
         <View style={styles.activity}>
           <View style={styles.line}>
-            <Icon name={ACTIVITY_ICONS[activity.tone]} size={16} color={activity.tone} />
+            <View style={styles.icon}>
+              <Icon name={ACTIVITY_ICONS[activity.tone]} size={16} color={activity.tone} />
+            </View>
             <AppText variant="secondary" color={activity.tone} style={styles.activityText}>
               {activity.text}
             </AppText>
@@ -53,8 +57,10 @@ export function DeviceAppRow({ device, item, now, onOpen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, rowGap: 4, marginTop: 2 },
+  version: { maxWidth: "100%" },
   activity: { gap: 6, marginTop: 6 },
-  line: { flexDirection: "row", alignItems: "center", gap: 6 },
+  line: { flexDirection: "row", gap: 6 },
+  icon: { paddingTop: 1 },
   activityText: { flex: 1 },
 });

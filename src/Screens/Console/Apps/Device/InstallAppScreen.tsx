@@ -7,7 +7,7 @@ import { ScreenHeader } from "../../../../Components/ScreenHeader.tsx";
 import { StatusChip } from "../../../../Components/StatusChip.tsx";
 import { isAppBusy, listDeviceAppItems } from "../../../../Model/deviceApps.ts";
 import type { ConsoleScreenProps } from "../../../../Navigation/types.ts";
-import { CatalogAppRow } from "../AppRow.tsx";
+import { CatalogAppRow } from "../CatalogAppRow.tsx";
 import { CatalogList } from "../CatalogList.tsx";
 import { InstallButton } from "./InstallButton.tsx";
 import { useKnownDevice } from "./useKnownDevice.ts";

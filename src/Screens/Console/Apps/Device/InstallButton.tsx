@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { useSendCommand } from "../../../../Api/commands.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import type { KnownDevice } from "../../../../Api/devices.ts";
@@ -26,12 +27,15 @@ export function InstallButton({ device, catalogAppId, verb, appLabel, onSent }: 
       .then(onSent, (error: unknown) => toast.showError(describeError(error)));
   return (
     <Button
-      variant="text"
+      variant="tonal"
       label={verb}
       accessibilityLabel={`${verb} ${appLabel}`}
       onPress={sendInstall}
       pending={sendCommand.isPending}
       disabled={unavailableReason !== null}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: 80, paddingHorizontal: 14 } });

@@ -3,8 +3,10 @@ import { usePolicyVersions } from "../../../../Api/policies.ts";
 import type { Policy } from "../../../../Api/types.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { Button } from "../../../../Components/Button.tsx";
+import { Card } from "../../../../Components/Card.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Sheet } from "../../../../Components/Sheet.tsx";
+import { useTheme } from "../../../../Components/useTheme.ts";
 import { formatList } from "../../../../Model/formatText.ts";
 import {
   listChangedFields,
@@ -28,7 +30,9 @@ export function ConflictSheet({ latest, draft, onKeep, onDiscard, onClose }: Pro
     settings: latest,
     isPinChanged: newVersions.some((version) => version.isPinChanged),
   });
-  const conflictingLabels = listConflictingFields(base, draft.values, saved).map((name) => POLICY_FIELDS[name].label);
+  const conflictingLabels = listConflictingFields(base, draft.values, saved).map(
+    (name) => `“${POLICY_FIELDS[name].label}”`,
+  );
   return (
     <Sheet
       visible
@@ -50,18 +54,28 @@ export function ConflictSheet({ latest, draft, onKeep, onDiscard, onClose }: Pro
       ) : (
         <Notice message="Combining keeps their changes and adds yours. You review the result before saving." />
       )}
-      <AppText variant="label" role="heading">
-        Their changes
-      </AppText>
-      {listChangedFields(base, saved).length > 0 ? (
-        <ChangeList before={base} after={saved} />
-      ) : (
-        <AppText color="onSurfaceVariant">No setting on this screen is different.</AppText>
-      )}
-      <AppText variant="label" role="heading">
-        Your changes
-      </AppText>
-      <ChangeList before={base} after={draft.values} />
+      <ChangeGroup title="Their changes">
+        {listChangedFields(base, saved).length > 0 ? (
+          <ChangeList before={base} after={saved} />
+        ) : (
+          <AppText color="onSurfaceVariant">No setting on this screen is different.</AppText>
+        )}
+      </ChangeGroup>
+      <ChangeGroup title="Your changes">
+        <ChangeList before={base} after={draft.values} />
+      </ChangeGroup>
     </Sheet>
+  );
+}
+
+function ChangeGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const theme = useTheme();
+  return (
+    <Card padded style={{ backgroundColor: theme.background }}>
+      <AppText variant="label" color="onSurfaceVariant" role="heading">
+        {title}
+      </AppText>
+      {children}
+    </Card>
   );
 }

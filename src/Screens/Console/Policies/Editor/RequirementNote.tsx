@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { Icon } from "../../../../Components/Icon.tsx";
 import {
+  countDevicesMissingCapability,
   describeRequirement,
-  listUnmetRequirements,
+  isRequirementUsed,
   type RequirementName,
 } from "../../../../Model/policyRequirements.ts";
 import { spacing } from "../../../../Model/theme.ts";
@@ -14,7 +15,7 @@ import { usePolicyValues } from "./usePolicyValues.ts";
 /** Follows a section. It becomes a warning when the draft uses a setting that assigned devices cannot enforce. */
 export function RequirementNote({ name, policy }: SectionProps & { name: RequirementName }): ReactNode {
   const counts = policy?.missingCapabilityCounts;
-  const isUnmet = listUnmetRequirements(usePolicyValues(), counts).includes(name);
+  const isUnmet = isRequirementUsed(name, usePolicyValues()) && countDevicesMissingCapability(name, counts) > 0;
   const color = isUnmet ? "warning" : "onSurfaceVariant";
   return (
     <View style={styles.note}>

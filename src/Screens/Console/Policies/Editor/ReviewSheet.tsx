@@ -13,7 +13,7 @@ import { useToast } from "../../../../Components/useToast.ts";
 import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import { joinDetails } from "../../../../Model/formatText.ts";
 import { toPolicyInput } from "../../../../Model/policyDraft.ts";
-import { describeRequirement, listUnmetRequirements } from "../../../../Model/policyRequirements.ts";
+import { listEnforcementWarnings } from "../../../../Model/policyRequirements.ts";
 import { describeAffectedDevices } from "../../../../Model/policyRollout.ts";
 import { ChangeList } from "../ChangeList.tsx";
 import { ConflictSheet } from "./ConflictSheet.tsx";
@@ -59,7 +59,6 @@ export function ReviewSheet({ policy, draft, onClose }: Props): ReactNode {
     );
   }
   const isSaved = draft.changeCount === 0;
-  const counts = policy.missingCapabilityCounts;
   const footer = (
     <>
       {error && !isSaved && <Notice tone="error" message={describeError(error)} />}
@@ -90,8 +89,8 @@ export function ReviewSheet({ policy, draft, onClose }: Props): ReactNode {
       ) : (
         <ChangeList before={toPolicyInput(base)} after={values} />
       )}
-      {listUnmetRequirements(values, counts).map((name) => (
-        <Notice key={name} tone="warning" message={describeRequirement(name, counts)} />
+      {listEnforcementWarnings(values, policy.missingCapabilityCounts).map((warning) => (
+        <Notice key={warning} tone="warning" message={warning} />
       ))}
     </Sheet>
   );

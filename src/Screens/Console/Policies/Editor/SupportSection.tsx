@@ -15,7 +15,7 @@ export function SupportSection({ policy }: SectionProps): ReactNode {
       <Section title="Support">
         <PermissionRow name="remoteControl" />
       </Section>
-      <RequirementNote name="remoteControl" policy={policy} />
+      {remoteControl && <RequirementNote name="remoteControl" policy={policy} />}
       {remoteControl && !organization.remoteControlAllowed && (
         <Notice
           message={`Remote control is off for ${organization.name}. ${role === "owner" ? "You" : "The owner"} can turn it on in Settings.`}

@@ -9,9 +9,9 @@ import { useNow } from "../../../../Components/useNow.ts";
 import { joinDetails } from "../../../../Model/formatText.ts";
 import { formatDateTime } from "../../../../Model/formatTime.ts";
 import { listChangedFields, toComparedInput, toPolicyInput } from "../../../../Model/policyDraft.ts";
-import { summarizePolicy } from "../../../../Model/policyFields.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import { ChangeList } from "../ChangeList.tsx";
+import { PolicyHighlights } from "../PolicyHighlights.tsx";
 
 type Props = {
   version: PolicyVersion;
@@ -31,7 +31,7 @@ export function VersionCard({ version, previous, isCurrent, onLoad }: Props): Re
           {isCurrent && <StatusChip label="Current" tone="success" icon="check" />}
         </View>
         <AppText variant="secondary">
-          {joinDetails(version.authorEmail, formatDateTime(version.createdAt, now))}
+          {joinDetails(formatDateTime(version.createdAt, now), version.authorEmail)}
         </AppText>
       </View>
       <View style={styles.block}>
@@ -53,7 +53,12 @@ export function VersionCard({ version, previous, isCurrent, onLoad }: Props): Re
 function VersionChanges({ version, previous }: Pick<Props, "version" | "previous">): ReactNode {
   const after = toComparedInput(version);
   if (previous === undefined) {
-    return <AppText color="onSurfaceVariant">{joinDetails("Created", summarizePolicy(after))}</AppText>;
+    return (
+      <>
+        <AppText>Created with these settings</AppText>
+        <PolicyHighlights policy={after} />
+      </>
+    );
   }
   const before = toPolicyInput(previous.settings);
   if (listChangedFields(before, after).length > 0) return <ChangeList before={before} after={after} />;

@@ -2,6 +2,8 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useKnownApps } from "../../../../../Api/kiosk.ts";
 import { AppText } from "../../../../../Components/AppText.tsx";
+import { IconTile } from "../../../../../Components/IconTile.tsx";
+import { InitialTile } from "../../../../../Components/InitialTile.tsx";
 import { ListRow } from "../../../../../Components/ListRow.tsx";
 import { PagingFooter } from "../../../../../Components/PagingFooter.tsx";
 import { SearchSheet } from "../../../../../Components/SearchSheet.tsx";
@@ -39,7 +41,7 @@ export function AppPickerSheet({ addedPackageNames, onPick, onClose }: Props): R
       {apps?.map(({ packageName, label }) => (
         <ListRow
           key={packageName}
-          icon="application-outline"
+          leading={<InitialTile label={label} />}
           title={label}
           description={packageName}
           {...getRowProps(packageName)}
@@ -48,10 +50,9 @@ export function AppPickerSheet({ addedPackageNames, onPick, onClose }: Props): R
       <PagingFooter query={knownApps} />
       {isUnknownPackage && (
         <ListRow
-          icon="plus"
-          iconColor="primary"
+          leading={<IconTile icon="plus" />}
           title="Use this package name"
-          description={`${typedText} isn’t a known app. Check its spelling and letter case.`}
+          description="It isn’t in the catalog or on a device. Check its spelling and letter case."
           {...getRowProps(typedText)}
         />
       )}

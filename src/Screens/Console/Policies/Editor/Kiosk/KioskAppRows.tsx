@@ -2,6 +2,8 @@ import { Fragment, useState, type ReactNode } from "react";
 import { useAppLabels } from "../../../../../Api/kiosk.ts";
 import { Divider } from "../../../../../Components/Card.tsx";
 import { IconButton } from "../../../../../Components/IconButton.tsx";
+import { IconTile } from "../../../../../Components/IconTile.tsx";
+import { InitialTile } from "../../../../../Components/InitialTile.tsx";
 import { ListRow } from "../../../../../Components/ListRow.tsx";
 import { MAX_KIOSK_PACKAGE_COUNT } from "../../../../../Model/kioskPackages.ts";
 import { AppPickerSheet } from "./AppPickerSheet.tsx";
@@ -30,7 +32,7 @@ export function KioskAppRows({ isSingleApp, packageNames, onChange, error }: Pro
         return (
           <Fragment key={packageName}>
             <ListRow
-              icon="application-outline"
+              leading={label ? <InitialTile label={label} /> : <IconTile icon="android" tone="neutral" />}
               title={label ?? packageName}
               description={label && packageName}
               action={

@@ -1,5 +1,4 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { StatusBar } from "expo-status-bar";
 import { use, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
@@ -9,7 +8,7 @@ import { FAB_CLEARANCE } from "./Fab.tsx";
 import { useBottomInset } from "./useBottomInset.ts";
 import { useRefreshControl } from "./useRefreshControl.tsx";
 import { useScrollOverflow } from "./useScrollOverflow.ts";
-import { useStyles, useTheme } from "./useTheme.ts";
+import { useStyles } from "./useTheme.ts";
 
 /** Space kept below a focused field for its helper or error text. */
 const FIELD_CLEARANCE = 56;
@@ -31,7 +30,6 @@ type Props = {
 
 /** The frame of every screen. Without `scroll` the children fill it and set their own margins, as a list does. */
 export function Screen({ header, scroll, onRefresh, footer, plainFooter, fab, children }: Props): ReactNode {
-  const theme = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -47,8 +45,6 @@ export function Screen({ header, scroll, onRefresh, footer, plainFooter, fab, ch
   };
   return (
     <View style={[styles.screen, safeAreaStyle]}>
-      {/* The last mounted status bar wins, so this resets the style of a coloured header lower in the stack. */}
-      <StatusBar style={theme.isDark ? "light" : "dark"} />
       {header}
       <View style={styles.body}>
         {scroll ? (

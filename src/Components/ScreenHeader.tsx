@@ -1,10 +1,10 @@
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing, type Theme } from "../Model/theme.ts";
 import { AppText } from "./AppText.tsx";
 import { IconButton, IconButtonColorContext } from "./IconButton.tsx";
+import { LightStatusBar } from "./LightStatusBar.tsx";
 import { useStyles } from "./useTheme.ts";
 
 type Props = {
@@ -25,7 +25,7 @@ export function ScreenHeader({ title, subtitle, onBack, closeLabel, actions, col
   const color = colored ? "onHeader" : "onSurface";
   return (
     <View style={[{ paddingTop: insets.top }, colored && styles.colored]}>
-      {colored && <StatusBar style="light" />}
+      {colored && <LightStatusBar />}
       <IconButtonColorContext value={color}>
         <View style={styles.bar}>
           {onBack && (

@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useColorScheme } from "react-native";
@@ -8,15 +9,17 @@ import { createPaperTheme } from "./libraryThemes.ts";
 import { ToastHost } from "./ToastHost.tsx";
 import { ThemeContext } from "./useTheme.ts";
 
-/** Provides the theme that the settings select to the app, Paper, the toasts and the status bar. */
+/** Provides the theme that the settings select to the app, Paper, the toasts and the system bars. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const preference = useSettingsStore((settings) => settings.themePreference);
   const systemScheme = useColorScheme();
   const theme = (preference === "system" ? systemScheme : preference) === "dark" ? darkTheme : lightTheme;
+  const barIconStyle = theme.isDark ? "light" : "dark";
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={createPaperTheme(theme)}>
-        <StatusBar style={theme.isDark ? "light" : "dark"} />
+        <StatusBar style={barIconStyle} />
+        <NavigationBar style={barIconStyle} />
         {children}
         <ToastHost />
       </PaperProvider>

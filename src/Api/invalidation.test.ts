@@ -79,6 +79,19 @@ test("any number of events during a fetch causes exactly one more fetch", async 
   assert.deepEqual([observer.getCurrentResult().data, resolvers.length], ["current", 2]);
 });
 
+test("an invalidation that joins an earlier one resolves only with the current data", async () => {
+  const { queryClient, observer, resolvers } = observeQuery();
+  void invalidateTopic(queryClient, "devices");
+
+  const dataOnResolve = invalidateTopic(queryClient, "devices").then(() => observer.getCurrentResult().data);
+  await setImmediate();
+  resolvers[0]("outdated");
+  await setImmediate();
+  resolvers[1]("current");
+
+  assert.equal(await dataOnResolve, "current");
+});
+
 for (const eventCount of [1, 2]) {
   test(`loading the next page during the refetch for ${eventCount} events leaves no page outdated`, async () => {
     const { queryClient, observer, server } = await observeList();

@@ -1,4 +1,4 @@
-import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
+import type { Query, QueryClient, QueryFilters, QueryKey } from "@tanstack/react-query";
 import type { Schemas } from "./types.ts";
 
 export type Topic = Schemas["Topic"];
@@ -11,7 +11,8 @@ export type TopicKey = readonly [Topic, ...unknown[]];
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
-const queriesAwaitingRefetch = new WeakSet<Query>();
+/** The invalidation of each query that waits for its fetch in flight. */
+const deferredInvalidations = new WeakMap<Query, Promise<void>>();
 
 function isAboutAnotherDevice({ queryKey: [, scope] }: Query, deviceId: string): boolean {
   return typeof scope === "string" && scope !== deviceId && UUID_PATTERN.test(scope);
@@ -21,42 +22,48 @@ function isFetchingNextPage({ state }: Query): boolean {
   return state.fetchStatus === "fetching" && state.fetchMeta?.fetchMore !== undefined;
 }
 
+async function waitForFetchAndInvalidate(queryClient: QueryClient, query: Query): Promise<void> {
+  do {
+    await Promise.allSettled([query.promise]);
+  } while (isFetchingNextPage(query));
+  deferredInvalidations.delete(query);
+  await queryClient.invalidateQueries({ predicate: (candidate) => candidate === query }, { cancelRefetch: false });
+}
+
 /**
  * Cancelling a fetch in flight would starve the query under a steady stream of events, and joining it would miss a
  * change made after the server read the data. So one more fetch follows it, however many events arrive meanwhile.
  */
-async function invalidateQuery(queryClient: QueryClient, query: Query): Promise<void> {
-  if (query.state.fetchStatus === "fetching") {
-    if (queriesAwaitingRefetch.has(query)) return;
-    queriesAwaitingRefetch.add(query);
-    do {
-      await Promise.allSettled([query.promise]);
-    } while (isFetchingNextPage(query));
-    queriesAwaitingRefetch.delete(query);
-  }
-  await queryClient.invalidateQueries({ predicate: (candidate) => candidate === query }, { cancelRefetch: false });
+function deferInvalidation(queryClient: QueryClient, query: Query): Promise<void> {
+  const invalidation = deferredInvalidations.get(query) ?? waitForFetchAndInvalidate(queryClient, query);
+  deferredInvalidations.set(query, invalidation);
+  return invalidation;
 }
 
-async function invalidateEach(queryClient: QueryClient, queries: Query[]): Promise<void> {
-  await Promise.all(queries.map((query) => invalidateQuery(queryClient, query)));
+/** Resolves once each mounted query that matches `filters` has finished a fetch that started after this call. */
+async function invalidateMatches(queryClient: QueryClient, filters: QueryFilters): Promise<void> {
+  const fetchingQueries = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: "fetching" });
+  await Promise.all([
+    ...fetchingQueries.map((query) => deferInvalidation(queryClient, query)),
+    queryClient.invalidateQueries({ ...filters, fetchStatus: "idle" }),
+  ]);
 }
 
 /** Invalidates the queries of `topic`; with `deviceId`, the queries about other devices stay valid. */
 export function invalidateTopic(queryClient: QueryClient, topic: Topic, deviceId?: string): Promise<void> {
-  const queries = queryClient.getQueryCache().findAll({
+  return invalidateMatches(queryClient, {
     queryKey: [topic],
     predicate: (query) => deviceId === undefined || !isAboutAnotherDevice(query, deviceId),
   });
-  return invalidateEach(queryClient, queries);
 }
 
 /** For queries that no topic covers. */
 export function invalidateByKey(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  return invalidateEach(queryClient, queryClient.getQueryCache().findAll({ queryKey }));
+  return invalidateMatches(queryClient, { queryKey });
 }
 
 export function invalidateAllTopics(queryClient: QueryClient): Promise<void> {
-  return invalidateEach(queryClient, queryClient.getQueryCache().getAll());
+  return invalidateMatches(queryClient, {});
 }
 
 /** Loading a list's next page cancels its refetch and marks the earlier pages as fresh, so the refetch is repeated. */
@@ -65,6 +72,6 @@ export function repeatCancelledRefetches(queryClient: QueryClient): void {
   queryClient.getQueryCache().subscribe(({ query }) => {
     if (query.state.fetchStatus !== "fetching") refetchingQueries.delete(query);
     else if (!isFetchingNextPage(query)) refetchingQueries.add(query);
-    else if (refetchingQueries.delete(query)) void invalidateQuery(queryClient, query);
+    else if (refetchingQueries.delete(query)) void deferInvalidation(queryClient, query);
   });
 }

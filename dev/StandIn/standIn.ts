@@ -8,6 +8,9 @@ import { createInitialState, type StandInState } from "./state.ts";
 
 type RecordedRequest = { method: Method; path: string; query: Record<string, string>; body: unknown };
 
+/** Wraps the handling of a request, and may delay it or throw. */
+type Interceptor = (handleRequest: () => Response) => Promise<Response>;
+
 /** An in-memory server for screen tests. It stores and returns data; the business rules are in server/. */
 export type StandIn = {
   state: StandInState;
@@ -21,8 +24,10 @@ export type StandIn = {
   setReachable(isReachable: boolean): void;
   /** Answers a route with `problem` until the returned function is called. */
   failRoute(method: Method, path: Route["path"], problem?: ApiError): () => void;
-  /** Delays the answers of a route until the returned function is called. */
+  /** Delays the handling of a route's requests until the returned function is called. */
   holdRoute(method: Method, path: Route["path"]): () => void;
+  /** Handles a route's requests at once, but delays their responses until the returned function is called. */
+  holdResponse(method: Method, path: Route["path"]): () => void;
 };
 
 function matchPath(template: string, path: string): RegExpExecArray | null {
@@ -33,10 +38,14 @@ function createJsonResponse(status: number, contentType: string, body: unknown):
   return new Response(JSON.stringify(body), { status, headers: { "Content-Type": contentType } });
 }
 
+function createSuccessResponse(body: unknown): Response {
+  return body === undefined ? new Response(null, { status: 204 }) : createJsonResponse(200, "application/json", body);
+}
+
 export function createStandIn(clock: Clock, initialState: Partial<StandInState> = {}): StandIn {
   const streams = new Set<ReadableStreamDefaultController<Uint8Array>>();
-  /** By method and path template. Each runs before its route, and may delay it or throw. */
-  const interceptors = new Map<string, () => Promise<void>>();
+  /** By method and path template. */
+  const interceptors = new Map<string, Interceptor>();
   let isServerReachable = true;
 
   function openEventStream(): Response {
@@ -48,11 +57,10 @@ export function createStandIn(clock: Clock, initialState: Partial<StandInState> 
     if (path === "/events") return openEventStream();
     const route = routes.find((candidate) => candidate.method === method && matchPath(candidate.path, path));
     if (!route) throw createProblem(404, "not_found", { detail: `The stand-in has no route for ${method} ${path}.` });
-    await interceptors.get(`${method} ${route.path}`)?.();
-    const result = route.handle({ standIn, params: matchPath(route.path, path)?.groups ?? {}, query, body });
-    return result === undefined
-      ? new Response(null, { status: 204 })
-      : createJsonResponse(200, "application/json", result);
+    const params = matchPath(route.path, path)?.groups ?? {};
+    const handleRequest = () => createSuccessResponse(route.handle({ standIn, params, query, body }));
+    const interceptor = interceptors.get(`${method} ${route.path}`);
+    return interceptor ? interceptor(handleRequest) : handleRequest();
   }
 
   const standIn: StandIn = {
@@ -91,7 +99,16 @@ export function createStandIn(clock: Clock, initialState: Partial<StandInState> 
     },
     holdRoute(method, path) {
       const { promise, resolve } = Promise.withResolvers<undefined>();
-      interceptors.set(`${method} ${path}`, () => promise);
+      interceptors.set(`${method} ${path}`, (handleRequest) => promise.then(handleRequest));
+      return () => resolve(undefined);
+    },
+    holdResponse(method, path) {
+      const { promise, resolve } = Promise.withResolvers<undefined>();
+      interceptors.set(`${method} ${path}`, async (handleRequest) => {
+        const response = handleRequest();
+        await promise;
+        return response;
+      });
       return () => resolve(undefined);
     },
   };

@@ -5,6 +5,7 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -67,29 +68,29 @@ export function useListedDevice(deviceId: string): { device: Device; updatedAt: 
   return copies.sort((first, second) => second.updatedAt - first.updatedAt)[0];
 }
 
-function useStoreDevice(): (device: DeviceDetail) => void {
-  const queryClient = useQueryClient();
-  return (device) => {
-    queryClient.setQueryData(getDetailKey(device.id), device);
-    void invalidateTopic(queryClient, "devices", device.id);
-    void invalidateTopic(queryClient, "commands", device.id);
-  };
+async function cacheChangedDevice(queryClient: QueryClient, device: DeviceDetail): Promise<void> {
+  const queryKey = getDetailKey(device.id);
+  // A response in flight may predate the change, and would overwrite it.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, device);
+  void invalidateTopic(queryClient, "devices", device.id);
+  void invalidateTopic(queryClient, "commands", device.id);
 }
 
 export function useUpdateDevice(deviceId: string): UseMutationResult<DeviceDetail, Error, Schemas["DeviceUpdate"]> {
   const api = useApi();
-  const storeDevice = useStoreDevice();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => readData(api.PATCH("/devices/{id}", { params: { path: { id: deviceId } }, body })),
-    onSuccess: storeDevice,
+    onSuccess: (device) => cacheChangedDevice(queryClient, device),
   });
 }
 
 export function useRetireDevice(deviceId: string): UseMutationResult<DeviceDetail, Error, void> {
   const api = useApi();
-  const storeDevice = useStoreDevice();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => readData(api.POST("/devices/{id}/retire", { params: { path: { id: deviceId } } })),
-    onSuccess: storeDevice,
+    onSuccess: (device) => cacheChangedDevice(queryClient, device),
   });
 }

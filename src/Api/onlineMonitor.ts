@@ -1,17 +1,19 @@
-import { SECOND_MS } from "../Model/formatTime.ts";
+import { MINUTE_MS, SECOND_MS } from "../Model/formatTime.ts";
 import { isOffline, probeServer, type Connection } from "./connection.ts";
 import { invalidateAllTopics } from "./invalidation.ts";
 
 /** Short, so that one lost request does not disable the console's actions for long. */
 const FIRST_PROBE_DELAY_MS = SECOND_MS;
 const MAX_PROBE_DELAY_MS = 15 * SECOND_MS;
+/** A failure this soon after a recovery keeps the delay: a route that always fails must not cause a refetch loop. */
+const DELAY_RESET_INTERVAL_MS = MINUTE_MS;
 
 /** Probes an unreachable server until it answers, and then refetches. Returns a function that stops monitoring. */
 export function startOnlineMonitor(connection: Connection): () => void {
   const { services, onlineStore, queryClient } = connection;
   let cancelProbe: (() => void) | undefined;
-  // It grows across recoveries too: a route that always times out must not cause a tight refetch loop.
   let probeDelayMs = FIRST_PROBE_DELAY_MS;
+  let recoveredAt = services.clock.now();
 
   function scheduleProbe(): void {
     cancelProbe = services.clock.schedule(probeDelayMs, () => {
@@ -21,11 +23,19 @@ export function startOnlineMonitor(connection: Connection): () => void {
     });
   }
 
+  function startProbing(): void {
+    if (services.clock.now() - recoveredAt >= DELAY_RESET_INTERVAL_MS) probeDelayMs = FIRST_PROBE_DELAY_MS;
+    scheduleProbe();
+  }
+
+  function stopProbing(): void {
+    cancelProbe?.();
+    recoveredAt = services.clock.now();
+  }
+
   const unsubscribeFromStore = onlineStore.subscribe((state, previousState) => {
-    if (state.isReachable !== previousState.isReachable) {
-      cancelProbe?.();
-      if (!state.isReachable) scheduleProbe();
-    }
+    if (previousState.isReachable && !state.isReachable) startProbing();
+    if (!previousState.isReachable && state.isReachable) stopProbing();
     if (isOffline(previousState) && !isOffline(state)) void invalidateAllTopics(queryClient);
   });
   const unsubscribeFromNetwork = services.network.onConnectivityChange((isConnected) => {
@@ -33,10 +43,10 @@ export function startOnlineMonitor(connection: Connection): () => void {
     onlineStore.setState({ isConnected });
     if (isConnected && !onlineStore.getState().isReachable) void probeServer(connection);
   });
-  if (!onlineStore.getState().isReachable) scheduleProbe();
+  if (!onlineStore.getState().isReachable) startProbing();
 
   return () => {
-    cancelProbe?.();
+    stopProbing();
     unsubscribeFromStore();
     unsubscribeFromNetwork();
   };

@@ -1,6 +1,6 @@
-import { jest } from "@jest/globals";
+import { afterEach, jest } from "@jest/globals";
 import { timeoutManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { cleanup, configure } from "@testing-library/react-native/pure";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
@@ -16,13 +16,20 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
-// The cache's garbage collection timers last for days and must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => (setTimeout(callback, delayMs) as unknown as NodeJS.Timeout).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => (setInterval(callback, delayMs) as unknown as NodeJS.Timeout).unref(),
-  clearInterval: (timer) => clearInterval(timer),
+/** The query cache's garbage collection waits longer. Its timers would keep every test's app in memory. */
+const MAX_QUERY_TIMER_DELAY_MS = 60_000;
+
+timeoutManager.setTimeoutProvider<NodeJS.Timeout | number>({
+  // The persister's throttled write must not keep Jest running either.
+  setTimeout: (callback, delayMs) =>
+    delayMs > MAX_QUERY_TIMER_DELAY_MS ? 0 : (setTimeout(callback, delayMs) as unknown as NodeJS.Timeout).unref(),
+  clearTimeout: (timer) => clearTimeout(timer as NodeJS.Timeout),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
 });
+
+// The library's own hook yields before it unmounts, which lets the app render outside `act`. This one runs first.
+afterEach(cleanup);
 
 // The default of one second is too short for the first render on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });

@@ -1,6 +1,6 @@
 import { DAY_MS } from "../../src/Model/formatTime.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
-import { SERVER_ERROR_TEXT, holdRequests } from "../support/holdRequests.ts";
+import { SERVER_ERROR_TEXT, holdThenFailRequests } from "../support/heldRequests.ts";
 import { addAdmin, createEmail, sendInvite } from "../support/invites.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
 import { getButton, openTab } from "../support/steps.ts";
@@ -41,7 +41,7 @@ test("the audit log and its filters", async ({ admin, advanceTime, openConsole, 
 
 test("the audit log while it loads and after it failed", async ({ browserLog, consolePage: page }) => {
   browserLog.allowStatus(500);
-  const failRequests = await holdRequests(page, /\/audit/);
+  const failRequests = await holdThenFailRequests(page, /\/audit/);
   await getButton(page, "Audit log").click();
   await captureScreenshots(page, "audit-loading");
 
@@ -96,7 +96,7 @@ test("the owner's list of administrators", async ({ admin, advanceTime, openCons
 
 test("administrators while they load and after that failed", async ({ browserLog, consolePage: page }) => {
   browserLog.allowStatus(500);
-  const failRequests = await holdRequests(page, /\/admins$/);
+  const failRequests = await holdThenFailRequests(page, /\/admins\?/);
   await openAdministrators(page);
   await captureScreenshots(page, "administrators-loading");
 

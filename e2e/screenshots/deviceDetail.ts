@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { HOUR_MS } from "../../src/Model/formatTime.ts";
 import { captureScreenshots, captureWithText, expect, test as baseTest } from "../support/fixtures.ts";
-import { SERVER_ERROR_TEXT, holdRequests } from "../support/holdRequests.ts";
+import { SERVER_ERROR_TEXT, holdThenFailRequests } from "../support/heldRequests.ts";
 import { enrollScriptedFleet, LONG_DEVICE_NAME, type ScriptedFleet } from "../support/scriptedFleet.ts";
 import { chooseMenuItem, getButton, getDeviceRow } from "../support/steps.ts";
 
@@ -123,7 +123,7 @@ test("a wipe of a device with a long name that the server refuses", async ({ bro
   await chooseMenuItem(page, "Wipe");
   await captureScreenshots(page, "wipe-long-name");
 
-  const failRequests = await holdRequests(page, /\/commands$/);
+  const failRequests = await holdThenFailRequests(page, /\/commands$/, "POST");
   await page.getByLabel("Type the device name").fill(LONG_DEVICE_NAME);
   await getButton(page, "Wipe device").click();
   await captureScreenshots(page, "wipe-pending");
@@ -140,7 +140,7 @@ test("a policy that the device has not applied", async ({ fleet: { van12 }, open
 test("the details while they load and after that failed", async ({ browserLog, fleet: { van12 }, openConsole }) => {
   browserLog.allowStatus(500);
   const page = await openConsole();
-  const failRequests = await holdRequests(page, new RegExp(`/devices/${van12.id}`));
+  const failRequests = await holdThenFailRequests(page, new RegExp(`/devices/${van12.id}`));
   await getDeviceRow(page, "Van 12").click();
   await captureScreenshots(page, "loading");
 

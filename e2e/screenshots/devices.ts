@@ -1,10 +1,10 @@
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
-import { SERVER_ERROR_TEXT, holdRequests, reloadWithoutCache } from "../support/holdRequests.ts";
+import { SERVER_ERROR_TEXT, holdThenFailRequests, reloadWithoutCache } from "../support/heldRequests.ts";
 import { startSelection } from "../support/policySteps.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
 import { getButton, getDeviceRow } from "../support/steps.ts";
 
-const DEVICE_LIST_PATH = /\/devices(\/counts)?$/;
+const DEVICE_LIST_URL = /\/devices(\/counts)?(\?|$)/;
 
 test("an organization without devices", async ({ consolePage: page }) => {
   await captureWithText(page, "No devices yet", "empty");
@@ -41,7 +41,7 @@ test("the list, its filters and airplane mode", async ({ server, admin, openCons
 
 test("the list while it loads and after it failed", async ({ consolePage: page, browserLog }) => {
   browserLog.allowStatus(500);
-  const failRequests = await holdRequests(page, DEVICE_LIST_PATH);
+  const failRequests = await holdThenFailRequests(page, DEVICE_LIST_URL);
   await reloadWithoutCache(page);
   await expect(page.getByLabel("Loading devices")).toBeVisible();
   await captureScreenshots(page, "loading");
@@ -58,7 +58,7 @@ test("pending and retired devices after a refresh failed", async ({ server, admi
   await page.getByRole("searchbox").fill("l");
   await expect(getDeviceRow(page, "Yard lead")).toBeVisible();
   await expect(getDeviceRow(page, "Dock 3 scanner")).toBeHidden();
-  const failRequests = await holdRequests(page, DEVICE_LIST_PATH);
+  const failRequests = await holdThenFailRequests(page, DEVICE_LIST_URL);
   failRequests();
   await admin.api.PATCH("/devices/{id}", { params: { path: { id: van12.id } }, body: { name: "Van 13" } });
   await captureWithText(page, "This may be out of date", "stale");

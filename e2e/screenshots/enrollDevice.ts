@@ -3,7 +3,7 @@ import { createNodeApiClient, signUpOwner } from "../../dev/Stack/adminClient.ts
 import { startTestServer } from "../../dev/Stack/testServer.ts";
 import { DAY_MS } from "../../src/Model/formatTime.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
-import { SERVER_ERROR_TEXT, holdRequests } from "../support/holdRequests.ts";
+import { SERVER_ERROR_TEXT, holdThenFailRequests } from "../support/heldRequests.ts";
 import { addAdmin } from "../support/invites.ts";
 import { getButton } from "../support/steps.ts";
 
@@ -92,7 +92,7 @@ test("a factory-reset device", async ({ openConsole }) => {
 
 test("the choices while they load and after that failed", async ({ browserLog, consolePage: page }) => {
   browserLog.allowStatus(500);
-  const failRequests = await holdRequests(page, /\/policies$/);
+  const failRequests = await holdThenFailRequests(page, /\/policies\?/);
   await expect(page.getByText("No devices yet")).toBeVisible();
   await getButton(page, "Enroll").click();
   await captureScreenshots(page, "loading");
@@ -103,12 +103,14 @@ test("the choices while they load and after that failed", async ({ browserLog, c
 
 test("open tokens that fail to load, and a token that is not created", async ({ browserLog, consolePage: page }) => {
   browserLog.allowStatus(500);
-  const failRequests = await holdRequests(page, /\/enrollment-tokens$/);
+  const failList = await holdThenFailRequests(page, /\/enrollment-tokens\?/);
+  const failCreation = await holdThenFailRequests(page, /\/enrollment-tokens$/, "POST");
   await openEnrollScreen(page);
   await getButton(page, "Create token").click();
   await captureScreenshots(page, "creation-pending");
 
-  failRequests();
+  failList();
+  failCreation();
   await captureWithText(page, SERVER_ERROR_TEXT, "creation-error");
 });
 

@@ -1,5 +1,5 @@
 import { captureScreenshots, captureWithText, test } from "../support/fixtures.ts";
-import { SERVER_ERROR_TEXT, holdRequests, reloadWithoutCache } from "../support/holdRequests.ts";
+import { SERVER_ERROR_TEXT, holdThenFailRequests, reloadWithoutCache } from "../support/heldRequests.ts";
 import { createPolicy } from "../support/policySteps.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
 import { getButton, openDevice, openTab } from "../support/steps.ts";
@@ -43,7 +43,7 @@ test("a new group whose request is slow and then fails", async ({ browserLog, co
   await openTab(page, "Settings");
   await getButton(page, /^Groups/).click();
   await getButton(page, "New group").click();
-  const failRequests = await holdRequests(page, /\/groups$/);
+  const failRequests = await holdThenFailRequests(page, /\/groups$/, "POST");
   await page.getByLabel("Group name").fill("Warehouse");
   await getButton(page, "Create").click();
   await captureScreenshots(page, "new-pending");
@@ -54,7 +54,7 @@ test("a new group whose request is slow and then fails", async ({ browserLog, co
 
 test("the list while it loads and after it failed", async ({ browserLog, consolePage: page }) => {
   browserLog.allowStatus(500);
-  const failRequests = await holdRequests(page, /\/groups$/);
+  const failRequests = await holdThenFailRequests(page, /\/groups\?/);
   await reloadWithoutCache(page);
   await openTab(page, "Settings");
   await getButton(page, /^Groups/).click();

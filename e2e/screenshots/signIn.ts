@@ -1,6 +1,6 @@
 import { signIn, signUpOwner } from "../../dev/Stack/adminClient.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
-import { SERVER_ERROR_TEXT, holdRequests } from "../support/holdRequests.ts";
+import { SERVER_ERROR_TEXT, holdThenFailRequests } from "../support/heldRequests.ts";
 import { createEmail, sendInvite } from "../support/invites.ts";
 import { getButton, signInThroughScreens } from "../support/steps.ts";
 
@@ -44,7 +44,7 @@ test("from the first start to a new organization", async ({ browserLog, openPhon
 test("a request for a code that is slow and then fails", async ({ browserLog, openPhone }) => {
   browserLog.allowStatus(500);
   const page = await openPhone();
-  const failRequests = await holdRequests(page, /\/auth\/code$/);
+  const failRequests = await holdThenFailRequests(page, /\/auth\/code$/, "POST");
   await getButton(page, /^Console/).click();
   await page.getByLabel("E-mail address").fill("it@fieldops.example");
   await getButton(page, "Send code").click();
@@ -57,7 +57,7 @@ test("a request for a code that is slow and then fails", async ({ browserLog, op
 test("the account while it loads and after it failed", async ({ browserLog, openPhone, server }) => {
   browserLog.allowStatus(500);
   const page = await openPhone();
-  const failRequests = await holdRequests(page, /\/account$/);
+  const failRequests = await holdThenFailRequests(page, /\/account$/);
   await signInThroughScreens(page, server, createEmail("it"));
   await expect(page.getByLabel("Opening the console")).toBeVisible();
   await captureScreenshots(page, "account-loading");

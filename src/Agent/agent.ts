@@ -22,7 +22,7 @@ export type Agent = {
   features: AgentFeatures;
   /** Resolves when the stored state is loaded; the first check-in follows. The screens and the service may both call it. */
   start(): Promise<void>;
-  /** Ends this instance for good, as the end of the process would, and unregisters the push channel. */
+  /** Ends this instance permanently, as the end of the process would, and unregisters the push channel. */
   stop(): Promise<void>;
   /** Resolves when the device is enrolled; the first check-in follows. Rejects with `ApiError` or `NetworkError`. */
   enroll(target: EnrollmentTarget): Promise<void>;

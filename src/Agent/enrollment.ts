@@ -60,7 +60,7 @@ export async function enrollDevice(runtime: Runtime, target: EnrollmentTarget): 
   }
 }
 
-/** Enrolls with the data that device-owner provisioning left, if any. Rejects when it is worth trying again. */
+/** Enrolls with the data that device-owner provisioning left, if any. Rejects only on a retryable error. */
 export async function enrollFromProvisioning(
   { services: { deviceControl }, store }: Runtime,
   enroll: (target: EnrollmentTarget) => Promise<void>,

@@ -121,7 +121,7 @@ export function openEnrollmentSession(
 
   async function reportStateChange(): Promise<void> {
     const fields = serializeSignificantFields(await createCheckInRequest());
-    // Before the first check-in there is nothing to compare with, and that check-in is already on its way.
+    // Before the first check-in there is nothing to compare with, and that check-in is already requested.
     if (reportedFields !== null && fields !== reportedFields) void syncLoop.requestPass();
   }
 

@@ -2,22 +2,22 @@ import type { Clock } from "../Services/Clock.ts";
 import { DeviceError } from "../Services/DeviceError.ts";
 
 /** Stops waiting for `task` after `timeoutMs` or when `signal` aborts, since a platform call may never settle. */
-export function limitDuration<Result>(
+export function waitWithTimeout<Result>(
   task: Promise<Result>,
   { clock, timeoutMs, signal }: { clock: Clock; timeoutMs: number; signal: AbortSignal },
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     const cancelTimeout = clock.schedule(timeoutMs, () => {
-      abandonTask(new DeviceError("timeout", `The device did not finish within ${timeoutMs / 1000} s.`));
+      stopWaiting(new DeviceError("timeout", `The device did not finish within ${timeoutMs / 1000} s.`));
     });
-    const handleAbort = (): void => abandonTask(new DeviceError("interrupted", "The agent stopped."));
+    const handleAbort = (): void => stopWaiting(new DeviceError("interrupted", "The agent stopped."));
 
     function cleanUp(): void {
       cancelTimeout();
       signal.removeEventListener("abort", handleAbort);
     }
 
-    function abandonTask(error: DeviceError): void {
+    function stopWaiting(error: DeviceError): void {
       cleanUp();
       reject(error);
     }

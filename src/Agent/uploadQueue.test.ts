@@ -44,7 +44,7 @@ test("drops the oldest items beyond its maximum length", async () => {
   assert.deepEqual(queue.batches, [[2, 3], [4]]);
 });
 
-test("continues after a batch that the server refuses for good", async (context) => {
+test("continues after a batch that the server refuses permanently", async (context) => {
   context.mock.method(console, "warn", () => undefined);
   const refusal = new ApiError({ status: 400, code: "invalid_request", title: "Not valid" });
   const queue = await openQueue({ values: [1, 2, 3], errors: [refusal] });

@@ -12,7 +12,7 @@ export type InstalledPackage = {
 };
 
 export type PackageOperation = {
-  /** Aborting withdraws any prompt and makes the operation reject. */
+  /** Aborting dismisses any prompt and makes the operation reject. */
   signal: AbortSignal;
   /** Called when Android asks the device user to confirm, which it does unless the app is the device owner. */
   onWaitingForUser(): void;

@@ -86,8 +86,8 @@ export class FileTree {
 
       const node = this.findNode(resolvedNames.join("/"));
       if (node?.type !== "link") continue;
-      const leadsOut = !`${node.targetPath}/`.startsWith(`${STORAGE_MOUNT_PATH}/`);
-      if (leadsOut || linkCount === MAX_LINK_COUNT) return null;
+      const isOutsideMount = !`${node.targetPath}/`.startsWith(`${STORAGE_MOUNT_PATH}/`);
+      if (isOutsideMount || linkCount === MAX_LINK_COUNT) return null;
       const redirectedNames = [node.targetPath.slice(STORAGE_MOUNT_PATH.length), ...names.slice(index + 1)];
       return this.resolvePath(redirectedNames.join("/"), linkCount + 1);
     }

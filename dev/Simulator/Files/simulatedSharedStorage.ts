@@ -39,7 +39,7 @@ export function createSimulatedSharedStorage(
   function moveNode(sourcePath: string, targetPath: string, shouldReplace: boolean): void {
     const node = tree.findNode(sourcePath);
     if (!node) throw new DeviceError("path_not_found", `"${sourcePath}" does not exist.`);
-    // Like Android, it takes names that differ only in letter case for the same file and does nothing.
+    // As on Android, names that differ only in letter case are the same file, so the move does nothing.
     if (tree.findNode(targetPath) === node) return;
     if (!shouldReplace) assertPathUnused(targetPath);
     tree.setNode(targetPath, node);

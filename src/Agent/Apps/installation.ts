@@ -98,7 +98,7 @@ export async function installApp(installation: Installation): Promise<InstallRes
   return completeInstallation(installation);
 }
 
-/** Concludes an install that outlasted its process. It succeeded if the package's version code has increased. */
+/** Concludes an install that outlived its process. It succeeded if the package's version code has increased. */
 export async function recoverInstallation(installation: Omit<Installation, "payload">): Promise<InstallResult> {
   const { inventory, installStore, execution } = installation;
   const { attempt } = installStore.getState();

@@ -47,7 +47,7 @@ export async function runPackageOperation(
     await outcome;
   } finally {
     cancelTimeout();
-    // Withdraws a prompt that is still open.
+    // Dismisses a prompt that is still open.
     controller.abort();
   }
 }

@@ -83,7 +83,16 @@ test("fails an unknown command type as unsupported", async () => {
   assert.deepEqual(reports, ["a unsupported_command"]);
 });
 
-test("fails a command on its timeout and then starts the next one in its queue", async () => {
+test("fails a command on its timeout", async () => {
+  const runner = await startRunner({ installApp: createHandler(neverSettle) });
+  await runner.acceptCommands(createCommand("a", "installApp"));
+
+  await runner.advanceClock(TIMEOUT_MS);
+
+  assert.deepEqual(runner.reports, ["a running", "a timeout"]);
+});
+
+test("starts the next command of a queue after a timeout", async () => {
   const runner = await startRunner({ installApp: createHandler(neverSettle, { queue: "apps" }) });
   await runner.acceptCommands(createCommand("a", "installApp"), createCommand("b", "installApp"));
 
@@ -121,7 +130,7 @@ test("does not execute a command that it cannot journal", async () => {
   assert.deepEqual(reports, ["a platform_error"]);
 });
 
-test("replaces a result that the server refuses for good with a failure", async () => {
+test("replaces a result that the server refuses permanently with a failure", async () => {
   function respond(id, report) {
     if (report.state !== "succeeded") return acknowledge(id, report);
     throw new ApiError({ status: 413, code: "payload_too_large", title: "Too large" });

@@ -33,7 +33,7 @@ export function createCommandRunner(options: CommandRunnerOptions): CommandRunne
     try {
       await lifecycle.runCommand(command);
     } catch (error) {
-      // Nothing may overtake this command. The next check-in brings it and its successors again.
+      // The queue must stay in order. The next check-in returns this command and its successors again.
       handledIds.delete(command.id);
       waitingCommands = waitingCommands.filter((successor) => getQueueName(successor) !== queueName);
       busyQueues.delete(queueName);

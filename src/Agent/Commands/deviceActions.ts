@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from "../../Model/formatTime.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import type { CommandExecution } from "./CommandHandler.ts";
 
-/** These calls return at once unless Android is in trouble. */
+/** These calls return at once unless a system service hangs. */
 const ACTION_TIMEOUT_MS = 30 * SECOND_MS;
 /** Android ends the process within seconds. A device that is still running after this long has refused. */
 const SHUTDOWN_TIMEOUT_MS = 2 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import { SECOND_MS } from "../../Model/formatTime.ts";
 import type { Clock } from "../../Services/Clock.ts";
 import { createFailureReport } from "../errors.ts";
-import { limitDuration } from "../timeout.ts";
+import { waitWithTimeout } from "../timeout.ts";
 import type { CommandExecution } from "./CommandHandler.ts";
 import type { CommandReport } from "./journal.ts";
 import { createProgressReporter } from "./progressReporter.ts";
@@ -53,7 +53,7 @@ export function startExecution(
 
   async function determineOutcome(): Promise<CommandReport> {
     try {
-      return { state: "succeeded", result: { ...(await limitDuration(runHandler(execution), options)) } };
+      return { state: "succeeded", result: { ...(await waitWithTimeout(runHandler(execution), options)) } };
     } catch (error) {
       return controller.signal.aborted ? { state: "cancelled" } : createFailureReport(error);
     } finally {

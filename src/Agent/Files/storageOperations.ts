@@ -45,7 +45,7 @@ export async function renameEntry(
   const sourcePath = await resolveChangeablePath(storage, path);
   const { name, kind } = await requireEntry(storage, sourcePath);
   const directoryPath = getParentPath(sourcePath);
-  // Android takes a name in another letter case for the same entry, so that change goes through a numbered name.
+  // Shared storage is case-insensitive, so a change of letter case needs an intermediate name.
   const changesOnlyCase = isSameName(name, newName);
   const target = await resolveTarget(storage, {
     directoryPath,

@@ -50,7 +50,7 @@ export function createKioskMode(context: FeatureContext): KioskMode {
     await store.save({ isActive }).catch(logFailure);
   }
 
-  /** An exit outlasts a restart, but not a policy that arrives from the server or a switch to another policy. */
+  /** `isExited` persists across a restart. A policy from the server or a switch to another policy resets it. */
   async function applySettings(settings: KioskSettings | null, isNewDelivery: boolean): Promise<void> {
     const { settings: previous, isExited } = store.getState();
     await store.save({
@@ -66,7 +66,7 @@ export function createKioskMode(context: FeatureContext): KioskMode {
     if (settings === null) return "exited";
     if (getRemainingDelayMs(store.getState(), clock.now()) > 0) return "throttled";
     if (!(await verifyPin(cryptography, pin, settings.pinHash))) {
-      // The failure is stored before it is answered, so cutting the power gains no attempt.
+      // The failure is stored before it is answered, so a power cut cannot reset `failureCount`.
       await store.save({ failureCount: failureCount + 1, lastFailureAt: clock.now() }).catch(logFailure);
       return "incorrect";
     }

@@ -4,11 +4,16 @@ import { getRemainingDelayMs } from "./pinThrottle.ts";
 
 const getDelaySec = (failureCount, now = 0) => getRemainingDelayMs({ failureCount, lastFailureAt: 0 }, now) / 1000;
 
-test("the delay starts at the fifth failure and doubles up to an hour", () => {
-  assert.deepEqual(
-    [4, 5, 6, 7, 12, 5000].map((failureCount) => getDelaySec(failureCount)),
-    [0, 30, 60, 120, 3600, 3600],
-  );
+test("the delay starts at the fifth failure", () => {
+  assert.deepEqual([getDelaySec(4), getDelaySec(5)], [0, 30]);
+});
+
+test("the delay doubles with each further failure", () => {
+  assert.deepEqual([getDelaySec(6), getDelaySec(7)], [60, 120]);
+});
+
+test("the delay is at most an hour", () => {
+  assert.deepEqual([getDelaySec(12), getDelaySec(5000)], [3600, 3600]);
 });
 
 test("the delay runs from the last failure", () => {

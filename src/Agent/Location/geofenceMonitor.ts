@@ -27,14 +27,14 @@ type MonitorState = {
 /** The caller must not run two of its asynchronous functions at once. */
 export type GeofenceMonitor = {
   evaluateFix(fix: LocationFix): Promise<void>;
-  /** Catches up with a new policy, with an action that a restart interrupted, and with a switch that failed. */
+  /** Applies a new policy, and retries an action that a restart interrupted or a policy switch that failed. */
   reconcileState(): Promise<void>;
   /** Whether another fix would settle on which side of a geofence the device is. */
   needsFix(): boolean;
   getActiveGeofenceId(): string | null;
 };
 
-/** Moving or resizing a geofence changes its key, so that the edit is not taken for a movement of the device. */
+/** Moving or resizing a geofence changes its key, so that the edit does not count as a movement of the device. */
 function getAreaKey({ id, lat, lng, radiusM }: Geofence): string {
   return [id, lat, lng, radiusM].join();
 }
@@ -45,7 +45,8 @@ function createAlternatePolicy(applied: AgentPolicy, alternate: AgentPolicy): Ag
   return { ...alternate, locationIntervalMin, geofenceIds, geofences, maxPatchAgeDays, remoteControl };
 }
 
-function didSucceed(task: Promise<unknown>): Promise<boolean> {
+/** Resolves with whether `task` succeeded, and logs a failure. */
+function attemptTask(task: Promise<unknown>): Promise<boolean> {
   return task.then(
     () => true,
     (error: unknown) => {
@@ -130,7 +131,7 @@ export function createGeofenceMonitor(
     isPolicyEnforced: boolean,
   ): Promise<Crossing["outcome"]> {
     if (response === "alert") return "alerted";
-    if (response === "lock") return (await didSucceed(services.deviceControl.lock())) ? "locked" : "lockFailed";
+    if (response === "lock") return (await attemptTask(services.deviceControl.lock())) ? "locked" : "lockFailed";
     if (!isPolicyEnforced) return "policyFailed";
     if (response === "liftPolicy") return "policyLifted";
     if (response === "withdrawPolicy") return "policyWithdrawn";
@@ -139,7 +140,7 @@ export function createGeofenceMonitor(
 
   async function reconcileState(): Promise<void> {
     await removeObsoleteState();
-    const isPolicyEnforced = await didSucceed(enforceDuePolicy());
+    const isPolicyEnforced = await attemptTask(enforceDuePolicy());
     for (const { response, ...crossing } of store.getState().unhandledCrossings) {
       await queueCrossing({ ...crossing, outcome: await respondToCrossing(response, isPolicyEnforced) });
       await store.save({ unhandledCrossings: store.getState().unhandledCrossings.slice(1) });

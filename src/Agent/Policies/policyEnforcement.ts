@@ -7,9 +7,9 @@ import { selectEnforcedPolicy, type AgentState } from "../agentState.ts";
 import type { CommandHandlers } from "../Commands/CommandHandler.ts";
 import { logFailure } from "../errors.ts";
 import type { PersistedStore } from "../persistedStore.ts";
-import { limitDuration } from "../timeout.ts";
+import { waitWithTimeout } from "../timeout.ts";
 
-/** A check-in can wait for enforcement, so a platform call that hangs must not hold it up for long. */
+/** A check-in can wait for enforcement, so a platform call that hangs must not block it for long. */
 const ENFORCER_TIMEOUT_MS = 15 * SECOND_MS;
 /** Above the time in which every enforcer can time out twice, once applying and once restoring. */
 const APPLY_POLICY_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -48,7 +48,7 @@ export function createPolicyEnforcement(options: PolicyEnforcementOptions): Poli
       if (enforcer.requiredCapability && !capabilities.includes(enforcer.requiredCapability)) continue;
       if (signal.aborted) throw new Error("The agent stopped during policy enforcement.");
       const task = policy ? enforcer.apply(policy, { isNewDelivery }) : enforcer.lift();
-      await limitDuration(task, { clock: services.clock, timeoutMs: ENFORCER_TIMEOUT_MS, signal }).catch((error) =>
+      await waitWithTimeout(task, { clock: services.clock, timeoutMs: ENFORCER_TIMEOUT_MS, signal }).catch((error) =>
         errors.push(error),
       );
     }

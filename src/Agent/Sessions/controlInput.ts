@@ -26,7 +26,7 @@ export function convertToStroke(gesture: Exclude<ControlInput, { type: "key" }>,
 }
 
 /**
- * Returns a function that performs events one at a time until `signal` aborts. An overtaken or late event is dropped.
+ * Returns a function that performs events one at a time until `signal` aborts. A reordered or late event is dropped.
  * `estimateServerTime` returns null while the server's time is unknown.
  */
 export function createControlEventHandler(

@@ -1,7 +1,7 @@
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { ScreenSharing } from "../../Services/ScreenSharing.ts";
 
-/** A few seconds of frames, so that the device reports the failure before the server takes it for unreachable. */
+/** A few seconds of frames, so that the device reports the failure before the server's 20 s frame timeout. */
 export const MAX_SKIPPED_FRAME_COUNT = 6;
 
 /** Returns a `captureFrame` that skips a frame on an internal error of Android, and rejects only if the error persists. */

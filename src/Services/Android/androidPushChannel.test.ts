@@ -40,7 +40,7 @@ test("keeps the headless task running until the handler has finished", async () 
   assert.deepEqual(steps, ["handler finished", "task finished"]);
 });
 
-test("finishes the headless task and logs when a handler fails", async (context) => {
+test("logs a handler's failure instead of rejecting", async (context) => {
   const logError = context.mock.method(console, "error", () => undefined);
   const { channel } = createChannel();
   channel.onMessage(() => Promise.reject(new Error("Storage is full.")));

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { setImmediate } from "node:timers/promises";
 import { InfiniteQueryObserver, QueryClient, QueryObserver } from "@tanstack/react-query";
-import { invalidateTopic, repeatCancelledRefetches } from "./invalidation.ts";
+import { invalidateTopic, repeatUnfinishedRefetches } from "./invalidation.ts";
 
 const [FIRST_ID, SECOND_ID] = [randomUUID(), randomUUID()];
 const KEYS = [
@@ -33,14 +33,16 @@ function observeQuery() {
 /** An observed list with its first page loaded. Each page holds the value of `server.version` at its request. */
 async function observeList() {
   const queryClient = new QueryClient();
-  repeatCancelledRefetches(queryClient);
-  const server = { version: 1, requestCount: 0 };
+  repeatUnfinishedRefetches(queryClient);
+  const server = { version: 1, requestCount: 0, isFailing: false };
   const observer = new InfiniteQueryObserver(queryClient, {
     queryKey: ["devices", "list"],
     async queryFn() {
       server.requestCount += 1;
+      if (server.isFailing) throw new Error("Status 500");
       return server.version;
     },
+    retry: false,
     initialPageParam: 0,
     getNextPageParam: (_page, pages) => pages.length,
   });
@@ -104,6 +106,18 @@ for (const eventCount of [1, 2]) {
     assert.deepEqual(observer.getCurrentResult().data.pages, [2, 2]);
   });
 }
+
+test("loading the next page after a failed refetch leaves no page outdated", async () => {
+  const { queryClient, observer, server } = await observeList();
+  Object.assign(server, { version: 2, isFailing: true });
+  await invalidateTopic(queryClient, "devices");
+  server.isFailing = false;
+
+  await observer.fetchNextPage();
+  await setImmediate();
+
+  assert.deepEqual(observer.getCurrentResult().data.pages, [2, 2]);
+});
 
 test("loading the next page of a current list refetches nothing", async () => {
   const { observer, server } = await observeList();

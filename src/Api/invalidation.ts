@@ -66,12 +66,12 @@ export function invalidateAllTopics(queryClient: QueryClient): Promise<void> {
   return invalidateMatches(queryClient, {});
 }
 
-/** Loading a list's next page cancels its refetch and marks the earlier pages as fresh, so the refetch is repeated. */
-export function repeatCancelledRefetches(queryClient: QueryClient): void {
+/** A list's next page marks its earlier pages as fresh, so a refetch that it cancels, or that failed, is repeated. */
+export function repeatUnfinishedRefetches(queryClient: QueryClient): void {
   const refetchingQueries = new WeakSet<Query>();
   queryClient.getQueryCache().subscribe(({ query }) => {
     if (query.state.fetchStatus !== "fetching") refetchingQueries.delete(query);
     else if (!isFetchingNextPage(query)) refetchingQueries.add(query);
-    else if (refetchingQueries.delete(query)) void deferInvalidation(queryClient, query);
+    else if (refetchingQueries.delete(query) || query.state.isInvalidated) void deferInvalidation(queryClient, query);
   });
 }

@@ -1,6 +1,6 @@
 import { QueryClient } from "@tanstack/react-query";
 import { DAY_MS, SECOND_MS } from "../Model/formatTime.ts";
-import { repeatCancelledRefetches } from "./invalidation.ts";
+import { repeatUnfinishedRefetches } from "./invalidation.ts";
 
 declare module "@tanstack/react-query" {
   // Module augmentation requires an interface.
@@ -30,6 +30,6 @@ export function createQueryClient(): QueryClient {
       queries: { networkMode: "always", retry: false, staleTime: STALE_TIME_MS, gcTime: CACHE_LIFETIME_MS },
     },
   });
-  repeatCancelledRefetches(queryClient);
+  repeatUnfinishedRefetches(queryClient);
   return queryClient;
 }

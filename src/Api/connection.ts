@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from "zustand";
 import type { Services } from "../Services/Services.ts";
 import { createApiClient, type ApiClient } from "./client.ts";
 import { hasProblemCode, NetworkError } from "./errors.ts";
-import { ISSUED_TOKENS_KEY } from "./issuedTokenStorage.ts";
-import { POLICY_DRAFTS_KEY } from "./policyDraftStorage.ts";
+import { removeAllTokenSecrets } from "./issuedTokenStorage.ts";
+import { removeAllDrafts } from "./policyDraftStorage.ts";
 import { createQueryClient } from "./queryClient.ts";
 import { QUERY_CACHE_KEY } from "./queryPersistence.ts";
 import { isCurrentSession, useSessionStore, type Session } from "./sessionStore.ts";
@@ -42,9 +42,9 @@ export async function endSession({ session, services }: Connection, reason: "sig
   useSessionStore.setState({ session: null, wasRejected: reason === "rejected" });
   await Promise.all([
     services.storage.removeItem(QUERY_CACHE_KEY),
-    services.secureStorage.removeItem(ISSUED_TOKENS_KEY),
+    removeAllTokenSecrets(services.secureStorage),
     // After a rejection, unsaved drafts wait for the next sign-in.
-    reason === "signedOut" && services.secureStorage.removeItem(POLICY_DRAFTS_KEY),
+    reason === "signedOut" && removeAllDrafts(services.secureStorage),
   ]);
 }
 

@@ -1,5 +1,5 @@
-import { createSerialExecutor } from "../Model/serialExecutor.ts";
 import type { KeyValueStorage } from "../Services/KeyValueStorage.ts";
+import { createStoredRecord } from "./storedRecord.ts";
 import type { Schemas } from "./types.ts";
 
 export const ISSUED_TOKENS_KEY = "console.issuedTokens";
@@ -11,31 +11,21 @@ export type TokenSecret = Pick<
 >;
 
 /** By token ID. */
-type TokenSecrets = Record<string, TokenSecret>;
+const tokenSecrets = createStoredRecord<TokenSecret>(ISSUED_TOKENS_KEY);
 
-export async function readTokenSecrets(secureStorage: KeyValueStorage): Promise<TokenSecrets> {
-  return JSON.parse((await secureStorage.getItem(ISSUED_TOKENS_KEY)) ?? "{}") as TokenSecrets;
-}
+export const readTokenSecrets = tokenSecrets.read;
+export const removeAllTokenSecrets = tokenSecrets.remove;
 
-/** Updates run one after another, because each reads the value that it replaces. */
-const runSerially = createSerialExecutor();
-
-function updateTokenSecrets(
+export async function addTokenSecret(
   secureStorage: KeyValueStorage,
-  update: (secrets: TokenSecrets) => TokenSecrets,
+  tokenId: string,
+  secret: TokenSecret,
 ): Promise<void> {
-  return runSerially(async () => {
-    const secrets = update(await readTokenSecrets(secureStorage));
-    await secureStorage.setItem(ISSUED_TOKENS_KEY, JSON.stringify(secrets));
-  });
+  await tokenSecrets.update(secureStorage, (secrets) => ({ ...secrets, [tokenId]: secret }));
 }
 
-export function addTokenSecret(secureStorage: KeyValueStorage, tokenId: string, secret: TokenSecret): Promise<void> {
-  return updateTokenSecrets(secureStorage, (secrets) => ({ ...secrets, [tokenId]: secret }));
-}
-
-export function removeTokenSecrets(secureStorage: KeyValueStorage, tokenIds: string[]): Promise<void> {
-  return updateTokenSecrets(secureStorage, (secrets) =>
+export async function removeTokenSecrets(secureStorage: KeyValueStorage, tokenIds: string[]): Promise<void> {
+  await tokenSecrets.update(secureStorage, (secrets) =>
     Object.fromEntries(Object.entries(secrets).filter(([id]) => !tokenIds.includes(id))),
   );
 }

@@ -1,5 +1,5 @@
-import { createSerialExecutor } from "../Model/serialExecutor.ts";
 import type { KeyValueStorage } from "../Services/KeyValueStorage.ts";
+import { createStoredRecord } from "./storedRecord.ts";
 import type { Schemas } from "./types.ts";
 
 /** A key of the secure storage, because a draft can hold the hash of a short exit PIN. */
@@ -15,28 +15,24 @@ export type InterruptedDraft<Base = Schemas["PolicyDetail"] | null> = {
 /** An interrupted draft of a saved policy. */
 export type RestoredDraft = InterruptedDraft<Schemas["PolicyDetail"]>;
 
-type DraftsByAdminId = Record<string, InterruptedDraft[]>;
+/** By administrator ID. */
+const storedDrafts = createStoredRecord<InterruptedDraft[]>(POLICY_DRAFTS_KEY);
 
-/** Each update reads the value that it replaces, and several open editors store their drafts at once. */
-const runSerially = createSerialExecutor();
+export const removeAllDrafts = storedDrafts.remove;
 
-async function readDrafts(secureStorage: KeyValueStorage): Promise<DraftsByAdminId> {
-  return JSON.parse((await secureStorage.getItem(POLICY_DRAFTS_KEY)) ?? "{}") as DraftsByAdminId;
-}
-
-export function storeDraft(secureStorage: KeyValueStorage, adminId: string, draft: InterruptedDraft): Promise<void> {
-  return runSerially(async () => {
-    const drafts = await readDrafts(secureStorage);
-    drafts[adminId] = [...(drafts[adminId] ?? []), draft];
-    await secureStorage.setItem(POLICY_DRAFTS_KEY, JSON.stringify(drafts));
-  });
+export async function storeDraft(
+  secureStorage: KeyValueStorage,
+  adminId: string,
+  draft: InterruptedDraft,
+): Promise<void> {
+  await storedDrafts.update(secureStorage, (drafts) => ({ ...drafts, [adminId]: [...(drafts[adminId] ?? []), draft] }));
 }
 
 /** Removes the drafts of `adminId` from `secureStorage` and returns them, oldest first. */
-export function takeDrafts(secureStorage: KeyValueStorage, adminId: string): Promise<InterruptedDraft[]> {
-  return runSerially(async () => {
-    const { [adminId]: ownDrafts = [], ...otherDrafts } = await readDrafts(secureStorage);
-    if (ownDrafts.length > 0) await secureStorage.setItem(POLICY_DRAFTS_KEY, JSON.stringify(otherDrafts));
-    return ownDrafts;
+export async function takeDrafts(secureStorage: KeyValueStorage, adminId: string): Promise<InterruptedDraft[]> {
+  const previousDrafts = await storedDrafts.update(secureStorage, (drafts) => {
+    const { [adminId]: ownDrafts, ...otherDrafts } = drafts;
+    return ownDrafts ? otherDrafts : drafts;
   });
+  return previousDrafts[adminId] ?? [];
 }

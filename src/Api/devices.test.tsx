@@ -11,7 +11,7 @@ test("a response that was sent before a rename does not bring the old name back"
   await pressButton("More actions");
   await pressControl("menuitem", "Rename");
   await replaceText("Device name", "Van 8");
-  await pressButton("Save");
+  await pressButton("Rename");
   await screen.findByRole("heading", { name: "Van 8" });
 
   await act(async () => releaseOutdatedResponse());

@@ -8,7 +8,7 @@ import { getOfflineThreshold } from "../devices/status.ts";
 import type { CheckInRequest } from "./schemas.ts";
 
 /** Consoles are told at once when one of these changes. Battery and last-seen time wait for their next refresh. */
-const ANNOUNCED_FIELDS = [
+const PUBLISHED_FIELDS = [
   "violations",
   "capabilities",
   "appliedPolicyId",
@@ -38,9 +38,9 @@ function listAuditEntries({ device, state }: StateChange): AuditInput[] {
   return violations.length === 0 && previousViolations.length > 0 ? [{ ...entry, action: "compliance.met" }] : [];
 }
 
-function announceChange(scope: Scope, { device, state }: StateChange): void {
+function publishStateChange(scope: Scope, { device, state }: StateChange): void {
   const wasActive = device.lastSeenAt !== null && device.lastSeenAt >= getOfflineThreshold(scope.now);
-  if (wasActive && ANNOUNCED_FIELDS.every((field) => isDeepStrictEqual(device[field], state[field]))) return;
+  if (wasActive && PUBLISHED_FIELDS.every((field) => isDeepStrictEqual(device[field], state[field]))) return;
   scope.publish({ kind: "change", orgId: device.orgId, topic: "devices", deviceId: device.id });
   // Rollout counts derive from the same fields.
   scope.publish({ kind: "change", orgId: device.orgId, topic: "policies" });
@@ -63,5 +63,5 @@ export async function storeDeviceStates(scope: Scope, changes: StateChange[]): P
       await recordAudit(transaction, auditEntries);
     });
   }
-  for (const change of changes) announceChange(scope, change);
+  for (const change of changes) publishStateChange(scope, change);
 }

@@ -32,9 +32,9 @@ function runReader(path: string): Promise<string> {
 /** Reads the manifest of a stored file of the organization. Call it outside a transaction: it can take seconds. */
 export async function inspectApk(scope: Scope, config: Config, orgId: string, fileId: string): Promise<ApkDetails> {
   const file = await retainFile(scope, orgId, fileId, addHours(scope.now, UNUSED_FILE_RETENTION_HOURS));
-  const reading = readerQueue.then(() => runReader(getContentPath(config, file.id)));
-  readerQueue = reading.catch(() => undefined);
-  const lastCompleteLine = (await reading).split("\n").at(-2) ?? "null";
+  const readerOutput = readerQueue.then(() => runReader(getContentPath(config, file.id)));
+  readerQueue = readerOutput.catch(() => undefined);
+  const lastCompleteLine = (await readerOutput).split("\n").at(-2) ?? "null";
   const details = apkDetailsSchema.safeParse(JSON.parse(lastCompleteLine));
   if (!details.success) throw new Problem("apk_invalid");
   return details.data;

@@ -9,7 +9,12 @@ import { inspectApk } from "./apk.ts";
 import { getCatalogApp, lockCatalogApp } from "./queries.ts";
 import type { ApkDetails, CatalogApp, CatalogAppInput, CatalogAppUpdate } from "./schemas.ts";
 
-async function announceChange(transaction: Scope, admin: Admin, action: AuditAction, detail: string): Promise<void> {
+async function recordCatalogChange(
+  transaction: Scope,
+  admin: Admin,
+  action: AuditAction,
+  detail: string,
+): Promise<void> {
   await recordAudit(transaction, { orgId: admin.orgId, actor: admin, action, detail });
   transaction.publish({ kind: "change", orgId: admin.orgId, topic: "catalog" });
 }
@@ -44,7 +49,7 @@ export async function addCatalogApp(
       .onConflict((conflict) => conflict.doNothing())
       .returning("id")
       .executeTakeFirstOrThrow(() => new Problem("package_in_catalog"));
-    await announceChange(transaction, admin, "app.added", input.label);
+    await recordCatalogChange(transaction, admin, "app.added", input.label);
     return getCatalogApp(transaction, orgId, id);
   });
 }
@@ -86,8 +91,8 @@ export async function updateCatalogApp(
       })
       .where("id", "=", id)
       .execute();
-    if (isNewer) await announceChange(transaction, admin, "app.published", `${label} version ${versionCode}`);
-    else await announceChange(transaction, admin, "app.updated", label);
+    if (isNewer) await recordCatalogChange(transaction, admin, "app.published", `${label} version ${versionCode}`);
+    else await recordCatalogChange(transaction, admin, "app.updated", label);
     return getCatalogApp(transaction, orgId, id);
   });
 }
@@ -98,6 +103,6 @@ export function removeCatalogApp(scope: Scope, admin: Admin, id: string): Promis
     const app = await lockCatalogApp(transaction, admin.orgId, id);
     await transaction.database.deleteFrom("catalogApps").where("id", "=", id).execute();
     if (app.fileId) await releaseFile(transaction, app.fileId);
-    await announceChange(transaction, admin, "app.removed", app.label);
+    await recordCatalogChange(transaction, admin, "app.removed", app.label);
   });
 }

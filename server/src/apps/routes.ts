@@ -6,7 +6,8 @@ import { defineRoute } from "../http/route.ts";
 import { idParamsSchema } from "../http/validation.ts";
 import { inspectApk } from "./apk.ts";
 import { addCatalogApp, removeCatalogApp, updateCatalogApp } from "./catalog.ts";
-import { compareWithCatalog, listLatestAppCommands, readInventory, storeInventory } from "./inventory.ts";
+import { readDeviceApps } from "./deviceApps.ts";
+import { storeInventory } from "./inventory.ts";
 import { listCatalogApps, listKnownApps } from "./queries.ts";
 import {
   apkDetailsSchema,
@@ -105,13 +106,7 @@ const getDeviceApps = defineRoute({
       commands: z.array(commandSchema).meta({ description: "The latest open or recent command for each package" }),
     })
     .meta({ id: "DeviceApps" }),
-  async handle({ scope, admin, params }) {
-    const device = await getDevice(scope, admin.orgId, params.id);
-    // An agent sends its inventory before its result, so in this order no success is returned without its effect.
-    const commands = await listLatestAppCommands(scope, device.id);
-    const { apps, reportedAt } = await readInventory(scope, device.id);
-    return { apps: await compareWithCatalog(scope, admin.orgId, apps), reportedAt, commands };
-  },
+  handle: async ({ scope, admin, params }) => readDeviceApps(scope, await getDevice(scope, admin.orgId, params.id)),
 });
 
 const putInventory = defineRoute({

@@ -1,10 +1,9 @@
+import { secondsInDay, secondsInMinute } from "date-fns/constants";
 import ipaddr from "ipaddr.js";
 import type pg from "pg";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { Problem } from "../http/problem.ts";
 
-const MINUTE_SEC = 60;
-const DAY_SEC = 86_400;
 /** The 16-bit parts of a /64 prefix. */
 const IPV6_NETWORK_PART_COUNT = 4;
 
@@ -73,13 +72,19 @@ function createRateLimit(
 /** The counters are in PostgreSQL, so the limits hold across processes. */
 export function createRateLimits(adminPool: pg.Pool, agentPool: pg.Pool): RateLimits {
   return {
-    codesPerEmail: createRateLimit(adminPool, "code-email", 5, 15 * MINUTE_SEC),
+    codesPerEmail: createRateLimit(adminPool, "code-email", 5, 15 * secondsInMinute),
     // With five attempts a code, this allows 100 guesses a day among a million codes.
-    dailyCodesPerEmail: createRateLimit(adminPool, "code-email-daily", 20, DAY_SEC),
+    dailyCodesPerEmail: createRateLimit(adminPool, "code-email-daily", 20, secondsInDay),
     // Generous, because one office shares one network address.
-    codesPerIpAddress: createRateLimit(adminPool, "code-address", 100, 15 * MINUTE_SEC, getNetworkKey),
+    codesPerIpAddress: createRateLimit(adminPool, "code-address", 100, 15 * secondsInMinute, getNetworkKey),
     // Keeps the server from being used to send unsolicited mail.
-    invitesPerOrganization: createRateLimit(adminPool, "invite-organization", 50, DAY_SEC),
-    failedEnrollmentsPerIpAddress: createRateLimit(agentPool, "enrollment-address", 30, 10 * MINUTE_SEC, getNetworkKey),
+    invitesPerOrganization: createRateLimit(adminPool, "invite-organization", 50, secondsInDay),
+    failedEnrollmentsPerIpAddress: createRateLimit(
+      agentPool,
+      "enrollment-address",
+      30,
+      10 * secondsInMinute,
+      getNetworkKey,
+    ),
   };
 }

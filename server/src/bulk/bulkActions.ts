@@ -1,7 +1,7 @@
 import { subHours } from "date-fns/subHours";
 import { sql, type Expression, type SqlBool } from "kysely";
 import type { Admin } from "../auth/principals.ts";
-import { auditCommands } from "../commands/announcements.ts";
+import { auditCommands } from "../commands/auditing.ts";
 import {
   findCommandBlocker,
   findManagementBlocker,
@@ -69,13 +69,13 @@ export function runBulkAction(scope: Scope, admin: Admin, request: BulkRequest):
   return runTransaction(scope, async (transaction) => {
     const { database, now } = transaction;
     // A concurrent repeat waits here until the first request commits, and then reads its outcome.
-    const stored = await database
+    const bulkAction = await database
       .insertInto("bulkActions")
       .values({ ...key, createdAt: now })
       .onConflict((conflict) => conflict.columns(["orgId", "id"]).doUpdateSet({ createdAt: now }))
       .returning("outcome")
       .executeTakeFirstOrThrow();
-    if (stored.outcome) return stored.outcome;
+    if (bulkAction.outcome) return bulkAction.outcome;
 
     const outcome = await executeRequest(transaction, admin, request);
     await database

@@ -1,8 +1,9 @@
 import type { Admin } from "../auth/principals.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { createNotFoundProblem, Problem } from "../http/problem.ts";
-import { auditCommands, SUMMARY_COLUMNS } from "./announcements.ts";
+import { auditCommands } from "./auditing.ts";
 import { closeCommands, requestInterruption } from "./closing.ts";
+import { SUMMARY_COLUMNS } from "./queries.ts";
 import { getCommandDefinition } from "./registry.ts";
 
 /** Returns the refusal instead of throwing it, so that its audit entry commits. */

@@ -3,7 +3,9 @@ import type { ExpressionOrFactory, SqlBool } from "kysely";
 import type { Actor } from "../audit/record.ts";
 import type { DB } from "../database/generatedTypes.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
-import { auditCommands, publishCommandChanges, SUMMARY_COLUMNS } from "./announcements.ts";
+import { auditCommands } from "./auditing.ts";
+import { publishCommandChanges } from "./publishing.ts";
+import { SUMMARY_COLUMNS } from "./queries.ts";
 
 const RETENTION_HOURS = 90 * 24;
 

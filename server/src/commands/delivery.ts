@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import type { Scope } from "../database/scope.ts";
-import { publishCommandChanges, SUMMARY_COLUMNS } from "./announcements.ts";
+import { publishCommandChanges } from "./publishing.ts";
+import { SUMMARY_COLUMNS } from "./queries.ts";
 import { getCommandDefinition } from "./registry.ts";
 import type { AgentCommand } from "./schemas.ts";
 
@@ -36,12 +37,12 @@ export async function deliverCommands(scope: Scope, deviceIds: string[]): Promis
   const agentCommands = [];
   for (const command of commands) {
     const { orgId, type, payload, state } = command;
-    const key = JSON.stringify([orgId, type, payload]);
+    const payloadKey = JSON.stringify([orgId, type, payload]);
     const agentPayload =
-      agentPayloads.get(key) ??
+      agentPayloads.get(payloadKey) ??
       (await getCommandDefinition(type).createAgentPayload?.(scope, { orgId }, payload)) ??
       payload;
-    agentPayloads.set(key, agentPayload);
+    agentPayloads.set(payloadKey, agentPayload);
     agentCommands.push({
       ...command,
       state: state === "queued" ? ("delivered" as const) : state,

@@ -3,8 +3,9 @@ import { addHours } from "date-fns/addHours";
 import { sql } from "kysely";
 import { v7 as createUuidV7 } from "uuid";
 import type { Scope } from "../database/scope.ts";
-import { publishCommandChanges, type CommandSummary } from "./announcements.ts";
 import type { CommandContent } from "./definition.ts";
+import { publishCommandChanges } from "./publishing.ts";
+import type { CommandSummary } from "./queries.ts";
 import type { CommandType } from "./types.ts";
 
 /** Destructive commands wait longer, since a lost phone may stay off over a weekend. */
@@ -39,7 +40,7 @@ export async function insertCommands(
   const { orgId, sender, type, subject, payload, interactiveId } = command;
   const expiresAt = addHours(now, DESTRUCTIVE_TYPES.includes(type) ? DESTRUCTIVE_LIFETIME_HOURS : LIFETIME_HOURS);
   const isInteractive = interactiveId !== undefined;
-  const shared = {
+  const sharedFields = {
     orgId,
     adminId: sender?.id ?? null,
     adminEmail: sender?.email ?? null,
@@ -49,7 +50,7 @@ export async function insertCommands(
   };
   const ids = isInteractive ? [interactiveId] : createOrderedIds(deviceIds.length);
   const commands = deviceIds.map((deviceId, index) => ({
-    ...shared,
+    ...sharedFields,
     id: String(ids[index]),
     deviceId,
     state: "queued" as const,
@@ -59,7 +60,7 @@ export async function insertCommands(
       id, device_id, org_id, admin_id, admin_email, is_interactive, type, subject, payload,
       created_at, updated_at, expires_at
     )
-    SELECT id, device_id, ${orgId}, ${shared.adminId}, ${shared.adminEmail}, ${isInteractive}, ${type}, ${subject},
+    SELECT id, device_id, ${orgId}, ${sharedFields.adminId}, ${sharedFields.adminEmail}, ${isInteractive}, ${type}, ${subject},
       ${payload}, ${now}, ${now}, ${expiresAt}
     FROM unnest(${ids}::uuid[], ${deviceIds}::uuid[]) AS target (id, device_id)
     ${isInteractive ? sql`ON CONFLICT (id) DO NOTHING` : sql``}`.execute(database);

@@ -3,7 +3,8 @@ import { runTransaction, type Scope } from "../database/scope.ts";
 import { updateRows } from "../database/updateRows.ts";
 import { Problem } from "../http/problem.ts";
 import { parseInput } from "../http/validation.ts";
-import { auditCommands, publishCommandChanges } from "./announcements.ts";
+import { auditCommands } from "./auditing.ts";
+import { publishCommandChanges } from "./publishing.ts";
 import type { CommandRow } from "./queries.ts";
 import { getCommandDefinition } from "./registry.ts";
 import type { CommandReport } from "./schemas.ts";
@@ -17,16 +18,21 @@ function applyReport(command: CommandRow, report: CommandReport, now: Date): Com
   const isProgressReport = state === "running" && report.progress !== undefined;
   if (state === command.state && !isProgressReport) return command;
 
-  const reported = { ...command, state, deliveredAt: command.deliveredAt ?? now, updatedAt: now };
+  const reportedCommand = { ...command, state, deliveredAt: command.deliveredAt ?? now, updatedAt: now };
   if (state === "running") {
-    return { ...reported, startedAt: command.startedAt ?? now, progress: report.progress ?? null };
+    return { ...reportedCommand, startedAt: command.startedAt ?? now, progress: report.progress ?? null };
   }
-  const finished = { ...reported, finishedAt: now, progress: null, result: null };
-  if (state === "failed") return { ...finished, error: report.error ?? null, errorCode: report.errorCode ?? null };
-  if (state !== "succeeded") return finished;
+  const finishedCommand = { ...reportedCommand, finishedAt: now, progress: null, result: null };
+  if (state === "failed")
+    return { ...finishedCommand, error: report.error ?? null, errorCode: report.errorCode ?? null };
+  if (state !== "succeeded") return finishedCommand;
   const definition = getCommandDefinition(command.type);
   const result = parseInput(definition.resultSchema, report.result ?? {}, "result");
-  return { ...finished, result, subject: definition.describeOutcome?.(command.payload, result) ?? command.subject };
+  return {
+    ...finishedCommand,
+    result,
+    subject: definition.describeOutcome?.(command.payload, result) ?? command.subject,
+  };
 }
 
 function storeCommands(transaction: Scope, commands: CommandRow[]): Promise<void> {
@@ -66,12 +72,12 @@ export function reportCommandStates(scope: Scope, inputs: ReportInput[]): Promis
     const transitions: CommandRow[] = [];
 
     const outputs = inputs.map(({ deviceId, commandId, report }) => {
-      const previous = commands.get(commandId);
-      if (previous?.deviceId !== deviceId) throw new Problem("not_found");
-      const command = applyReport(previous, report, transaction.now);
+      const previousCommand = commands.get(commandId);
+      if (previousCommand?.deviceId !== deviceId) throw new Problem("not_found");
+      const command = applyReport(previousCommand, report, transaction.now);
       commands.set(command.id, command);
-      if (command !== previous) changedCommands.set(command.id, command);
-      if (command.state !== previous.state) transitions.push(command);
+      if (command !== previousCommand) changedCommands.set(command.id, command);
+      if (command.state !== previousCommand.state) transitions.push(command);
       return command;
     });
 

@@ -1,20 +1,12 @@
 import { MAX_CONFIG_BODY_BYTES } from "../apps/schemas.ts";
-import type { Scope } from "../database/scope.ts";
 import { getDevice } from "../devices/queries.ts";
 import { createPageSchema, pageQuerySchema } from "../http/pagination.ts";
-import { Problem } from "../http/problem.ts";
 import { defineRoute } from "../http/route.ts";
 import { idParamsSchema } from "../http/validation.ts";
 import { cancelCommand } from "./cancellation.ts";
-import { findCommand, listCommandHistory, type CommandRow } from "./queries.ts";
+import { getCommand, listCommandHistory } from "./queries.ts";
 import { commandRequestSchema, commandSchema } from "./schemas.ts";
 import { sendCommand } from "./sending.ts";
-
-async function requireCommand(scope: Scope, orgId: string, commandId: string): Promise<CommandRow> {
-  const command = await findCommand(scope, orgId, commandId);
-  if (!command) throw new Problem("not_found");
-  return command;
-}
 
 const postCommand = defineRoute({
   method: "post",
@@ -44,7 +36,7 @@ const getCommands = defineRoute({
   },
 });
 
-const getCommand = defineRoute({
+const getCommandDetail = defineRoute({
   method: "get",
   path: "/commands/:id",
   operationId: "getCommand",
@@ -52,7 +44,7 @@ const getCommand = defineRoute({
   access: "admin",
   params: idParamsSchema,
   result: commandSchema,
-  handle: ({ scope, admin, params }) => requireCommand(scope, admin.orgId, params.id),
+  handle: ({ scope, admin, params }) => getCommand(scope, admin.orgId, params.id),
 });
 
 const postCancellation = defineRoute({
@@ -65,8 +57,8 @@ const postCancellation = defineRoute({
   result: commandSchema,
   async handle({ scope, admin, params }) {
     await cancelCommand(scope, admin, params.id);
-    return requireCommand(scope, admin.orgId, params.id);
+    return getCommand(scope, admin.orgId, params.id);
   },
 });
 
-export const commandRoutes = [postCommand, getCommands, getCommand, postCancellation];
+export const commandRoutes = [postCommand, getCommands, getCommandDetail, postCancellation];

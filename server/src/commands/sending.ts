@@ -2,7 +2,7 @@ import type { Admin } from "../auth/principals.ts";
 import { runTransaction, type Scope } from "../database/scope.ts";
 import { lockDevice } from "../devices/queries.ts";
 import { Problem } from "../http/problem.ts";
-import { auditCommands } from "./announcements.ts";
+import { auditCommands } from "./auditing.ts";
 import { findCommand, type CommandRow } from "./queries.ts";
 import { insertCommands } from "./queue.ts";
 import { getCommandDefinition } from "./registry.ts";
@@ -23,8 +23,8 @@ export function sendCommand(
 
     if (!command) {
       await assertCommandAvailable(transaction, type, device);
-      const prepared = await getCommandDefinition(type).prepare?.(transaction, { id, admin, device, request });
-      const content = prepared ?? { subject: null, payload: request };
+      const preparedContent = await getCommandDefinition(type).prepare?.(transaction, { id, admin, device, request });
+      const content = preparedContent ?? { subject: null, payload: request };
       const newCommand = { ...content, orgId, sender: admin, type, interactiveId: id };
       await auditCommands(transaction, "command.requested", await insertCommands(transaction, [device.id], newCommand));
       command = await findCommand(transaction, orgId, id);

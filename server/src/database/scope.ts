@@ -6,7 +6,7 @@ import { hasSqlState, SQL_STATE } from "./errors.ts";
 /** A fleet-wide change and a check-in lock rows in different orders; PostgreSQL aborts one, and it runs again. */
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
-/** What a rule needs to run: a connection, one reading of the clock, and a way to announce changes. */
+/** What a rule needs to run: a connection, one reading of the clock, and a function that publishes changes. */
 export type Scope = {
   database: Database;
   now: Date;

@@ -4,7 +4,7 @@ import { getCommandTarget } from "../commands/targets.ts";
 import { commandTypeSchema } from "../commands/types.ts";
 import type { Scope } from "../database/scope.ts";
 import { getGroup } from "../groups/queries.ts";
-import { getPolicy, toPolicy } from "../policies/queries.ts";
+import { convertToPolicy, getPolicy } from "../policies/queries.ts";
 import { getDevice } from "./queries.ts";
 import type { DeviceDetail } from "./schemas.ts";
 
@@ -20,5 +20,5 @@ export async function getDeviceDetail(scope: Scope, orgId: string, deviceId: str
     const reason = findCommandBlocker(type, target);
     return reason ? [{ type, reason }] : [];
   });
-  return { ...device, groupName: group?.name ?? null, policy: toPolicy(policy), blockedCommands, latestWipe };
+  return { ...device, groupName: group?.name ?? null, policy: convertToPolicy(policy), blockedCommands, latestWipe };
 }

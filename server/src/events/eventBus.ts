@@ -7,7 +7,7 @@ import type { BusMessage } from "./messages.ts";
 const CHANNEL = "tetherline";
 /** Leaves room for the envelope within PostgreSQL's limit of 8,000 bytes. */
 const MAX_BATCH_BYTES = 7_800;
-/** Turns a burst of messages into one statement, at a delay that nobody notices. */
+/** Turns a burst of messages into one statement, at a negligible delay. */
 const BATCH_DELAY_MS = 5;
 const RECONNECT_DELAY_MS = 1_000;
 /** Bounds the memory of a long disconnection. An agent whose message is dropped still polls. */

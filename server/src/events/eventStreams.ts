@@ -33,7 +33,7 @@ export function createEventStreams(eventBus: EventBus): EventStreams {
     for (const response of responses) response.end();
   }
 
-  // Clients synchronize after every connect, which makes up for the messages that this process missed.
+  // Clients synchronize after every connect, which compensates for the messages that this process missed.
   eventBus.onReconnect(closeAll);
 
   return {

@@ -4,10 +4,8 @@ import { getDevice } from "../devices/queries.ts";
 import { defineRoute } from "../http/route.ts";
 import { idParamsSchema } from "../http/validation.ts";
 import { readDirectory } from "./listings.ts";
+import { listOpenFileCommands } from "./queries.ts";
 import { directorySchema, pathSchema } from "./schemas.ts";
-
-/** More pending rows than anyone reads; the rest appear as these finish. */
-const MAX_OPEN_COMMANDS = 500;
 
 const getDirectory = defineRoute({
   method: "get",
@@ -34,17 +32,7 @@ const getOpenFileCommands = defineRoute({
   result: z.object({ items: z.array(commandSchema) }),
   async handle({ scope, admin, params }) {
     const device = await getDevice(scope, admin.orgId, params.id);
-    const items = await scope.database
-      .selectFrom("commands")
-      .selectAll()
-      .where("deviceId", "=", device.id)
-      .where("adminId", "=", admin.id)
-      .where("finishedAt", "is", null)
-      .where("type", "in", ["mkdir", "rename", "delete", "upload", "download"])
-      .orderBy("sequence")
-      .limit(MAX_OPEN_COMMANDS)
-      .execute();
-    return { items };
+    return { items: await listOpenFileCommands(scope, device.id, admin.id) };
   },
 });
 

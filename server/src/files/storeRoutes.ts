@@ -1,13 +1,12 @@
-import { sql } from "kysely";
-import { createNotFoundProblem } from "../http/problem.ts";
 import { defineRoute } from "../http/route.ts";
 import { idParamsSchema } from "../http/validation.ts";
 import { sendContent } from "./content.ts";
+import { assertRunningDownload, getFetchedFile, getPayloadFile } from "./queries.ts";
 import { fileDigestSchema, storedFileSchema } from "./schemas.ts";
-import { createFileExpiredProblem, storeFile, UNUSED_FILE_RETENTION_HOURS } from "./store.ts";
+import { storeFile, UNUSED_FILE_RETENTION_HOURS } from "./store.ts";
 
 const BINARY_TYPE = "application/octet-stream";
-/** Long enough to open a download again the next morning, short enough that device data does not pile up. */
+/** Long enough to open a download again the next morning, short enough that device data does not accumulate. */
 const DOWNLOAD_RETENTION_HOURS = 24;
 
 const postFile = defineRoute({
@@ -31,24 +30,8 @@ const getDownloadedFile = defineRoute({
   access: "admin",
   params: idParamsSchema,
   rawResultType: BINARY_TYPE,
-  async handle({ scope: { database, now }, context, response, admin, params }) {
-    const command = await database
-      .selectFrom("commands")
-      .select("id")
-      .where("id", "=", params.id)
-      .where("orgId", "=", admin.orgId)
-      .where("type", "=", "download")
-      // Success is what the audit records, so no file leaves the server unaudited.
-      .where("state", "=", "succeeded")
-      .executeTakeFirstOrThrow(createNotFoundProblem);
-    const file = await database
-      .selectFrom("storedFiles")
-      .selectAll()
-      .where("commandId", "=", command.id)
-      .where("isComplete", "=", true)
-      .where("expiresAt", ">", now)
-      .executeTakeFirstOrThrow(createFileExpiredProblem);
-    await sendContent(context.config, file, response);
+  async handle({ scope, context, response, admin, params }) {
+    await sendContent(context.config, await getFetchedFile(scope, admin.orgId, params.id), response);
   },
 });
 
@@ -61,16 +44,7 @@ const getCommandFile = defineRoute({
   params: idParamsSchema,
   rawResultType: BINARY_TYPE,
   async handle({ scope, context, response, device, params }) {
-    const file = await scope.database
-      .selectFrom("commands")
-      .innerJoin("storedFiles", (join) => join.on("storedFiles.id", "=", sql<string>`(payload ->> 'fileId')::uuid`))
-      .selectAll("storedFiles")
-      .where("commands.id", "=", params.id)
-      .where("deviceId", "=", device.id)
-      .where("state", "=", "running")
-      .where("storedFiles.orgId", "=", device.orgId)
-      .executeTakeFirstOrThrow(createNotFoundProblem);
-    await sendContent(context.config, file, response);
+    await sendContent(context.config, await getPayloadFile(scope, device, params.id), response);
   },
 });
 
@@ -85,15 +59,9 @@ const postCommandFile = defineRoute({
   rawBodyType: BINARY_TYPE,
   result: storedFileSchema,
   async handle({ scope, context, request, device, params, query }) {
-    const command = await scope.database
-      .selectFrom("commands")
-      .select(["id as commandId", "orgId"])
-      .where("id", "=", params.id)
-      .where("deviceId", "=", device.id)
-      .where("type", "=", "download")
-      .where("state", "=", "running")
-      .executeTakeFirstOrThrow(createNotFoundProblem);
-    return storeFile(scope, context, request, { ...query, ...command, retentionHours: DOWNLOAD_RETENTION_HOURS });
+    await assertRunningDownload(scope, device.id, params.id);
+    const file = { ...query, orgId: device.orgId, commandId: params.id, retentionHours: DOWNLOAD_RETENTION_HOURS };
+    return storeFile(scope, context, request, file);
   },
 });
 

@@ -2,10 +2,10 @@ import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../http/pagination.ts";
 import { defineRoute } from "../http/route.ts";
 import { idParamsSchema } from "../http/validation.ts";
-import { dismissAlerts, getGeofenceStatus } from "./crossings.ts";
 import { listGeofences } from "./queries.ts";
 import { createGeofence, deleteGeofence, updateGeofence } from "./saving.ts";
 import { geofenceInputSchema, geofenceSchema, geofenceStatusSchema } from "./schemas.ts";
+import { dismissAlerts, getGeofenceStatus } from "./status.ts";
 
 const getGeofences = defineRoute({
   method: "get",

@@ -35,7 +35,7 @@ function lockGeofence({ database }: Scope, orgId: string, geofenceId: string): P
     .executeTakeFirstOrThrow(createNotFoundProblem);
 }
 
-async function announceChange(
+async function recordGeofenceChange(
   transaction: Scope,
   admin: Admin,
   action: "geofence.created" | "geofence.updated" | "geofence.deleted",
@@ -55,7 +55,7 @@ export function createGeofence(scope: Scope, admin: Admin, input: GeofenceInput)
       .values({ ...input, orgId: admin.orgId })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await announceChange(transaction, admin, "geofence.created", geofence.name);
+    await recordGeofenceChange(transaction, admin, "geofence.created", geofence.name);
     return geofence;
   });
 }
@@ -63,15 +63,15 @@ export function createGeofence(scope: Scope, admin: Admin, input: GeofenceInput)
 /** Devices hold geofences inside their policy, so each policy that uses this one gets a new version. */
 export function updateGeofence(scope: Scope, admin: Admin, id: string, input: GeofenceInput): Promise<Geofence> {
   return runTransaction(scope, async (transaction) => {
-    const current = await lockGeofence(transaction, admin.orgId, id);
-    if (isDeepStrictEqual(geofenceInputSchema.parse(current), input)) return current;
+    const currentGeofence = await lockGeofence(transaction, admin.orgId, id);
+    if (isDeepStrictEqual(geofenceInputSchema.parse(currentGeofence), input)) return currentGeofence;
     await assertValidAlternatePolicy(transaction, admin.orgId, input);
     const policies = await lockPoliciesWithGeofences(transaction, admin.orgId, [id]);
     if (policies.some((policy) => policy.id === input.altPolicyId)) {
       rejectAlternatePolicy("must not be a policy that uses this geofence");
     }
     await transaction.database.updateTable("geofences").set(input).where("id", "=", id).execute();
-    await announceChange(transaction, admin, "geofence.updated", input.name);
+    await recordGeofenceChange(transaction, admin, "geofence.updated", input.name);
     for (const policy of policies) await savePolicyVersion(transaction, admin, policy, {});
     return { id, ...input };
   });
@@ -82,7 +82,7 @@ export function deleteGeofence(scope: Scope, admin: Admin, id: string): Promise<
   return runTransaction(scope, async (transaction) => {
     const geofence = await lockGeofence(transaction, admin.orgId, id);
     await transaction.database.deleteFrom("geofences").where("id", "=", id).execute();
-    await announceChange(transaction, admin, "geofence.deleted", geofence.name);
+    await recordGeofenceChange(transaction, admin, "geofence.deleted", geofence.name);
     for (const policy of await lockPoliciesWithGeofences(transaction, admin.orgId, [id])) {
       const geofenceIds = policy.geofenceIds.filter((geofenceId) => geofenceId !== id);
       await savePolicyVersion(transaction, admin, policy, { geofenceIds });

@@ -6,7 +6,7 @@ import { getRetentionThreshold } from "./retention.ts";
 import type { LocationReport } from "./schemas.ts";
 
 /** Uses only the age that the device's clock gives, so that a clock that is wrong by days changes nothing. */
-function toServerTime(deviceTimeMs: number, report: LocationReport, now: Date): Date {
+function convertToServerTime(deviceTimeMs: number, report: LocationReport, now: Date): Date {
   const ageMs = Math.max(0, report.deviceTimeMs - deviceTimeMs);
   return new Date(Math.max(0, now.getTime() - ageMs));
 }
@@ -32,12 +32,12 @@ export function storeLocationReport(scope: Scope, device: DeviceRow, report: Loc
     .map(({ deviceTimeMs, ...point }) => ({
       ...point,
       deviceId: device.id,
-      recordedAt: toServerTime(deviceTimeMs, report, now),
+      recordedAt: convertToServerTime(deviceTimeMs, report, now),
     }))
     .filter(({ recordedAt }) => recordedAt > getRetentionThreshold(now));
   const crossings = report.crossings.map(({ deviceTimeMs, ...crossing }) => ({
     ...crossing,
-    occurredAt: toServerTime(deviceTimeMs, report, now),
+    occurredAt: convertToServerTime(deviceTimeMs, report, now),
   }));
 
   return runTransaction(scope, async (transaction) => {
@@ -49,7 +49,7 @@ export function storeLocationReport(scope: Scope, device: DeviceRow, report: Loc
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     }
-    // An open map polls for routine reports; announcing each would make it reload the whole fleet continuously.
+    // An open map polls for routine reports; publishing each would make it reload the whole fleet continuously.
     if (!hasPoints || crossings.length > 0) {
       transaction.publish({ kind: "change", orgId: device.orgId, topic: "locations", deviceId: device.id });
     }

@@ -38,7 +38,7 @@ const getLocationHistory = defineRoute({
   result: createPageSchema(locationPointSchema),
   async handle({ scope, admin, params, query }) {
     const device = await getDevice(scope, admin.orgId, params.id);
-    // A retired device is back in its user's hands. A wiped one may be lost, so its history stays.
+    // A retired device is no longer the organization's to track. A wiped one may be lost, so its history stays.
     if (device.managementState === "retired") return { items: [], nextCursor: null };
     return listLocationHistory(scope, device.id, query);
   },

@@ -41,25 +41,25 @@ export function updateOrganization(scope: Scope, owner: Admin, update: Organizat
   const { orgId } = owner;
   return runTransaction(scope, async (transaction) => {
     const { database } = transaction;
-    const previous = await database
+    const organization = await database
       .selectFrom("organizations")
       .selectAll()
       .where("id", "=", orgId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow();
-    const { name = previous.name, remoteControlAllowed = previous.remoteControlAllowed } = update;
+    const { name = organization.name, remoteControlAllowed = organization.remoteControlAllowed } = update;
     await database.updateTable("organizations").set({ name, remoteControlAllowed }).where("id", "=", orgId).execute();
 
-    if (name !== previous.name) {
+    if (name !== organization.name) {
       await recordAudit(transaction, { orgId, actor: owner, action: "organization.renamed", detail: name });
     }
-    if (remoteControlAllowed !== previous.remoteControlAllowed) {
+    if (remoteControlAllowed !== organization.remoteControlAllowed) {
       const action = remoteControlAllowed ? "organization.remoteControlAllowed" : "organization.remoteControlBlocked";
       await recordAudit(transaction, { orgId, actor: owner, action });
       // The switch decides which commands each device can take.
       transaction.publish({ kind: "change", orgId, topic: "devices" });
     }
     transaction.publish({ kind: "change", orgId, topic: "organization" });
-    return { ...previous, name, remoteControlAllowed };
+    return { ...organization, name, remoteControlAllowed };
   });
 }

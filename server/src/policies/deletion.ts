@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { recordAudit } from "../audit/record.ts";
 import type { Admin } from "../auth/principals.ts";
 import { closeCommands } from "../commands/closing.ts";
@@ -8,15 +7,10 @@ import { buildOpenTokenCondition } from "../enrollment/tokenState.ts";
 import { listGeofenceIdsWithAlternate } from "../geofences/policyLinks.ts";
 import { Problem } from "../http/problem.ts";
 import { getPolicy, type PolicyRow } from "./queries.ts";
-
-export const deletionBlockerSchema = z
-  .enum(["assigned_devices", "open_tokens", "alternate_of_geofence", "last_policy"])
-  .meta({ id: "PolicyDeletionBlocker" });
-
-type DeletionBlocker = z.output<typeof deletionBlockerSchema>;
+import type { DeletionBlocker } from "./statusSchemas.ts";
 
 async function findOldestOtherPolicyId({ database }: Scope, policy: PolicyRow): Promise<string | undefined> {
-  const other = await database
+  const otherPolicy = await database
     .selectFrom("policies")
     .select("id")
     .where("orgId", "=", policy.orgId)
@@ -24,7 +18,7 @@ async function findOldestOtherPolicyId({ database }: Scope, policy: PolicyRow): 
     .orderBy("createdAt")
     .limit(1)
     .executeTakeFirst();
-  return other?.id;
+  return otherPolicy?.id;
 }
 
 export async function findDeletionBlocker(scope: Scope, policy: PolicyRow): Promise<DeletionBlocker | null> {
@@ -52,7 +46,7 @@ export function deletePolicy(scope: Scope, admin: Admin, policyId: string): Prom
   const { orgId } = admin;
   return runTransaction(scope, async (transaction) => {
     const { database } = transaction;
-    // Locking all of the organization's policies holds off new assignments and the deletion of the only other one.
+    // Locking all of the organization's policies blocks new assignments and the deletion of the only other one.
     await database.selectFrom("policies").select("id").where("orgId", "=", orgId).orderBy("id").forUpdate().execute();
     const policy = await getPolicy(transaction, orgId, policyId);
     const blocker = await findDeletionBlocker(transaction, policy);

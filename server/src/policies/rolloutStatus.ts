@@ -1,33 +1,12 @@
 import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
-import { commandErrorCodeSchema, type CommandErrorCode } from "../commands/types.ts";
+import type { CommandErrorCode } from "../commands/types.ts";
 import type { Scope } from "../database/scope.ts";
 import type { Capability } from "../devices/capabilities.ts";
-import { deviceSchema } from "../devices/schemas.ts";
 import { buildStatusExpression, isManagedExpression } from "../devices/status.ts";
 import { fetchPage, type Page, type PageQuery } from "../http/pagination.ts";
-import { allowNull } from "../http/validation.ts";
 import type { PolicyRow } from "./queries.ts";
-
-export const rolloutStateSchema = z.enum(["applied", "waiting", "failed"]).meta({ id: "RolloutState" });
-
-export const rolloutSchema = z
-  .object({ deviceCount: z.int(), applied: z.int(), waiting: z.int(), failed: z.int() })
-  .meta({ id: "Rollout" });
-
-export const missingCapabilityCountsSchema = z
-  .object({ deviceAdmin: z.int(), deviceOwner: z.int(), location: z.int(), accessibility: z.int() })
-  .meta({ id: "MissingCapabilityCounts", description: "How many assigned devices report each capability as missing" });
-
-export const rolloutDeviceSchema = z
-  .object({
-    ...deviceSchema.pick({ id: true, name: true, model: true, formFactor: true, status: true, lastSeenAt: true }).shape,
-    error: z.string().nullable(),
-    errorCode: allowNull(commandErrorCodeSchema),
-  })
-  .meta({ id: "RolloutDevice" });
-
-type RolloutState = z.output<typeof rolloutStateSchema>;
+import type { MissingCapabilityCounts, Rollout, RolloutDevice, RolloutState } from "./statusSchemas.ts";
 
 /** Selects `column` of the device's latest `applyPolicy` command. */
 function buildLatestAttemptExpression<Value>(column: "state" | "error" | "error_code"): RawBuilder<Value> {
@@ -39,7 +18,7 @@ function buildLatestAttemptExpression<Value>(column: "state" | "error" | "error_
 
 /** Only a check-in makes a device "applied"; an expired command leaves it waiting, since it is sent again. */
 function buildRolloutStateExpression(policy: PolicyRow): RawBuilder<RolloutState> {
-  // Few devices have ever failed, so this spares the others the look-up of their latest attempt.
+  // Few devices have ever failed, so this skips the look-up of the latest attempt for the others.
   const hasEverFailed = sql`devices.id IN (
     SELECT device_id FROM commands WHERE org_id = ${policy.orgId} AND type = 'applyPolicy' AND state = 'failed'
   )`;
@@ -51,7 +30,7 @@ function buildRolloutStateExpression(policy: PolicyRow): RawBuilder<RolloutState
   END`;
 }
 
-export async function countRollout({ database }: Scope, policy: PolicyRow): Promise<z.output<typeof rolloutSchema>> {
+export async function countRollout({ database }: Scope, policy: PolicyRow): Promise<Rollout> {
   const state = buildRolloutStateExpression(policy);
   const counts = await database
     .selectFrom("devices")
@@ -66,10 +45,7 @@ export async function countRollout({ database }: Scope, policy: PolicyRow): Prom
   return { ...counts, waiting: counts.deviceCount - counts.applied - counts.failed };
 }
 
-export function countMissingCapabilities(
-  { database }: Scope,
-  policy: PolicyRow,
-): Promise<z.output<typeof missingCapabilityCountsSchema>> {
+export function countMissingCapabilities({ database }: Scope, policy: PolicyRow): Promise<MissingCapabilityCounts> {
   const countMissing = (capability: Capability): RawBuilder<number> =>
     sql`count(*) FILTER (WHERE ${capability} <> ALL(capabilities))`;
   return database
@@ -90,7 +66,7 @@ export function listRolloutDevices(
   { database, now }: Scope,
   policy: PolicyRow,
   query: PageQuery & { state: RolloutState },
-): Promise<Page<z.output<typeof rolloutDeviceSchema>>> {
+): Promise<Page<RolloutDevice>> {
   const selection = database
     .selectFrom("devices")
     .select(["id", "name", "model", "formFactor", "lastSeenAt", buildStatusExpression(now).as("status")])

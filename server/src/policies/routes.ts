@@ -1,18 +1,10 @@
 import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../http/pagination.ts";
 import { defineRoute } from "../http/route.ts";
-import { allowNull, idParamsSchema } from "../http/validation.ts";
-import { deletePolicy, deletionBlockerSchema, findDeletionBlocker } from "./deletion.ts";
-import { getPolicy, listPolicies, toPolicy } from "./queries.ts";
-import {
-  countMissingCapabilities,
-  countRollout,
-  listRolloutDevices,
-  missingCapabilityCountsSchema,
-  rolloutDeviceSchema,
-  rolloutSchema,
-  rolloutStateSchema,
-} from "./rolloutStatus.ts";
+import { idParamsSchema } from "../http/validation.ts";
+import { deletePolicy, findDeletionBlocker } from "./deletion.ts";
+import { convertToPolicy, getPolicy, listPolicies } from "./queries.ts";
+import { countMissingCapabilities, countRollout, listRolloutDevices } from "./rolloutStatus.ts";
 import { createPolicy, duplicatePolicy, updatePolicy } from "./saving.ts";
 import {
   policyInputSchema,
@@ -21,17 +13,8 @@ import {
   policyUpdateSchema,
   policyVersionSchema,
 } from "./schemas.ts";
+import { policyDetailSchema, policySummarySchema, rolloutDeviceSchema, rolloutStateSchema } from "./statusSchemas.ts";
 import { listPolicyVersions } from "./versions.ts";
-
-const policySummarySchema = z.object({ ...policySchema.shape, rollout: rolloutSchema }).meta({ id: "PolicySummary" });
-
-const policyDetailSchema = z
-  .object({
-    ...policySummarySchema.shape,
-    missingCapabilityCounts: missingCapabilityCountsSchema,
-    deletionBlocker: allowNull(deletionBlockerSchema),
-  })
-  .meta({ id: "PolicyDetail" });
 
 const getPolicies = defineRoute({
   method: "get",
@@ -44,7 +27,7 @@ const getPolicies = defineRoute({
   async handle({ scope, admin, query }) {
     const { items, nextCursor } = await listPolicies(scope, admin.orgId, query);
     const summaries = items.map(async (policy) => ({
-      ...toPolicy(policy),
+      ...convertToPolicy(policy),
       rollout: await countRollout(scope, policy),
     }));
     return { items: await Promise.all(summaries), nextCursor };
@@ -66,7 +49,7 @@ const getPolicyDetail = defineRoute({
       countMissingCapabilities(scope, policy),
       findDeletionBlocker(scope, policy),
     ]);
-    return { ...toPolicy(policy), rollout, missingCapabilityCounts, deletionBlocker };
+    return { ...convertToPolicy(policy), rollout, missingCapabilityCounts, deletionBlocker };
   },
 });
 
@@ -78,7 +61,7 @@ const postPolicy = defineRoute({
   access: "admin",
   body: policyInputSchema,
   result: policySchema,
-  handle: async ({ scope, admin, body }) => toPolicy(await createPolicy(scope, admin, body)),
+  handle: async ({ scope, admin, body }) => convertToPolicy(await createPolicy(scope, admin, body)),
 });
 
 const putPolicy = defineRoute({
@@ -90,7 +73,7 @@ const putPolicy = defineRoute({
   params: idParamsSchema,
   body: policyUpdateSchema,
   result: policySchema,
-  handle: async ({ scope, admin, params, body }) => toPolicy(await updatePolicy(scope, admin, params.id, body)),
+  handle: async ({ scope, admin, params, body }) => convertToPolicy(await updatePolicy(scope, admin, params.id, body)),
 });
 
 const postDuplicate = defineRoute({
@@ -102,7 +85,8 @@ const postDuplicate = defineRoute({
   params: idParamsSchema,
   body: z.object({ name: policySettingsSchema.shape.name }),
   result: policySchema,
-  handle: async ({ scope, admin, params, body }) => toPolicy(await duplicatePolicy(scope, admin, params.id, body.name)),
+  handle: async ({ scope, admin, params, body }) =>
+    convertToPolicy(await duplicatePolicy(scope, admin, params.id, body.name)),
 });
 
 const removePolicy = defineRoute({

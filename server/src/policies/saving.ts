@@ -35,25 +35,25 @@ export async function duplicatePolicy(scope: Scope, admin: Admin, policyId: stri
   return createPolicy(scope, admin, { ...settings, name, kioskExitPinHash: source.kioskExitPinHash });
 }
 
-/** Stores `changes` as the next version of `current`, which must be locked, and sends it to the assigned devices. */
+/** Stores `changes` as the next version of `currentPolicy`, which must be locked, and sends it to the assigned devices. */
 export async function savePolicyVersion(
   transaction: Scope,
   admin: Admin,
-  current: PolicyRow,
+  currentPolicy: PolicyRow,
   changes: Partial<PolicyInput>,
 ): Promise<PolicyRow> {
   const { database, now } = transaction;
-  const { id, orgId } = current;
-  const kioskExitPinHash = changes.kioskExitPinHash ?? current.kioskExitPinHash;
-  assertConsistentSettings({ ...current, ...changes }, kioskExitPinHash);
-  await assertGeofencesAttachable(transaction, { ...current, ...changes });
+  const { id, orgId } = currentPolicy;
+  const kioskExitPinHash = changes.kioskExitPinHash ?? currentPolicy.kioskExitPinHash;
+  assertConsistentSettings({ ...currentPolicy, ...changes }, kioskExitPinHash);
+  await assertGeofencesAttachable(transaction, { ...currentPolicy, ...changes });
   const policy = await database
     .updateTable("policies")
-    .set({ ...changes, kioskExitPinHash, version: current.version + 1, updatedAt: now })
+    .set({ ...changes, kioskExitPinHash, version: currentPolicy.version + 1, updatedAt: now })
     .where("id", "=", id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await recordPolicyVersion(transaction, admin, policy, kioskExitPinHash !== current.kioskExitPinHash);
+  await recordPolicyVersion(transaction, admin, policy, kioskExitPinHash !== currentPolicy.kioskExitPinHash);
 
   const devices = await database
     .selectFrom("devices")
@@ -82,17 +82,17 @@ export async function savePolicyVersion(
 export function updatePolicy(scope: Scope, admin: Admin, policyId: string, update: PolicyUpdate): Promise<PolicyRow> {
   const { version, ...changes } = update;
   return runTransaction(scope, async (transaction) => {
-    const current = await lockPolicy(transaction, admin.orgId, policyId);
-    if (current.version !== version) {
+    const currentPolicy = await lockPolicy(transaction, admin.orgId, policyId);
+    if (currentPolicy.version !== version) {
       throw new Problem("policy_version_conflict", {
-        detail: `version is ${version}; the policy has ${current.version}.`,
+        detail: `version is ${version}; the policy has ${currentPolicy.version}.`,
       });
     }
-    const policy = await savePolicyVersion(transaction, admin, current, changes);
+    const policy = await savePolicyVersion(transaction, admin, currentPolicy, changes);
     // Devices hold an alternate policy inside the policy whose geofence switches to it.
     const geofenceIds = await listGeofenceIdsWithAlternate(transaction, policyId);
-    for (const dependent of await lockPoliciesWithGeofences(transaction, admin.orgId, geofenceIds)) {
-      await savePolicyVersion(transaction, admin, dependent, {});
+    for (const dependentPolicy of await lockPoliciesWithGeofences(transaction, admin.orgId, geofenceIds)) {
+      await savePolicyVersion(transaction, admin, dependentPolicy, {});
     }
     return policy;
   });

@@ -27,7 +27,7 @@ export async function getActiveSession(scope: Scope, key: SessionKey): Promise<S
   return session;
 }
 
-export function toSessionView(session: SessionRow, now: Date, frame: SequencedFrame | null = null): SessionView {
+export function convertToSessionView(session: SessionRow, now: Date, frame: SequencedFrame | null = null): SessionView {
   const remainingMs = session.endedAt ? 0 : session.expiresAt.getTime() - now.getTime();
   return { ...session, viewedAt: now.getTime(), remainingMs, frame };
 }

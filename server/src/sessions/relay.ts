@@ -2,7 +2,13 @@ import { subMilliseconds } from "date-fns/subMilliseconds";
 import { sql } from "kysely";
 import type { Scope } from "../database/scope.ts";
 import { Problem } from "../http/problem.ts";
-import { createInactiveProblem, getActiveSession, getSession, toSessionView, type SessionKey } from "./queries.ts";
+import {
+  createInactiveProblem,
+  getActiveSession,
+  getSession,
+  convertToSessionView,
+  type SessionKey,
+} from "./queries.ts";
 import type { ControlInput, Frame, SequencedFrame, SessionView } from "./schemas.ts";
 
 /** The agent sends a frame every 500 ms; the difference allows for jitter on the way. */
@@ -44,9 +50,9 @@ async function findNewerFrame({ database }: Scope, id: string, afterSequence: nu
 export async function viewSession(scope: Scope, key: SessionKey, afterSequence: number): Promise<SessionView> {
   const { database, now } = scope;
   const session = await getSession(scope, key);
-  if (session.endedAt) return toSessionView(session, now);
+  if (session.endedAt) return convertToSessionView(session, now);
   await database.updateTable("sessions").set({ consoleSeenAt: now }).where("id", "=", session.id).execute();
-  return toSessionView(session, now, await findNewerFrame(scope, session.id, afterSequence));
+  return convertToSessionView(session, now, await findNewerFrame(scope, session.id, afterSequence));
 }
 
 /**

@@ -2,7 +2,7 @@ import { defineRoute } from "../http/route.ts";
 import { idParamsSchema } from "../http/validation.ts";
 import { recordConsent, recordPrompt, requestSession } from "./consent.ts";
 import { endSession } from "./ending.ts";
-import { getSession, toSessionView } from "./queries.ts";
+import { getSession, convertToSessionView } from "./queries.ts";
 import { sendControlInput, storeFrame, viewSession } from "./relay.ts";
 import {
   controlInputSchema,
@@ -26,7 +26,7 @@ const postSession = defineRoute({
   body: sessionRequestSchema,
   result: sessionSchema,
   handle: async ({ scope, admin, params, body }) =>
-    toSessionView(await requestSession(scope, admin, params.id, body.id), scope.now),
+    convertToSessionView(await requestSession(scope, admin, params.id, body.id), scope.now),
 });
 
 const getSessionView = defineRoute({
@@ -67,7 +67,7 @@ const postEnd = defineRoute({
     const key = { id: params.id, adminId: admin.id };
     const { id } = await getSession(scope, key);
     await endSession(scope, id, "endedByAdmin", admin);
-    return toSessionView(await getSession(scope, key), scope.now);
+    return convertToSessionView(await getSession(scope, key), scope.now);
   },
 });
 

@@ -4,7 +4,7 @@ import type { CommandState, SessionEndReason, Sessions, SessionState } from "../
 
 export const CONSENT_TIMEOUT_MS = 60_000;
 export const TIME_LIMIT_MS = 30 * 60_000;
-/** Both sides make two requests a second. This outlasts a change of network or a glance at another app. */
+/** Both sides make two requests a second. This outlasts a change of network or a brief switch to another app. */
 const UNREACHABLE_AFTER_MS = 20_000;
 
 export type SessionRow = Selectable<Sessions>;

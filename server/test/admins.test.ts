@@ -93,6 +93,12 @@ describe("invites", () => {
     expect(body.code).toBe("already_administrator");
   });
 
+  test("refuses a server address with a control character", async () => {
+    const { body } = await owner.post("/invites", { email: user.email, serverUrl: `${SERVER_URL}/\0` });
+
+    expect(body.errors).toMatchObject([{ field: "serverUrl" }]);
+  });
+
   test("lists no invite whose mail failed", async () => {
     server.mail.isFailing = true;
 

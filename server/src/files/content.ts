@@ -10,7 +10,7 @@ import { Problem } from "../http/problem.ts";
 import { hasErrorCode } from "../systemErrors.ts";
 import { MAX_FILE_BYTES, type FileDigest } from "./schemas.ts";
 
-/** A sender that is silent this long has lost its connection. */
+/** A peer that neither sends nor reads for this long has lost its connection, and must not keep a file open. */
 const IDLE_TIMEOUT_MS = 60_000;
 /** Lets hashing continue while the disk writes, and bounds the memory of one transfer. */
 const BUFFER_BYTES = 1024 * 1024;
@@ -76,6 +76,7 @@ export async function sendContent(
   const handle = await open(getContentPath(config, file.id)).catch((error: unknown) => {
     throw hasErrorCode(error, "ENOENT") ? new Problem("file_expired") : error;
   });
+  response.setTimeout(IDLE_TIMEOUT_MS);
   response.set({ "Content-Type": "application/octet-stream", "Content-Length": String(file.sizeBytes) });
   try {
     await pipeline(handle.createReadStream(), response);

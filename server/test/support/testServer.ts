@@ -52,6 +52,7 @@ export function useTestServer(environment = {}) {
     const logger = pino({ level: "debug" }, { write: (line) => server.logLines.push(line) });
     runningServer = await startServer(config, { clock: { now: () => server.now }, logger });
     server.url = runningServer.url;
+    server.httpServer = runningServer.httpServer;
     server.context = runningServer.context;
     server.database = runningServer.context.adminDatabase;
     server.anonymous = createClient(server.url);

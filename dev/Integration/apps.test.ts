@@ -19,13 +19,7 @@ async function findReportedApp({ admin, deviceId }, name = packageName) {
   return apps.find((app) => app.packageName === name);
 }
 
-async function runCommand(phone, type, payload) {
-  const { id } = await phone.admin.sendCommand(phone.deviceId, { type, payload });
-  await phone.synchronize();
-  return phone.admin.getCommand(id);
-}
-
-const runInstall = (phone, app) => runCommand(phone, "installApp", { catalogAppId: app.id });
+const runInstall = (phone, app) => phone.runCommand("installApp", { catalogAppId: app.id });
 
 async function installStockCount(phone) {
   const app = await addInstallerApp(phone.admin, STOCK_COUNT, DEFAULT_CONFIG);
@@ -44,10 +38,15 @@ async function startPromptedInstall(phone, app) {
 }
 
 describe("inventory", () => {
-  test("reports launchable system apps and no other system packages", async () => {
+  test("reports a launchable system app as unmanaged", async () => {
     const phone = await startEnrolledPhone();
 
     assert.equal((await findReportedApp(phone, "com.android.chrome")).managed, false);
+  });
+
+  test("omits a system package that cannot be launched", async () => {
+    const phone = await startEnrolledPhone();
+
     assert.equal(await findReportedApp(phone, "com.android.systemui"), undefined);
   });
 
@@ -108,7 +107,7 @@ describe("on a fully managed device", () => {
   test("keeps the device's own config through an update", async () => {
     const phone = await startEnrolledPhone();
     const app = await installStockCount(phone);
-    await runCommand(phone, "setAppConfig", { packageName, managedConfig: OWN_CONFIG });
+    await phone.runCommand("setAppConfig", { packageName, managedConfig: OWN_CONFIG });
 
     await runInstall(phone, await publishVersion(phone.admin, app, { ...STOCK_COUNT, versionCode: 5 }));
 
@@ -119,7 +118,7 @@ describe("on a fully managed device", () => {
     const phone = await startEnrolledPhone();
     await installStockCount(phone);
 
-    const command = await runCommand(phone, "uninstallApp", { packageName });
+    const command = await phone.runCommand("uninstallApp", { packageName });
 
     assert.deepEqual([command.state, await findReportedApp(phone)], ["succeeded", undefined]);
   });
@@ -142,7 +141,7 @@ describe("on a fully managed device", () => {
     const phone = await startEnrolledPhone();
     await installStockCount(phone);
 
-    await phone.admin.api.POST("/devices/{id}/retire", { params: { path: { id: phone.deviceId } } });
+    await phone.retire();
     await phone.synchronize();
 
     assert.deepEqual(findPackage(phone.store, packageName).managedConfig, []);
@@ -190,7 +189,7 @@ describe("a refused install", () => {
       putPackage(phone.store, createPackage(packageName, "Stock Count", installedFields));
       const { id } = await sendInstall(phone.admin, phone.deviceId, await addInstallerApp(phone.admin, STOCK_COUNT));
 
-      const laterCommand = await runCommand(phone, "setAppConfig", { packageName, managedConfig: OWN_CONFIG });
+      const laterCommand = await phone.runCommand("setAppConfig", { packageName, managedConfig: OWN_CONFIG });
 
       assert.partialDeepStrictEqual(await phone.admin.getCommand(id), { state: "failed", errorCode });
       assert.equal(laterCommand.state, "succeeded");
@@ -260,7 +259,7 @@ describe("an install that waits for the device user", () => {
     const phone = await startPartiallyManagedPhone();
     const install = await startPromptedInstall(phone, await addStoreApp(phone.admin, packageName, "Stock Count"));
 
-    await phone.admin.api.POST("/commands/{id}/cancel", { params: { path: { id: install.id } } });
+    await phone.cancelCommand(install.id);
     await phone.synchronize();
 
     assert.equal((await install.getOutcome()).state, "cancelled");

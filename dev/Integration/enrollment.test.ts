@@ -15,7 +15,7 @@ async function startRestrictedPhone() {
 }
 
 async function retirePhone(phone) {
-  await phone.admin.api.POST("/devices/{id}/retire", { params: { path: { id: phone.deviceId } } });
+  await phone.retire();
   await phone.synchronize();
 }
 

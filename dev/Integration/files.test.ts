@@ -16,12 +16,6 @@ const computeSha256 = (content) => createHash("sha256").update(content).digest("
 const callServer = (path, init) =>
   fetch(`${server.url}${path}`, { ...init, headers: { Authorization: `Bearer ${phone.admin.token}` } });
 
-async function runCommand(type, payload) {
-  const { id } = await phone.admin.sendCommand(phone.deviceId, { type, payload });
-  await phone.synchronize();
-  return phone.admin.getCommand(id);
-}
-
 async function createUploadPayload(name, text, onConflict) {
   const body = Buffer.from(text);
   const response = await callServer(`/files?sizeBytes=${body.length}&sha256=${computeSha256(body)}`, {
@@ -32,7 +26,7 @@ async function createUploadPayload(name, text, onConflict) {
 }
 
 async function uploadFile(name, text, onConflict) {
-  return runCommand("upload", await createUploadPayload(name, text, onConflict));
+  return phone.runCommand("upload", await createUploadPayload(name, text, onConflict));
 }
 
 /** Resolves when an upload has written part of its file and hangs. `delivery` is the push message that started it. */
@@ -51,7 +45,7 @@ async function startStalledUpload(context) {
 }
 
 async function downloadFile(name) {
-  const { id } = await runCommand("download", { path: `Documents/${name}` });
+  const { id } = await phone.runCommand("download", { path: `Documents/${name}` });
   return Buffer.from(await (await callServer(`/commands/${id}/file`)).arrayBuffer());
 }
 
@@ -78,10 +72,10 @@ test("keeps the name and SHA-256 through upload, list, rename, download and dele
   const content = randomBytes(200_000);
 
   await uploadFile(name, content);
-  const listing = await runCommand("listDir", { path: "Documents" });
-  await runCommand("rename", { path: `Documents/${name}`, newName: `№1 ${name}` });
+  const listing = await phone.runCommand("listDir", { path: "Documents" });
+  await phone.runCommand("rename", { path: `Documents/${name}`, newName: `№1 ${name}` });
   const downloaded = await downloadFile(`№1 ${name}`);
-  await runCommand("delete", { path: `Documents/№1 ${name}`, kind: "file" });
+  await phone.runCommand("delete", { path: `Documents/№1 ${name}`, kind: "file" });
 
   assert.equal(listing.result.entries[0].name, name);
   assert.equal(computeSha256(downloaded), computeSha256(content));
@@ -140,7 +134,7 @@ describe("uploading over an existing file", () => {
       const { data } = await phone.admin.api.GET("/devices/{id}/file-commands", {
         params: { path: { id: phone.deviceId } },
       });
-      await phone.admin.api.POST("/commands/{id}/cancel", { params: { path: { id: data.items[0].id } } });
+      await phone.cancelCommand(data.items[0].id);
       await phone.getAgent().synchronize();
       return request.send();
     });
@@ -202,6 +196,6 @@ for (const [path, errorCode] of [
     tree.addFile("Movies/survey.mp4", 100_000_001);
     tree.addFile("Android/data/app/secret.db", "private");
 
-    assert.equal((await runCommand("download", { path })).errorCode, errorCode);
+    assert.equal((await phone.runCommand("download", { path })).errorCode, errorCode);
   });
 }

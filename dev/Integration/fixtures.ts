@@ -1,6 +1,6 @@
 import { after, afterEach, mock } from "node:test";
 import type { Agent } from "../../src/Agent/agent.ts";
-import type { Command, Schemas } from "../../src/Api/types.ts";
+import type { Command, CommandType, Schemas } from "../../src/Api/types.ts";
 import { startAgentRunner, type AgentRunner } from "../Simulator/agentRunner.ts";
 import { ALL_CAPABILITIES } from "../Simulator/deviceState.ts";
 import { createFakePushChannel } from "../Simulator/fakePushChannel.ts";
@@ -34,6 +34,11 @@ export type Phone = SimulatedDevice & {
 export type EnrolledPhone = Phone & {
   deviceId: string;
   sendCommand(type: "lock" | "ring" | "reboot" | "wipe"): Promise<Command>;
+  /** Sends a command, lets the agent run it and returns it as the server then has it. */
+  runCommand(type: CommandType, payload?: object): Promise<Command>;
+  cancelCommand(commandId: string): Promise<unknown>;
+  /** Retires the device in the console. The agent learns of it at its next request. */
+  retire(): Promise<unknown>;
   getDetail(): Promise<Schemas["DeviceDetail"]>;
 };
 
@@ -104,6 +109,13 @@ export async function enrollPhone(phone: Phone, groupId?: string): Promise<Enrol
     ...phone,
     deviceId,
     sendCommand: (type) => admin.sendCommand(deviceId, { type, payload: {} }),
+    async runCommand(type, payload = {}) {
+      const { id } = await admin.sendCommand(deviceId, { type, payload } as Schemas["CommandRequest"]);
+      await phone.synchronize();
+      return admin.getCommand(id);
+    },
+    cancelCommand: (id) => admin.api.POST("/commands/{id}/cancel", { params: { path: { id } } }),
+    retire: () => admin.api.POST("/devices/{id}/retire", { params: { path: { id: deviceId } } }),
     getDetail: () => admin.getDevice(deviceId),
   };
 }
@@ -132,4 +144,8 @@ export function dropResponses(summary: string): Interceptor {
     if (request.summary === summary) throw new TypeError("Response lost");
     return response;
   };
+}
+
+export function fillStorage({ services }: Phone): void {
+  mock.method(services.storage, "setItem", () => Promise.reject(new Error("Storage is full.")));
 }

@@ -7,13 +7,14 @@ import { MINUTE_MS } from "../../src/Model/formatTime.ts";
 import { offsetCoordinate } from "../../src/Model/geodesy.ts";
 import { DEFAULT_POSITION, setCapability } from "../Simulator/deviceState.ts";
 import { startEnrolledPhone } from "./fixtures.ts";
-import { INTERVAL_MIN, deliverFixes, getPath, reconnectPhone, restartAgent } from "./locationFixtures.ts";
+import { INTERVAL_MIN, deliverFixes, createPathOptions, reconnectPhone, restartAgent } from "./locationFixtures.ts";
 
 /** Distances from the geofence's centre, in metres. */
 const INSIDE = 0;
 const OUTSIDE = 400;
 
-const getStatus = (phone) => readData(phone.admin.api.GET("/devices/{id}/geofence-status", getPath(phone)));
+const getGeofenceStatus = (phone) =>
+  readData(phone.admin.api.GET("/devices/{id}/geofence-status", createPathOptions(phone)));
 
 async function listCrossingActions(phone) {
   const { items } = await phone.getAgent().features.audit.fetchPage();
@@ -114,7 +115,7 @@ describe("a geofence that locks on exit", () => {
     assert.equal(phone.store.getState().isLocked, true);
   });
 
-  test("asks for the confirming fix early after a long time indoors", async () => {
+  test("asks for the confirming fix early after many inaccurate fixes", async () => {
     const phone = await startPhoneInGeofence("lock");
     await deliverFixes(phone, [OUTSIDE]);
     await deliverFixes(phone, Array(MAX_INCONCLUSIVE_FIX_COUNT).fill(INSIDE), 900);
@@ -122,7 +123,7 @@ describe("a geofence that locks on exit", () => {
     assert.equal(phone.store.getState().locationIntervalMs, CONFIRMATION_INTERVAL_MS);
   });
 
-  test("does not take a moved geofence for an exit", async () => {
+  test("does not count a moved geofence as an exit", async () => {
     const phone = await startPhoneInGeofence("lock");
     await updateGeofence(phone, { lat: 10 });
     await deliverFixes(phone, [INSIDE, INSIDE, INSIDE]);
@@ -133,7 +134,7 @@ describe("a geofence that locks on exit", () => {
     const phone = await startPhoneInGeofence("lock");
     phone.store.setState({ faults: { lock: { code: "platform_error", message: "Refused." } } });
     await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
-    assert.equal((await getStatus(phone)).latestAlert.outcome, "lockFailed");
+    assert.equal((await getGeofenceStatus(phone)).latestAlert.outcome, "lockFailed");
   });
 
   test("asks for the confirming fix early, for a limited number of fixes", async () => {
@@ -164,7 +165,7 @@ describe("an alternate policy", () => {
 
   test("shows in the console without making the device out of date", async () => {
     const phone = await startPhoneOffSite();
-    assert.equal((await getStatus(phone)).alternatePolicy.policyName, "Off site");
+    assert.equal((await getGeofenceStatus(phone)).alternatePolicy.policyName, "Off site");
     assert.deepEqual((await phone.getDetail()).violations, []);
   });
 
@@ -172,7 +173,7 @@ describe("an alternate policy", () => {
     const phone = await startPhoneOffSite();
     await deliverFixes(phone, [INSIDE, INSIDE]);
     assert.equal(isCameraAllowed(phone), true);
-    assert.equal((await getStatus(phone)).alternatePolicy, null);
+    assert.equal((await getGeofenceStatus(phone)).alternatePolicy, null);
     assert.deepEqual(await listCrossingActions(phone), ["geofence.policyApplied", "geofence.policyLifted"]);
   });
 
@@ -226,7 +227,7 @@ describe("an alternate policy", () => {
     setCapability(phone.store, "deviceOwner", false);
     await phone.waitUntilIdle();
     await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
-    assert.equal((await getStatus(phone)).latestAlert?.outcome, "policyFailed");
+    assert.equal((await getGeofenceStatus(phone)).latestAlert?.outcome, "policyFailed");
   });
 
   test("is tried again after Android refused it", async () => {

@@ -4,22 +4,16 @@ import { readData } from "../../src/Api/client.ts";
 import { MINUTE_MS } from "../../src/Model/formatTime.ts";
 import { DEFAULT_POSITION, setCapability } from "../Simulator/deviceState.ts";
 import { startEnrolledPhone, waitForState } from "./fixtures.ts";
-import { INTERVAL_MIN, deliverFixes, getPath, reconnectPhone, restartAgent } from "./locationFixtures.ts";
+import { INTERVAL_MIN, deliverFixes, createPathOptions, reconnectPhone, restartAgent } from "./locationFixtures.ts";
 
 const listPoints = async (phone) =>
-  (await readData(phone.admin.api.GET("/devices/{id}/locations", getPath(phone)))).items;
+  (await readData(phone.admin.api.GET("/devices/{id}/locations", createPathOptions(phone)))).items;
 
 async function startReportingPhone() {
   const phone = await startEnrolledPhone();
   await phone.admin.updateDefaultPolicy({ locationIntervalMin: INTERVAL_MIN });
   await phone.synchronize();
   return phone;
-}
-
-async function sendLocate(phone) {
-  const { id } = await phone.admin.sendCommand(phone.deviceId, { type: "locate", payload: {} });
-  await phone.synchronize();
-  return phone.admin.getCommand(id);
 }
 
 describe("reporting", () => {
@@ -71,7 +65,7 @@ describe("reporting", () => {
 
   test("stops when the device is retired", async () => {
     const phone = await startReportingPhone();
-    await phone.admin.api.POST("/devices/{id}/retire", getPath(phone));
+    await phone.retire();
     await phone.synchronize();
     assert.equal(phone.store.getState().locationIntervalMs, 0);
   });
@@ -86,7 +80,7 @@ describe("reporting", () => {
     await phone.admin.sendCommand(phone.deviceId, { type: "locate", payload: {} });
     await phone.getAgent().synchronize();
     await request.promise;
-    await phone.admin.api.POST("/devices/{id}/retire", getPath(phone));
+    await phone.retire();
     await phone.getAgent().synchronize();
     await waitForState(phone.getAgent().store, ({ enrollment }) => enrollment === null);
 
@@ -118,19 +112,19 @@ describe("Locate", () => {
   test("stores the current position before it succeeds", async () => {
     const phone = await startReportingPhone();
     phone.store.setState({ position: { lat: 48.85, lng: 2.35, accuracyM: 5 } });
-    assert.equal((await sendLocate(phone)).state, "succeeded");
+    assert.equal((await phone.runCommand("locate")).state, "succeeded");
     assert.equal((await listPoints(phone))[0].lat, 48.85);
   });
 
   test("fails with the reason when there is no signal", async () => {
     const phone = await startReportingPhone();
     phone.store.setState({ position: null });
-    assert.equal((await sendLocate(phone)).errorCode, "location_unavailable");
+    assert.equal((await phone.runCommand("locate")).errorCode, "location_unavailable");
   });
 
   test("succeeds when it arrives with the version that turns reporting on", async () => {
     const phone = await startEnrolledPhone();
     await phone.admin.updateDefaultPolicy({ locationIntervalMin: INTERVAL_MIN });
-    assert.equal((await sendLocate(phone)).state, "succeeded");
+    assert.equal((await phone.runCommand("locate")).state, "succeeded");
   });
 });

@@ -4,7 +4,7 @@ import type { EnrolledPhone } from "./fixtures.ts";
 
 export const INTERVAL_MIN = 5;
 
-export function getPath(phone: EnrolledPhone): { params: { path: { id: string } } } {
+export function createPathOptions(phone: EnrolledPhone): { params: { path: { id: string } } } {
   return { params: { path: { id: phone.deviceId } } };
 }
 

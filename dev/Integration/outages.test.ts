@@ -12,7 +12,7 @@ import { readData } from "../../src/Api/client.ts";
 import { hasProblemCode } from "../../src/Api/errors.ts";
 import { signUpOwner } from "../Stack/adminClient.ts";
 import { startDatabaseRelay } from "../Stack/databaseRelay.ts";
-import { connectPhone, createDeployment, deferCleanUp, waitUntil, waitUntilSucceeded } from "./processFixtures.ts";
+import { connectPhone, createDeployment, deferCleanup, waitUntil, waitUntilSucceeded } from "./processFixtures.ts";
 
 let deployment, server, admin;
 
@@ -48,7 +48,7 @@ async function startRequest(path, headers, firstPart) {
     method: "POST",
     headers: { ...headers, Authorization: `Bearer ${admin.token}`, Expect: "100-continue" },
   });
-  deferCleanUp(() => request.destroy());
+  deferCleanup(() => request.destroy());
   await once(request, "continue");
   request.write(firstPart);
   return request;
@@ -83,7 +83,7 @@ describe("a killed server", () => {
     await Promise.all([once(request, "error"), server.stop("SIGKILL")]);
     const clock = { now: () => new Date(Date.now() + 3 * 60 * 60_000) };
     const laterServer = await startServer(readConfig(deployment.variables), { clock });
-    deferCleanUp(laterServer.stop);
+    deferCleanup(laterServer.stop);
 
     await runJob(laterServer.context, { intervalMs: 0, run: purgeFiles });
 
@@ -96,7 +96,7 @@ describe("a database outage", () => {
 
   beforeEach(async () => {
     relay = await startDatabaseRelay(deployment.variables.DATABASE_URL);
-    deferCleanUp(relay.stop);
+    deferCleanup(relay.stop);
     await startSignedInServer({ DATABASE_URL: relay.url });
   });
 

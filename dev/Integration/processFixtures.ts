@@ -29,26 +29,26 @@ afterEach(async () => {
   resources = new AsyncDisposableStack();
 });
 
-/** Runs `cleanUp` after the current test; last registered, first run. */
-export function deferCleanUp(cleanUp: () => unknown): void {
-  resources.defer(async () => void (await cleanUp()));
+/** Runs `cleanup` after the current test; last registered, first run. */
+export function deferCleanup(cleanup: () => unknown): void {
+  resources.defer(async () => void (await cleanup()));
 }
 
 /** A database, a file store and a mail server for real server processes, removed after the current test. */
 export async function createDeployment(): Promise<Deployment> {
   const environment = await createTemporaryEnvironment();
-  deferCleanUp(environment.dispose);
+  deferCleanup(environment.dispose);
   const database = new pg.Pool({ connectionString: environment.variables.DATABASE_URL, max: 1 });
   // The pool's connection can outlive `end` for a moment, and dropping the database then terminates it.
   database.on("error", () => undefined);
-  deferCleanUp(() => database.end());
+  deferCleanup(() => database.end());
   return {
     ...environment,
     database,
     async startServer(variables, previous) {
       const PORT = previous ? new URL(previous.url).port : "0";
       const server = await startServerProcess({ ...environment.variables, PORT, ...variables });
-      deferCleanUp(() => server.stop("SIGKILL"));
+      deferCleanup(() => server.stop("SIGKILL"));
       return server;
     },
   };
@@ -71,7 +71,7 @@ export async function connectPhone(
 ): Promise<ConnectedPhone> {
   const device = createSimulatedDevice({ fetch, state: { capabilities: ALL_CAPABILITIES } });
   const runner = await startAgentRunner(device);
-  deferCleanUp(runner.stop);
+  deferCleanup(runner.stop);
   await runner.getAgent().enroll({ serverUrl, code: (await admin.createEnrollmentToken()).code });
   const deviceId = String(runner.getAgent().store.getState().enrollment?.deviceId);
   await waitUntil(async () => (await admin.getDevice(deviceId)).appliedPolicyVersion !== null);

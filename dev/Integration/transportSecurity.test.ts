@@ -2,14 +2,14 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { Agent, request } from "undici";
 import { createTestCertificate } from "../Stack/testCertificate.ts";
-import { createDeployment, deferCleanUp } from "./processFixtures.ts";
+import { createDeployment, deferCleanup } from "./processFixtures.ts";
 
 test("serves HTTPS with the configured certificate", async () => {
   const { certificate, variables, dispose } = await createTestCertificate();
-  deferCleanUp(dispose);
+  deferCleanup(dispose);
   const server = await (await createDeployment()).startServer(variables);
   const dispatcher = new Agent({ connect: { ca: certificate } });
-  deferCleanUp(() => dispatcher.destroy());
+  deferCleanup(() => dispatcher.destroy());
 
   const { body } = await request(`https://${new URL(server.url).host}/health`, { dispatcher });
 

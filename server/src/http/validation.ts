@@ -13,7 +13,10 @@ export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** The server does not know its public address, so the console passes the one that it uses. */
-export const serverUrlSchema = z.url({ protocol: /^https?$/ }).max(200).refine(isPlainText, "must not contain control characters");
+export const serverUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .max(200)
+  .refine(isPlainText, "must not contain control characters");
 
 export const emailSchema = z
   .string()

@@ -13,7 +13,7 @@ export const unscopedOperations = [
   "updateOrganization",
   "createGroup",
   "createPolicy",
-  // events.test.ts checks that events stay within one organization and one device.
+  // events/streams.test.ts checks that events stay within one organization and one device.
   "streamAgentEvents",
   "streamConsoleEvents",
 ];

@@ -5,7 +5,7 @@ import {
   createPoint,
   createReportingDevice,
   sendLocationReport,
-} from "../support/locationFactories.ts";
+} from "../support/locations.ts";
 
 export const unscopedOperations = ["reportLocations", "createGeofence"];
 

@@ -37,11 +37,11 @@ test("reads an APK with an unreadable resource table without its label", async (
   expect(details).toMatchObject({ packageName: STOCK_COUNT.packageName, label: null });
 });
 
-test("cuts a label to the length that the catalog accepts", async () => {
+test("truncates a label to the length that the catalog accepts", async () => {
   expect((await inspectContent(createApk({ ...STOCK_COUNT, label: "a".repeat(100) }))).label).toHaveLength(60);
 });
 
-test("refuses a manifest on which the parser never ends", { timeout: 60_000 }, async () => {
+test("refuses a manifest on which the parser does not terminate", { timeout: 60_000 }, async () => {
   const manifest = readManifest();
   const stringPoolSize = manifest.readUInt32LE(12);
   // A chunk of an unknown type and of size 0 leaves the parser's cursor where it was.

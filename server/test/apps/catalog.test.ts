@@ -75,7 +75,7 @@ describe("adding", () => {
 });
 
 describe("changing", () => {
-  test("leaves the fields alone that an edit does not name", async () => {
+  test("keeps the fields that an edit does not name", async () => {
     const managedConfig = [{ key: "depot", value: "North" }];
     const app = await addStoreApp(owner, { managedConfig });
 

@@ -36,7 +36,7 @@ test("closes a connection on which LISTEN fails, as it does on a standby", async
   await expect.poll(listBusProcessIds, POLL_OPTIONS).toHaveLength(1);
 });
 
-test("holds back at most 100,000 messages while it is disconnected", async () => {
+test("buffers at most 100,000 messages while it is disconnected", async () => {
   const bus = await connectBus();
   onTestFinished(() => bus.close());
   const receivedIds = [];

@@ -101,12 +101,16 @@ describe("listings", () => {
     expect((await getDirectory("")).listing.entries[0].name).toBe("half \ufffd.txt");
   });
 
-  test("keeps listings out of the history and the audit", async () => {
+  test("keeps listings out of the command history", async () => {
     await reportListing("", []);
 
-    const { body: history } = await owner.get(`/devices/${device.id}/commands`);
+    expect((await owner.get(`/devices/${device.id}/commands`)).body.items).toEqual([]);
+  });
 
-    expect([history.items, await listDeviceAudit()]).toEqual([[], []]);
+  test("keeps listings out of the audit log", async () => {
+    await reportListing("", []);
+
+    expect(await listDeviceAudit()).toEqual([]);
   });
 });
 

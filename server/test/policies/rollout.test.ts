@@ -6,8 +6,8 @@ import {
   createPolicy,
   sendCommand,
   updatePolicy,
-} from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+} from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const server = useTestServer();
 let owner, device;

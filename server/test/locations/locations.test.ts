@@ -1,14 +1,9 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { beforeEach, describe, expect, test } from "vitest";
-import { openEventStream } from "./support/eventStream.ts";
-import { createDevice, createOwner, requestCommand, sendCommand, updatePolicy } from "./support/factories.ts";
-import {
-  createLocationReport,
-  createPoint,
-  createReportingDevice,
-  sendLocationReport,
-} from "./support/locationFactories.ts";
-import { useTestServer } from "./support/testServer.ts";
+import { openEventStream } from "../support/eventStream.ts";
+import { createDevice, createOwner, requestCommand, sendCommand, updatePolicy } from "../support/factories.ts";
+import { createLocationReport, createPoint, createReportingDevice, sendLocationReport } from "../support/locations.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const server = useTestServer();
 let owner, device;
@@ -85,7 +80,7 @@ describe("the fleet's locations", () => {
 
   test("continue on the next page", async () => {
     const devices = [device, await createReportingDevice(owner)];
-    for (const each of devices) await sendLocationReport(each, { points: [createPoint(server)] });
+    for (const sender of devices) await sendLocationReport(sender, { points: [createPoint(server)] });
     const { body: first } = await owner.get("/locations?limit=1");
     const { body: second } = await owner.get(`/locations?limit=1&cursor=${first.nextCursor}`);
     expect([first.items[0].id, second.items[0].id]).toEqual(devices.map(({ id }) => id).sort());

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { createEnrollmentRequest } from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+import { createEnrollmentRequest } from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const MAX_FAILED_ENROLLMENTS = 30;
 

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { beforeEach, describe, expect, test } from "vitest";
-import { openEventStream } from "./support/eventStream.ts";
+import { openEventStream } from "../support/eventStream.ts";
 import {
   createOwner,
   createPolicy,
@@ -9,15 +9,15 @@ import {
   listAuditEntries,
   PIN_HASH,
   updatePolicy,
-} from "./support/factories.ts";
+} from "../support/factories.ts";
 import {
   createCrossing,
   createGeofence,
   createGeofenceInput,
   createReportingDevice,
   sendLocationReport,
-} from "./support/locationFactories.ts";
-import { useTestServer } from "./support/testServer.ts";
+} from "../support/locations.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const server = useTestServer();
 let owner;

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { createOwner, createUser } from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+import { createOwner, createUser } from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const server = useTestServer();
 
@@ -24,7 +24,7 @@ test("starts with one default policy", async () => {
   expect(body.items).toMatchObject([{ name: "Default policy", version: 1 }]);
 });
 
-test("removes stray white space from the name", async () => {
+test("removes surplus white space from the name", async () => {
   const { body } = await (await createUser(server)).post("/organizations", { name: "  Склад \t Север\n" });
 
   expect(body.name).toBe("Склад Север");

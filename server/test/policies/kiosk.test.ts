@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { beforeEach, describe, expect, test } from "vitest";
-import { createDevice, createOwner, listAuditEntries, sendCommand } from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+import { createDevice, createOwner, listAuditEntries, sendCommand } from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const server = useTestServer();
 let owner, device;

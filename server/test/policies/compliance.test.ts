@@ -1,7 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
-import { createDevice, createOwner, createPolicy, getDevice, listAuditEntries, PIN_HASH } from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+import {
+  createDevice,
+  createOwner,
+  createPolicy,
+  getDevice,
+  listAuditEntries,
+  PIN_HASH,
+} from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const ORDINARY_PHONE = { capabilities: ["deviceAdmin"] };
 const KIOSK_SETTINGS = { kioskMode: "multi", kioskPackages: ["com.example.stock"], kioskExitPinHash: PIN_HASH };

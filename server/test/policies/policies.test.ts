@@ -9,8 +9,8 @@ import {
   listAuditEntries,
   PIN_HASH,
   updatePolicy,
-} from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+} from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const KIOSK_SETTINGS = { kioskMode: "single", kioskPackages: ["com.example.stock"], kioskExitPinHash: PIN_HASH };
 
@@ -132,7 +132,7 @@ describe("deleting", () => {
     expect((await owner.get(`/policies/${owner.policyId}`)).body.deletionBlocker).toBe(reason);
   });
 
-  test("is not held up by a retired device", async () => {
+  test("is not blocked by a retired device", async () => {
     const policy = await createPolicy(owner);
     const device = await createDevice(owner, { policyId: policy.id });
     await owner.post(`/devices/${device.id}/retire`).expect(200);

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
-import { createDevice, createGroup, createOwner, getDevice, listAuditEntries } from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+import { createDevice, createGroup, createOwner, getDevice, listAuditEntries } from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const server = useTestServer();
 let owner;

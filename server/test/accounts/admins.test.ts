@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from "vitest";
-import { openEventStream } from "./support/eventStream.ts";
+import { openEventStream } from "../support/eventStream.ts";
 import {
   createAdmin,
   createDevice,
@@ -9,8 +9,8 @@ import {
   createUser,
   getCommand,
   sendCommand,
-} from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+} from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const SERVER_URL = "https://mdm.fieldops.example";
 

@@ -7,8 +7,8 @@ import {
   createPolicy,
   getDevice,
   listAuditEntries,
-} from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+} from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const server = useTestServer();
 let owner;
@@ -50,7 +50,7 @@ describe("status", () => {
     expect(await getDevice(owner, device)).toMatchObject({ status: "active", batteryPct: 9 });
   });
 
-  test("makes no claim about the compliance of a pending device", async () => {
+  test("has a null compliance for a pending device", async () => {
     expect((await getDevice(owner, await createPendingDevice(owner))).compliant).toBeNull();
   });
 });
@@ -81,7 +81,7 @@ describe("list", () => {
     ["％", ["склад 100%"]],
     ["_", []],
     ["\\", []],
-  ])("finds the right devices for the search %j", async (search, expectedNames) => {
+  ])("finds the matching devices for the search %j", async (search, expectedNames) => {
     await createDevices("Van 7", "Café till", "склад 100%");
 
     expect(await listNames({ search })).toEqual(expectedNames);
@@ -99,10 +99,14 @@ describe("list", () => {
     await createDevice(owner, { name: "Van 7", groupId: group.id });
     await createDevices("Van 8");
 
-    expect([await listNames({ groupId: group.id }), await listNames({ groupId: "none" })]).toEqual([
-      ["Van 7"],
-      ["Van 8"],
-    ]);
+    expect(await listNames({ groupId: group.id })).toEqual(["Van 7"]);
+  });
+
+  test("filters the devices without a group", async () => {
+    await createDevice(owner, { name: "Van 7", groupId: (await createGroup(owner)).id });
+    await createDevices("Van 8");
+
+    expect(await listNames({ groupId: "none" })).toEqual(["Van 8"]);
   });
 
   test("filters by compliance", async () => {

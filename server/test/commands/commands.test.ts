@@ -8,8 +8,8 @@ import {
   listAuditEntries,
   requestCommand,
   sendCommand,
-} from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+} from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const server = useTestServer();
 let owner, device;
@@ -115,13 +115,18 @@ describe("delivery and reports", () => {
     expect((await listAuditEntries(owner)).filter(({ action }) => action === "command.succeeded")).toHaveLength(1);
   });
 
-  test("shows the device user who acted, and no command that is still waiting", async () => {
+  test("shows the device user who acted", async () => {
     await device.report(await sendCommand(owner, device, "lock"), "succeeded");
-    await sendCommand(owner, device, "wipe");
 
     const { body } = await device.get("/agent/audit?limit=1");
 
     expect(body.items).toMatchObject([{ action: "command.succeeded", commandType: "lock", actorName: owner.email }]);
+  });
+
+  test("hides a command that is still waiting from the device user", async () => {
+    await sendCommand(owner, device, "wipe");
+
+    expect((await device.get("/agent/audit")).body.items).toMatchObject([{ action: "device.enrolled" }]);
   });
 });
 

@@ -7,8 +7,8 @@ import {
   createPolicy,
   getDevice,
   listAuditEntries,
-} from "./support/factories.ts";
-import { useTestServer } from "./support/testServer.ts";
+} from "../support/factories.ts";
+import { useTestServer } from "../support/testServer.ts";
 
 const server = useTestServer();
 let owner, van7, van8;

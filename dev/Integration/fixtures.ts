@@ -1,5 +1,6 @@
 import { after, afterEach, mock } from "node:test";
 import type { Agent } from "../../src/Agent/agent.ts";
+import { readData } from "../../src/Api/client.ts";
 import type { Command, CommandType, Schemas } from "../../src/Api/types.ts";
 import { startAgentRunner, type AgentRunner } from "../Simulator/agentRunner.ts";
 import { ALL_CAPABILITIES } from "../Simulator/deviceState.ts";
@@ -148,4 +149,10 @@ export function dropResponses(summary: string): Interceptor {
 
 export function fillStorage({ services }: Phone): void {
   mock.method(services.storage, "setItem", () => Promise.reject(new Error("Storage is full.")));
+}
+
+/** Returns the device's audit actions that start with `prefix`, oldest first. */
+export async function listAuditActions({ admin, deviceId }: EnrolledPhone, prefix: string): Promise<string[]> {
+  const { items } = await readData(admin.api.GET("/audit", { params: { query: { deviceId } } }));
+  return items.flatMap(({ action }) => (action.startsWith(prefix) ? [action] : [])).reverse();
 }

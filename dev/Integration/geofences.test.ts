@@ -6,7 +6,7 @@ import { readData } from "../../src/Api/client.ts";
 import { MINUTE_MS } from "../../src/Model/formatTime.ts";
 import { offsetCoordinate } from "../../src/Model/geodesy.ts";
 import { DEFAULT_POSITION, setCapability } from "../Simulator/deviceState.ts";
-import { startEnrolledPhone } from "./fixtures.ts";
+import { listAuditActions, startEnrolledPhone } from "./fixtures.ts";
 import { INTERVAL_MIN, deliverFixes, createPathOptions, reconnectPhone, restartAgent } from "./locationFixtures.ts";
 
 /** Distances from the geofence's centre, in metres. */
@@ -15,14 +15,6 @@ const OUTSIDE = 400;
 
 const getGeofenceStatus = (phone) =>
   readData(phone.admin.api.GET("/devices/{id}/geofence-status", createPathOptions(phone)));
-
-async function listCrossingActions(phone) {
-  const { items } = await phone.getAgent().features.audit.fetchPage();
-  return items
-    .map(({ action }) => action)
-    .filter((action) => action.startsWith("geofence."))
-    .reverse();
-}
 
 /** The phone is known to be inside a 50 m geofence. Its alternate policy blocks the camera and has reporting off. */
 async function startPhoneInGeofence(action) {
@@ -75,7 +67,7 @@ describe("a geofence that locks on exit", () => {
     await deliverFixes(phone, [OUTSIDE, OUTSIDE, OUTSIDE, OUTSIDE]);
 
     assert.equal(phone.store.getState().isLocked, true);
-    assert.deepEqual(await listCrossingActions(phone), ["geofence.locked"]);
+    assert.deepEqual(await listAuditActions(phone, "geofence."), ["geofence.locked"]);
   });
 
   test("locks offline and is audited after reconnecting", async () => {
@@ -84,7 +76,7 @@ describe("a geofence that locks on exit", () => {
     await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
     assert.equal(phone.store.getState().isLocked, true);
     await reconnectPhone(phone);
-    assert.deepEqual(await listCrossingActions(phone), ["geofence.locked"]);
+    assert.deepEqual(await listAuditActions(phone, "geofence."), ["geofence.locked"]);
   });
 
   test("detects an exit that spans a restart, and does not repeat it after another", async () => {
@@ -93,7 +85,7 @@ describe("a geofence that locks on exit", () => {
       await restartAgent(phone);
       await deliverFixes(phone, [OUTSIDE]);
     }
-    assert.deepEqual(await listCrossingActions(phone), ["geofence.locked"]);
+    assert.deepEqual(await listAuditActions(phone, "geofence."), ["geofence.locked"]);
   });
 
   test("does not count a cached outlier that Android delivers twice", async () => {
@@ -174,7 +166,7 @@ describe("an alternate policy", () => {
     await deliverFixes(phone, [INSIDE, INSIDE]);
     assert.equal(isCameraAllowed(phone), true);
     assert.equal((await getGeofenceStatus(phone)).alternatePolicy, null);
-    assert.deepEqual(await listCrossingActions(phone), ["geofence.policyApplied", "geofence.policyLifted"]);
+    assert.deepEqual(await listAuditActions(phone, "geofence."), ["geofence.policyApplied", "geofence.policyLifted"]);
   });
 
   test("follows an edit while it is in force", async () => {
@@ -199,7 +191,7 @@ describe("an alternate policy", () => {
     const phone = await startPhoneOffSite();
     await phone.admin.api.DELETE("/geofences/{id}", { params: { path: phone.geofence } });
     await phone.synchronize();
-    const { items } = await phone.getAgent().listAudit();
+    const { items } = await phone.getAgent().features.audit.fetchPage();
     assert.equal(items.find(({ action }) => action === "geofence.policyWithdrawn")?.detail, "Depot");
   });
 
@@ -212,14 +204,17 @@ describe("an alternate policy", () => {
       const phone = await startPhoneOffSite();
       await updateGeofence(phone, changes);
       await deliverFixes(phone, [OUTSIDE, OUTSIDE]);
-      assert.deepEqual(await listCrossingActions(phone), ["geofence.policyApplied", "geofence.policyWithdrawn"]);
+      assert.deepEqual(await listAuditActions(phone, "geofence."), [
+        "geofence.policyApplied",
+        "geofence.policyWithdrawn",
+      ]);
     });
   }
 
   test("is not audited as withdrawn when its geofence is renamed", async () => {
     const phone = await startPhoneOffSite();
     await updateGeofence(phone, { name: "Yard" });
-    assert.deepEqual(await listCrossingActions(phone), ["geofence.policyApplied"]);
+    assert.deepEqual(await listAuditActions(phone, "geofence."), ["geofence.policyApplied"]);
   });
 
   test("raises an alert on a device that lacks the capability for one of its rules", async () => {

@@ -1,11 +1,10 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { readData } from "../../src/Api/client.ts";
 import { HOUR_MS } from "../../src/Model/formatTime.ts";
 import { hashPin } from "../../src/Model/kioskPin.ts";
 import { GRANTABLE_CAPABILITIES } from "../Simulator/deviceState.ts";
 import { simulatedCryptography } from "../Simulator/simulatedCryptography.ts";
-import { dropResponses, fillStorage, startEnrolledPhone } from "./fixtures.ts";
+import { dropResponses, fillStorage, listAuditActions, startEnrolledPhone } from "./fixtures.ts";
 
 const PIN = "4071";
 const PACKAGE_NAME = "com.android.chrome";
@@ -41,11 +40,6 @@ async function rebootPhone(phone) {
 /** Whether the device is in lock task mode, and whether the console says so. */
 async function getKioskStates(phone) {
   return { device: phone.store.getState().lockTaskPackages !== null, console: (await phone.getDetail()).kioskActive };
-}
-
-async function listKioskActions({ admin }) {
-  const { items } = await readData(admin.api.GET("/audit"));
-  return items.flatMap(({ action }) => (action.startsWith("kiosk.") ? [action] : [])).reverse();
 }
 
 const IN_KIOSK = { device: true, console: true };
@@ -122,7 +116,7 @@ describe("exit", () => {
     await phone.waitUntilIdle();
 
     assert.deepEqual(await getKioskStates(phone), OUTSIDE_KIOSK);
-    assert.deepEqual(await listKioskActions(phone), ["kiosk.exited"]);
+    assert.deepEqual(await listAuditActions(phone, "kiosk."), ["kiosk.exited"]);
   });
 
   test("is audited once when the response to its report is lost", async () => {
@@ -133,7 +127,7 @@ describe("exit", () => {
     phone.intercept(null);
     await phone.synchronize();
 
-    assert.deepEqual(await listKioskActions(phone), ["kiosk.exited"]);
+    assert.deepEqual(await listAuditActions(phone, "kiosk."), ["kiosk.exited"]);
   });
 
   test("works and is audited while the device's storage is full", async () => {
@@ -143,7 +137,7 @@ describe("exit", () => {
     assert.equal(await enterPin(phone, PIN), "exited");
 
     assert.deepEqual(await getKioskStates(phone), OUTSIDE_KIOSK);
-    assert.deepEqual(await listKioskActions(phone), ["kiosk.exited"]);
+    assert.deepEqual(await listAuditActions(phone, "kiosk."), ["kiosk.exited"]);
   });
 
   test("persists across a restart", async () => {
@@ -163,7 +157,7 @@ describe("exit", () => {
     await phone.waitUntilIdle();
 
     assert.deepEqual(await getKioskStates(phone), IN_KIOSK);
-    assert.deepEqual(await listKioskActions(phone), ["kiosk.exited", "kiosk.resumed"]);
+    assert.deepEqual(await listAuditActions(phone, "kiosk."), ["kiosk.exited", "kiosk.resumed"]);
   });
 
   test("ends when the console applies the same version again", async () => {

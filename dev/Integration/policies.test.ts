@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS } from "../../src/Model/formatTime.ts";
 import { GRANTABLE_CAPABILITIES, setCapability } from "../Simulator/deviceState.ts";
-import { enrollPhone, server, startEnrolledPhone, startPhone } from "./fixtures.ts";
+import { enrollPhone, listAuditActions, server, startEnrolledPhone, startPhone } from "./fixtures.ts";
 
 const USB_FAULT = { setUsbTransferAllowed: { code: "platform_error", message: "The restriction was refused." } };
 
@@ -104,16 +104,14 @@ test("clears the passcode violation and its notice when the user sets a longer P
 });
 
 test("audits one violation while the device user grants the permissions that the policy needs", async () => {
-  const phone = await startPhone({ state: { capabilities: [] } });
-  await phone.admin.updateDefaultPolicy({ locationIntervalMin: 15, remoteControl: true });
-  await enrollPhone(phone);
+  const newPhone = await startPhone({ state: { capabilities: [] } });
+  await newPhone.admin.updateDefaultPolicy({ locationIntervalMin: 15, remoteControl: true });
+  const phone = await enrollPhone(newPhone);
 
   for (const capability of GRANTABLE_CAPABILITIES) {
     setCapability(phone.store, capability, true);
     await phone.waitUntilIdle();
   }
 
-  const { items } = await phone.getAgent().listAudit();
-  const actions = items.map(({ action }) => action).filter((action) => action.startsWith("compliance."));
-  assert.deepEqual(actions.reverse(), ["compliance.violated", "compliance.met"]);
+  assert.deepEqual(await listAuditActions(phone, "compliance."), ["compliance.violated", "compliance.met"]);
 });

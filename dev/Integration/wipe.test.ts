@@ -1,11 +1,6 @@
 import assert from "node:assert/strict";
 import { mock, test } from "node:test";
-import { dropRequests, enrollPhone, fillStorage, server, startEnrolledPhone } from "./fixtures.ts";
-
-async function listAuditActions({ deviceId }) {
-  const { rows } = await server.pool.query("SELECT action FROM audit_entries WHERE device_id = $1", [deviceId]);
-  return rows.map(({ action }) => action);
-}
+import { dropRequests, enrollPhone, fillStorage, listAuditActions, startEnrolledPhone } from "./fixtures.ts";
 
 test("marks the device as wiped", async () => {
   const phone = await startEnrolledPhone();
@@ -78,7 +73,7 @@ test("never runs a wipe that is cancelled just before it starts", async () => {
   await phone.synchronize();
 
   assert.equal(phone.store.getState().isWiped, false);
-  assert.ok((await listAuditActions(phone)).includes("command.cancelled"));
+  assert.ok((await listAuditActions(phone, "command.")).includes("command.cancelled"));
 });
 
 test("refuses to cancel a wipe that has just started", async () => {
@@ -93,7 +88,7 @@ test("refuses to cancel a wipe that has just started", async () => {
   await phone.synchronize();
 
   assert.deepEqual([refusalCode, phone.store.getState().isWiped], ["command_started", true]);
-  assert.ok((await listAuditActions(phone)).includes("command.cancelRefused"));
+  assert.ok((await listAuditActions(phone, "command.")).includes("command.cancelRefused"));
 });
 
 test("wipes although the device's storage is full", async () => {

@@ -1,28 +1,46 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { AppText } from "./AppText.tsx";
-import { IconTile } from "./IconTile.tsx";
 import type { IconName } from "../Model/iconName.ts";
 import { spacing, type Tone } from "../Model/theme.ts";
+import { AppText } from "./AppText.tsx";
+import { CountdownRing } from "./CountdownRing.tsx";
+import { IconTile } from "./IconTile.tsx";
 
 /** Below this window height, at normal text size, the full-size icon would push the explanation under the footer. */
 const COMPACT_HEIGHT = 720;
 
-type Props = { icon: IconName; tone?: Tone; title: string; message: string; children?: ReactNode };
-
-export function useIsCompactHeight(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < COMPACT_HEIGHT;
-}
+type Props = {
+  icon: IconName;
+  tone?: Tone;
+  /** Replaces the icon with a ring. */
+  countdown?: { remainingMs: number; totalMs: number };
+  title: string;
+  message: ReactNode;
+  /** Starts at a fixed height instead of being centred, so that the icon stays in place from step to step. */
+  anchored?: boolean;
+  children?: ReactNode;
+};
 
 /** A large icon, a title and a sentence with `children` below them, centred in a scrolling `Screen`. */
-export function Illustration({ icon, tone, title, message, children }: Props): ReactNode {
-  const isCompact = useIsCompactHeight();
+export function Illustration({ icon, tone, countdown, title, message, anchored, children }: Props): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const spareHeight = height / fontScale - COMPACT_HEIGHT;
+  const isCompact = spareHeight < 0;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, anchored ? { paddingTop: Math.max(spareHeight / 2, 0) } : styles.centred]}>
       <View style={[styles.heading, isCompact && styles.compactHeading]}>
-        <IconTile icon={icon} tone={tone} size={isCompact ? 64 : 120} />
-        <AppText variant="headline" role="heading" centered style={isCompact ? styles.compactTitle : styles.title}>
+        {countdown ? (
+          <CountdownRing {...countdown} size={isCompact ? 104 : 120} />
+        ) : (
+          <IconTile icon={icon} tone={tone} size={isCompact ? 64 : 120} />
+        )}
+        <AppText
+          variant="headline"
+          role="heading"
+          aria-live="polite"
+          centered
+          style={isCompact ? styles.compactTitle : styles.title}
+        >
           {title}
         </AppText>
         <AppText color="onSurfaceVariant" centered>
@@ -35,9 +53,11 @@ export function Illustration({ icon, tone, title, message, children }: Props): R
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: "center", gap: spacing.sm, paddingHorizontal: spacing.md },
-  heading: { alignItems: "center", gap: 6, paddingVertical: spacing.lg },
-  compactHeading: { paddingVertical: spacing.xs },
+  // With the page margin, the padding lines the children up with the buttons of the footer.
+  container: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.xs },
+  centred: { justifyContent: "center" },
+  heading: { alignItems: "center", gap: 6, paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
+  compactHeading: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   title: { marginTop: 14 },
   compactTitle: { marginTop: spacing.xs },
 });

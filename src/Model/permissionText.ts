@@ -31,7 +31,7 @@ export const PERMISSIONS: Record<Permission, PermissionText> = {
   location: {
     reason: "uses this to find this device if it is lost, and for rules that depend on where it is.",
     points: {
-      allows: "The position of this device",
+      allows: "The location of this device",
       excludes: "Never kept for more than 30 days",
       shows: "The policy shows how often it is reported",
     },
@@ -61,7 +61,7 @@ export const PERMISSIONS: Record<Permission, PermissionText> = {
     missingTitle: "Accessibility service is off",
     missingReason: "Needed for remote help.",
     missingIcon: "human",
-    instruction: "In the list that opens, choose Tetherline and turn it on.",
+    instruction: "In the list that opens, turn on “Tetherline remote support”.",
     isRestrictedSetting: true,
   },
   deviceAdmin: {

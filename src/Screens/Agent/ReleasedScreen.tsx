@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { Button } from "../../Components/Button.tsx";
+import { Illustration } from "../../Components/Illustration.tsx";
 import { Notice } from "../../Components/Notice.tsx";
 import { Screen } from "../../Components/Screen.tsx";
 import { useSettingsStore } from "../../Model/settingsStore.ts";
 import { useAgent, useAgentState } from "./AgentContext.ts";
-import { Illustration } from "../../Components/Illustration.tsx";
 
 export function ReleasedScreen(): ReactNode {
   const agent = useAgent();

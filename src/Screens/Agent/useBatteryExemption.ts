@@ -7,12 +7,12 @@ export type BatteryExemption = {
   /** Null until it has been read. */
   isExempt: boolean | null;
   isRequesting: boolean;
-  request(): void;
+  requestExemption(): void;
 };
 
 export function useBatteryExemption(): BatteryExemption {
   const { permissions } = useServices();
-  const { isOpen, open } = useSystemScreen();
+  const { isOpen, openScreen } = useSystemScreen();
   const [isExempt, setIsExempt] = useState<boolean | null>(null);
   const readExemption = () =>
     void permissions.isBatteryOptimizationExempt().then(setIsExempt, () => setIsExempt(false));
@@ -20,6 +20,7 @@ export function useBatteryExemption(): BatteryExemption {
   return {
     isExempt,
     isRequesting: isOpen,
-    request: () => void open(() => permissions.requestBatteryOptimizationExemption()).then(readExemption),
+    requestExemption: () =>
+      void openScreen(() => permissions.requestBatteryOptimizationExemption()).then(readExemption),
   };
 }

@@ -5,7 +5,7 @@ import { useAgent } from "./AgentContext.ts";
 type SystemScreen = {
   isOpen: boolean;
   /** Runs `show`, which resolves when the user is back, and then has the agent check the device again. Never rejects. */
-  open(show: () => Promise<void>): Promise<void>;
+  openScreen(show: () => Promise<void>): Promise<void>;
 };
 
 export function useSystemScreen(): SystemScreen {
@@ -13,11 +13,11 @@ export function useSystemScreen(): SystemScreen {
   const toast = useToast();
   const [isOpen, setIsOpen] = useState(false);
 
-  async function open(show: () => Promise<void>): Promise<void> {
+  async function openScreen(show: () => Promise<void>): Promise<void> {
     setIsOpen(true);
     await show().catch(() => toast.showError("Android couldn’t open that screen. Look for it in the Settings app."));
     await agent.refreshDeviceState();
     setIsOpen(false);
   }
-  return { isOpen, open };
+  return { isOpen, openScreen };
 }

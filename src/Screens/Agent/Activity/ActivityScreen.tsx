@@ -13,27 +13,18 @@ import { useNow } from "../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import { spacing } from "../../../Model/theme.ts";
 import type { AgentScreenProps } from "../navigationTypes.ts";
-import { ActivityPlaceholder } from "./ActivityPlaceholder.tsx";
 import { AuditRow } from "./AuditRow.tsx";
 import { useOwnAudit, type OwnAuditQuery } from "./useOwnAudit.ts";
 
+/** Opened from the managed home, which has loaded the first page. */
 export function ActivityScreen({ navigation }: AgentScreenProps<"Activity">): ReactNode {
   const now = useNow();
   const audit = useOwnAudit();
   const refreshControl = useRefreshControl(() => audit.refetch());
   const entries = audit.data ?? [];
-  const header = <ScreenHeader title="Actions on this device" onBack={navigation.goBack} />;
-
-  if (entries.length === 0) {
-    return (
-      <Screen scroll header={header}>
-        <ActivityPlaceholder audit={audit} />
-      </Screen>
-    );
-  }
 
   return (
-    <Screen header={header}>
+    <Screen header={<ScreenHeader title="Actions on this device" onBack={navigation.goBack} />}>
       {audit.isError && (
         <View style={styles.banner}>
           <RefreshFailure audit={audit} />

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { Button } from "../../../Components/Button.tsx";
 import { Card } from "../../../Components/Card.tsx";
+import { Illustration } from "../../../Components/Illustration.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
 import { useSettingsStore } from "../../../Model/settingsStore.ts";
 import { useIsAgentModeLocked } from "../AgentContext.ts";
-import { Illustration } from "../../../Components/Illustration.tsx";
 import type { AgentScreenProps } from "../navigationTypes.ts";
 import { PointRow } from "../PointRow.tsx";
 

@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { isPermanentRefusal } from "../../../Agent/errors.ts";
 import { describeError } from "../../../Api/describeError.ts";
 import { Button } from "../../../Components/Button.tsx";
+import { Illustration } from "../../../Components/Illustration.tsx";
+import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { Spinner } from "../../../Components/Spinner.tsx";
 import { useSettingsStore } from "../../../Model/settingsStore.ts";
 import { useAgent, useAgentState } from "../AgentContext.ts";
-import { Illustration } from "../../../Components/Illustration.tsx";
 
 /** The enrollment that device-owner provisioning started without the device user. */
 export function ProvisioningScreen(): ReactNode {
@@ -41,7 +42,11 @@ export function ProvisioningScreen(): ReactNode {
         tone={canRetry ? "warning" : "error"}
         title="Not enrolled yet"
         message={describeError(provisioningError)}
-      />
+      >
+        <Notice
+          message={canRetry ? "Tetherline keeps trying in the background." : "Ask your administrator for a new token."}
+        />
+      </Illustration>
     </Screen>
   );
 }

@@ -10,8 +10,8 @@ import { parseEnrollmentQr, type EnrollmentQr } from "../../../Model/enrollmentQ
 import { formatServerAddress } from "../../../Model/serverAddress.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
-import type { AgentScreenProps } from "../navigationTypes.ts";
 import { useAgentState } from "../AgentContext.ts";
+import type { AgentScreenProps } from "../navigationTypes.ts";
 import { ConnectSheet } from "./ConnectSheet.tsx";
 import { ScannerFrame } from "./ScannerFrame.tsx";
 import { useCameraAccess } from "./useCameraAccess.ts";
@@ -45,7 +45,7 @@ export function ScanScreen({ navigation }: AgentScreenProps<"Scan">): ReactNode 
         <EmptyState
           icon="camera-outline"
           title="Camera access is needed"
-          message="Tetherline uses the camera only to read the QR code."
+          message="It is used only to read the QR code."
           action={{ label: "Allow camera", onPress: requestAccess }}
         />
       )}

@@ -13,8 +13,8 @@ import { compactEnrollmentCode, validateEnrollmentCode } from "../../../Model/en
 import { formatServerAddress, parseServerAddress, validateServerAddress } from "../../../Model/serverAddress.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
-import type { AgentScreenProps } from "../navigationTypes.ts";
 import { useAgentState } from "../AgentContext.ts";
+import type { AgentScreenProps } from "../navigationTypes.ts";
 import { useEnrollment } from "./useEnrollment.ts";
 
 export function TypeTokenScreen({ navigation }: AgentScreenProps<"TypeToken">): ReactNode {
@@ -30,12 +30,15 @@ export function TypeTokenScreen({ navigation }: AgentScreenProps<"TypeToken">): 
   const showTokenError = (error: Error) => {
     if (hasProblemCode(error, "token_invalid")) setError("code", { message: describeError(error) });
   };
-  const submitForm = () =>
+  function submitForm(): void {
+    if (enrollment.isPending) return;
+    enrollment.reset();
     void handleSubmit(({ code }) => {
-      if (!address.isValid || enrollment.isPending) return;
+      if (!address.isValid) return;
       const token = { serverUrl: address.serverUrl, code: compactEnrollmentCode(code) };
       enrollment.mutate(token, { onError: showTokenError });
     })();
+  }
 
   return (
     <Screen
@@ -45,21 +48,21 @@ export function TypeTokenScreen({ navigation }: AgentScreenProps<"TypeToken">): 
       footer={<Button label="Enroll" onPress={submitForm} pending={enrollment.isPending} />}
     >
       <Card padded style={styles.fields}>
-        <FormTextField
-          control={control}
-          name="serverAddress"
-          validate={validateServerAddress}
-          label="Server address"
-          placeholder="mdm.example.com"
-          editable={managingServerUrl === undefined}
-          helper={managingServerUrl && "This device can enroll again only with this server."}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus("code")}
-        />
+        {managingServerUrl === undefined && (
+          <FormTextField
+            control={control}
+            name="serverAddress"
+            validate={validateServerAddress}
+            label="Server address"
+            placeholder="mdm.example.com"
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus("code")}
+          />
+        )}
         <FormTextField
           control={control}
           name="code"
@@ -80,7 +83,11 @@ export function TypeTokenScreen({ navigation }: AgentScreenProps<"TypeToken">): 
         <Notice
           icon="server-outline"
           title={`Connects to ${formatServerAddress(address.serverUrl)}`}
-          message="Its administrators will be able to lock and erase this device."
+          message={
+            managingServerUrl
+              ? "This device can enroll again only with this server."
+              : "Its administrators will be able to lock and erase this device."
+          }
         />
       )}
     </Screen>

@@ -1,12 +1,12 @@
 import { afterEach, describe, expect, test } from "@jest/globals";
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { presentQrCode, setCameraAccess } from "../../../../dev/Preview/scanner.tsx";
 import { SERVER_URL } from "../../../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { ENROLLMENT_CODE } from "../../../../dev/StandIn/Routes/agent.ts";
 import { renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
-import { pressButton } from "../../../../dev/Testing/userActions.ts";
+import { pressButton, replaceText } from "../../../../dev/Testing/userActions.ts";
 import { encodeEnrollmentQr } from "../../../Model/enrollmentQr.ts";
 
 const TOKEN = { serverUrl: SERVER_URL, code: ENROLLMENT_CODE };
@@ -22,8 +22,8 @@ async function openScanner() {
 async function typeToken(code) {
   const app = await renderApp({ mode: "agent" });
   await pressButton("Type the token");
-  await userEvent.paste(await screen.findByLabelText("Server address"), "mdm.fieldops.example");
-  await userEvent.paste(screen.getByLabelText("Token"), code);
+  await replaceText("Server address", "mdm.fieldops.example");
+  await replaceText("Token", code);
   return app;
 }
 
@@ -66,6 +66,14 @@ describe("scanning", () => {
     await scanText(encodeEnrollmentQr(TOKEN));
     await pressButton("Enroll");
     expect(await screen.findByText("Step 1 of 5")).toBeOnTheScreen();
+  });
+
+  test("offers to scan another code when the token is refused", async () => {
+    await openScanner();
+    await scanText(encodeEnrollmentQr({ ...TOKEN, code: "AAAABBBB" }));
+    await pressButton("Enroll");
+    await pressButton("Scan another");
+    expect(await screen.findByLabelText("Simulated camera")).toBeOnTheScreen();
   });
 
   test("rejects a QR code of another app", async () => {
@@ -111,6 +119,17 @@ describe("typing", () => {
     await pressButton("Enroll");
     expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
   });
+
+  test("replaces the last request's error with a field's error", async () => {
+    const { standIn } = await typeToken(ENROLLMENT_CODE);
+    standIn.setReachable(false);
+    await pressButton("Enroll");
+    await screen.findByText(/^Offline/);
+    await replaceText("Token", "7K4");
+    await pressButton("Enroll");
+    await screen.findByText(/this one has 3/);
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+  });
 });
 
 describe("provisioning", () => {
@@ -141,6 +160,15 @@ describe("a rejected credential", () => {
     await startEnrollingAgain();
     await scanText(encodeEnrollmentQr({ ...TOKEN, serverUrl: "https://other.example" }));
     expect(await screen.findByText(/only with mdm.fieldops.example/)).toBeOnTheScreen();
+  });
+
+  test("is replaced by a typed token, without asking for the server", async () => {
+    const restoreRoute = await startEnrollingAgain();
+    await pressButton("Type the token instead");
+    await replaceText("Token", ENROLLMENT_CODE);
+    restoreRoute();
+    await pressButton("Enroll");
+    expect(await screen.findByRole("heading", { name: "Compliant" })).toBeOnTheScreen();
   });
 
   test("is replaced by enrolling with the same server", async () => {

@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
 import { describeError } from "../../../Api/describeError.ts";
 import { NetworkError } from "../../../Api/errors.ts";
-import { Button } from "../../../Components/Button.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
 import { useAgentState } from "../AgentContext.ts";
 
-type Props = { onRetry: () => void; isRetrying: boolean; onEnrollAgain: () => void };
+type Props = { onRetry: () => void; isRetrying: boolean };
 
 /** Says why the last check-in failed, if it did. */
-export function ConnectionNotice({ onRetry, isRetrying, onEnrollAgain }: Props): ReactNode {
+export function ConnectionNotice({ onRetry, isRetrying }: Props): ReactNode {
   const { isCredentialRejected, isRetiring, syncError, lastSyncAt } = useAgentState();
   const retryAction = { label: "Retry", onPress: onRetry, pending: isRetrying };
 
@@ -18,15 +17,12 @@ export function ConnectionNotice({ onRetry, isRetrying, onEnrollAgain }: Props):
   }
   if (isCredentialRejected) {
     return (
-      <>
-        <Notice
-          tone="error"
-          icon="cellphone-link-off"
-          title="The server doesn’t recognize this device"
-          message="The policy stays in force. Ask your administrator for a new token."
-        />
-        <Button label="Enroll again" onPress={onEnrollAgain} />
-      </>
+      <Notice
+        tone="error"
+        icon="cellphone-link-off"
+        title="The server doesn’t recognize this device"
+        message="The policy stays in force. Ask your administrator for a new token."
+      />
     );
   }
   if (syncError instanceof NetworkError) {

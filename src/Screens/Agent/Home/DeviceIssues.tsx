@@ -34,11 +34,11 @@ export function DeviceIssues({ onGrant }: { onGrant: (permission: Permission) =>
           tone="warning"
           icon="battery-alert-variant-outline"
           title="Background use is limited"
-          message="Actions can arrive late while the screen is off."
+          message="Needed to receive actions at once."
           action={{
             label: "Allow",
             accessibilityLabel: "Allow background use",
-            onPress: exemption.request,
+            onPress: exemption.requestExemption,
             pending: exemption.isRequesting,
           }}
         />

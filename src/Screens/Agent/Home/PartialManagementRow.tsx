@@ -4,15 +4,15 @@ import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Sheet } from "../../../Components/Sheet.tsx";
-import { PointRow } from "../PointRow.tsx";
 import { useOrganizationName } from "../AgentContext.ts";
+import { PointRow } from "../PointRow.tsx";
 
-const WITHHELD_ABILITIES = [
+const DEVICE_OWNER_ABILITIES = [
   "Restart it, or erase it on Android 14 and later",
   "Enforce or confirm a passcode length",
   "Block the camera or USB file transfer",
   "Lock it to chosen apps",
-  "Configure apps, or install them without asking you",
+  "Configure apps, or install them unasked",
 ];
 
 export function PartialManagementRow(): ReactNode {
@@ -28,19 +28,23 @@ export function PartialManagementRow(): ReactNode {
         chevron
         onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} onClose={closeSheet} title="Not fully managed">
+      <Sheet
+        visible={isOpen}
+        onClose={closeSheet}
+        title="Not fully managed"
+        footer={<Button variant="tonal" label="Done" onPress={closeSheet} />}
+      >
         <AppText color="onSurfaceVariant">
           This device was already in use when it was enrolled, so {organizationName} cannot:
         </AppText>
         <View style={styles.abilities}>
-          {WITHHELD_ABILITIES.map((ability) => (
+          {DEVICE_OWNER_ABILITIES.map((ability) => (
             <PointRow key={ability} icon="close" text={ability} />
           ))}
         </View>
         <AppText color="onSurfaceVariant">
           Full management needs a factory reset, which erases the device. Ask your administrator first.
         </AppText>
-        <Button variant="tonal" label="Done" onPress={closeSheet} />
       </Sheet>
     </>
   );

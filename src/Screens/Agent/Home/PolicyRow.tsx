@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { formatCount, joinDetails } from "../../../Model/formatText.ts";
-import { usePolicyRules } from "../Policy/usePolicyRules.ts";
 import { useAgentState } from "../AgentContext.ts";
+import { usePolicyRules } from "../Policy/usePolicyRules.ts";
 
 export function PolicyRow({ onPress }: { onPress: () => void }): ReactNode {
   const { assignedPolicy } = useAgentState();
@@ -22,7 +22,8 @@ export function PolicyRow({ onPress }: { onPress: () => void }): ReactNode {
       description={joinDetails(
         `Version ${policy.version}`,
         enforcedCount > 0 && formatCount(enforcedCount, "rule applies", "rules apply"),
-        unenforcedCount > 0 && `${unenforcedCount} not enforced`,
+        unenforcedCount > 0 &&
+          `${enforcedCount > 0 ? unenforcedCount : formatCount(unenforcedCount, "rule")} not enforced`,
       )}
       chevron
       onPress={onPress}

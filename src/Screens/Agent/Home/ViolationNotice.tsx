@@ -16,9 +16,9 @@ function describePasscodeRule(policy: AgentPolicy | null): string {
 export function ViolationNotice({ violation }: { violation: Violation }): ReactNode {
   const { permissions } = useServices();
   const state = useAgentState();
-  const { isOpen, open } = useSystemScreen();
-  const openPasscodeSettings = () => void open(() => permissions.openSettings("passcode"));
-  const openSystemUpdate = () => void open(() => permissions.openSettings("systemUpdate"));
+  const { isOpen, openScreen } = useSystemScreen();
+  const openPasscodeSettings = () => void openScreen(() => permissions.openSettings("passcode"));
+  const openSystemUpdate = () => void openScreen(() => permissions.openSettings("systemUpdate"));
 
   switch (violation) {
     case "passcode": {

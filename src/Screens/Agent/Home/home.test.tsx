@@ -41,7 +41,7 @@ describe("status", () => {
     expect(await screen.findByText("Non-compliant")).toBeOnTheScreen();
   });
 
-  test("Stop ends the ringing", async () => {
+  test("Stop ringing ends the ringing", async () => {
     const { simulator, services } = await renderHome();
     await act(() => services.deviceControl.startRinging(60_000));
     await pressButton("Stop ringing");

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Button } from "../../../Components/Button.tsx";
 import { Card } from "../../../Components/Card.tsx";
-import { Screen } from "../../../Components/Screen.tsx";
 import { Illustration } from "../../../Components/Illustration.tsx";
+import { Screen } from "../../../Components/Screen.tsx";
 import { PointRow } from "../PointRow.tsx";
 import type { BatteryExemption } from "../useBatteryExemption.ts";
 
@@ -16,15 +16,16 @@ export function BatteryStep({ exemption, header, onSkip }: Props): ReactNode {
       plainFooter
       footer={
         <>
-          <Button label="Allow" onPress={exemption.request} pending={exemption.isRequesting} />
+          <Button label="Allow" onPress={exemption.requestExemption} pending={exemption.isRequesting} />
           <Button variant="text" label="Skip for now" onPress={onSkip} />
         </>
       }
     >
       <Illustration
+        anchored
         icon="battery-sync-outline"
         title="Stay reachable"
-        message="Android pauses apps while the screen is off. Let Tetherline run, so a lost device can be locked at once."
+        message="Android pauses apps while the screen is off. Let Tetherline run, so that actions arrive at once."
       >
         <Card divided>
           <PointRow icon="check" color="success" text="One idle connection to your server" />

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from "react";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import type { AgentScreenProps } from "../navigationTypes.ts";
 import { useAgentState } from "../AgentContext.ts";
+import type { AgentScreenProps } from "../navigationTypes.ts";
 import { PermissionStep } from "./PermissionStep.tsx";
 
 /** One permission step, for a permission that was skipped or revoked. */

@@ -2,15 +2,15 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../../Components/Button.tsx";
 import { Card } from "../../../Components/Card.tsx";
+import { Illustration } from "../../../Components/Illustration.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { CAPABILITIES } from "../../../Model/capabilities.ts";
 import { PERMISSIONS } from "../../../Model/permissionText.ts";
 import type { Permission } from "../../../Services/Permissions.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
-import { Illustration } from "../../../Components/Illustration.tsx";
-import { PointRow } from "../PointRow.tsx";
 import { useOrganizationName } from "../AgentContext.ts";
+import { PointRow } from "../PointRow.tsx";
 import { useSystemScreen } from "../useSystemScreen.ts";
 
 const RESTRICTED_SETTING_HELP =
@@ -22,13 +22,14 @@ type Props = { permission: Permission; header: ReactNode; onSkip: () => void };
 export function PermissionStep({ permission, header, onSkip }: Props): ReactNode {
   const { permissions } = useServices();
   const organizationName = useOrganizationName();
-  const { isOpen, open } = useSystemScreen();
+  const { isOpen, openScreen } = useSystemScreen();
   const [wasRequested, setWasRequested] = useState(false);
   const { label, icon } = CAPABILITIES[permission];
   const { reason, points, instruction, isRestrictedSetting } = PERMISSIONS[permission];
 
-  const requestPermission = () => void open(() => permissions.request(permission)).then(() => setWasRequested(true));
-  const openAppInfo = () => void open(() => permissions.openSettings("appInfo"));
+  const requestPermission = () =>
+    void openScreen(() => permissions.request(permission)).then(() => setWasRequested(true));
+  const openAppInfo = () => void openScreen(() => permissions.openSettings("appInfo"));
 
   return (
     <Screen
@@ -42,7 +43,7 @@ export function PermissionStep({ permission, header, onSkip }: Props): ReactNode
         </>
       }
     >
-      <Illustration icon={icon} title={label} message={`${organizationName} ${reason}`}>
+      <Illustration anchored icon={icon} title={label} message={`${organizationName} ${reason}`}>
         {/* Above the card, where a small screen shows it without scrolling. */}
         {instruction && !wasRequested && <Notice message={instruction} />}
         {wasRequested && (

@@ -29,7 +29,7 @@ export function StepProgress({ stepIndex, stepCount, label }: Props): ReactNode 
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
-    header: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: 20, paddingBottom: spacing.xs },
+    header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 20, paddingBottom: spacing.xs },
     bar: { flexDirection: "row", gap: spacing.xs },
     segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: theme.outlineVariant },
     reached: { backgroundColor: theme.primary },

@@ -5,8 +5,8 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { Section } from "../../../Components/Section.tsx";
 import { PERMISSIONS } from "../../../Model/permissionText.ts";
-import type { AgentScreenProps } from "../navigationTypes.ts";
 import { useAgentState, useOrganizationName } from "../AgentContext.ts";
+import type { AgentScreenProps } from "../navigationTypes.ts";
 import { usePolicyRules } from "./usePolicyRules.ts";
 
 /** More lines than any rule needs, also with large text. */

@@ -33,6 +33,7 @@ export function AccessibilityHelpRow(): ReactNode {
         onClose={closeSheet}
         title="Turn on the accessibility service"
         subtitle="Android lets only the device user do this."
+        footer={<Button variant="tonal" label="Done" onPress={closeSheet} />}
       >
         {STEPS.map(({ icon, text }) => (
           <View key={icon} style={styles.step}>
@@ -41,7 +42,6 @@ export function AccessibilityHelpRow(): ReactNode {
           </View>
         ))}
         <Notice message="If the switch is greyed out, open Tetherline’s App info and choose “Allow restricted settings” in its menu first." />
-        <Button variant="tonal" label="Done" onPress={closeSheet} />
       </Sheet>
     </>
   );

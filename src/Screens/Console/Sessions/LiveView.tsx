@@ -6,7 +6,7 @@ import { useSendControlInput, type RemoteSession } from "../../../Api/remoteSess
 import type { Schemas } from "../../../Api/types.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
-import { EmptyState } from "../../../Components/EmptyState.tsx";
+import { Illustration } from "../../../Components/Illustration.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { Spinner } from "../../../Components/Spinner.tsx";
@@ -41,6 +41,7 @@ export function LiveView({ session, deviceName, error, isEnding, onEnd, onBack }
 
   return (
     <Screen
+      scroll={!isConnected}
       header={
         <ScreenHeader
           title={deviceName}
@@ -63,7 +64,7 @@ export function LiveView({ session, deviceName, error, isEnding, onEnd, onBack }
           />
         </View>
       ) : (
-        <EmptyState
+        <Illustration
           icon="cloud-off-outline"
           tone="warning"
           title="Reconnecting"
@@ -74,7 +75,7 @@ export function LiveView({ session, deviceName, error, isEnding, onEnd, onBack }
       {isConnected && !frame && (
         <View style={styles.placeholder}>
           <Spinner size={32} />
-          <AppText color="onSurfaceVariant">Waiting for the first picture</AppText>
+          <AppText color="onSurfaceVariant">Waiting for the screen</AppText>
         </View>
       )}
     </Screen>
@@ -82,7 +83,7 @@ export function LiveView({ session, deviceName, error, isEnding, onEnd, onBack }
 }
 
 const styles = StyleSheet.create({
-  endButton: { marginRight: spacing.sm },
+  endButton: { minWidth: 80, marginRight: spacing.sm },
   status: { flexDirection: "row", justifyContent: "center", gap: spacing.sm },
   placeholder: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg },
 });

@@ -8,7 +8,7 @@ import { radii, spacing, TOUCH_TARGET_SIZE } from "../../../Model/theme.ts";
 import type { NavigationKey } from "../../../Services/ScreenSharing.ts";
 
 const KEYS: { key: NavigationKey; label: string; icon: IconName }[] = [
-  { key: "back", label: "Back", icon: "chevron-left" },
+  { key: "back", label: "Back", icon: "triangle-outline" },
   { key: "home", label: "Home", icon: "circle-outline" },
   { key: "recents", label: "Recents", icon: "square-rounded-outline" },
 ];
@@ -27,7 +27,9 @@ export function NavigationKeys({ disabled, onPress }: Props): ReactNode {
           disabled={disabled}
           style={styles.key}
         >
-          <Icon name={icon} size={22} color={disabled ? "disabled" : "primary"} />
+          <View style={key === "back" && styles.pointingLeft}>
+            <Icon name={icon} size={22} color={disabled ? "disabled" : "primary"} />
+          </View>
           <AppText variant="caption" color={disabled ? "disabled" : "onSurface"}>
             {label}
           </AppText>
@@ -40,6 +42,7 @@ export function NavigationKeys({ disabled, onPress }: Props): ReactNode {
 const styles = StyleSheet.create({
   // Takes back part of the footer's padding, which the device's screen needs more.
   bar: { flexDirection: "row", gap: spacing.sm, marginVertical: -6 },
+  pointingLeft: { transform: [{ rotate: "-90deg" }] },
   key: {
     flex: 1,
     minHeight: TOUCH_TARGET_SIZE,

@@ -4,7 +4,7 @@ import { useRequestSession } from "../../../Api/remoteSessions.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { ButtonRow } from "../../../Components/ButtonRow.tsx";
-import { EmptyState } from "../../../Components/EmptyState.tsx";
+import { Illustration } from "../../../Components/Illustration.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
@@ -30,7 +30,7 @@ export function OutcomeView({ deviceId, deviceName, outcome, onRequested, onBack
       header={<ScreenHeader title="Remote session" subtitle={deviceName} onBack={onBack} />}
       footer={
         <>
-          {request.error && <Notice tone="error" message={describeError(request.error)} />}
+          {request.error && !isOffline && <Notice tone="error" message={describeError(request.error)} />}
           <ButtonRow>
             {canAskAgain && (
               <Button
@@ -46,7 +46,7 @@ export function OutcomeView({ deviceId, deviceName, outcome, onRequested, onBack
         </>
       }
     >
-      <EmptyState {...description} />
+      <Illustration {...description} />
     </Screen>
   );
 }

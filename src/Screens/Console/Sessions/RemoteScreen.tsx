@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { Image, StyleSheet, View, type GestureResponderEvent } from "react-native";
 import type { Schemas } from "../../../Api/types.ts";
-import { EmptyState } from "../../../Components/EmptyState.tsx";
+import { AppText } from "../../../Components/AppText.tsx";
+import { Icon } from "../../../Components/Icon.tsx";
 import { useStyles } from "../../../Components/useTheme.ts";
 import type { Point, Size } from "../../../Model/geometry.ts";
 import { createGestureInput, fitFrame } from "../../../Model/remoteGestures.ts";
@@ -9,6 +10,7 @@ import { radii, spacing, type Theme } from "../../../Model/theme.ts";
 
 const BEZEL_WIDTH = 4;
 const MARKER_SIZE = 36;
+const HIDDEN_TITLE = "Screen is hidden";
 
 type Frame = Schemas["SequencedFrame"];
 
@@ -58,7 +60,7 @@ export function RemoteScreen({ frame, label, onInput }: Props): ReactNode {
         <View
           accessible
           role="img"
-          aria-label={label}
+          aria-label={shownFrame.jpegBase64 === null ? `${label}, ${HIDDEN_TITLE}` : label}
           style={[styles.screen, size]}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
@@ -69,13 +71,15 @@ export function RemoteScreen({ frame, label, onInput }: Props): ReactNode {
         >
           <View style={styles.content}>
             {shownFrame.jpegBase64 === null && (
-              <EmptyState
-                compact
-                icon="eye-off-outline"
-                tone="neutral"
-                title="Screen is hidden"
-                message="The app that is open doesn’t allow screen sharing."
-              />
+              <View style={styles.hiddenNote}>
+                <Icon name="eye-off-outline" size={32} />
+                <AppText variant="rowTitle" centered compact>
+                  {HIDDEN_TITLE}
+                </AppText>
+                <AppText variant="secondary" centered compact>
+                  The open app doesn’t allow screen sharing.
+                </AppText>
+              </View>
             )}
             {layers.map(
               (layer) =>
@@ -112,6 +116,7 @@ const createStyles = (theme: Theme) =>
     screen: { overflow: "hidden", borderRadius: radii.card, backgroundColor: theme.surface },
     // Keeps the screen itself the target of every touch, so that locations are relative to it.
     content: { flex: 1, pointerEvents: "none" },
+    hiddenNote: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.xs, padding: spacing.lg },
     marker: {
       position: "absolute",
       width: MARKER_SIZE,

@@ -1,11 +1,11 @@
 import { expect, test } from "@jest/globals";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { openDevice } from "../../../../dev/Testing/openDevice.ts";
+import { pressButton } from "../../../../dev/Testing/userActions.ts";
 
 const createFrame = (sequence) => ({ sequence, jpegBase64: `/9j/${sequence}`, width: 500, height: 1000, rotation: 0 });
-const pressButton = (name) => userEvent.press(screen.getByRole("button", { name }));
 const listFrameUris = () => screen.queryAllByTestId("remote-frame").map(({ props }) => props.source.uri.split(",")[1]);
 
 async function openViewer() {
@@ -98,17 +98,24 @@ test("shows the time that is left", async () => {
   expect(screen.getByText("29:05 left")).toBeOnTheScreen();
 });
 
-test("keeps the previous frame until the next one has loaded", async () => {
+test("keeps the previous frame while the next one loads", async () => {
   const { updateSession } = await openLiveViewer();
 
   await updateSession({ frame: createFrame(2) });
+
   expect(listFrameUris()).toEqual(["/9j/1", "/9j/2"]);
+});
+
+test("drops the previous frame when the next one has loaded", async () => {
+  const { updateSession } = await openLiveViewer();
+  await updateSession({ frame: createFrame(2) });
 
   await fireEvent(screen.getAllByTestId("remote-frame")[1], "load");
+
   expect(listFrameUris()).toEqual(["/9j/2"]);
 });
 
-test("sends a tap as a share of the displayed frame", async () => {
+test("sends a tap as fractions of the displayed frame", async () => {
   const { listInputs } = await openLiveViewer();
   await fireEvent(screen.getByTestId("remote-screen-area"), "layout", {
     nativeEvent: { layout: { width: 300, height: 400 } },
@@ -159,12 +166,27 @@ test("hides the frame and disables input while the server is unreachable", async
   expect(screen.getByRole("button", { name: "Home on the device" })).toBeDisabled();
 });
 
-test("ends a live session on Back only after confirmation", async () => {
+test("tells a screen reader that the screen is hidden", async () => {
+  const { updateSession } = await openLiveViewer();
+
+  await updateSession({ frame: { ...createFrame(2), jpegBase64: null } });
+
+  expect(screen.getByRole("img", { name: /Screen is hidden$/ })).toBeOnTheScreen();
+});
+
+test("keeps a live session on Back until that is confirmed", async () => {
   const { standIn } = await openLiveViewer();
 
   await pressButton("Back");
+
   expect(standIn.state.sessions[0].state).toBe("active");
+});
+
+test("ends a live session when Back is confirmed", async () => {
+  const { standIn } = await openLiveViewer();
+  await pressButton("Back");
 
   await pressButton("End session");
+
   expect(standIn.state.sessions[0].state).toBe("ended");
 });

@@ -47,7 +47,7 @@ test("acceptance 11: leaving a lock-on-exit geofence locks the device and adds a
   await getButton(page, "Geofences").click();
   await getButton(page, "New geofence").click();
   await page.getByRole("textbox", { name: "Name", exact: true }).fill("Depot");
-  await getButton(page, "Use a device’s last position").click();
+  await getButton(page, "Use a device’s last location").click();
   await getButton(page, /^Van 7/).click();
   await page.getByRole("radio", { name: /^Lock/ }).click();
   await getButton(page, "Save geofence").click();

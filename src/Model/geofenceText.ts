@@ -7,11 +7,11 @@ type Geofence = Schemas["Geofence"];
 type Crossing = Pick<Schemas["ReportedCrossing"], "direction" | "geofenceName" | "outcome">;
 
 export const GEOFENCE_ACTIONS: Record<Geofence["action"], { label: string; description: string; icon: IconName }> = {
-  alert: { label: "Alert", description: "Tells administrators in the console", icon: "bell-outline" },
-  lock: { label: "Lock", description: "Locks the screen, also while the device is offline", icon: "lock-outline" },
+  alert: { label: "Alert", description: "Tells the administrators", icon: "bell-outline" },
+  lock: { label: "Lock", description: "Locks the screen, even offline", icon: "lock-outline" },
   altPolicy: {
     label: "Switch policy",
-    description: "Applies another policy until the device crosses back",
+    description: "Lasts until the device crosses back",
     icon: "shield-sync-outline",
   },
 };

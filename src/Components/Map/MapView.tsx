@@ -1,16 +1,9 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import type { Coordinate, GeoCircle } from "../../Model/geodesy.ts";
+import type { Coordinate } from "../../Model/geodesy.ts";
 import type { Size } from "../../Model/geometry.ts";
-import {
-  fitCamera,
-  panCamera,
-  projectCoordinate,
-  unprojectPoint,
-  zoomCamera,
-  type Camera,
-} from "../../Model/Map/camera.ts";
+import { fitCamera, panCamera, projectCoordinate, unprojectPoint, zoomCamera } from "../../Model/Map/camera.ts";
 import { createMarkerIndex, type Cluster, type Marker, type Pin } from "../../Model/Map/markers.ts";
 import { createScene, getCanvasViewport, type MapZone } from "../../Model/Map/scene.ts";
 import { getMapColors } from "../../Model/mapTheme.ts";
@@ -19,22 +12,12 @@ import { bundledTileSource } from "./bundledTiles.ts";
 import { MapCanvas } from "./MapCanvas.tsx";
 import { listControlBoxes, MapControls } from "./MapControls.tsx";
 import { ClusterMarker, MapAnchor, PinMarker, PointMarker } from "./MapMarkers.tsx";
+import { useFocusTracking, type MapFocus } from "./useFocusTracking.ts";
 import { useMapCamera } from "./useMapCamera.ts";
 
 const NONE: readonly never[] = [];
 /** Keeps a fitted pin from lying under the scale bar. */
 const SCALE_BAR_CLEARANCE = 20;
-
-/** What the map shows at first, and what its fit button returns to. */
-export type MapFocus = {
-  /** The map moves to `circles` whenever this changes, except to null. */
-  key: string | null;
-  /** Names the fit button. */
-  label: string;
-  circles: readonly GeoCircle[];
-  /** When it is replaced by a focus that is not temporary, the map returns to where the user had left it. */
-  isTemporary?: boolean;
-};
 
 type Props = {
   focus: MapFocus;
@@ -71,22 +54,15 @@ export function MapView({ style, ...props }: Props): ReactNode {
 
 function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactNode {
   const { size, focus, pins = NONE, zones = NONE, track = NONE, point, bottomInset = 0, onPressCoordinate } = props;
-  const [initialCamera] = useState(() => fitCamera(focus.circles, size, bottomInset + SCALE_BAR_CLEARANCE));
+  const fitToFocus = () => fitCamera(focus.circles, size, bottomInset + SCALE_BAR_CLEARANCE);
+  const [initialCamera] = useState(fitToFocus);
   const { liveCamera, drawnCamera, gesture, moveCamera } = useMapCamera(
     initialCamera,
     size,
     onPressCoordinate && ((worldPoint) => onPressCoordinate(unprojectPoint(worldPoint))),
   );
 
-  const fitFocus = () => moveCamera(fitCamera(focus.circles, size, bottomInset + SCALE_BAR_CLEARANCE));
-  const cameraToRestore = useRef<Camera | null>(null);
-  const followFocus = useEffectEvent(() => {
-    const previousCamera = cameraToRestore.current;
-    cameraToRestore.current = focus.isTemporary ? (previousCamera ?? drawnCamera) : null;
-    if (previousCamera && !focus.isTemporary) moveCamera(previousCamera);
-    else if (focus.key !== null) fitFocus();
-  });
-  useEffect(() => followFocus(), [focus.key]);
+  const moveToFocus = useFocusTracking({ focus, size, drawnCamera, moveCamera, fitToFocus });
 
   // Clustering thousands of pins must never repeat for a camera move, whichever values the compiler groups together.
   const markerIndex = useMemo(() => createMarkerIndex(pins), [pins]);
@@ -142,7 +118,7 @@ function SizedMap(props: Omit<Props, "style"> & { size: Size }): ReactNode {
         camera={drawnCamera}
         bottomInset={bottomInset}
         fitLabel={focus.label}
-        onFit={focus.circles.length > 0 ? fitFocus : undefined}
+        onFit={focus.circles.length > 0 ? moveToFocus : undefined}
         onZoom={changeZoom}
       />
     </>

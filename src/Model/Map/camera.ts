@@ -24,7 +24,7 @@ export const MAX_ZOOM = 18;
 const MAX_LATITUDE = 85.051129;
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 /** Keeps fitted pins clear of the edges and of the controls. */
-const FIT_PADDING = { x: 72, y: 44 };
+const FIT_PADDING = { x: 88, y: 44 };
 /** A lone precise fix is shown with some surroundings. */
 const MAX_FIT_ZOOM = 17;
 

@@ -1,27 +1,22 @@
 import { useState, type ReactNode } from "react";
-import { useController, useWatch, type Control, type UseFormReturn } from "react-hook-form";
+import { useWatch, type UseFormReturn } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { describeError } from "../../../Api/describeError.ts";
 import { useDeviceLocations } from "../../../Api/locations.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Card, Divider } from "../../../Components/Card.tsx";
 import { Icon } from "../../../Components/Icon.tsx";
-import { IconButton } from "../../../Components/IconButton.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { MapView } from "../../../Components/Map/MapView.tsx";
 import { SectionTitle } from "../../../Components/Section.tsx";
-import { TextField } from "../../../Components/TextField.tsx";
 import { toAccuracyCircle, type Coordinate } from "../../../Model/geodesy.ts";
-import {
-  findRadiusStep,
-  formatDegreesInput,
-  readCentre,
-  type GeofenceFormValues,
-} from "../../../Model/geofenceForm.ts";
+import { formatDegreesInput, readCentre, type GeofenceFormValues } from "../../../Model/geofenceForm.ts";
 import { toPin } from "../../../Model/locationHistory.ts";
-import { parseCoordinatePair, parseDegrees, parseRadius, type Axis } from "../../../Model/parseLocation.ts";
+import { parseRadius } from "../../../Model/parseLocation.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { DevicePickerSheet } from "../Map/DevicePickerSheet.tsx";
+import { DegreesField } from "./DegreesField.tsx";
+import { RadiusField } from "./RadiusField.tsx";
 
 const MAP_HEIGHT = 264;
 
@@ -59,7 +54,7 @@ export function AreaSection({ form }: { form: UseFormReturn<GeofenceFormValues> 
 
   function findPickerBlocker(): string | null {
     if (locations.length > 0 || locationsQuery.isPending) return null;
-    return locationsQuery.isError ? describeError(locationsQuery.error) : "No device has reported a position yet";
+    return locationsQuery.isError ? describeError(locationsQuery.error) : "No device has reported a location yet";
   }
 
   return (
@@ -77,7 +72,9 @@ export function AreaSection({ form }: { form: UseFormReturn<GeofenceFormValues> 
         <View style={styles.fields}>
           <View style={styles.hint}>
             <Icon name="gesture-tap" size={18} color="primary" />
-            <AppText variant="secondary">Tap the map to {centre ? "move" : "place"} the centre</AppText>
+            <AppText variant="secondary" style={styles.hintText}>
+              Tap the map to {centre ? "move" : "place"} the centre
+            </AppText>
           </View>
           <RadiusField control={control} />
           <DegreesField control={control} axis="lat" label="Latitude" onPastePair={setCentre} />
@@ -86,7 +83,7 @@ export function AreaSection({ form }: { form: UseFormReturn<GeofenceFormValues> 
         <Divider />
         <ListRow
           icon="cellphone-marker"
-          title="Use a device’s last position"
+          title="Use a device’s last location"
           disabledReason={findPickerBlocker()}
           pending={locationsQuery.isPending}
           chevron
@@ -104,87 +101,9 @@ export function AreaSection({ form }: { form: UseFormReturn<GeofenceFormValues> 
   );
 }
 
-type DegreesFieldProps = {
-  control: Control<GeofenceFormValues>;
-  axis: Axis;
-  label: string;
-  onPastePair: (coordinate: Coordinate) => void;
-};
-
-function DegreesField({ control, axis, label, onPastePair }: DegreesFieldProps): ReactNode {
-  const {
-    field: { ref: registerInput, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name: axis, rules: { validate: (text) => parseDegrees(text, axis).error } });
-
-  function changeText(text: string): void {
-    // A pair that is typed key by key would be split before its last digits.
-    const pair = Math.abs(text.length - value.length) > 1 ? parseCoordinatePair(text) : null;
-    if (pair) onPastePair(pair);
-    else onChange(text);
-  }
-
-  return (
-    <TextField
-      ref={registerInput}
-      label={label}
-      keyboardType="numeric"
-      maxLength={60}
-      value={value}
-      onChangeText={changeText}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
-function RadiusField({ control }: { control: Control<GeofenceFormValues> }): ReactNode {
-  const {
-    field: { ref: registerInput, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name: "radiusM", rules: { validate: (text) => parseRadius(text).error } });
-  const radiusM = parseRadius(value).value ?? 0;
-  const smaller = findRadiusStep(radiusM, "down");
-  const larger = findRadiusStep(radiusM, "up");
-  return (
-    <View style={styles.row}>
-      <View style={styles.field}>
-        <TextField
-          ref={registerInput}
-          label="Radius in metres"
-          keyboardType="number-pad"
-          maxLength={12}
-          value={value}
-          onChangeText={onChange}
-          onBlur={onBlur}
-          error={fieldState.error?.message}
-        />
-      </View>
-      <View style={styles.steps}>
-        <IconButton
-          icon="minus-circle-outline"
-          color="primary"
-          label="Decrease radius"
-          disabled={!smaller}
-          onPress={() => onChange(String(smaller))}
-        />
-        <IconButton
-          icon="plus-circle-outline"
-          color="primary"
-          label="Increase radius"
-          disabled={!larger}
-          onPress={() => onChange(String(larger))}
-        />
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   map: { height: MAP_HEIGHT },
   hint: { flexDirection: "row", alignItems: "center", gap: 6 },
+  hintText: { flex: 1 },
   fields: { gap: spacing.md, padding: 14 },
-  row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
-  field: { flex: 1 },
-  steps: { flexDirection: "row", paddingTop: spacing.xs },
 });

@@ -58,7 +58,7 @@ export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"
           {errors.root && <Notice tone="error" message={errors.root.message} />}
           {/* Unlike a text field, the policy row is not scrolled into view by its error. */}
           {action === "altPolicy" && errors.altPolicyId && (
-            <Notice tone="error" message="Choose an alternate policy to save." />
+            <Notice tone="error" message="The alternate policy is missing." />
           )}
           {isDirty && usingPolicies.length > 0 && (
             <AppText variant="secondary" centered numberOfLines={2}>

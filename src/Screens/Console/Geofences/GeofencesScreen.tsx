@@ -1,26 +1,18 @@
 import type { ReactNode } from "react";
-import { useGeofences, type Geofence } from "../../../Api/geofences.ts";
+import { useGeofences } from "../../../Api/geofences.ts";
 import { usePolicies } from "../../../Api/policies.ts";
-import type { Policy } from "../../../Api/types.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
-import { Card } from "../../../Components/Card.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Fab } from "../../../Components/Fab.tsx";
-import { IconTile } from "../../../Components/IconTile.tsx";
-import { ListRow } from "../../../Components/ListRow.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { SkeletonRows } from "../../../Components/Skeleton.tsx";
+import { SkeletonCards } from "../../../Components/Skeleton.tsx";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { formatCount } from "../../../Model/formatText.ts";
-import {
-  describeGeofence,
-  formatPolicyNames,
-  GEOFENCE_ACTIONS,
-  listPoliciesWithGeofence,
-} from "../../../Model/geofenceText.ts";
+import { listPoliciesWithGeofence } from "../../../Model/geofenceText.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
+import { GeofenceCard } from "./GeofenceCard.tsx";
 
 export function GeofencesScreen({ navigation }: ConsoleScreenProps<"Geofences">): ReactNode {
   const query = useGeofences();
@@ -52,7 +44,7 @@ export function GeofencesScreen({ navigation }: ConsoleScreenProps<"Geofences">)
         (query.isError ? (
           <QueryErrorState query={query} onRetry={refreshAll} />
         ) : (
-          <SkeletonRows label="Loading geofences" />
+          <SkeletonCards cardCount={3} label="Loading geofences" />
         ))}
       {geofences && <StaleDataNotice query={query} onRetry={refreshAll} />}
       {geofences?.length === 0 && (
@@ -67,29 +59,10 @@ export function GeofencesScreen({ navigation }: ConsoleScreenProps<"Geofences">)
         <GeofenceCard
           key={geofence.id}
           geofence={geofence}
-          policies={policies.data && listPoliciesWithGeofence(policies.data, geofence.id)}
+          usingPolicies={policies.data && listPoliciesWithGeofence(policies.data, geofence.id)}
           onPress={() => navigation.navigate("GeofenceEditor", { geofenceId: geofence.id })}
         />
       ))}
     </Screen>
-  );
-}
-
-/** `policies` are those that use the geofence; undefined while they are not loaded. */
-type CardProps = { geofence: Geofence; policies: Policy[] | undefined; onPress: () => void };
-
-function GeofenceCard({ geofence, policies, onPress }: CardProps): ReactNode {
-  const isUnused = policies?.length === 0;
-  const usage = policies && (isUnused ? "Not in any policy yet" : `In ${formatPolicyNames(policies)}`);
-  return (
-    <Card>
-      <ListRow
-        leading={<IconTile icon={GEOFENCE_ACTIONS[geofence.action].icon} tone={isUnused ? "neutral" : "primary"} />}
-        title={geofence.name}
-        description={[describeGeofence(geofence), usage].filter(Boolean).join("\n")}
-        chevron
-        onPress={onPress}
-      />
-    </Card>
   );
 }

@@ -67,7 +67,7 @@ function AlternatePolicyRow({ control, usingPolicies }: Props): ReactNode {
     <>
       <ListRow
         icon="shield-check-outline"
-        title={options.find(({ value }) => value === field.value)?.label ?? "Choose a policy"}
+        title={options.find(({ value }) => value === field.value)?.label ?? "No policy chosen"}
         description={error ?? "Alternate policy"}
         descriptionColor={error ? "error" : undefined}
         pending={policies.isPending}

@@ -24,7 +24,7 @@ export function DeviceLocationScreen({ navigation, route }: ConsoleScreenProps<"
         <EmptyState
           icon="map-marker-off-outline"
           title="No recent location"
-          message="This device has reported no position in the last 7 days."
+          message="This device has reported none in the last 7 days."
           action={{ label: "Go back", onPress: navigation.goBack }}
         />
       </Screen>

@@ -32,7 +32,7 @@ export function DevicePickerSheet({ visible, title, locations, onSelect, onClose
   }
   return (
     <Sheet visible title={title} onClose={onClose} flush>
-      <LocationRows locations={locations} onSelect={selectLocation} />
+      <LocationRows locations={filterByName(locations, "")} onSelect={selectLocation} />
     </Sheet>
   );
 }
@@ -57,14 +57,16 @@ function LocationSearchSheet({ locations, onSelect, ...sheetProps }: Omit<Props,
 function LocationRows({ locations, onSelect }: ListProps): ReactNode {
   const now = useNow();
   return locations.map((location) => {
-    const { icon, tone } = toPin(location);
+    const { icon, tone, statusText } = toPin(location);
     const age = capitalizeFirst(formatRelativeTime(location.recordedAt, now));
+    const description = joinDetails(age, formatAccuracy(location.accuracyM));
     return (
       <ListRow
         key={location.id}
         leading={<IconTile icon={icon} tone={tone} />}
         title={location.name}
-        description={joinDetails(age, formatAccuracy(location.accuracyM))}
+        description={description}
+        accessibilityLabel={`${location.name}, ${description}, ${statusText}`}
         onPress={() => onSelect(location)}
       />
     );

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useGeofences } from "../../../Api/geofences.ts";
 import { useLocationHistory, type DeviceLocation } from "../../../Api/locations.ts";
-import { MapView, type MapFocus } from "../../../Components/Map/MapView.tsx";
+import { MapView } from "../../../Components/Map/MapView.tsx";
+import type { MapFocus } from "../../../Components/Map/useFocusTracking.ts";
 import { formatCount } from "../../../Model/formatText.ts";
 import { toAccuracyCircle } from "../../../Model/geodesy.ts";
 import { toPin } from "../../../Model/locationHistory.ts";
@@ -44,7 +45,7 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
     if (!selected) return { key: null, label: "Fit to devices", circles: locations.map(toAccuracyCircle) };
     if (point) {
       const circle = { ...point, radiusM: Math.max(point.accuracyM, POINT_FOCUS_RADIUS_M) };
-      return { key: point.id, label: "Fit to position", circles: [circle], isTemporary: true };
+      return { key: point.id, label: "Fit to location", circles: [circle], isTemporary: true };
     }
     return {
       key: [selected.id, history.isPending, sheetHeight].join(),

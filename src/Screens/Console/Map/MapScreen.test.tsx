@@ -78,7 +78,7 @@ test("a long list of devices at one position can be searched", async () => {
   expect(screen.getByRole("button", { name: /^Scanner \d+, Just now/ })).toHaveTextContent(/Scanner 20/);
 });
 
-test("a device's last position opens its history", async () => {
+test("a device's last location opens its history", async () => {
   await renderApp({ state: { devices: [van], locationPoints: { [van.id]: vanPoints } } });
   await userEvent.press(await screen.findByText("Van 7"));
 
@@ -94,6 +94,15 @@ test("the pins stay while offline", async () => {
 
   expect(screen.getByText(/^Offline · Last updated/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Van 7, Active" })).toBeOnTheScreen();
+});
+
+test("a history that was never loaded says so while offline", async () => {
+  const app = await openMap();
+  await app.setConnected(false);
+
+  await pressButton("Van 7, Active");
+
+  expect(await screen.findByText(/^This history isn’t saved on this phone/)).toBeOnTheScreen();
 });
 
 test("Locate is disabled with the reason while reporting is off", async () => {
@@ -112,5 +121,5 @@ test("after a restart offline, a large fleet shows its stored part and says so",
   await app.restart();
 
   await userEvent.press(await screen.findByRole("tab", { name: "Map" }));
-  expect(await screen.findByText(/^Showing the 2,000 most recently located/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Only the 2,000 most recently located/)).toBeOnTheScreen();
 });

@@ -1,20 +1,19 @@
 import type { AdminClient } from "../../dev/Stack/adminClient.ts";
 import type { TestServer } from "../../dev/Stack/testServer.ts";
-import { encodeEnrollmentQr } from "../../src/Model/enrollmentQr.ts";
+import { MINUTE_MS } from "../../src/Model/formatTime.ts";
 import {
   enrollPhone,
   expectHeading,
+  LONG_ORGANIZATION_NAME,
   openDevicePanel,
   operateDevicePanel,
-  PERMISSION_TITLES,
-  presentQrCode,
-  scanEnrollmentQr,
-  toggleDeviceSwitches,
+  renameOrganization,
 } from "../support/agentPhone.ts";
 import { captureScreenshots, captureWithText, test } from "../support/fixtures.ts";
+import { holdThenFailRequests } from "../support/heldRequests.ts";
 import { getButton } from "../support/steps.ts";
 
-const LONG_ORGANIZATION_NAME = "Northern Distribution and Cold Storage Cooperative, Region 4";
+const AUDIT_URL = /\/agent\/audit/;
 const STRICT_SETTINGS = `name = 'Warehouse handhelds and vehicle terminals, night shift rules', passcode_min_length = 8,
   max_patch_age_days = 90, camera_allowed = false, usb_transfer_allowed = false, remote_control = true`;
 
@@ -22,57 +21,6 @@ async function updatePolicy(server: TestServer, admin: AdminClient, assignments:
   const { id } = await admin.getDefaultPolicy();
   await server.pool.query(`UPDATE policies SET ${assignments} WHERE id = $1`, [id]);
 }
-
-test("enrollment by QR code", async ({ openPhone, server, browserLog }) => {
-  browserLog.allowStatus(400, 401, 403, 404);
-  const page = await openPhone();
-  await getButton(page, /^Agent/).click();
-  await captureWithText(page, "Enroll this device", "enroll");
-  await getButton(page, "Scan QR code").click();
-  await captureWithText(page, "Point the camera", "scan");
-  await presentQrCode(page, "https://fieldops.example/menu");
-  await captureWithText(page, "isn’t a Tetherline enrollment token", "scan-foreign-code");
-  await presentQrCode(page, encodeEnrollmentQr({ serverUrl: server.url, code: "7K4MQ9XD" }));
-  await captureWithText(page, "Enroll with this server?", "scan-confirm");
-  await getButton(page, "Enroll").click();
-  await captureWithText(page, "Token invalid or expired", "scan-token-invalid");
-});
-
-test("enrollment without the camera", async ({ openPhone, browserLog }) => {
-  browserLog.allowStatus(400, 401, 403, 404);
-  const page = await openPhone();
-  await operateDevicePanel(page, () => page.getByRole("radio", { name: "Denied" }).click());
-  await getButton(page, /^Agent/).click();
-  await getButton(page, "Scan QR code").click();
-  await captureWithText(page, "Camera access is needed", "camera-denied");
-  await operateDevicePanel(page, () => page.getByRole("radio", { name: "Blocked" }).click());
-  await getButton(page, "Allow camera").click();
-  await captureWithText(page, "Camera is blocked", "camera-blocked");
-  await getButton(page, "Type the token instead").click();
-  await page.getByRole("textbox", { name: "Token" }).fill("7k4m q9xd");
-  await getButton(page, "Enroll").click();
-  await captureWithText(page, "Token invalid or expired", "typed-token-invalid");
-});
-
-test("permission steps", async ({ openPhone, admin }) => {
-  const page = await openPhone();
-  const { code } = await admin.createEnrollmentToken();
-  await getButton(page, /^Agent/).click();
-  await scanEnrollmentQr(page, encodeEnrollmentQr({ serverUrl: admin.serverUrl, code }));
-  for (const [index, title] of PERMISSION_TITLES.entries()) {
-    await expectHeading(page, title);
-    await captureScreenshots(page, `step-${index + 1}`);
-    if (title === "Device administration") {
-      await toggleDeviceSwitches(page, "Accept prompts");
-      await getButton(page, "Grant").click();
-      await captureWithText(page, "Not granted yet", "step-restricted");
-    }
-    await getButton(page, "Skip for now").click();
-  }
-  await captureWithText(page, "Stay reachable", "step-battery");
-  await getButton(page, "Skip for now").click();
-  await captureWithText(page, "Non-compliant", "home-nothing-granted");
-});
 
 test("managed home", async ({ openPhone, admin, server, browserLog }) => {
   browserLog.allowStatus(410);
@@ -91,21 +39,25 @@ test("managed home", async ({ openPhone, admin, server, browserLog }) => {
   await getButton(page, "All actions").click();
   await captureWithText(page, "Device was enrolled", "actions");
   await getButton(page, "Back").click();
-  await toggleDeviceSwitches(page, "Network");
-  await getButton(page, "Sync now").click();
-  await captureWithText(page, "Offline", "home-offline");
-  await toggleDeviceSwitches(page, "Network");
+  await getButton(page, "Grant Location").click();
+  await captureWithText(page, "Grant permission", "grant");
+  await getButton(page, "Back").click();
+  await page.route(`${server.url}/**`, (route) => route.abort());
+  await page.clock.setSystemTime(Date.now() + 5 * MINUTE_MS);
+  await page.reload();
+  await captureWithText(page, "Device was restarted", "home-offline-after-restart");
+  await getButton(page, "All actions").click();
+  await captureWithText(page, /^Offline · Last updated/, "actions-offline");
+  await page.unrouteAll();
   await admin.api.POST("/devices/{id}/retire", { params: { path: { id: deviceId } } });
+  await page.reload();
   await captureWithText(page, "No longer managed", "released");
 });
 
 test("violations with long names", async ({ openPhone, admin, server, browserLog }) => {
   browserLog.allowStatus(401);
   await updatePolicy(server, admin, STRICT_SETTINGS);
-  await server.pool.query("UPDATE organizations SET name = $1 WHERE id = (SELECT org_id FROM policies WHERE id = $2)", [
-    LONG_ORGANIZATION_NAME,
-    (await admin.getDefaultPolicy()).id,
-  ]);
+  await renameOrganization(admin, LONG_ORGANIZATION_NAME);
   const page = await openPhone();
   await operateDevicePanel(page, () => page.getByRole("radio", { name: "400 days old" }).click());
   const deviceId = await enrollPhone(page, admin, { skippedTitles: ["Accessibility service"] });
@@ -119,15 +71,53 @@ test("violations with long names", async ({ openPhone, admin, server, browserLog
   await server.pool.query("DELETE FROM devices WHERE id = $1", [deviceId]);
   await getButton(page, "Sync now").click();
   await captureWithText(page, "doesn’t recognize this device", "home-credential-rejected");
+  await getButton(page, "Enroll again").click();
+  await getButton(page, "Type the token instead").click();
+  await captureWithText(page, "only with this server", "enroll-again");
 });
 
-test("provisioning", async ({ openPhone, server, browserLog }) => {
-  browserLog.allowStatus(400, 401, 403, 404);
-  const provisioningExtras = { serverUrl: server.url, code: "7K4MQ9XD" };
-  const page = await openPhone({
-    "simulator.device": JSON.stringify({ capabilities: ["deviceOwner"], provisioningExtras }),
-  });
-  await captureWithText(page, "Token invalid or expired", "provisioning-failed");
+test("the states of the actions", async ({ openPhone, admin, browserLog }) => {
+  browserLog.allowStatus(500);
+  const page = await openPhone();
+  const failAudit = await holdThenFailRequests(page, AUDIT_URL);
+  await enrollPhone(page, admin, { isFullyManaged: true });
+  await captureWithText(page, "Actions on this device", "actions-loading");
+  failAudit();
+  await captureWithText(page, "Couldn’t load the actions", "actions-error");
+  await page.route(AUDIT_URL, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await getButton(page, "Retry").click();
+  await captureWithText(page, "No actions yet", "actions-empty");
+});
+
+test("the first check-in", async ({ openPhone, admin, browserLog }) => {
+  browserLog.allowStatus(500);
+  const page = await openPhone();
+  const failCheckIn = await holdThenFailRequests(page, /\/agent\/checkin/, "POST");
+  await enrollPhone(page, admin, { isFullyManaged: true });
+  await getButton(page, "Sync now").click();
+  await captureWithText(page, "Not synced yet", "home-first-sync");
+  failCheckIn();
+  await captureWithText(page, "Couldn’t sync", "home-sync-failed");
+});
+
+const HANGING_RELEASE = { "simulator.device": JSON.stringify({ faults: { releaseAdministration: "hang" } }) };
+
+test("a retirement in progress", async ({ openPhone, admin, browserLog }) => {
+  browserLog.allowStatus(410);
+  const page = await openPhone(HANGING_RELEASE);
+  const id = await enrollPhone(page, admin);
+  await admin.api.POST("/devices/{id}/retire", { params: { path: { id } } });
+  await captureWithText(page, "Ending management", "home-retiring");
+});
+
+test("a retirement that Android did not complete", async ({ openPhone }) => {
+  const agentState = { retiredBy: LONG_ORGANIZATION_NAME, isReleasePending: true };
+  const page = await openPhone({ ...HANGING_RELEASE, "simulator.storage.agent.state": JSON.stringify(agentState) });
+  await captureWithText(page, "Android still lists Tetherline", "released-incompletely");
+});
+
+test("the simulated device's panel", async ({ openPhone }) => {
+  const page = await openPhone();
   await openDevicePanel(page);
   await captureScreenshots(page, "simulated-device");
 });

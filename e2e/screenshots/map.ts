@@ -1,40 +1,29 @@
+import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
-import { DEFAULT_POSITION as DEPOT } from "../../dev/Simulator/deviceState.ts";
-import { readData } from "../../src/Api/client.ts";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/Model/formatTime.ts";
-import { offsetCoordinate } from "../../src/Model/geodesy.ts";
-import { captureScreenshots, captureWithText, expect, test as baseTest } from "../support/fixtures.ts";
-import { enrollScriptedFleet, LONG_DEVICE_NAME, type ScriptedFleet } from "../support/scriptedFleet.ts";
+import { offsetCoordinate, type Coordinate } from "../../src/Model/geodesy.ts";
+import { captureScreenshots, captureWithText, expect } from "../support/fixtures.ts";
+import { holdThenFailRequests } from "../support/heldRequests.ts";
+import { test } from "../support/locatedFleet.ts";
+import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
 import { createGeofence, insertPoints } from "../support/scriptedLocations.ts";
 import { getButton, openDevice, openTab } from "../support/steps.ts";
 
-const VAN_TRACK = [
-  { lat: 51.9225, lng: 4.4792, ageMs: 4 * MINUTE_MS },
-  { lat: 51.9224, lng: 4.4793, ageMs: 19 * MINUTE_MS },
-  { lat: 51.98, lng: 4.62, ageMs: 34 * MINUTE_MS },
-  { lat: 52.03, lng: 4.72, ageMs: DAY_MS },
-  { lat: 52.07, lng: 4.9, ageMs: DAY_MS + HOUR_MS, accuracyM: 60 },
-  { ...DEPOT, ageMs: 2 * DAY_MS },
-];
+const FLEET_URL = /:\d+\/locations/;
+const HISTORY_URL = /\/devices\/[^/]+\/locations/;
+const COLOGNE = { lat: 50.94, lng: 6.96 };
 
-const test = baseTest.extend<{ fleet: ScriptedFleet; depotId: string }>({
-  async depotId({ admin }, provide) {
-    await provide((await createGeofence(admin, { ...DEPOT, action: "lock" })).id);
-  },
-  async fleet({ server, admin, depotId }, provide) {
-    const fleet = await enrollScriptedFleet(server, admin);
-    await server.pool.query("UPDATE policies SET location_interval_min = 15, geofence_ids = $2 WHERE id = $1", [
-      (await admin.getDefaultPolicy()).id,
-      [depotId],
-    ]);
-    await insertPoints(server, fleet.van12.id, VAN_TRACK);
-    await insertPoints(server, fleet.van7.id, [{ lat: 52.3585, lng: 4.8811, ageMs: 9 * DAY_MS }]);
-    await insertPoints(server, fleet.scanner.id, [{ ...offsetCoordinate(DEPOT, 200, 300), accuracyM: 120 }]);
-    await insertPoints(server, fleet.kiosk.id, [offsetCoordinate(DEPOT, 220, 110)]);
-    await insertPoints(server, fleet.longName.id, [offsetCoordinate(DEPOT, 222, 110)]);
-    await provide(fleet);
-  },
-});
+/** Answers the map's request with a device at each position, since enrolling that many would take minutes. */
+async function stubFleet(page: Page, positions: Coordinate[]): Promise<void> {
+  const fields = { formFactor: "phone", status: "active", accuracyM: 14, recordedAt: new Date().toISOString() };
+  const items = positions.map((position, index) => ({
+    ...fields,
+    ...position,
+    id: randomUUID(),
+    name: `Scanner ${index + 1}`,
+    compliant: index % 400 > 0,
+  }));
+  await page.route(FLEET_URL, (route) => route.fulfill({ json: { items, nextCursor: null } }));
+}
 
 async function openMap(page: Page): Promise<Page> {
   await openTab(page, "Map");
@@ -53,7 +42,9 @@ test("the fleet at several zoom levels", async ({ fleet: _, consolePage }) => {
   await captureScreenshots(page, "close-in");
   await getButton(page, /^2 devices/).click();
   await captureWithText(page, "2 devices here", "coincident-devices");
-  await getButton(page, "Close sheet").click({ position: { x: 10, y: 10 } });
+  await getButton(page, new RegExp(`^${LONG_DEVICE_NAME}`)).click();
+  await captureWithText(page, /^First location/, "history-long-name");
+  await getButton(page, "Close history").click();
   await getButton(page, "Fit to devices").click();
   await zoomOut(page, 2);
   await captureScreenshots(page, "region");
@@ -76,73 +67,81 @@ test("a device's history", async ({ fleet: _, consolePage }) => {
 
 test("the map without locations", async ({ browserLog, consolePage: page }) => {
   browserLog.allowStatus(500);
-  const { promise: isReleased, resolve: release } = Promise.withResolvers<undefined>();
-  await page.route("**/locations", async (route) => {
-    await isReleased;
-    await route.fulfill({ status: 500, contentType: "application/problem+json", json: { code: "internal_error" } });
-  });
+  const failRequests = await holdThenFailRequests(page, FLEET_URL);
   await openMap(page);
   await captureScreenshots(page, "loading");
-  release(undefined);
+  failRequests();
   await captureWithText(page, "Retry", "error");
   await page.unrouteAll();
   await getButton(page, "Retry").click();
   await captureWithText(page, "No locations yet", "empty");
-  await getButton(page, "Geofences").click();
-  await captureWithText(page, "No geofences yet", "geofences-empty");
 });
 
-test("the geofence list and editor", async ({ admin, fleet: _, consolePage }) => {
-  await createGeofence(admin, { lat: 52.31, lng: 4.76, name: LONG_DEVICE_NAME, radiusM: 2500, trigger: "enter" });
+test("a history that cannot be loaded", async ({ fleet: _, browserLog, consolePage }) => {
+  browserLog.allowStatus(500);
   const page = await openMap(consolePage);
-  await getButton(page, "Geofences").click();
-  await captureWithText(page, "In Warehouse policy", "geofences");
-  await getButton(page, "New geofence").click();
-  await captureWithText(page, "Tap the map to place the centre", "editor-new");
-  await page.getByRole("textbox", { name: "Latitude" }).fill("52,09,5");
-  await page.getByRole("radio", { name: /^Switch policy/ }).click();
-  await getButton(page, "Save geofence").click();
-  await getButton(page, /^Choose a policy/).scrollIntoViewIfNeeded();
-  await captureWithText(page, "Choose the policy to switch to.", "editor-errors");
-  await getButton(page, "Back").click();
-  await getButton(page, /^Discard/).click();
-  await getButton(page, /^Depot/).click();
-  await getButton(page, "Increase radius").click();
-  await captureWithText(page, "Saving sends a new version", "editor");
-  await getButton(page, "Delete").click();
-  await captureWithText(page, "Delete Depot?", "delete");
+  const failRequests = await holdThenFailRequests(page, HISTORY_URL);
+  await getButton(page, "Van 12, Active").click();
+  await captureScreenshots(page, "history-loading");
+  failRequests();
+  await captureWithText(page, "Couldn’t load the history", "history-error");
+  await page.context().setOffline(true);
+  await captureWithText(page, "This history isn’t saved", "history-offline");
 });
 
-test("geofences in the policy editor", async ({ admin, depotId, consolePage: page }) => {
-  await createGeofence(admin, { lat: 52.31, lng: 4.76, name: "Airport cargo area", radiusM: 2500, trigger: "enter" });
-  await admin.updateDefaultPolicy({ locationIntervalMin: 15, geofenceIds: [depotId] });
-  await openTab(page, "Policies");
-  await getButton(page, /^Default policy/).click();
-  await getButton(page, "Add geofence").evaluate((row) => row.scrollIntoView({ block: "center" }));
-  await captureScreenshots(page, "policy-editor");
-  await getButton(page, "Add geofence").click();
-  await captureWithText(page, "Airport cargo area", "policy-add-geofence");
-});
-
-test("a device with an alert and an alternate policy", async ({
-  server,
-  admin,
-  fleet: { van12 },
-  consolePage: page,
-}) => {
-  const body = { ...(await admin.getDefaultPolicy()), name: "On the road", geofenceIds: [] };
-  const alternate = await readData(admin.api.POST("/policies", { body }));
-  const yard = await createGeofence(admin, { ...DEPOT, name: "Yard", action: "altPolicy", altPolicyId: alternate.id });
-  await van12.checkIn({ activeGeofenceId: yard.id });
-  await server.pool.query(
-    `INSERT INTO geofence_crossings (device_id, id, geofence_name, direction, outcome, occurred_at, received_at)
-     VALUES ($1, gen_random_uuid(), 'Depot', 'exit', 'alerted', now(), now())`,
-    [van12.id],
-  );
+test("a location that is opened from its device", async ({ fleet: { van12 }, server, consolePage: page }) => {
   await page.getByRole("searchbox").fill("Van 12");
   await openDevice(page, "Van 12");
-  await captureWithText(page, "Switched to On the road", "device-detail");
   await getButton(page, /^Located/).click();
   await page.getByRole("checkbox", { name: /Moved 8/ }).click();
   await captureScreenshots(page, "device-location");
+  await server.pool.query("DELETE FROM location_points WHERE device_id = $1", [van12.id]);
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await captureWithText(page, "No recent location", "device-location-none");
+});
+
+test("a fleet on both sides of the antimeridian", async ({ server, admin, fleet, openConsole }) => {
+  const taveuni = { lat: -16.8, lng: -179.97 };
+  await createGeofence(admin, { ...taveuni, name: "Taveuni", radiusM: 15_000 });
+  await server.pool.query("DELETE FROM location_points WHERE device_id = $1", [fleet.van12.id]);
+  await insertPoints(server, fleet.van12.id, [
+    taveuni,
+    { lat: -16.9, lng: 179.9, ageMs: 60_000 },
+    { lat: -16.72, lng: 179.7, ageMs: 120_000 },
+  ]);
+  await insertPoints(server, fleet.van7.id, [{ lat: -36.85, lng: 174.76 }]);
+  await insertPoints(server, fleet.scanner.id, [{ lat: -13.83, lng: -171.76 }]);
+  await insertPoints(server, fleet.kiosk.id, [{ lat: -41.29, lng: 174.78 }]);
+  await insertPoints(server, fleet.longName.id, [{ lat: -21.14, lng: -175.2 }]);
+  const page = await openMap(await openConsole());
+  await captureWithText(page, "5 devices located", "antimeridian-fleet");
+  await getButton(page, "Van 12, Active").click();
+  await captureWithText(page, /^First location/, "antimeridian-track");
+});
+
+test("many devices at one location", async ({ consolePage: page }) => {
+  await stubFleet(
+    page,
+    Array.from({ length: 45 }, () => COLOGNE),
+  );
+  await openMap(page);
+  await getButton(page, /^45 devices/).click();
+  await captureWithText(page, "45 devices here", "device-search");
+  await page.getByRole("searchbox", { name: "Search name" }).fill("Forklift");
+  await captureWithText(page, "No located device matches", "device-search-no-match");
+});
+
+test("a fleet that is too large for the stored cache", async ({ admin, consolePage: page }) => {
+  await stubFleet(
+    page,
+    Array.from({ length: 5000 }, (_, index) => offsetCoordinate(COLOGNE, index * 70, index * 137.5)),
+  );
+  await openMap(page);
+  await captureWithText(page, "5,000 devices located", "large-fleet");
+  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes("Scanner"));
+  await page.route(`${admin.serverUrl}/**`, (route) => route.abort());
+  await page.reload();
+  await openMap(page);
+  await captureWithText(page, /^Offline · Last updated/, "large-fleet-offline");
 });

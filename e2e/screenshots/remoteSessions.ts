@@ -1,6 +1,7 @@
 import { INITIAL_DESKTOP } from "../../dev/Simulator/Screen/desktop.ts";
-import { enrollPhone } from "../support/agentPhone.ts";
+import { enrollPhone, LONG_ORGANIZATION_NAME, renameOrganization } from "../support/agentPhone.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
+import { holdThenFailRequests } from "../support/heldRequests.ts";
 import {
   allowRemoteControl,
   answerPrompt,
@@ -37,6 +38,8 @@ test("a tablet with a long name, close to the time limit", async ({ server, enro
   await startSession(page, device);
   await server.pool.query("UPDATE sessions SET expires_at = now() + '110 s' WHERE device_id = $1", [device.id]);
   await captureWithText(page, /^1:\d\d left/, "live-tablet");
+  device.screen.store.setState({ isSecure: true });
+  await captureWithText(page, "Screen is hidden", "protected-tablet");
   await page.context().setOffline(true);
   await captureWithText(page, "Reconnecting", "reconnecting");
 });
@@ -83,7 +86,7 @@ test("a session without a frame yet", async ({ enrollDevice, consolePage: page }
   const device = await enrollDevice({ name: "Van 12", faults: { captureFrame: "hang" } });
   await requestSession(page, "Van 12");
   await answerPrompt(device, "allowed");
-  await captureWithText(page, "Waiting for the first picture", "first-frame");
+  await captureWithText(page, "Waiting for the screen", "first-frame");
 });
 
 test("the switch for an administrator who is not the owner", async ({ admin, server, openConsole }) => {
@@ -91,4 +94,30 @@ test("the switch for an administrator who is not the owner", async ({ admin, ser
   const page = await openConsole();
   await openTab(page, "Settings");
   await captureWithText(page, "Only the owner can change this", "settings-not-owner");
+});
+
+test("requests on an unreliable connection", async ({ browserLog, enrollDevice, consolePage: page }) => {
+  browserLog.allowStatus(500);
+  const device = await enrollDevice({ name: LONG_DEVICE_NAME });
+  await requestSession(page, LONG_DEVICE_NAME);
+  await page.context().setOffline(true);
+  await captureWithText(page, "Reconnecting", "waiting-reconnecting");
+  await page.context().setOffline(false);
+  await answerPrompt(device, "denied");
+  const failRequests = await holdThenFailRequests(page, /\/sessions$/, "POST");
+  await getButton(page, "Ask again").click();
+  await captureScreenshots(page, "ask-again-pending");
+  failRequests();
+  await captureWithText(page, "The server had a problem", "ask-again-failed");
+  await page.context().setOffline(true);
+  await expect(getButton(page, "Offline")).toBeDisabled();
+  await captureScreenshots(page, "ask-again-offline");
+});
+
+test("the prompt with a long organization name", async ({ admin, openPhone, openConsole }) => {
+  await renameOrganization(admin, LONG_ORGANIZATION_NAME);
+  const phone = await openPhone();
+  await enrollPhone(phone, admin);
+  await requestSession(await openConsole(), "Pixel 8a");
+  await captureWithText(phone, "Share your screen?", "consent-long-name");
 });

@@ -77,3 +77,9 @@ export async function enrollPhone(page: Page, admin: AdminClient, options: Enrol
   await completePermissionSteps(page, options.skippedTitles);
   return ((await response.json()) as { deviceId: string }).deviceId;
 }
+
+export const LONG_ORGANIZATION_NAME = "Northern Distribution and Cold Storage Cooperative, Region 4";
+
+export async function renameOrganization(admin: AdminClient, name: string): Promise<void> {
+  await admin.api.PATCH("/organization", { body: { name } });
+}

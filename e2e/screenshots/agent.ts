@@ -23,7 +23,7 @@ async function updatePolicy(server: TestServer, admin: AdminClient, assignments:
 }
 
 test("managed home", async ({ openPhone, admin, server, browserLog }) => {
-  browserLog.allowStatus(410);
+  browserLog.allowStatus(410, 500);
   await updatePolicy(server, admin, "name = 'Warehouse policy', camera_allowed = false");
   const page = await openPhone();
   const deviceId = await enrollPhone(page, admin, { isFullyManaged: true, skippedTitles: ["Location"] });
@@ -48,6 +48,10 @@ test("managed home", async ({ openPhone, admin, server, browserLog }) => {
   await captureWithText(page, "Device was restarted", "home-offline-after-restart");
   await getButton(page, "All actions").click();
   await captureWithText(page, /^Offline · Last updated/, "actions-offline");
+  const failAudit = await holdThenFailRequests(page, AUDIT_URL);
+  failAudit();
+  await getButton(page, "Retry").click();
+  await captureWithText(page, "This may be out of date", "actions-refresh-failed");
   await page.unrouteAll();
   await admin.api.POST("/devices/{id}/retire", { params: { path: { id: deviceId } } });
   await page.reload();
@@ -98,6 +102,17 @@ test("the first check-in", async ({ openPhone, admin, browserLog }) => {
   await captureWithText(page, "Not synced yet", "home-first-sync");
   failCheckIn();
   await captureWithText(page, "Couldn’t sync", "home-sync-failed");
+});
+
+test("a policy that is not applied yet", async ({ openPhone, admin }) => {
+  const page = await openPhone();
+  await enrollPhone(page, admin, { isFullyManaged: true });
+  await expectHeading(page, "Compliant");
+  await page.route(/\/agent\/commands\//, (route) => route.abort());
+  await admin.updateDefaultPolicy({ cameraAllowed: false });
+  await captureWithText(page, "Policy isn’t applied yet", "home-policy-pending");
+  await getButton(page, /^Default policy/).click();
+  await captureWithText(page, "is assigned but not applied yet", "policy-pending");
 });
 
 const HANGING_RELEASE = { "simulator.device": JSON.stringify({ faults: { releaseAdministration: "hang" } }) };

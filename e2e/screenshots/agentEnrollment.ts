@@ -10,7 +10,7 @@ import {
   toggleDeviceSwitches,
 } from "../support/agentPhone.ts";
 import { captureScreenshots, captureWithText, test } from "../support/fixtures.ts";
-import { holdThenFailRequests } from "../support/heldRequests.ts";
+import { holdThenFailRequests, SERVER_ERROR_TEXT } from "../support/heldRequests.ts";
 import { getButton } from "../support/steps.ts";
 
 const ENROLL_URL = /\/enroll$/;
@@ -49,7 +49,7 @@ test("enrollment without the camera", async ({ openPhone, browserLog }) => {
   await getButton(page, "Enroll").click();
   await captureScreenshots(page, "typed-pending");
   failEnrollment();
-  await captureWithText(page, "The server had a problem", "typed-failed");
+  await captureWithText(page, SERVER_ERROR_TEXT, "typed-failed");
   await page.getByRole("textbox", { name: "Server address" }).fill("http://mdm.fieldops.example");
   await page.getByRole("textbox", { name: "Token" }).fill("7k4");
   await getButton(page, "Enroll").click();

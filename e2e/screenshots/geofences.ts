@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { DEFAULT_POSITION as DEPOT } from "../../dev/Simulator/deviceState.ts";
 import { readData } from "../../src/Api/client.ts";
 import { captureScreenshots, captureWithText } from "../support/fixtures.ts";
-import { holdThenFailRequests } from "../support/heldRequests.ts";
+import { holdThenFailRequests, SERVER_ERROR_TEXT } from "../support/heldRequests.ts";
 import { test } from "../support/locatedFleet.ts";
 import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
 import { createGeofence } from "../support/scriptedLocations.ts";
@@ -39,7 +39,7 @@ test("a save that fails", async ({ admin, browserLog, consolePage: page }) => {
   await getButton(page, "Save geofence").click();
   await captureScreenshots(page, "editor-saving");
   failRequests();
-  await captureWithText(page, "The server had a problem", "editor-save-failed");
+  await captureWithText(page, SERVER_ERROR_TEXT, "editor-save-failed");
   await getButton(page, "Back").click();
   await page.context().setOffline(true);
   await captureWithText(page, /^Offline · Last updated/, "offline");

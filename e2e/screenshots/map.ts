@@ -77,6 +77,13 @@ test("the map without locations", async ({ browserLog, consolePage: page }) => {
   await captureWithText(page, "No locations yet", "empty");
 });
 
+test("a map that was never loaded, offline", async ({ consolePage: page }) => {
+  await expect(page.getByText("No devices yet")).toBeVisible();
+  await page.context().setOffline(true);
+  await openMap(page);
+  await captureWithText(page, "Retry", "offline-unsaved");
+});
+
 test("a history that cannot be loaded", async ({ fleet: _, browserLog, consolePage }) => {
   browserLog.allowStatus(500);
   const page = await openMap(consolePage);

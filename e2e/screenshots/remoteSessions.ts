@@ -1,7 +1,7 @@
 import { INITIAL_DESKTOP } from "../../dev/Simulator/Screen/desktop.ts";
 import { enrollPhone, LONG_ORGANIZATION_NAME, renameOrganization } from "../support/agentPhone.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
-import { holdThenFailRequests } from "../support/heldRequests.ts";
+import { holdThenFailRequests, SERVER_ERROR_TEXT } from "../support/heldRequests.ts";
 import {
   allowRemoteControl,
   answerPrompt,
@@ -108,7 +108,7 @@ test("requests on an unreliable connection", async ({ browserLog, enrollDevice, 
   await getButton(page, "Ask again").click();
   await captureScreenshots(page, "ask-again-pending");
   failRequests();
-  await captureWithText(page, "The server had a problem", "ask-again-failed");
+  await captureWithText(page, SERVER_ERROR_TEXT, "ask-again-failed");
   await page.context().setOffline(true);
   await expect(getButton(page, "Offline")).toBeDisabled();
   await captureScreenshots(page, "ask-again-offline");

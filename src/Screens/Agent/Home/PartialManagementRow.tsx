@@ -1,18 +1,17 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../Components/AppText.tsx";
+import { BulletPoint } from "../../../Components/BulletPoint.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Sheet } from "../../../Components/Sheet.tsx";
 import { useOrganizationName } from "../AgentContext.ts";
-import { PointRow } from "../PointRow.tsx";
 
 const DEVICE_OWNER_ABILITIES = [
   "Restart it, or erase it on Android 14 and later",
   "Enforce or confirm a passcode length",
   "Block the camera or USB file transfer",
   "Lock it to chosen apps",
-  "Configure apps, or install them unasked",
+  "Configure apps, or install them without asking",
 ];
 
 export function PartialManagementRow(): ReactNode {
@@ -37,11 +36,9 @@ export function PartialManagementRow(): ReactNode {
         <AppText color="onSurfaceVariant">
           This device was already in use when it was enrolled, so {organizationName} cannot:
         </AppText>
-        <View style={styles.abilities}>
-          {DEVICE_OWNER_ABILITIES.map((ability) => (
-            <PointRow key={ability} icon="close" text={ability} />
-          ))}
-        </View>
+        {DEVICE_OWNER_ABILITIES.map((ability) => (
+          <BulletPoint key={ability} icon="close" text={ability} />
+        ))}
         <AppText color="onSurfaceVariant">
           Full management needs a factory reset, which erases the device. Ask your administrator first.
         </AppText>
@@ -49,6 +46,3 @@ export function PartialManagementRow(): ReactNode {
     </>
   );
 }
-
-// Cancels the padding of the rows, so that their icons line up with the text above.
-const styles = StyleSheet.create({ abilities: { marginHorizontal: -14 } });

@@ -16,6 +16,11 @@ export function getDeviceRow(page: Page, deviceName: string): Locator {
   return page.getByRole("button", { name: `${deviceName} · ` });
 }
 
+/** In the preview, Escape reaches sheets and `useBackHandler` as Android's Back does. */
+export async function pressBack(page: Page): Promise<void> {
+  await page.keyboard.press("Escape");
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole("tab", { name }).click();
 }
@@ -42,6 +47,11 @@ export async function requestSignInCode(page: Page, email: string): Promise<void
 export async function signInThroughScreens(page: Page, server: TestServer, email: string): Promise<void> {
   await requestSignInCode(page, email);
   await page.getByLabel("Sign-in code").fill(server.mail.getLastCode(email));
+}
+
+export async function createOrganizationThroughScreens(page: Page, name: string): Promise<void> {
+  await page.getByRole("textbox", { name: "Organization name" }).fill(name);
+  await getButton(page, "Create organization").click();
 }
 
 /** From Devices to the token's screen. Returns the token as the screen shows it. */

@@ -1,8 +1,23 @@
-import { randomUUID } from "node:crypto";
+import type { Page } from "@playwright/test";
 import { encodeEnrollmentQr } from "../src/Model/enrollmentQr.ts";
 import { completePermissionSteps, scanEnrollmentQr } from "./support/agentPhone.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { createTokenThroughScreens, getButton, getDeviceRow, signInThroughScreens } from "./support/steps.ts";
+import { createEmail } from "./support/invites.ts";
+import {
+  createOrganizationThroughScreens,
+  createTokenThroughScreens,
+  getButton,
+  getDeviceRow,
+  signInThroughScreens,
+} from "./support/steps.ts";
+
+/** Starts on a fresh install. */
+async function submitTypedToken(phone: Page, token: string): Promise<void> {
+  await getButton(phone, /^Agent/).click();
+  await getButton(phone, "Type the token").click();
+  await phone.getByRole("textbox", { name: "Token" }).fill(token);
+  await getButton(phone, "Enroll").click();
+}
 
 test("acceptance 2: a second phone that scans the token appears as active", async ({
   consolePage,
@@ -31,10 +46,7 @@ test("acceptance 3: a third phone is refused the same token", async ({ admin, br
   await expect(getButton(secondPhone, "Grant")).toBeVisible();
 
   const thirdPhone = await openPhone();
-  await getButton(thirdPhone, /^Agent/).click();
-  await getButton(thirdPhone, "Type the token").click();
-  await thirdPhone.getByRole("textbox", { name: "Token" }).fill(code);
-  await getButton(thirdPhone, "Enroll").click();
+  await submitTypedToken(thirdPhone, code);
 
   await expect(thirdPhone.getByText("Token invalid or expired")).toBeVisible();
 });
@@ -42,16 +54,12 @@ test("acceptance 3: a third phone is refused the same token", async ({ admin, br
 test("a new administrator signs in, enrolls a phone, locks it and sees Succeeded", async ({ openPhone, server }) => {
   test.slow();
   const consolePage = await openPhone();
-  await signInThroughScreens(consolePage, server, `it-${randomUUID()}@fieldops.example`);
-  await consolePage.getByRole("textbox", { name: "Organization name" }).fill("Field Ops");
-  await getButton(consolePage, "Create organization").click();
+  await signInThroughScreens(consolePage, server, createEmail("it"));
+  await createOrganizationThroughScreens(consolePage, "Field Ops");
   const token = await createTokenThroughScreens(consolePage);
 
   const phone = await openPhone();
-  await getButton(phone, /^Agent/).click();
-  await getButton(phone, "Type the token").click();
-  await phone.getByRole("textbox", { name: "Token" }).fill(token.toLowerCase());
-  await getButton(phone, "Enroll").click();
+  await submitTypedToken(phone, token.toLowerCase());
   await completePermissionSteps(phone);
 
   await getButton(consolePage, "Open device").click();

@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { enrollPhone, expectHeading, toggleDeviceSwitches } from "./support/agentPhone.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { enterPin, EXIT_PIN, openKioskEditor, openPinPad, saveKioskPolicy } from "./support/kiosk.ts";
@@ -34,28 +35,34 @@ test("acceptance 10: a single-app kiosk shows only that app, and the correct PIN
   await expect(phone.getByText("Kiosk mode is paused")).toBeVisible();
 });
 
-test("an exit made offline reaches the console and its audit log, and Re-apply ends it", async ({
-  admin,
-  openConsole,
-  openPhone,
-}) => {
-  const phone = await openPhone();
-  await enrollPhone(phone, admin, { isFullyManaged: true });
-  await saveKioskPolicy(admin, "multi", [CALCULATOR]);
-  await expect(getButton(phone, "Open Calculator")).toBeVisible();
-  const consolePage = await openConsole();
-  await openDevice(consolePage, "Pixel 8a");
+test.describe("after an exit made offline", () => {
+  let phone: Page;
 
-  await toggleDeviceSwitches(phone, "Network");
-  await openPinPad(phone);
-  await enterPin(phone, EXIT_PIN);
-  await expect(phone.getByText("Kiosk mode is paused")).toBeVisible();
-  await toggleDeviceSwitches(phone, "Network");
+  test.beforeEach(async ({ admin, consolePage, openPhone }) => {
+    phone = await openPhone();
+    await enrollPhone(phone, admin, { isFullyManaged: true });
+    await saveKioskPolicy(admin, "multi", [CALCULATOR]);
+    await expect(getButton(phone, "Open Calculator")).toBeVisible();
+    await openDevice(consolePage, "Pixel 8a");
+    await toggleDeviceSwitches(phone, "Network");
+    await openPinPad(phone);
+    await enterPin(phone, EXIT_PIN);
+    await expect(phone.getByText("Kiosk mode is paused")).toBeVisible();
+    await toggleDeviceSwitches(phone, "Network");
+  });
 
-  await expect(consolePage.getByText("Kiosk mode was exited")).toBeVisible();
-  await getButton(consolePage, "Re-apply the policy").click();
-  await expect(getButton(phone, "Open Calculator")).toBeVisible();
-  await expect(consolePage.getByText("Kiosk mode was exited")).toBeHidden();
-  await chooseMenuItem(consolePage, "Audit log");
-  await expect(getVisibleText(consolePage, "Kiosk mode was exited with the PIN")).toBeVisible();
+  test("the audit log records the exit", async ({ consolePage }) => {
+    await chooseMenuItem(consolePage, "Audit log");
+
+    await expect(getVisibleText(consolePage, "Kiosk mode was exited with the PIN")).toBeVisible();
+  });
+
+  test("Re-apply returns the device to kiosk mode", async ({ consolePage }) => {
+    await expect(consolePage.getByText("Kiosk mode was exited")).toBeVisible();
+
+    await getButton(consolePage, "Re-apply the policy").click();
+
+    await expect(getButton(phone, "Open Calculator")).toBeVisible();
+    await expect(consolePage.getByText("Kiosk mode was exited")).toBeHidden();
+  });
 });

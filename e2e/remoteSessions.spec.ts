@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { setCapability } from "../dev/Simulator/deviceState.ts";
 import { getIconBounds, INITIAL_DESKTOP } from "../dev/Simulator/Screen/desktop.ts";
+import { MINUTE_MS } from "../src/Model/formatTime.ts";
 import { enrollPhone, expectHeading } from "./support/agentPhone.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
@@ -15,9 +16,9 @@ import { getButton, getVisibleText, openDevice, openTab } from "./support/steps.
 
 const DEVICE_NAME = "Pixel 8a";
 
-/** Taps the middle of `app`'s icon, on a device whose screen measures `size` dp. */
-async function tapAppIcon(page: Page, app: number, size: { width: number; height: number }) {
-  const icon = getIconBounds(app, size);
+/** Taps the middle of the icon at `appIndex`, on a device whose screen measures `size` dp. */
+async function tapAppIcon(page: Page, appIndex: number, size: { width: number; height: number }) {
+  const icon = getIconBounds(appIndex, size);
   const scale = (await getRemoteScreen(page).boundingBox())!.width / size.width;
   const position = { x: (icon.x + icon.width / 2) * scale, y: (icon.y + icon.height / 2) * scale };
   await getRemoteScreen(page).tap({ position });
@@ -71,7 +72,7 @@ test.describe("with remote control allowed", () => {
     await requestSession(consolePage, DEVICE_NAME);
     await expectHeading(phone, "Share your screen?");
 
-    await advanceTime(60_000);
+    await advanceTime(MINUTE_MS);
 
     await expectHeading(consolePage, "Request timed out");
     await expectNoScreenOrControls(consolePage);

@@ -1,6 +1,7 @@
-import { randomUUID } from "node:crypto";
+import { MINUTE_MS } from "../src/Model/formatTime.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { getButton, requestSignInCode, signInThroughScreens } from "./support/steps.ts";
+import { createEmail } from "./support/invites.ts";
+import { createOrganizationThroughScreens, requestSignInCode, signInThroughScreens } from "./support/steps.ts";
 
 test("acceptance 1: a new user who creates an organization sees an empty device list", async ({
   openPhone,
@@ -8,9 +9,8 @@ test("acceptance 1: a new user who creates an organization sees an empty device 
 }) => {
   const page = await openPhone();
 
-  await signInThroughScreens(page, server, `it-${randomUUID()}@fieldops.example`);
-  await page.getByRole("textbox", { name: "Organization name" }).fill("Field Ops");
-  await getButton(page, "Create organization").click();
+  await signInThroughScreens(page, server, createEmail("it"));
+  await createOrganizationThroughScreens(page, "Field Ops");
 
   await expect(page.getByText("No devices yet")).toBeVisible();
   await expect(page.getByText("Field Ops", { exact: true })).toBeVisible();
@@ -30,7 +30,7 @@ test("a code that is older than 10 minutes is refused", async ({ admin, browserL
   browserLog.allowStatus(400);
   const page = await openPhone();
   await requestSignInCode(page, admin.email);
-  await server.advanceTime(11 * 60_000);
+  await server.advanceTime(11 * MINUTE_MS);
 
   await page.getByLabel("Sign-in code").fill(server.mail.getLastCode(admin.email));
 

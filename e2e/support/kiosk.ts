@@ -3,7 +3,8 @@ import { simulatedCryptography } from "../../dev/Simulator/simulatedCryptography
 import type { AdminClient } from "../../dev/Stack/adminClient.ts";
 import { hashPin } from "../../src/Model/kioskPin.ts";
 import { expectHeading } from "./agentPhone.ts";
-import { getButton, openTab } from "./steps.ts";
+import { openPolicy } from "./policySteps.ts";
+import { getButton } from "./steps.ts";
 
 export const EXIT_PIN = "4071";
 
@@ -18,8 +19,7 @@ export async function saveKioskPolicy(
 }
 
 export async function openKioskEditor(page: Page): Promise<void> {
-  await openTab(page, "Policies");
-  await getButton(page, /^Default policy/).click();
+  await openPolicy(page);
   await page.getByRole("radiogroup", { name: "Kiosk mode" }).scrollIntoViewIfNeeded();
 }
 

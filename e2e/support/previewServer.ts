@@ -8,11 +8,9 @@ export type PreviewServer = { url: string; stop(): void };
 
 /** Serves the web export on an ephemeral port. */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  const httpServer = createServer((request, response) => {
-    // Chromium asks for an icon, and would log the 404 as an error.
-    if (request.url === "/favicon.ico") response.writeHead(204).end();
-    else void serveHandler(request, response, { public: PREVIEW_DIRECTORY });
-  });
+  const httpServer = createServer((request, response) =>
+    serveHandler(request, response, { public: PREVIEW_DIRECTORY }),
+  );
   await once(httpServer.listen(0, "127.0.0.1"), "listening");
   return {
     url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,

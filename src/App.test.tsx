@@ -1,6 +1,7 @@
 import { expect, jest, test } from "@jest/globals";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { renderApp } from "../dev/Testing/renderApp.tsx";
+import { pressButton } from "../dev/Testing/userActions.ts";
 
 test("stays signed in after a restart", async () => {
   const app = await renderApp();
@@ -31,7 +32,7 @@ test("Retry starts the app after the device's state could not be read", async ()
       void jest.spyOn(services.deviceControl, "readState").mockRejectedValueOnce(new Error("The call failed.")),
   });
 
-  await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(await screen.findByRole("tab", { name: "Devices" })).toBeOnTheScreen();
 });

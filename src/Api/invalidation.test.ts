@@ -95,7 +95,7 @@ test("an invalidation that joins an earlier one resolves only with the current d
 });
 
 for (const eventCount of [1, 2]) {
-  test(`loading the next page during the refetch for ${eventCount} events leaves no page outdated`, async () => {
+  test(`loading the next page during a refetch (event count ${eventCount}) leaves no page outdated`, async () => {
     const { queryClient, observer, server } = await observeList();
     server.version = 2;
     for (let count = 0; count < eventCount; count += 1) void invalidateTopic(queryClient, "devices");

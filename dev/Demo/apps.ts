@@ -1,3 +1,4 @@
+import type { Schemas } from "../../src/Api/types.ts";
 import { createPackage } from "../Simulator/Apps/packageState.ts";
 import { putPackage } from "../Simulator/Apps/simulatedPackages.ts";
 import { addInstallerApp, addStoreApp, publishVersion, sendInstall, STOCK_COUNT } from "../Stack/catalog.ts";
@@ -26,7 +27,7 @@ function listGroupDevices(group: DemoGroupName): DemoDeviceName[] {
 
 async function installOnDevices(
   { admin, devices }: DemoFleet,
-  app: Parameters<typeof sendInstall>[2],
+  app: Schemas["CatalogApp"],
   names: DemoDeviceName[],
 ): Promise<void> {
   for (const name of names) {

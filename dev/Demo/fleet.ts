@@ -1,20 +1,10 @@
 import { format } from "date-fns/format";
 import { subDays } from "date-fns/subDays";
 import type { Schemas } from "../../src/Api/types.ts";
+import { NEW_POLICY_INPUT } from "../../src/Model/policyDraft.ts";
 import { GRANTABLE_CAPABILITIES, type SimulatedDeviceState } from "../Simulator/deviceState.ts";
 
-const BASE_POLICY: Omit<Schemas["PolicyInput"], "name"> = {
-  passcodeMinLength: 6,
-  cameraAllowed: true,
-  usbTransferAllowed: true,
-  lockTimeoutSec: 300,
-  maxPatchAgeDays: 180,
-  kioskMode: "off",
-  kioskPackages: [],
-  locationIntervalMin: 0,
-  remoteControl: true,
-  geofenceIds: [],
-};
+const BASE_POLICY = { ...NEW_POLICY_INPUT, passcodeMinLength: 6, maxPatchAgeDays: 180, remoteControl: true };
 
 /** Each group's devices get its policy, or the organization's default one if that is null. */
 export const DEMO_GROUPS = {

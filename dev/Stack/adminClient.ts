@@ -1,12 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { createApiClient, readData, type ApiClient } from "../../src/Api/client.ts";
 import type { Command, Policy, Schemas } from "../../src/Api/types.ts";
+import type { CommandDraft } from "../../src/Model/commandRepeat.ts";
 import { systemClock } from "../Simulator/systemClock.ts";
 import type { MailServer } from "./mailServer.ts";
 
 export type ServerAccess = { url: string; mail: MailServer };
-
-type WithoutId<Request> = Request extends unknown ? Omit<Request, "id"> : never;
 
 /** An administrator's API access, with shortcuts for the calls that arrange a test or the demo. */
 export type AdminClient = {
@@ -25,7 +24,7 @@ export type AdminClient = {
     request?: Partial<Schemas["EnrollmentTokenRequest"]>,
   ): Promise<Schemas["IssuedEnrollmentToken"]>;
   getDevice(deviceId: string): Promise<Schemas["DeviceDetail"]>;
-  sendCommand(deviceId: string, request: WithoutId<Schemas["CommandRequest"]>): Promise<Command>;
+  sendCommand(deviceId: string, draft: CommandDraft): Promise<Command>;
   getCommand(commandId: string): Promise<Command>;
 };
 
@@ -61,10 +60,8 @@ export function createAdminClient(serverUrl: string, email: string, token: strin
       return readData(api.POST("/enrollment-tokens", { body: { ...request, policyId } }));
     },
     getDevice: (id) => readData(api.GET("/devices/{id}", { params: { path: { id } } })),
-    sendCommand: (id, request) =>
-      readData(
-        api.POST("/devices/{id}/commands", { params: { path: { id } }, body: { ...request, id: randomUUID() } }),
-      ),
+    sendCommand: (id, draft) =>
+      readData(api.POST("/devices/{id}/commands", { params: { path: { id } }, body: { ...draft, id: randomUUID() } })),
     getCommand: (id) => readData(api.GET("/commands/{id}", { params: { path: { id } } })),
   };
 }

@@ -12,7 +12,7 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Beyond this age a date is easier to place than a count of days. */
+/** Beyond this age a date is easier to read than a count of days. */
 const RELATIVE_TIME_LIMIT_MS = 7 * DAY_MS;
 /** The longest lifetime of a command, which users are told in hours. */
 const TIME_LEFT_HOUR_LIMIT = 72;

@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import {
   chooseEntryAction,
-  createFolder,
+  createDirectory,
   getEntry,
   openDirectories,
   openFiles,
@@ -21,7 +21,7 @@ async function saveDownload(page: Page, name: string) {
 }
 
 test("acceptance 5: a new folder Reports is created on the device and listed", async ({ page, device }) => {
-  await createFolder(page, "Reports");
+  await createDirectory(page, "Reports");
 
   await expect(getEntry(page, "Reports")).toBeVisible();
   expect(device.fileTree.findNode("Reports")?.type).toBe("directory");
@@ -114,7 +114,7 @@ test("a long press selects several entries to delete", async ({ page, device }) 
 
 test("a change for an unreachable device waits through a restart of the console", async ({ page, device }) => {
   await device.runner.getAgent().stop();
-  await createFolder(page, "Reports");
+  await createDirectory(page, "Reports");
   await expect(getButton(page, "Cancel Reports")).toBeVisible();
 
   await page.reload();

@@ -1,6 +1,6 @@
 import {
   chooseEntryAction,
-  createFolder,
+  createDirectory,
   getEntry,
   openDirectories,
   renameEntry,
@@ -32,7 +32,7 @@ test("browsing and changing a directory", async ({ page }) => {
   await captureWithText(page, "Rename file", "rename");
   await getButton(page, "Cancel").click();
 
-  await createFolder(page, "Q1: returns?");
+  await createDirectory(page, "Q1: returns?");
   await captureWithText(page, /doesn’t allow/, "invalid-name");
   await getButton(page, "Cancel").click();
 
@@ -50,13 +50,13 @@ test("transfers", async ({ page, device }) => {
   await captureWithText(page, /already exists/, "conflict");
   await page.keyboard.press("Escape");
 
-  await createFolder(page, "manuals");
+  await createDirectory(page, "manuals");
   await captureWithText(page, /already exists/, "conflict-folder");
   await getButton(page, "Cancel").click();
 
   device.store.setState({ faults: { createDirectory: "hang" } });
   device.services.fileTransfer.upload = ({ onProgress }) => new Promise(() => onProgress(18_000_000));
-  await createFolder(page, "Returns");
+  await createDirectory(page, "Returns");
   await chooseEntryAction(page, "scanner-logs.zip", "Download");
   await captureWithText(page, /18 of 27 MB/, "in-progress");
 });
@@ -128,7 +128,7 @@ test("an unreachable device, then airplane mode", async ({ page, device }) => {
   await captureWithText(page, "Waiting for the device", "waiting-unlisted");
 
   await getButton(page, "Back").click();
-  await createFolder(page, "Returns");
+  await createDirectory(page, "Returns");
   await uploadFiles(page, { "price-list.pdf": 29_000 });
   await expect(getVisibleText(page, "Waiting for the device")).toHaveCount(2);
   await captureScreenshots(page, "waiting");

@@ -44,7 +44,7 @@ export async function chooseEntryAction(page: Page, name: string, action: string
   await page.getByRole("menuitem", { name: action }).click();
 }
 
-export async function createFolder(page: Page, name: string): Promise<void> {
+export async function createDirectory(page: Page, name: string): Promise<void> {
   await getButton(page, "New folder").click();
   await page.getByLabel("Folder name").fill(name);
   await getButton(page, "Create").click();

@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures.ts";
-import { createPolicy, getSwitch, openPolicy, saveDraft } from "./support/policySteps.ts";
+import { createPolicy, getSwitch, openPolicy, saveDraft, signInAgain } from "./support/policySteps.ts";
 import { getButton } from "./support/steps.ts";
 
 test("a draft can be saved after the sign-in has ended", async ({ server, admin, browserLog, consolePage: page }) => {
@@ -8,9 +8,7 @@ test("a draft can be saved after the sign-in has ended", async ({ server, admin,
   await getSwitch(page, "Camera").click();
   await admin.api.POST("/auth/sign-out");
 
-  await getButton(page, "Send code").click();
-  await expect(page.getByLabel("Sign-in code")).toBeVisible();
-  await page.getByLabel("Sign-in code").fill(server.mail.getLastCode(admin.email));
+  await signInAgain(page, server, admin.email);
   await saveDraft(page);
 
   await expect(page.getByText("Version 2 is saved")).toBeVisible();

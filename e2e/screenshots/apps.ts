@@ -13,7 +13,7 @@ import {
   openDeviceApps,
 } from "../support/appSteps.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
-import { holdThenFailRequests } from "../support/heldRequests.ts";
+import { holdThenFailRequests, SERVER_ERROR_TEXT } from "../support/heldRequests.ts";
 import { enrollScriptedDevice } from "../support/scriptedDevice.ts";
 import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
 import { getButton } from "../support/steps.ts";
@@ -94,7 +94,7 @@ test("an app with a long name that cannot be saved", async ({ admin, browserLog,
   const failSave = await holdThenFailRequests(page, "**/catalog-apps/*", "PATCH");
   await getButton(page, "Save").click();
   failSave();
-  await captureWithText(page, "The server had a problem", "save-failed");
+  await captureWithText(page, SERVER_ERROR_TEXT, "save-failed");
 
   await page.context().setOffline(true);
   await getButton(page, "Back").click();
@@ -121,9 +121,9 @@ test("a catalog that loads, fails and has no match", async ({ admin, browserLog,
   await captureScreenshots(page, "catalog-loading");
 
   failCatalog();
-  await captureWithText(page, "The server had a problem", "catalog-error");
+  await captureWithText(page, SERVER_ERROR_TEXT, "catalog-error");
 
-  await page.unroute("**/catalog-apps*");
+  await page.unrouteAll();
   await getButton(page, "Retry").click();
   await page.getByRole("searchbox", { name: "Search name or package" }).fill("payroll");
   await captureWithText(page, "No results", "catalog-no-results");
@@ -181,7 +181,7 @@ test("installs that are under way", async ({ admin, openConsole }) => {
     await device.reportCommand(id, { state: "running", progress });
   }
   await sendInstall(admin, device.id, longName);
-  await captureWithText(page, "Install waiting for the device", "device-progress");
+  await captureWithText(page, "Install · Waiting for the device", "device-progress");
 
   await getAppRow(page, "Firefox").click();
   await captureWithText(page, "Cancel command", "actions-waiting");

@@ -37,6 +37,8 @@ test("browsing and changing a directory", async ({ page }) => {
   await getButton(page, "Cancel").click();
 
   await selectByLongPress(page, "Manuals");
+  // The browser keeps the pressed row tinted until the pointer has entered and left it again.
+  await page.getByRole("checkbox", { name: "Manuals" }).hover();
   await page.getByRole("checkbox", { name: "safety-briefing.pdf" }).click();
   await captureWithText(page, "2 selected", "selection");
 
@@ -73,6 +75,9 @@ test("finished and refused transfers", async ({ page }) => {
   await getButton(page, "Back").click();
   await getButton(page, /^Download /).click();
   await captureWithText(page, "Open download", "history");
+  await getButton(page, "Open download").click();
+  await expect(getButton(page, "Share stock-count.csv")).toBeVisible();
+  await captureScreenshots(page, "history-opened");
 });
 
 test("long names and a failed change", async ({ page, device }) => {
@@ -120,6 +125,10 @@ test("a truncated listing", async ({ page, device }) => {
   for (let number = 1; number <= 23_500; number++) device.fileTree.addFile(`Pictures/scan ${number}.png`, 81_000);
   await openDirectories(page, "Pictures");
   await captureWithText(page, /^Only 20,000/, "truncated");
+
+  await selectByLongPress(page, "scan 1.png");
+  await getButton(page, "Select all").click();
+  await captureWithText(page, "Select at most", "selection-too-large");
 });
 
 test("an unreachable device, then airplane mode", async ({ page, device }) => {

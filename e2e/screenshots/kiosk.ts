@@ -1,23 +1,28 @@
 import { enrollPhone, expectHeading } from "../support/agentPhone.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
+import { holdThenFailRequests, SERVER_ERROR_TEXT } from "../support/heldRequests.ts";
 import { enterPin, EXIT_PIN, openKioskEditor, openPinPad, saveKioskPolicy } from "../support/kiosk.ts";
 import { getButton, openDevice } from "../support/steps.ts";
 
 const INSTALLED_APPS = ["com.google.android.calculator", "com.android.chrome", "com.google.android.apps.maps"];
 const MISSING_APP = "com.fieldops.warehouse.stockcount.coldstore.enterprise";
 
+function scrollToKioskSection(page) {
+  return page.getByRole("heading", { name: "Kiosk", exact: true }).evaluate((heading) => heading.scrollIntoView());
+}
+
 test("the editor's section", async ({ consolePage: page, enrollDevice }) => {
   await enrollDevice();
   await openKioskEditor(page);
   await page.getByRole("radio", { name: "Multi-app" }).click();
   await getButton(page, "Review and save").click();
-  await getButton(page, /^Exit PIN/).scrollIntoViewIfNeeded();
+  await scrollToKioskSection(page);
   await captureScreenshots(page, "editor-invalid");
 
   await getButton(page, /^Add app/).click();
   await captureScreenshots(page, "app-picker");
   await page.getByRole("searchbox", { name: "App or package name" }).fill("payroll");
-  await captureWithText(page, "No app found", "app-no-results");
+  await captureWithText(page, "No results", "app-no-results");
   await page.getByRole("searchbox", { name: "App or package name" }).fill("com.android.chrome");
   await getButton(page, /com\.android\.chrome/).click();
   await getButton(page, /^Add app/).click();
@@ -29,7 +34,7 @@ test("the editor's section", async ({ consolePage: page, enrollDevice }) => {
   await page.getByRole("textbox", { name: "New PIN" }).fill(EXIT_PIN);
   await captureScreenshots(page, "set-pin");
   await getButton(page, "Set PIN").click();
-  await getButton(page, /^Exit PIN/).scrollIntoViewIfNeeded();
+  await scrollToKioskSection(page);
   await captureScreenshots(page, "editor");
   await getButton(page, "Review and save").click();
   await captureScreenshots(page, "review");
@@ -37,7 +42,20 @@ test("the editor's section", async ({ consolePage: page, enrollDevice }) => {
   await getButton(page, "Keep editing").click();
   await page.getByRole("radio", { name: "Single app" }).click();
   await getButton(page, "Review and save").click();
+  await scrollToKioskSection(page);
   await captureWithText(page, "allows one app", "editor-single-app");
+});
+
+test("the app picker while it loads and after it failed", async ({ consolePage: page, browserLog }) => {
+  browserLog.allowStatus(500);
+  const failRequests = await holdThenFailRequests(page, "**/known-apps*");
+  await openKioskEditor(page);
+  await page.getByRole("radio", { name: "Single app" }).click();
+  await getButton(page, "Choose app").click();
+  await captureScreenshots(page, "app-picker-loading");
+
+  failRequests();
+  await captureWithText(page, SERVER_ERROR_TEXT, "app-picker-error");
 });
 
 test("the launcher", async ({ admin, openPhone }) => {

@@ -1,12 +1,11 @@
 import { readData } from "../../src/Api/client.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
-import { holdThenFailRequests } from "../support/heldRequests.ts";
-import { createPolicy, getSwitch, openPolicy } from "../support/policySteps.ts";
+import { holdThenFailRequests, SERVER_ERROR_TEXT } from "../support/heldRequests.ts";
+import { createPolicy, getSwitch, openPolicy, signInAgain } from "../support/policySteps.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
 import { getButton, getVisibleText, openTab } from "../support/steps.ts";
 
 const LONG_POLICY_NAME = "Northern distribution centre handhelds, night shift and hire";
-const SERVER_ERROR_TEXT = "The server had a problem. Try again.";
 
 /** Leaves version 3 applied on three devices, failed on one and waiting on two. */
 async function arrangeRollout(server, admin) {
@@ -141,6 +140,15 @@ test("a save and a history that fail", async ({ consolePage: page, browserLog, e
   await captureScreenshots(page, "saving");
   failSave();
   await captureWithText(page, SERVER_ERROR_TEXT, "save-failed");
+});
+
+test("a draft after an expired sign-in", async ({ server, admin, consolePage: page, browserLog }) => {
+  browserLog.allowStatus(401);
+  await openPolicy(page);
+  await getSwitch(page, "Camera").click();
+  await admin.api.POST("/auth/sign-out");
+  await signInAgain(page, server, admin.email);
+  await captureWithText(page, "Unsaved draft restored", "draft-restored");
 });
 
 test("a policy that is deleted elsewhere", async ({ admin, consolePage: page, browserLog }) => {

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import type { AdminClient } from "../../dev/Stack/adminClient.ts";
+import type { TestServer } from "../../dev/Stack/testServer.ts";
 import { readData } from "../../src/Api/client.ts";
 import type { PolicyInput } from "../../src/Api/policies.ts";
 import type { Policy } from "../../src/Api/types.ts";
@@ -26,6 +27,13 @@ export function getSwitch(page: Page, name: string): Locator {
 /** A row of a before-and-after list, such as "Camera: from Allowed to Blocked". */
 export function getChange(page: Page, description: string): Locator {
   return page.getByRole("group", { name: description, exact: true });
+}
+
+/** From the sign-in screen that a rejected session leaves, which has `email` filled in. */
+export async function signInAgain(page: Page, server: TestServer, email: string): Promise<void> {
+  await getButton(page, "Send code").click();
+  await expect(page.getByLabel("Sign-in code")).toBeVisible();
+  await page.getByLabel("Sign-in code").fill(server.mail.getLastCode(email));
 }
 
 export async function saveDraft(page: Page): Promise<void> {

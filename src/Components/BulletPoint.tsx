@@ -5,10 +5,16 @@ import { spacing, typeScale, type ColorName } from "../Model/theme.ts";
 import { AppText } from "./AppText.tsx";
 import { Icon } from "./Icon.tsx";
 
-type Props = { icon: IconName; iconColor?: ColorName; text: string; variant?: "body" | "secondary" };
+type Props = {
+  icon: IconName;
+  iconColor?: ColorName;
+  text: string;
+  textColor?: ColorName;
+  variant?: "body" | "secondary";
+};
 
 /** A short text with a small icon beside its first line. */
-export function BulletPoint({ icon, iconColor, text, variant = "body" }: Props): ReactNode {
+export function BulletPoint({ icon, iconColor, text, textColor, variant = "body" }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const { fontSize, lineHeight } = typeScale[variant];
   return (
@@ -16,7 +22,7 @@ export function BulletPoint({ icon, iconColor, text, variant = "body" }: Props):
       <View style={[styles.icon, { height: lineHeight * fontScale }]}>
         <Icon name={icon} size={fontSize + 3} color={iconColor} />
       </View>
-      <AppText variant={variant} style={styles.text}>
+      <AppText variant={variant} color={textColor} style={styles.text}>
         {text}
       </AppText>
     </View>

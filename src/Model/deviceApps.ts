@@ -76,7 +76,8 @@ export function describeAppActivity(command: AppCommand, isInstalled: boolean, n
   if (command.state === "failed") return { text: `${noun} failed. ${statusText}`, tone: "error", progress: null };
   if (command.state === "expired") return { text: `${noun} expired. ${statusText}`, tone: "warning", progress: null };
   if (command.state === "succeeded") return { text: statusText, tone: "warning", progress: null };
-  if (command.state !== "running") return { text: `${noun} waiting for the device`, tone: "primary", progress: null };
+  if (command.state !== "running")
+    return { text: joinDetails(noun, "Waiting for the device"), tone: "primary", progress: null };
   if (command.cancelRequested) return { text: statusText, tone: "primary", progress: null };
 
   const { phase, transferredBytes = 0, totalBytes = 0 } = command.progress ?? {};

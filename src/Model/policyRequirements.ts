@@ -50,13 +50,13 @@ const POLICY_REQUIREMENTS = {
   location: {
     capability: "location",
     subject: "location reporting",
-    text: "Location reporting needs location access on the device.",
+    text: "Location reporting needs location access.",
     isUsed: (input) => input.locationIntervalMin > 0,
   },
   remoteControl: {
     capability: "accessibility",
     subject: "remote control",
-    text: "Remote control needs the accessibility service on the device.",
+    text: "Remote control needs the accessibility service.",
     isUsed: (input) => input.remoteControl,
   },
 } satisfies Record<string, Requirement>;

@@ -21,7 +21,6 @@ export type AppRowProps = {
 
 export function AppRow(props: AppRowProps): ReactNode {
   const { label, packageName, isFromCatalog, summary, onPress, action, children } = props;
-  const accessibilityLabel = joinDetails(label, summary);
   const contentStyle = [styles.content, action ? styles.contentBeforeAction : null];
   const content = (
     <>
@@ -40,11 +39,11 @@ export function AppRow(props: AppRowProps): ReactNode {
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable label={accessibilityLabel} onPress={onPress} style={contentStyle}>
+        <Touchable label={joinDetails(label, summary)} onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View accessible aria-label={accessibilityLabel} style={contentStyle}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}

@@ -27,14 +27,19 @@ export function ConflictSheet({ conflict, remainingCount, onResolve }: Props): R
   const { request, existingEntry, localFile, canReplace } = conflict;
   const name = existingEntry?.name ?? getRequestedName(request);
   const submitChoice = (choice: ConflictChoice) => onResolve(choice, appliesToAll);
-  const footer = (
+  const footer = canReplace ? (
     <>
       <ButtonRow>
         <Button variant="tonal" label="Keep both" onPress={() => submitChoice("keepBoth")} />
-        {canReplace ? <Button variant="destructive" label="Replace" onPress={() => submitChoice("replace")} /> : null}
+        <Button variant="destructive" label="Replace" onPress={() => submitChoice("replace")} />
       </ButtonRow>
       <Button variant="text" label="Cancel" onPress={() => submitChoice("cancel")} />
     </>
+  ) : (
+    <ButtonRow>
+      <Button variant="tonal" label="Cancel" onPress={() => submitChoice("cancel")} />
+      <Button label="Keep both" onPress={() => submitChoice("keepBoth")} />
+    </ButtonRow>
   );
 
   return (
@@ -44,7 +49,7 @@ export function ConflictSheet({ conflict, remainingCount, onResolve }: Props): R
         <AppText color="onSurfaceVariant">
           {canReplace
             ? "Replace deletes the file on the device for good. Keep both adds a number to the new name."
-            : "Only a file can replace a file. Keep both adds a number to the new name."}
+            : "Keep both adds a number to the new name."}
         </AppText>
       </View>
       {(existingEntry || localFile) && (

@@ -28,19 +28,12 @@ export function ChangeList({ before, after }: Props): ReactNode {
             <Icon name={icon} />
             <View style={styles.texts}>
               <AppText>{label}</AppText>
-              <View style={styles.values}>
-                {oldText !== "" && (
-                  <AppText variant="secondary" style={styles.value}>
-                    {oldText}
-                  </AppText>
-                )}
-                <View style={styles.newValue}>
-                  {oldText !== "" && <Icon name="arrow-right" size={15} />}
-                  <AppText variant="label" color="primary" style={styles.value}>
-                    {newText}
-                  </AppText>
-                </View>
-              </View>
+              <AppText variant="secondary">
+                {oldText !== "" && `${oldText} → `}
+                <AppText variant="label" color="primary">
+                  {newText}
+                </AppText>
+              </AppText>
             </View>
           </View>
         );
@@ -51,9 +44,6 @@ export function ChangeList({ before, after }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  row: { flexDirection: "row", gap: 14 },
+  row: { flexDirection: "row", alignItems: "center", gap: 14 },
   texts: { flex: 1 },
-  values: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
-  newValue: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 6 },
-  value: { flexShrink: 1, maxWidth: "100%" },
 });

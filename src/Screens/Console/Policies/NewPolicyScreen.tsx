@@ -55,7 +55,7 @@ export function NewPolicyScreen({ navigation, route }: ConsoleScreenProps<"NewPo
             tone="warning"
             icon="shield-off-outline"
             title="This policy was deleted"
-            message="Your draft is kept. You can create a new policy from it."
+            message="You can save your draft as a new policy."
           />
         )}
         <NameField />

@@ -7,7 +7,7 @@ import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { loadNextPage, PagingFooter } from "../../../Components/PagingFooter.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { SkeletonRows } from "../../../Components/Skeleton.tsx";
+import { SkeletonCards } from "../../../Components/Skeleton.tsx";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
@@ -34,7 +34,7 @@ export function PolicyHistoryScreen({ navigation, route }: ConsoleScreenProps<"P
   if (versions === undefined) {
     return (
       <Screen scroll header={header}>
-        {query.isError ? <QueryErrorState query={query} /> : <SkeletonRows label="Loading versions" />}
+        {query.isError ? <QueryErrorState query={query} /> : <SkeletonCards cardCount={3} label="Loading versions" />}
       </Screen>
     );
   }

@@ -1,6 +1,7 @@
 import { expect, test } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 import { createDevice, createPolicy } from "../../../../dev/StandIn/fixtures.ts";
+import { storePolicyVersion } from "../../../../dev/StandIn/Routes/policies.ts";
 import { openPolicy } from "../../../../dev/Testing/openPolicy.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
 import { pressButton, pressControl, replaceText } from "../../../../dev/Testing/userActions.ts";
@@ -58,6 +59,19 @@ test("duplicating opens the copy", async () => {
   await pressButton("Create copy");
 
   expect(await screen.findByRole("heading", { name: "Warehouse policy copy" })).toBeVisible();
+});
+
+test("the suggested name of a copy fits the length limit", async () => {
+  const { standIn, policy } = await openPolicy();
+  storePolicyVersion(standIn, policy.id, { name: "Northern distribution centre handhelds, night shift and hire" });
+  standIn.publishChange("policies");
+  await screen.findByText("Version 2 is saved");
+
+  await pressButton("Duplicate");
+
+  expect(screen.getByLabelText("Name of the copy")).toHaveDisplayValue(
+    "Northern distribution centre handhelds, night shift and copy",
+  );
 });
 
 test("a policy in use cannot be deleted, and says why", async () => {

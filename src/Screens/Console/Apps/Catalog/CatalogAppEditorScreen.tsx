@@ -47,9 +47,7 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
   const isStoreApp = app ? app.sizeBytes === null : initialFile === undefined;
   const apk = upload.installer?.apk;
   const refusal =
-    app && apk && apk.packageName !== app.packageName
-      ? `This file is another app: its package is ${apk.packageName}, not ${app.packageName}.`
-      : null;
+    app && apk && apk.packageName !== app.packageName ? `This file is another app: ${apk.packageName}.` : null;
   const isFileUsable = apk !== undefined && refusal === null;
   const hasFields = app !== undefined || isStoreApp || isFileUsable;
   const canSubmit = hasFields && (upload.file === undefined || isFileUsable) && (!app || hasEdits);

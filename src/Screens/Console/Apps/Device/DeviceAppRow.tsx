@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { KnownDevice } from "../../../../Api/devices.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
-import { Icon } from "../../../../Components/Icon.tsx";
+import { BulletPoint } from "../../../../Components/BulletPoint.tsx";
 import { ProgressBar } from "../../../../Components/ProgressBar.tsx";
 import { StatusChip } from "../../../../Components/StatusChip.tsx";
 import { describeAppActivity, formatAppVersion, type DeviceAppItem } from "../../../../Model/deviceApps.ts";
@@ -41,14 +41,13 @@ export function DeviceAppRow({ device, item, now, onOpen }: Props): ReactNode {
       )}
       {activity && (
         <View style={styles.activity}>
-          <View style={styles.line}>
-            <View style={styles.icon}>
-              <Icon name={ACTIVITY_ICONS[activity.tone]} size={16} color={activity.tone} />
-            </View>
-            <AppText variant="secondary" color={activity.tone} style={styles.activityText}>
-              {activity.text}
-            </AppText>
-          </View>
+          <BulletPoint
+            variant="secondary"
+            icon={ACTIVITY_ICONS[activity.tone]}
+            iconColor={activity.tone}
+            text={activity.text}
+            textColor={activity.tone}
+          />
           {activity.progress !== null && <ProgressBar label={`Download of ${label}`} progress={activity.progress} />}
         </View>
       )}
@@ -60,7 +59,4 @@ const styles = StyleSheet.create({
   details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, rowGap: 4, marginTop: 2 },
   version: { maxWidth: "100%" },
   activity: { gap: 6, marginTop: 6 },
-  line: { flexDirection: "row", gap: 6 },
-  icon: { paddingTop: 1 },
-  activityText: { flex: 1 },
 });

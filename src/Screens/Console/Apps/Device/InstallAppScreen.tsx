@@ -23,22 +23,33 @@ export function InstallAppScreen({ navigation, route }: ConsoleScreenProps<"Inst
     if (navigation.isFocused()) navigation.goBack();
   };
 
-  function renderAction({ id, label, packageName }: CatalogApp): ReactNode {
-    const item = items.find((candidate) => candidate.packageName === packageName);
-    if (isAppBusy(item)) return <StatusChip label="In progress" icon="progress-clock" tone="primary" />;
-    if (item?.app?.managed && !item.app.update) return <StatusChip label="Installed" icon="check" tone="success" />;
+  function renderRow(app: CatalogApp): ReactNode {
+    const item = items.find(({ packageName }) => packageName === app.packageName);
+    if (isAppBusy(item)) {
+      return (
+        <CatalogAppRow app={app} status={<StatusChip label="In progress" icon="progress-clock" tone="primary" />} />
+      );
+    }
+    if (item?.app?.managed && !item.app.update) {
+      return <CatalogAppRow app={app} status={<StatusChip label="Installed" icon="check" tone="success" />} />;
+    }
     const verb = item?.app?.update ? "Update" : "Install";
-    return (
-      device && (
-        <InstallButton device={device} catalogAppId={id} verb={verb} appLabel={label} onSent={returnToDeviceApps} />
-      )
+    const action = device && (
+      <InstallButton
+        device={device}
+        catalogAppId={app.id}
+        verb={verb}
+        appLabel={app.label}
+        onSent={returnToDeviceApps}
+      />
     );
+    return <CatalogAppRow app={app} action={action} />;
   }
 
   return (
     <Screen header={<ScreenHeader title="Install app" subtitle={device?.name} onBack={navigation.goBack} />}>
       <CatalogList
-        renderRow={(app) => <CatalogAppRow app={app} action={renderAction(app)} />}
+        renderRow={renderRow}
         emptyState={
           <EmptyState
             icon="apps"

@@ -51,7 +51,7 @@ test("a managed app is uninstalled after a confirmation", async () => {
   await pressButton("Uninstall");
   await pressButton("Uninstall app");
 
-  expect(await screen.findByText("Uninstall waiting for the device")).toBeOnTheScreen();
+  expect(await screen.findByText("Uninstall · Waiting for the device")).toBeOnTheScreen();
   expect(getLatestCommand(app)).toMatchObject({ type: "uninstallApp", payload: { packageName } });
 });
 
@@ -63,7 +63,7 @@ test("a catalog app is installed from the list that Install opens", async () => 
 
   await pressButton("Install Stock Count");
 
-  expect(await screen.findByText("Install waiting for the device")).toBeOnTheScreen();
+  expect(await screen.findByText("Install · Waiting for the device")).toBeOnTheScreen();
   expect(getLatestCommand(app)).toMatchObject({ type: "installApp", payload: { catalogAppId: catalogApp.id } });
 });
 
@@ -97,7 +97,7 @@ test.each([
 ])("an install shows the report %j live", async (report, expectedText) => {
   const install = { type: "installApp", subject: "Stock Count", state: "queued", payload: { packageName } };
   const { standIn } = await openDeviceApps([CHROME], { commands: [install] });
-  await screen.findByText("Install waiting for the device");
+  await screen.findByText("Install · Waiting for the device");
 
   await act(async () => stepCommand(standIn, standIn.state.commands[0].id, report));
 

@@ -62,6 +62,15 @@ export function ManagementSection({ policy, onDeleted }: Props): ReactNode {
   );
 }
 
+const COPY_SUFFIX = " copy";
+
+/** Drops the last words of a `name` that leaves no room for the suffix. */
+function suggestCopyName(name: string): string {
+  const words = name.split(" ");
+  while (words.join(" ").length + COPY_SUFFIX.length > constraints.PolicyInput.name.maxLength) words.pop();
+  return (words.join(" ") + COPY_SUFFIX).trim();
+}
+
 function DuplicateSheet({ policy, onClose }: { policy: Policy; onClose: () => void }): ReactNode {
   const navigation = useNavigation<ConsoleNavigation>();
   const toast = useToast();
@@ -77,7 +86,7 @@ function DuplicateSheet({ policy, onClose }: { policy: Policy; onClose: () => vo
       onClose={onClose}
       title="Duplicate policy"
       label="Name of the copy"
-      initialValue={`${policy.name} copy`}
+      initialValue={suggestCopyName(policy.name)}
       helper={`It gets the settings of version ${policy.version} and no devices.`}
       submitLabel="Create copy"
       validate={(name) => validateName(name, constraints.PolicyInput.name)}

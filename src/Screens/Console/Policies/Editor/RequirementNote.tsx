@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../../Components/AppText.tsx";
-import { Icon } from "../../../../Components/Icon.tsx";
+import { BulletPoint } from "../../../../Components/BulletPoint.tsx";
 import {
   countDevicesMissingCapability,
   describeRequirement,
@@ -19,18 +18,15 @@ export function RequirementNote({ name, policy }: SectionProps & { name: Require
   const color = isUnmet ? "warning" : "onSurfaceVariant";
   return (
     <View style={styles.note}>
-      <View style={styles.icon}>
-        <Icon name={isUnmet ? "alert-outline" : "information-outline"} size={15} color={color} />
-      </View>
-      <AppText variant="secondary" color={color} style={styles.text}>
-        {describeRequirement(name, counts)}
-      </AppText>
+      <BulletPoint
+        variant="secondary"
+        icon={isUnmet ? "alert-outline" : "information-outline"}
+        iconColor={color}
+        text={describeRequirement(name, counts)}
+        textColor={color}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  note: { flexDirection: "row", gap: 6, paddingHorizontal: spacing.xs },
-  icon: { paddingTop: 1 },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.xs } });

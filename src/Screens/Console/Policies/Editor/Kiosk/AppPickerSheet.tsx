@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { useKnownApps } from "../../../../../Api/kiosk.ts";
-import { AppText } from "../../../../../Components/AppText.tsx";
+import { EmptyState } from "../../../../../Components/EmptyState.tsx";
 import { IconTile } from "../../../../../Components/IconTile.tsx";
 import { InitialTile } from "../../../../../Components/InitialTile.tsx";
 import { ListRow } from "../../../../../Components/ListRow.tsx";
@@ -11,7 +10,6 @@ import { SkeletonRows } from "../../../../../Components/Skeleton.tsx";
 import { useDebouncedValue } from "../../../../../Components/useDebouncedValue.ts";
 import { isPackageName } from "../../../../../Model/packageName.ts";
 import { MAX_SEARCH_LENGTH } from "../../../../../Model/searchText.ts";
-import { spacing } from "../../../../../Model/theme.ts";
 import { normalizeTypedText } from "../../../../../Model/typedText.ts";
 import { QueryErrorState } from "../../../QueryStates.tsx";
 
@@ -52,19 +50,21 @@ export function AppPickerSheet({ addedPackageNames, onPick, onClose }: Props): R
         <ListRow
           leading={<IconTile icon="plus" />}
           title="Use this package name"
-          description="It isn’t in the catalog or on a device. Check its spelling and letter case."
+          description={`${typedText}\nNot a known app. Check its spelling and letter case.`}
           {...getRowProps(typedText)}
         />
       )}
       {apps?.length === 0 && !isUnknownPackage && (
-        <AppText color="onSurfaceVariant" centered style={styles.empty}>
-          No app found in the catalog or on your devices. Type its full package name, such as com.example.app.
-        </AppText>
+        <EmptyState
+          compact
+          icon="magnify"
+          tone="neutral"
+          title="No results"
+          message="To add an app that isn’t in the catalog or on a device, type its full package name, such as com.example.app."
+        />
       )}
       {apps === undefined &&
         (knownApps.isError ? <QueryErrorState query={knownApps} compact /> : <SkeletonRows label="Loading apps" />)}
     </SearchSheet>
   );
 }
-
-const styles = StyleSheet.create({ empty: { padding: spacing.xl } });

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { IconTile } from "../../../../../Components/IconTile.tsx";
 import { ListRow } from "../../../../../Components/ListRow.tsx";
 import { PromptSheet } from "../../../../../Components/PromptSheet.tsx";
 import { hashPin, normalizePin, PIN_LIMITS, validatePin } from "../../../../../Model/kioskPin.ts";
@@ -33,7 +34,7 @@ export function ExitPinRow(props: Props): ReactNode {
   return (
     <>
       <ListRow
-        icon={POLICY_FIELDS.kioskExitPinHash.icon}
+        leading={<IconTile icon={POLICY_FIELDS.kioskExitPinHash.icon} tone="neutral" />}
         title="Exit PIN"
         description={error ?? describePin(props)}
         descriptionColor={error ? "error" : undefined}

@@ -48,8 +48,9 @@ export function KioskAppRows({ isSingleApp, packageNames, onChange, error }: Pro
         );
       })}
       <ListRow
-        icon={isSingleApp && packageNames.length > 0 ? "swap-horizontal" : "plus"}
-        iconColor="primary"
+        leading={
+          <IconTile icon={isSingleApp && packageNames.length > 0 ? "swap-horizontal" : "plus"} disabled={isFull} />
+        }
         title={isSingleApp ? singleAppAction : "Add app"}
         description={error}
         descriptionColor={error ? "error" : undefined}

@@ -44,7 +44,7 @@ export function Notice({ tone = "primary", icon, title, message, pending, action
       ]}
     >
       <View style={styles.content}>
-        <View style={title ? styles.titleIcon : null}>
+        <View style={title && !action ? styles.titleIcon : null}>
           {pending ? <Spinner color={tone} /> : <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />}
         </View>
         <View style={styles.texts}>

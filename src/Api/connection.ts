@@ -15,12 +15,8 @@ export type ConsoleEvent =
   | ({ name: "command" } & Schemas["CommandEvent"])
   | ({ name: "geofenceAlert" } & Schemas["GeofenceAlertEvent"]);
 
-export type OnlineState = {
-  /** The phone has a network. */
-  isConnected: boolean;
-  /** The server answered the latest request. */
-  isReachable: boolean;
-};
+/** A request without an answer or the loss of the network sets `isOffline`, and any answer clears it. */
+type OnlineState = { isOffline: boolean };
 
 /** Everything that lives as long as one console session. */
 export type Connection = {
@@ -31,10 +27,6 @@ export type Connection = {
   onlineStore: StoreApi<OnlineState>;
   eventListeners: Set<(event: ConsoleEvent) => void>;
 };
-
-export function isOffline({ isConnected, isReachable }: OnlineState): boolean {
-  return !isConnected || !isReachable;
-}
 
 /** Forgets the session and everything stored for it. A late failure of an earlier session changes nothing. */
 export async function endSession({ session, services }: Connection, reason: "signedOut" | "rejected"): Promise<void> {
@@ -54,15 +46,15 @@ export function createConnection(session: Session, services: Services): Connecti
     services,
     api: createApiClient({ serverUrl: session.serverUrl, token: session.token, services }),
     queryClient: createQueryClient(),
-    onlineStore: createStore<OnlineState>(() => ({ isConnected: true, isReachable: true })),
+    onlineStore: createStore<OnlineState>(() => ({ isOffline: false })),
     eventListeners: new Set(),
   };
   connection.api.use({
     onResponse() {
-      connection.onlineStore.setState({ isReachable: true });
+      connection.onlineStore.setState({ isOffline: false });
     },
     async onError({ error }) {
-      connection.onlineStore.setState({ isReachable: !(error instanceof NetworkError) });
+      connection.onlineStore.setState({ isOffline: error instanceof NetworkError });
       if (hasProblemCode(error, "unauthorized")) await endSession(connection, "rejected");
     },
   });

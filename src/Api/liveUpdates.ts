@@ -23,7 +23,7 @@ export function startLiveUpdates(connection: Connection): () => void {
     token: session.token,
     services,
     onConnect() {
-      onlineStore.setState({ isReachable: true });
+      onlineStore.setState({ isOffline: false });
       void invalidateAllTopics(queryClient);
     },
     onEvent: (event) => handleEvent(connection, event),

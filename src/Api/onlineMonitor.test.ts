@@ -9,14 +9,20 @@ import { startOnlineMonitor } from "./onlineMonitor.ts";
 function createMonitoredConnection() {
   const clock = createManualClock();
   let isServerRunning = true;
+  let connectivityListener;
   const network = {
     fetch: async () => (isServerRunning ? Response.json({}) : Promise.reject(new TypeError("Network request failed"))),
-    onConnectivityChange: () => () => undefined,
+    onConnectivityChange(listener) {
+      connectivityListener = listener;
+      return () => undefined;
+    },
   };
   const connection = createConnection({ serverUrl: "https://mdm.fieldops.example" }, { clock, network });
   startOnlineMonitor(connection);
   return {
     clock,
+    isOffline: () => connection.onlineStore.getState().isOffline,
+    reportConnectivity: (isConnected) => connectivityListener(isConnected),
     /** Also sends the request that detects the change. */
     async setServerRunning(isRunning) {
       isServerRunning = isRunning;
@@ -39,6 +45,23 @@ test("probes one second after a failed request", async () => {
   await setServerRunning(false);
 
   assert.deepEqual(clock.listPendingDelays(), [1000]);
+});
+
+test("is offline as soon as the phone loses its network", () => {
+  const { isOffline, reportConnectivity } = createMonitoredConnection();
+
+  reportConnectivity(false);
+
+  assert.equal(isOffline(), true);
+});
+
+test("is online when the server answers a phone without a network, as over adb reverse", async () => {
+  const { clock, isOffline, reportConnectivity } = createMonitoredConnection();
+  reportConnectivity(false);
+
+  await flushTasks(clock.advance(1000));
+
+  assert.equal(isOffline(), false);
 });
 
 test("stops probing once the server answers", async () => {

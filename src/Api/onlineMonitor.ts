@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from "../Model/formatTime.ts";
-import { isOffline, probeServer, type Connection } from "./connection.ts";
+import { probeServer, type Connection } from "./connection.ts";
 import { invalidateAllTopics } from "./invalidation.ts";
 
 /** Short, so that one lost request does not disable the console's actions for long. */
@@ -33,17 +33,19 @@ export function startOnlineMonitor(connection: Connection): () => void {
     recoveredAt = services.clock.now();
   }
 
-  const unsubscribeFromStore = onlineStore.subscribe((state, previousState) => {
-    if (previousState.isReachable && !state.isReachable) startProbing();
-    if (!previousState.isReachable && state.isReachable) stopProbing();
-    if (isOffline(previousState) && !isOffline(state)) void invalidateAllTopics(queryClient);
+  if (onlineStore.getState().isOffline) startProbing();
+  const unsubscribeFromStore = onlineStore.subscribe(({ isOffline }, previousState) => {
+    if (isOffline === previousState.isOffline) return;
+    if (isOffline) return startProbing();
+    stopProbing();
+    void invalidateAllTopics(queryClient);
   });
+  // Probing continues without a network, because a forwarded loopback port needs none.
   const unsubscribeFromNetwork = services.network.onConnectivityChange((isConnected) => {
     probeDelayMs = FIRST_PROBE_DELAY_MS;
-    onlineStore.setState({ isConnected });
-    if (isConnected && !onlineStore.getState().isReachable) void probeServer(connection);
+    if (!isConnected) onlineStore.setState({ isOffline: true });
+    else if (onlineStore.getState().isOffline) void probeServer(connection);
   });
-  if (!onlineStore.getState().isReachable) startProbing();
 
   return () => {
     stopProbing();

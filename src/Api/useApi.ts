@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
 import { OFFLINE_REASON } from "../Model/commandBlockers.ts";
 import type { ApiClient } from "./client.ts";
-import { isOffline, type Connection, type ConsoleEvent } from "./connection.ts";
+import type { Connection, ConsoleEvent } from "./connection.ts";
 import type { Session } from "./sessionStore.ts";
 
 export const ConnectionContext = createContext<Connection | null>(null);
@@ -22,9 +22,9 @@ export function useSession(): Session {
   return useConnection().session;
 }
 
-/** True while the phone has no network or the server does not answer. It recovers by itself. */
+/** True from the loss of the network, or a request without an answer, until the server answers again. */
 export function useIsOffline(): boolean {
-  return useStore(useConnection().onlineStore, isOffline);
+  return useStore(useConnection().onlineStore, (state) => state.isOffline);
 }
 
 /** The `disabledReason` of a control that needs the server. */

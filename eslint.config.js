@@ -9,6 +9,8 @@ const REACT = {
   group: ["react", "react-native", "react-native-*", "expo", "expo-*", "@expo/*"],
   message: "The agent also runs in Node; reach the platform through AgentServices.",
 };
+// The end-to-end tests allow the native driver warning of two libraries, so they would miss one of the app's own.
+const ANIMATED = { group: ["react-native"], importNames: ["Animated"], message: "Animate with Reanimated." };
 
 function restrictImports(files, forbiddenLayers, extraPatterns = []) {
   const layerPatterns = forbiddenLayers.map((layer) => ({
@@ -18,7 +20,9 @@ function restrictImports(files, forbiddenLayers, extraPatterns = []) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { "no-restricted-imports": ["error", { patterns: [TOOLING, ...layerPatterns, ...extraPatterns] }] },
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [TOOLING, ANIMATED, ...layerPatterns, ...extraPatterns] }],
+    },
   };
 }
 

@@ -62,7 +62,7 @@ test("the owner's settings", async ({ consolePage: page }) => {
   await captureScreenshots(page, "rename");
   await page.getByLabel("Organization name").fill("Northern Distribution and Cold Chain Logistics Cooperative 2");
   await getButton(page, "Rename").click();
-  await expect(page.getByRole("dialog")).toBeHidden();
+  await captureWithText(page, "Organization renamed", "renamed");
   await page.context().setOffline(true);
   await page.getByText(/^Created on/).evaluate((text) => text.scrollIntoView({ block: "end" }));
   await captureWithText(page, /^Offline · Last updated/, "settings-offline");

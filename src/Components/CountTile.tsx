@@ -27,7 +27,7 @@ export function CountTile({ label, count, tone, role = "checkbox", fitLabel, sel
   const backgroundColor = selected ? getContainerColor(theme, tone) : theme.surface;
   return (
     <Touchable
-      label={`${countText} ${label}`}
+      label={count === undefined ? label : `${countText} ${label}`}
       role={role}
       aria-checked={selected}
       onPress={onPress}
@@ -41,7 +41,13 @@ export function CountTile({ label, count, tone, role = "checkbox", fitLabel, sel
       <View style={[styles.strip, { backgroundColor: theme[tone] }]} />
       <View style={styles.content}>
         <View style={styles.countLine}>
-          <AppText variant="numeral" color={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
+          <AppText
+            variant="numeral"
+            color={count === undefined ? "onSurfaceVariant" : tone}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.count}
+          >
             {countText}
           </AppText>
           {selected && <Icon name="check-circle" size={18} color={tone} />}

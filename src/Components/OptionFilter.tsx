@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { IconName } from "../Model/iconName.ts";
+import { Divider } from "./Card.tsx";
 import { FilterChip } from "./FilterChip.tsx";
 import { ListRow } from "./ListRow.tsx";
 import { OptionSheet, type Option } from "./OptionSheet.tsx";
@@ -30,6 +31,7 @@ export function OptionFilter<Value>({ label, options, value, onChange, action }:
         value={value}
         onSelect={onChange}
       >
+        {action && <Divider />}
         {action && (
           <ListRow
             icon={action.icon}

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../Model/theme.ts";
 import { Button } from "./Button.tsx";
 import { ButtonRow } from "./ButtonRow.tsx";
 import { FormTextField } from "./FormTextField.tsx";
@@ -77,10 +79,14 @@ function PromptForm({
         submitBehavior="submit"
         onSubmitEditing={submitForm}
       />
-      <ButtonRow>
-        <Button variant="tonal" label="Cancel" onPress={onClose} disabled={pending} />
-        <Button label={submitLabel} onPress={submitForm} pending={pending} />
-      </ButtonRow>
+      <View style={styles.buttons}>
+        <ButtonRow>
+          <Button variant="tonal" label="Cancel" onPress={onClose} disabled={pending} />
+          <Button label={submitLabel} onPress={submitForm} pending={pending} />
+        </ButtonRow>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginTop: spacing.xs } });

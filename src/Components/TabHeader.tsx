@@ -4,12 +4,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "../Model/theme.ts";
 import { AppText } from "./AppText.tsx";
 import { IconButtonColorContext } from "./IconButton.tsx";
+import { useWideToasts } from "./toastInsets.ts";
 
 type Props = { title: string; subtitle?: string; actions?: ReactNode };
 
 /** The header of a top-level screen. */
 export function TabHeader({ title, subtitle, actions }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  useWideToasts(Boolean(actions));
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
       <View style={styles.titles}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlertNotificationRoot } from "react-native-alert-notification";
+import { useToastInsets } from "./toastInsets.ts";
 
 // `useToast` styles the text as the whole toast, so the library's square frame around it stays invisible.
 const FRAME_COLORS = {
@@ -13,18 +14,17 @@ const FRAME_COLORS = {
   info: "transparent",
 };
 
-/** A toast takes every touch across its width. This leaves a header's outer icons free and still covers its title. */
-const HORIZONTAL_INSET = 40;
-
 /** Shows the toasts of `useToast` above the siblings that precede it. It has no height of its own. */
 export function ToastHost(): ReactNode {
+  const insets = useToastInsets();
   return (
-    <View style={styles.anchor}>
+    <View style={[styles.anchor, insets]}>
       <AlertNotificationRoot colors={[FRAME_COLORS, FRAME_COLORS]}>{[]}</AlertNotificationRoot>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: "absolute", top: 0, left: HORIZONTAL_INSET, right: HORIZONTAL_INSET },
+  // The margins take back those of the library's frame on Android, which would expose the edge of the title.
+  anchor: { position: "absolute", top: 0, marginTop: -6, marginHorizontal: -6 },
 });

@@ -38,8 +38,7 @@ const createStyles = (theme: Theme) =>
   StyleSheet.create({
     toast: {
       ...typeScale.body,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
+      padding: spacing.lg,
       textAlign: "center",
       borderRadius: radii.card,
       color: theme.onInverseSurface,

@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from "react";
-import { describeError } from "../../../Api/describeError.ts";
 import { useOpenEnrollmentTokens, useTokenSecret, type EnrollmentToken } from "../../../Api/enrollmentTokens.ts";
-import { useIsOffline, useSession } from "../../../Api/useApi.ts";
+import { useSession } from "../../../Api/useApi.ts";
 import { ListRow } from "../../../Components/ListRow.tsx";
-import { Notice } from "../../../Components/Notice.tsx";
-import { Section, SectionTitle } from "../../../Components/Section.tsx";
-import { SkeletonRows } from "../../../Components/Skeleton.tsx";
+import { Section } from "../../../Components/Section.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { formatEnrollmentCode } from "../../../Model/enrollmentCode.ts";
 import { formatNumber, joinDetails } from "../../../Model/formatText.ts";
 import { formatTimeLeft } from "../../../Model/formatTime.ts";
+import { SectionPlaceholder } from "../SectionPlaceholder.tsx";
 
 const TITLE = "Open tokens";
 /** The rows are not virtualized, and a script can create hundreds of tokens. */
@@ -18,29 +16,10 @@ const ROWS_PER_STEP = 20;
 type Props = { onOpenToken: (tokenId: string) => void };
 
 export function OpenTokensSection({ onOpenToken }: Props): ReactNode {
-  const { data: tokens, error, refetch } = useOpenEnrollmentTokens();
+  const query = useOpenEnrollmentTokens();
   const [rowCount, setRowCount] = useState(ROWS_PER_STEP);
-  const isOffline = useIsOffline();
-  // The screen's offline banner has the Retry button.
-  if (!tokens && isOffline) {
-    return (
-      <Section title={TITLE}>
-        <ListRow icon="cloud-off-outline" title="Not available offline" />
-      </Section>
-    );
-  }
-  if (!tokens) {
-    return (
-      <>
-        <SectionTitle title={TITLE} />
-        {error ? (
-          <Notice tone="error" message={describeError(error)} action={{ label: "Retry", onPress: refetch }} />
-        ) : (
-          <SkeletonRows rowCount={1} label="Loading open tokens" />
-        )}
-      </>
-    );
-  }
+  const tokens = query.data;
+  if (!tokens) return <SectionPlaceholder title={TITLE} query={query} rowCount={1} />;
   return (
     <Section title={TITLE}>
       {tokens.length === 0 && (

@@ -196,3 +196,25 @@ test("loads the choices on Retry after a server error", async () => {
 
   expect(await screen.findByRole("button", { name: "Create token" })).toBeOnTheScreen();
 });
+
+test("loads the open tokens on Retry after a server error", async () => {
+  let restoreRoute;
+  await openEnrollScreen({
+    prepare: ({ standIn }) => void (restoreRoute = standIn.failRoute("get", "/enrollment-tokens")),
+  });
+  await screen.findByText("Couldn’t be loaded");
+  restoreRoute();
+
+  await pressButton("Retry loading open tokens");
+
+  expect(await screen.findByText("No open tokens")).toBeOnTheScreen();
+});
+
+test("reads Offline in place of Enroll another without a connection", async () => {
+  const app = await createToken();
+  await enrollDevice(app);
+
+  await app.setConnected(false);
+
+  expect(screen.getByRole("button", { name: "Offline" })).toBeDisabled();
+});

@@ -6,7 +6,6 @@ import { useIsOffline } from "../../../Api/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { FormTextField } from "../../../Components/FormTextField.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
-import { Notice } from "../../../Components/Notice.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
@@ -37,6 +36,7 @@ export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): R
       message="You’ll be its owner: you enroll its devices and invite other administrators."
       onBack={onBack}
       onSignOut={signOut}
+      error={isOffline ? null : errors.root?.message}
       footer={
         <Button
           label={isOffline ? OFFLINE_REASON : "Create organization"}
@@ -59,7 +59,6 @@ export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): R
         onSubmitEditing={() => submitForm()}
         onPage
       />
-      {errors.root && !isOffline && <Notice tone="error" message={errors.root.message} />}
       {!onBack && !isOffline && <InviteCheckNotice />}
     </SetupScreen>
   );

@@ -8,7 +8,6 @@ import { Button } from "../../../Components/Button.tsx";
 import { Card } from "../../../Components/Card.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
-import { Notice } from "../../../Components/Notice.tsx";
 import { OptionRow } from "../../../Components/OptionSheet.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
@@ -17,7 +16,7 @@ import { SetupScreen } from "./SetupScreen.tsx";
 
 type Props = { invites: [ReceivedInvite, ...ReceivedInvite[]]; onCreateOrganization: () => void };
 
-function describeRefusal(error: Error): string {
+function describeJoinError(error: Error): string {
   return hasProblemCode(error, "not_found")
     ? "This invite has expired or was revoked. Ask the owner to send a new one."
     : describeError(error);
@@ -40,6 +39,7 @@ export function JoinOrganizationScreen({ invites, onCreateOrganization }: Props)
       title="You’re invited"
       message={`Join as an administrator with ${email}. An address can belong to only one organization.`}
       onSignOut={signOut}
+      error={acceptInvite.error && describeJoinError(acceptInvite.error)}
       footer={
         <Button
           label={isOffline ? OFFLINE_REASON : "Join organization"}
@@ -68,7 +68,6 @@ export function JoinOrganizationScreen({ invites, onCreateOrganization }: Props)
           ))
         )}
       </Card>
-      {acceptInvite.error && <Notice tone="error" message={describeRefusal(acceptInvite.error)} />}
       <Button variant="text" label="Create my own organization instead" onPress={onCreateOrganization} />
     </SetupScreen>
   );

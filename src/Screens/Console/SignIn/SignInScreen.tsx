@@ -56,6 +56,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactNo
       title="Sign in"
       message="We’ll e-mail you a one-time code. If you’re new, you’ll create your organization next."
       onBack={leaveConsole}
+      error={errors.root?.message}
       footer={<Button label="Send code" onPress={submitForm} pending={requestCode.isPending} />}
     >
       {wasRejected && (
@@ -95,7 +96,6 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactNo
         onSubmitEditing={() => submitForm()}
         onPage
       />
-      {errors.root && <Notice tone="error" message={errors.root.message} />}
     </SetupScreen>
   );
 }

@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from "react";
 import { useAccount } from "../../../../Api/account.ts";
 import { useCommandHistory } from "../../../../Api/commands.ts";
-import { useIsOffline } from "../../../../Api/useApi.ts";
 import type { KnownDevice } from "../../../../Api/devices.ts";
-import { describeError } from "../../../../Api/describeError.ts";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { Section } from "../../../../Components/Section.tsx";
-import { SkeletonRows } from "../../../../Components/Skeleton.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { isManaged } from "../../../../Model/deviceStatus.ts";
+import { SectionPlaceholder } from "../../SectionPlaceholder.tsx";
 import { CommandRow } from "./CommandRow.tsx";
 import { CommandSheet } from "./CommandSheet.tsx";
 
+const TITLE = "Recent commands";
 const RECENT_COMMAND_COUNT = 4;
 
 export function RecentCommands({
@@ -22,35 +21,18 @@ export function RecentCommands({
   onOpenHistory: () => void;
 }): ReactNode {
   const now = useNow();
-  const isOffline = useIsOffline();
   const ownEmail = useAccount().data?.email;
   const history = useCommandHistory(device.id);
   const [openCommandId, setOpenCommandId] = useState<string | null>(null);
   const commands = history.data;
   const openCommand = commands?.find((command) => command.id === openCommandId);
 
-  if (commands === undefined) {
-    return (
-      <Section title="Recent commands">
-        {isOffline && <ListRow icon="cloud-off-outline" title="Not available offline" />}
-        {!isOffline && history.error && (
-          <ListRow
-            icon="refresh"
-            title="Retry"
-            description={describeError(history.error)}
-            onPress={() => void history.refetch()}
-            pending={history.isFetching}
-          />
-        )}
-        {!isOffline && !history.error && <SkeletonRows rowCount={2} label="Loading commands" />}
-      </Section>
-    );
-  }
+  if (commands === undefined) return <SectionPlaceholder title={TITLE} query={history} rowCount={2} />;
   // The empty state invites a command, which an unmanaged device does not take.
   if (commands.length === 0 && !isManaged(device)) return null;
   return (
     <>
-      <Section title="Recent commands">
+      <Section title={TITLE}>
         {commands.length === 0 && (
           <ListRow icon="history" title="No commands yet" description="What you send appears here with its result." />
         )}

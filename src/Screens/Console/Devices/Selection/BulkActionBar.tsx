@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { DeviceSelection } from "../../../../Api/bulkActions.ts";
 import { useIsOffline } from "../../../../Api/useApi.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
+import { BulletPoint } from "../../../../Components/BulletPoint.tsx";
 import { IconTile } from "../../../../Components/IconTile.tsx";
 import { Touchable } from "../../../../Components/Touchable.tsx";
 import {
@@ -63,9 +64,9 @@ export function BulkActionBar({ selection, selectedCount, onFinished }: Props): 
         ))}
       </View>
       {isOffline && (
-        <AppText variant="secondary" centered style={styles.reason}>
-          {OFFLINE_REASON}
-        </AppText>
+        <View style={styles.reason}>
+          <BulletPoint icon="information-outline" variant="secondary" text={OFFLINE_REASON} />
+        </View>
       )}
       {picker === "policy" && (
         <PolicyPickerSheet onSelect={(policy) => confirmChoice(createPolicyChoice(policy))} onClose={closePicker} />
@@ -108,5 +109,5 @@ function BarButton({ icon, label, accessibilityLabel, disabled, onPress }: BarBu
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", marginHorizontal: -spacing.sm, marginVertical: -6 },
   button: { flex: 1, alignItems: "center", gap: 2, paddingVertical: spacing.xs, borderRadius: radii.card },
-  reason: { marginTop: spacing.sm },
+  reason: { marginTop: 10, marginBottom: -spacing.xs },
 });

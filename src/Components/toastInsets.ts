@@ -1,0 +1,21 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+import { create } from "zustand";
+
+/** A toast takes every touch across its width. This leaves a header's outer icon free and still covers its title. */
+const ICON_INSET = 40;
+
+const SCREEN_HEADER_INSETS = { left: ICON_INSET, right: ICON_INSET };
+
+/** The space that a toast leaves at each side of the focused screen's header. */
+export const useToastInsets = create(() => SCREEN_HEADER_INSETS);
+
+/** Widens toasts while the screen is focused, for a header without a back arrow, whose title starts at the edge. */
+export function useWideToasts(hasActions: boolean): void {
+  useFocusEffect(
+    useCallback(() => {
+      useToastInsets.setState({ left: 0, right: hasActions ? ICON_INSET : 0 });
+      return () => useToastInsets.setState(SCREEN_HEADER_INSETS);
+    }, [hasActions]),
+  );
+}

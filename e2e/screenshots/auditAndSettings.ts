@@ -111,3 +111,10 @@ test("what another administrator sees", async ({ admin, openConsole, server }) =
   await getButton(page, /^Administrators/).click();
   await captureWithText(page, "Only the owner changes this list", "administrators-not-owner");
 });
+
+test("the audit log offline, before it was ever loaded", async ({ consolePage: page }) => {
+  await expect(page.getByText("No devices yet")).toBeVisible();
+  await page.context().setOffline(true);
+  await getButton(page, "Audit log").click();
+  await captureWithText(page, /^This hasn’t been saved/, "audit-not-saved");
+});

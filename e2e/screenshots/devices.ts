@@ -8,6 +8,9 @@ const DEVICE_LIST_URL = /\/devices(\/counts)?(\?|$)/;
 
 test("an organization without devices", async ({ consolePage: page }) => {
   await captureWithText(page, "No devices yet", "empty");
+
+  await page.context().setOffline(true);
+  await captureWithText(page, /^Offline · Last updated/, "empty-offline");
 });
 
 test("the list, its filters and airplane mode", async ({ server, admin, openConsole }) => {

@@ -27,7 +27,14 @@ export function EmptyState({ icon, tone, title, message, action, compact }: Prop
       <AppText color="onSurfaceVariant" centered style={styles.message}>
         {message}
       </AppText>
-      {action && <Button {...action} variant={compact ? "tonal" : "filled"} style={styles.action} />}
+      {action && (
+        <Button
+          {...action}
+          icon={action.disabled ? undefined : action.icon}
+          variant={compact ? "tonal" : "filled"}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }

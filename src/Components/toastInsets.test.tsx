@@ -1,12 +1,13 @@
 import { expect, test } from "@jest/globals";
-import { screen } from "@testing-library/react-native";
 import { openDevice } from "../../dev/Testing/openDevice.ts";
 import { renderApp } from "../../dev/Testing/renderApp.tsx";
+import { pressControl } from "../../dev/Testing/userActions.ts";
 import { useToastInsets } from "./toastInsets.ts";
 
 test("a toast starts at the edge on a tab, where the title does", async () => {
   await renderApp();
-  await screen.findByText("No devices yet");
+
+  await pressControl("tab", "Settings");
 
   expect(useToastInsets.getState().left).toBe(0);
 });

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { create } from "zustand";
 
 /** A toast takes every touch across its width. This leaves a header's outer icon free and still covers its title. */
-const ICON_INSET = 40;
+const ICON_INSET = 46;
 
 const SCREEN_HEADER_INSETS = { left: ICON_INSET, right: ICON_INSET };
 
@@ -14,8 +14,12 @@ export const useToastInsets = create(() => SCREEN_HEADER_INSETS);
 export function useWideToasts(hasActions: boolean): void {
   useFocusEffect(
     useCallback(() => {
-      useToastInsets.setState({ left: 0, right: hasActions ? ICON_INSET : 0 });
-      return () => useToastInsets.setState(SCREEN_HEADER_INSETS);
+      const insets = { left: 0, right: hasActions ? ICON_INSET : 0 };
+      useToastInsets.setState(insets, true);
+      return () => {
+        // A tab's first focus precedes the blur of the previous tab.
+        if (useToastInsets.getState() === insets) useToastInsets.setState(SCREEN_HEADER_INSETS, true);
+      };
     }, [hasActions]),
   );
 }

@@ -41,9 +41,9 @@ const createStyles = (theme: Theme) =>
       padding: spacing.lg,
       textAlign: "center",
       borderRadius: radii.card,
-      color: theme.onInverseSurface,
-      backgroundColor: theme.inverseSurface,
+      color: theme.surface,
+      backgroundColor: theme.onSurface,
     },
-    warning: { color: theme.surface, backgroundColor: theme.warning },
+    warning: { backgroundColor: theme.warning },
     error: { color: theme.onError, backgroundColor: theme.error },
   });

@@ -51,7 +51,7 @@ function describeWipe(wipe: NonNullable<DeviceDetail["latestWipe"]>, now: number
         tone: "warning",
         icon,
         title: "Wipe is waiting",
-        message: `The device is erased when it connects.\nExpires in ${formatTimeLeft(wipe.expiresAt, now)}.`,
+        message: `It starts when the device connects.\nExpires in ${formatTimeLeft(wipe.expiresAt, now)}.`,
         action: "cancelWipe",
       };
     case "expired":

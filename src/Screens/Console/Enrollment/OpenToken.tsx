@@ -47,7 +47,7 @@ export function OpenToken({ token, secret, onExpiryDue }: Props): ReactNode {
             icon="eye-off-outline"
             tone="neutral"
             title="The token isn’t on this phone"
-            message={`It shows only on the phone where ${creator} created it.`}
+            message={`It shows only where ${creator} created it.`}
           />
         </Card>
       )}

@@ -62,7 +62,7 @@ export function TokenCard({ secret, validity, method, onChangeMethod }: Props): 
     );
 
   return (
-    <Card padded>
+    <Card padded style={styles.card}>
       {secret.provisioningQrPayload !== null && (
         <SegmentedControl label="Kind of device" options={METHOD_OPTIONS} value={method} onChange={onChangeMethod} />
       )}
@@ -115,6 +115,7 @@ export function TokenCardSkeleton(): ReactNode {
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
+    card: { gap: theme.isDark ? 14 : spacing.sm },
     content: { alignItems: "center", paddingBottom: spacing.xs },
     quietZone: {
       marginBottom: theme.isDark ? spacing.md : 0,

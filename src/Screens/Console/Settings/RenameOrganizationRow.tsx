@@ -17,7 +17,7 @@ export function RenameOrganizationRow(): ReactNode {
       <ListRow
         icon="pencil-outline"
         title="Rename"
-        description="The name shown on every managed device"
+        description="The name that your devices show"
         disabledReason={role === "owner" ? offlineReason : "Only the owner can change the name"}
         chevron
         onPress={() => setIsRenaming(true)}

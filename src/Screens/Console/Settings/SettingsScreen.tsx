@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <AccountSection />
       <Section title="About">
-        <ListRow leading={<Logo size={24} />} title="Tetherline" description={`Version ${appVersion}`} />
+        <ListRow leading={<Logo size={22} />} title="Tetherline" description={`Version ${appVersion}`} />
         <ListRow icon="earth" title="Map data from Natural Earth" description="Public domain · naturalearthdata.com" />
       </Section>
     </Screen>

@@ -74,7 +74,7 @@ export const DeviceRow = memo(function DeviceRow({
       )}
       <View style={styles.content}>
         <View style={styles.line}>
-          <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
+          <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
             {device.name}
           </AppText>
           {batteryPct !== null && <BatteryLevel batteryPct={batteryPct} isCharging={device.isCharging} />}

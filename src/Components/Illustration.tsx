@@ -6,7 +6,7 @@ import { AppText } from "./AppText.tsx";
 import { CountdownRing } from "./CountdownRing.tsx";
 import { IconTile } from "./IconTile.tsx";
 
-/** Below this window height, at normal text size, the full-size icon would push the explanation under the footer. */
+/** Below this window height, at normal text size, the full-size icon would push `children` under the footer. */
 const COMPACT_HEIGHT = 720;
 
 type Props = {
@@ -25,7 +25,7 @@ type Props = {
 export function Illustration({ icon, tone, countdown, title, message, anchored, children }: Props): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const spareHeight = height / fontScale - COMPACT_HEIGHT;
-  const isCompact = spareHeight < 0;
+  const isCompact = spareHeight < 0 && Boolean(children);
   return (
     <View style={[styles.container, anchored ? { paddingTop: Math.max(spareHeight / 2, 0) } : styles.centred]}>
       <View style={[styles.heading, isCompact && styles.compactHeading]}>

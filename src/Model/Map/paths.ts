@@ -2,7 +2,7 @@ import { clipPolygon, clipPolyline, type BoundingBox, type Point as Vertex } fro
 import { offsetCoordinate, type Coordinate, type GeoCircle } from "../geodesy.ts";
 import { clampNumber, type Point, type Size } from "../geometry.ts";
 import { findNearestCopy, getMetresPerDp, projectCoordinate, toScreenPoint, type Viewport } from "./camera.ts";
-import type { DeltaPath, LineLayer, PolygonLayer, PositionedTile } from "./tiles.ts";
+import { TILE_EXTENT, type DeltaPath, type LineLayer, type PolygonLayer, type PositionedTile } from "./tiles.ts";
 
 // Close in, a tile is millions of dp wide. Android draws paths with 32-bit floats and drops oversized ones, so every
 // path is clipped to the canvas here.
@@ -36,16 +36,19 @@ function createLinePath(vertices: Vertex[], size: Size): string {
 
 function decodeVertices(path: DeltaPath, { origin, scale }: PositionedTile): Vertex[] {
   const vertices: Vertex[] = [];
-  let { x, y } = origin;
+  let x = 0;
+  let y = 0;
   let skippedDistance = Infinity;
   for (let index = 0; index < path.length; index += 2) {
-    const stepX = (path[index] ?? 0) * scale;
-    const stepY = (path[index + 1] ?? 0) * scale;
+    const stepX = path[index] ?? 0;
+    const stepY = path[index + 1] ?? 0;
     x += stepX;
     y += stepY;
-    skippedDistance += Math.abs(stepX) + Math.abs(stepY);
-    if (skippedDistance < MIN_VERTEX_SPACING && index + 2 < path.length) continue;
-    vertices.push([x, y]);
+    skippedDistance += (Math.abs(stepX) + Math.abs(stepY)) * scale;
+    // A clipped ring runs along the tile's edge and back. Without its corners there, the two runs enclose a sliver.
+    const isAtTileEdge = x < 0 || y < 0 || x > TILE_EXTENT || y > TILE_EXTENT;
+    if (skippedDistance < MIN_VERTEX_SPACING && !isAtTileEdge && index + 2 < path.length) continue;
+    vertices.push([origin.x + x * scale, origin.y + y * scale]);
     skippedDistance = 0;
   }
   return vertices;

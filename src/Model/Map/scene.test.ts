@@ -110,3 +110,15 @@ test("no label lies under a control", () => {
 
   assert.ok(!drawScene(UTRECHT, 9, { controlBoxes }).labels.some(({ text }) => text === "Utrecht"));
 });
+
+test("no sliver of land follows a tile's edge through the sea", () => {
+  // The edge between two rows of tiles crosses the Baltic at 55.776° N.
+  const latitudes = Array.from({ length: 20 }, (_, index) => 55.73 + index * 0.005);
+
+  const landLatitudes = latitudes.filter((lat) => {
+    const { layers, size } = drawScene({ lat, lng: 15.5 }, 4.8);
+    return isCentreFilled(layers.land, size);
+  });
+
+  assert.deepEqual(landLatitudes, []);
+});

@@ -63,6 +63,6 @@ function RefreshFailure({ audit }: { audit: OwnAuditQuery }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
-  list: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  banner: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  list: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xl },
 });

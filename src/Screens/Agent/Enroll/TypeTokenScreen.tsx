@@ -45,7 +45,15 @@ export function TypeTokenScreen({ navigation }: AgentScreenProps<"TypeToken">): 
       scroll
       header={<ScreenHeader title="Type the token" onBack={navigation.goBack} />}
       plainFooter
-      footer={<Button label="Enroll" onPress={submitForm} pending={enrollment.isPending} />}
+      footer={
+        <>
+          {/* In the footer, the open keyboard does not cover it. */}
+          {enrollment.isError && !hasProblemCode(enrollment.error, "token_invalid") && (
+            <Notice tone="error" message={describeError(enrollment.error)} />
+          )}
+          <Button label="Enroll" onPress={submitForm} pending={enrollment.isPending} />
+        </>
+      }
     >
       <Card padded style={styles.fields}>
         {managingServerUrl === undefined && (
@@ -76,9 +84,6 @@ export function TypeTokenScreen({ navigation }: AgentScreenProps<"TypeToken">): 
           onSubmitEditing={submitForm}
         />
       </Card>
-      {enrollment.isError && !hasProblemCode(enrollment.error, "token_invalid") && (
-        <Notice tone="error" message={describeError(enrollment.error)} />
-      )}
       {address.isValid && (
         <Notice
           icon="server-outline"

@@ -74,7 +74,7 @@ function HistoryNotice({ history }: Pick<HistoryListProps, "history">): ReactNod
       <Notice
         tone="neutral"
         icon="cloud-off-outline"
-        message="This history isn’t saved on this phone. Connect to load it."
+        message="This history isn’t saved on your phone. Connect to load it."
       />
     );
   }

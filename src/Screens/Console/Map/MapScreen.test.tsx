@@ -102,7 +102,7 @@ test("a history that was never loaded says so while offline", async () => {
 
   await pressButton("Van 7, Active");
 
-  expect(await screen.findByText(/^This history isn’t saved on this phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^This history isn’t saved on your phone/)).toBeOnTheScreen();
 });
 
 test("Locate is disabled with the reason while reporting is off", async () => {

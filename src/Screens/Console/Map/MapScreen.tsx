@@ -66,7 +66,7 @@ export function MapScreen({ navigation }: ConsoleTabProps<"Map">): ReactNode {
         <StaleDataNotice query={query} onRetry={refreshAll} spaced />
         {locations.length < totalCount && !selected && (
           <AppText variant="secondary" style={styles.partialNote}>
-            Only the {formatNumber(locations.length)} most recently located are saved on this phone.
+            Only the {formatNumber(locations.length)} most recently located are saved on your phone.
           </AppText>
         )}
       </View>

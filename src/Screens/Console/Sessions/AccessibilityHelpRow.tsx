@@ -12,7 +12,7 @@ import { spacing } from "../../../Model/theme.ts";
 const STEPS: { icon: IconName; text: string }[] = [
   { icon: "numeric-1-circle", text: "Open Tetherline on the device." },
   { icon: "numeric-2-circle", text: "Tap Grant beside “Accessibility service is off”, then Grant again." },
-  { icon: "numeric-3-circle", text: "Choose “Tetherline remote support” and turn it on." },
+  { icon: "numeric-3-circle", text: "Turn on “Tetherline remote support”." },
 ];
 
 /** For a device whose accessibility service is off: the steps that an administrator can read out to its user. */

@@ -28,7 +28,7 @@ export function WaitingView({ session, deviceName, error, isEnding, onEnd, onBac
         title={isPrompted ? "Waiting for an answer" : "Contacting the device"}
         message={
           isPrompted
-            ? "The device is asking its user to allow the session. A locked device has to be unlocked first."
+            ? "The device user is asked to allow the session. If the device is locked, they have to unlock it first."
             : "The request appears on the device as soon as it connects. This can take up to a minute."
         }
       />

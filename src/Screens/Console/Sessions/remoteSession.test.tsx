@@ -52,7 +52,7 @@ test("explains how the device user turns on the accessibility service", async ()
 
   await pressButton("How to turn on the accessibility service");
 
-  expect(screen.getByText("Choose “Tetherline remote support” and turn it on.")).toBeOnTheScreen();
+  expect(screen.getByText("Turn on “Tetherline remote support”.")).toBeOnTheScreen();
 });
 
 test("says so when the device is in another session", async () => {

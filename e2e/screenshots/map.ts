@@ -4,6 +4,7 @@ import { offsetCoordinate, type Coordinate } from "../../src/Model/geodesy.ts";
 import { captureScreenshots, captureWithText, expect } from "../support/fixtures.ts";
 import { holdThenFailRequests } from "../support/heldRequests.ts";
 import { test } from "../support/locatedFleet.ts";
+import { getScreenshotPath } from "../support/screenshotFiles.ts";
 import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
 import { createGeofence, insertPoints } from "../support/scriptedLocations.ts";
 import { getButton, openDevice, openTab } from "../support/steps.ts";
@@ -151,4 +152,12 @@ test("a fleet that is too large for the stored cache", async ({ admin, consolePa
   await page.reload();
   await openMap(page);
   await captureWithText(page, /^Offline · Last updated/, "large-fleet-offline");
+});
+
+test("a history in landscape", async ({ fleet: _, consolePage }, testInfo) => {
+  await consolePage.setViewportSize({ width: 844, height: 390 });
+  const page = await openMap(consolePage);
+  await getButton(page, "Van 12, Active").click();
+  await expect(page.getByRole("checkbox", { name: /Moved 8/ })).toBeInViewport();
+  await page.screenshot({ path: getScreenshotPath(testInfo.file, "history", "landscape") });
 });

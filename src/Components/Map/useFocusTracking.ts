@@ -50,10 +50,11 @@ export function useFocusTracking({ focus, size, drawnCamera, moveCamera, fitToFo
   });
   useEffect(() => handleFocusChange(), [focus.key]);
 
-  // A map that the user has moved stays where it is.
+  // A map that the user has moved stays where it is. A temporary focus can resize the view while its move is animating.
   const handleResize = useEffectEvent(() => {
     const wasFitted = fittedCamera.current !== null && isSameView(fittedCamera.current, drawnCamera);
-    if (wasFitted && focus.circles.length > 0 && !isSameView(fitToFocus(), drawnCamera)) moveToFocus();
+    const shouldFit = (wasFitted || focus.isTemporary) && focus.circles.length > 0;
+    if (shouldFit && !isSameView(fitToFocus(), drawnCamera)) moveToFocus();
   });
   useEffect(() => handleResize(), [size.width, size.height]);
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useGeofences } from "../../../Api/geofences.ts";
 import { useLocationHistory, type DeviceLocation } from "../../../Api/locations.ts";
 import { MapView } from "../../../Components/Map/MapView.tsx";
@@ -31,7 +31,10 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
   const [height, setHeight] = useState(0);
   const [pointId, setPointId] = useState<string | null>(null);
   const [coincidentIds, setCoincidentIds] = useState(new Set<string>());
-  const sheetHeight = selected ? Math.round(height * SHEET_HEIGHT_RATIO) : 0;
+  const windowSize = useWindowDimensions();
+  // In landscape neither the map nor the history would be usable in half of the height.
+  const isSideBySide = windowSize.width > windowSize.height;
+  const sheetHeight = selected && !isSideBySide ? Math.round(height * SHEET_HEIGHT_RATIO) : 0;
   const track = history.data;
   const point = track?.find(({ id }) => id === pointId);
   const isPointUnderPin = point === track?.at(0);
@@ -58,7 +61,7 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
   return (
     <View style={styles.frame} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <MapView
-        style={StyleSheet.absoluteFill}
+        style={styles.map}
         focus={getFocus()}
         pins={selected ? [toPin(selected)] : locations.map(toPin)}
         selectedPinId={selected?.id}
@@ -73,7 +76,7 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
         <HistorySheet
           location={selected}
           history={history}
-          height={sheetHeight}
+          height={isSideBySide ? null : sheetHeight}
           selectedPointId={point?.id}
           onSelectPoint={({ id }) => setPointId(id === pointId ? null : id)}
           onOpenDevice={onOpenDevice && (() => onOpenDevice(selected.id))}
@@ -92,5 +95,12 @@ export function FleetMap({ locations, selected, onSelect, onOpenDevice }: Props)
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: "hidden", borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  map: { flex: 1 },
+  frame: {
+    flex: 1,
+    flexDirection: "row",
+    overflow: "hidden",
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
 });

@@ -15,9 +15,12 @@ import { getMapColors } from "../../../Model/mapTheme.ts";
 import { radii, type Theme } from "../../../Model/theme.ts";
 import { HistoryList, type HistoryListProps } from "./HistoryList.tsx";
 
+const COLUMN_WIDTH = 340;
+
 type Props = HistoryListProps & {
   location: DeviceLocation;
-  height: number;
+  /** Null makes it a column beside the map. */
+  height: number | null;
   onOpenDevice?: () => void;
   onClose?: () => void;
 };
@@ -28,7 +31,7 @@ export function HistorySheet({ location, height, onOpenDevice, onClose, ...listP
   const now = useNow();
   const { icon, tone, statusText } = toPin(location);
   return (
-    <View style={[styles.sheet, { height }]}>
+    <View style={height === null ? styles.column : [styles.sheet, { height }]}>
       <View style={styles.header}>
         <ListRow
           leading={<IconTile icon={icon} tone={tone} />}
@@ -70,5 +73,6 @@ const createStyles = (theme: Theme) =>
       backgroundColor: theme.surface,
       boxShadow: `0 0 8px ${theme.shadow}`,
     },
+    column: { width: COLUMN_WIDTH, backgroundColor: theme.surface },
     header: { paddingTop: 6, paddingBottom: 2, paddingHorizontal: 2 },
   });

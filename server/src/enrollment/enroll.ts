@@ -9,6 +9,8 @@ import type { Enrollment, EnrollmentRequest } from "./schemas.ts";
 import { supersedeDevices } from "./supersession.ts";
 import { buildOpenTokenCondition } from "./tokenState.ts";
 
+type KnownToken = { orgId: string; organizationName: string; isOpen: boolean };
+
 /** Uses up the token and returns the new device's ID, or null if another request closed the token first. */
 async function createDevice(transaction: Scope, request: EnrollmentRequest): Promise<string | null> {
   const { database, now } = transaction;
@@ -42,20 +44,15 @@ async function createDevice(transaction: Scope, request: EnrollmentRequest): Pro
   return deviceId;
 }
 
-async function enrollWithOpenToken(scope: Scope, request: EnrollmentRequest): Promise<Enrollment | undefined> {
-  const organization = await scope.database
-    .selectFrom("enrollmentTokens")
-    .innerJoin("organizations", "organizations.id", "enrollmentTokens.orgId")
-    .select(["organizations.id", "organizations.name"])
-    .where("codeHash", "=", hashSecret(request.code))
-    .where(buildOpenTokenCondition(scope.now))
-    .executeTakeFirst();
-  if (!organization) return undefined;
-
-  const nameRequest = { orgId: organization.id, name: request.name, replacedHardwareId: request.hardwareId };
+async function enrollWithOpenToken(
+  scope: Scope,
+  { orgId, organizationName }: KnownToken,
+  request: EnrollmentRequest,
+): Promise<Enrollment | undefined> {
+  const nameRequest = { orgId, name: request.name, replacedHardwareId: request.hardwareId };
   return runWithUniqueName(scope, nameRequest, async (transaction, name) => {
     const deviceId = await createDevice(transaction, { ...request, name });
-    return deviceId ? { deviceId, deviceName: name, organizationName: organization.name } : undefined;
+    return deviceId ? { deviceId, deviceName: name, organizationName } : undefined;
   });
 }
 
@@ -71,7 +68,21 @@ function findEnrollment({ database }: Scope, request: EnrollmentRequest): Promis
     .executeTakeFirst();
 }
 
-/** Returns undefined if the token is unknown, revoked, expired or was used with another `deviceSecret`. */
-export async function enrollDevice(scope: Scope, request: EnrollmentRequest): Promise<Enrollment | undefined> {
-  return (await enrollWithOpenToken(scope, request)) ?? findEnrollment(scope, request);
+export function findToken({ database, now }: Scope, code: string): Promise<KnownToken | undefined> {
+  return database
+    .selectFrom("enrollmentTokens")
+    .innerJoin("organizations", "organizations.id", "enrollmentTokens.orgId")
+    .select(["orgId", "organizations.name as organizationName", buildOpenTokenCondition(now).as("isOpen")])
+    .where("codeHash", "=", hashSecret(code))
+    .executeTakeFirst();
+}
+
+/** Returns undefined if `token` is revoked, expired or was used with another `deviceSecret`. */
+export async function enrollDevice(
+  scope: Scope,
+  token: KnownToken,
+  request: EnrollmentRequest,
+): Promise<Enrollment | undefined> {
+  const enrollment = token.isOpen ? await enrollWithOpenToken(scope, token, request) : undefined;
+  return enrollment ?? findEnrollment(scope, request);
 }

@@ -2,7 +2,7 @@ import { createPageSchema, pageQuerySchema } from "../http/pagination.ts";
 import { Problem } from "../http/problem.ts";
 import { defineRoute } from "../http/route.ts";
 import { idParamsSchema } from "../http/validation.ts";
-import { enrollDevice } from "./enroll.ts";
+import { enrollDevice, findToken } from "./enroll.ts";
 import { createProvisioningQrPayload, getDeviceAdminComponent } from "./provisioning.ts";
 import {
   enrollmentRequestSchema,
@@ -25,9 +25,13 @@ const postEnrollment = defineRoute({
   async handle({ context, scope, body, request }) {
     // Only failures count, so that an office can enroll any number of devices from one address.
     const failures = context.rateLimits.failedEnrollmentsPerIpAddress;
-    await failures.assertAvailable(String(request.ip));
-    const enrollment = await enrollDevice(scope, body);
-    if (enrollment) return enrollment;
+    const token = await findToken(scope, body.code);
+    if (token) {
+      // Checked after the look-up, so that the earlier failures of a concurrent burst have been counted.
+      await failures.assertAvailable(String(request.ip));
+      const enrollment = await enrollDevice(scope, token, body);
+      if (enrollment) return enrollment;
+    }
     await failures.consume(String(request.ip));
     throw new Problem("token_invalid");
   },

@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { sql } from "kysely";
 import { beforeEach, describe, expect, test } from "vitest";
 import { normalizeEnrollmentCode } from "../../src/enrollment/codes.ts";
 import {
@@ -24,6 +26,13 @@ beforeEach(async () => {
 
 const postEnrollment = (code, overrides) => server.anonymous.post("/enroll", createEnrollmentRequest(code, overrides));
 const listDevices = async () => (await owner.get("/devices")).body.items;
+
+/** Resolves once the server has the request, without waiting for `response`. */
+async function startEnrollment(code) {
+  const response = Promise.resolve(postEnrollment(code));
+  await once(server.httpServer, "request");
+  return { response };
+}
 
 describe("tokens", () => {
   test("has 8 characters", async () => {
@@ -163,8 +172,21 @@ describe("enrolling", () => {
     expect((await postEnrollment((await createEnrollmentToken(owner)).code)).body.code).toBe("rate_limited");
   });
 
-  test("does not limit successful enrollments", async () => {
-    for (let count = 1; count <= 35; count++) await createPendingDevice(owner);
+  test("blocks a valid token that follows 100 failures which are still in flight", { timeout: 30_000 }, async () => {
+    const { code } = await createEnrollmentToken(owner);
+    let response;
+
+    await server.database.transaction().execute(async (transaction) => {
+      await sql`LOCK TABLE enrollment_tokens`.execute(transaction);
+      for (let count = 1; count <= 100; count++) await startEnrollment("00000000");
+      ({ response } = await startEnrollment(code));
+    });
+
+    expect((await response).body.code).toBe("rate_limited");
+  });
+
+  test("does not limit successful enrollments, also when they are concurrent", async () => {
+    await Promise.all(Array.from({ length: 35 }, () => createPendingDevice(owner)));
 
     expect(await listDevices()).toHaveLength(35);
   });

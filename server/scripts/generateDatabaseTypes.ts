@@ -36,6 +36,7 @@ try {
         "commands.progress": "CommandProgress | null",
         "commands.result": "object | null",
         "commands.type": "CommandType",
+        "devices.audited_violations": "Generated<Violation[]>",
         "devices.capabilities": "Generated<Capability[]>",
         "devices.violations": "Generated<Violation[]>",
         "policy_versions.settings": "PolicySettings",

@@ -16,6 +16,7 @@ const RELEASED_ROWS = `
     VALUES (${ID}, ${ID}, 'Default policy', 1, 0, true, true, 300, 0, 'off', '{}', NULL, 15, false, '{}', now(), now());
   INSERT INTO devices (id, org_id, policy_id, secret_hash, hardware_id, name, model, form_factor, enrolled_at, os_version)
     VALUES (${ID}, ${ID}, ${ID}, 'hash', 'hardware', 'Van 7', 'Pixel 8', 'phone', now(), '15');
+  UPDATE devices SET violations = '{patch,policy}';
   INSERT INTO geofence_crossings VALUES (${ID}, ${ID}, 'Depot', 'exit', 'policyLifted', now(), now(), NULL);`;
 
 async function readTables(client) {
@@ -26,7 +27,7 @@ async function readTables(client) {
   return tables;
 }
 
-test("keeps the rows of a database that has only the first nine migrations", async () => {
+async function createReleasedDatabase() {
   const database = await createTemporaryDatabase();
   const client = new pg.Client(database.url);
   onTestFinished(() => client.end().then(database.drop));
@@ -40,9 +41,22 @@ test("keeps the rows of a database that has only the first nine migrations", asy
     log: () => undefined,
   });
   await client.query(RELEASED_ROWS);
+  return { client, upgrade: () => applyMigrations(database.url, pino({ enabled: false })) };
+}
+
+test("keeps the rows of a database that has only the first nine migrations", async () => {
+  const { client, upgrade } = await createReleasedDatabase();
   const releasedTables = await readTables(client);
 
-  await applyMigrations(database.url, pino({ enabled: false }));
+  await upgrade();
 
   expect(await readTables(client)).toMatchObject(releasedTables);
+});
+
+test("treats a device's existing violations as audited", async () => {
+  const { client, upgrade } = await createReleasedDatabase();
+
+  await upgrade();
+
+  expect((await readTables(client)).devices).toMatchObject([{ audited_violations: ["patch"] }]);
 });

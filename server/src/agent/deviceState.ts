@@ -22,15 +22,20 @@ const PUBLISHED_FIELDS = [
 
 export type StateChange = { device: DeviceRow; state: CheckInRequest & { violations: Violation[] } };
 
-/** Every device is briefly out of date in every rollout, and `applyPolicy` is audited by itself. */
-function listAuditedViolations(violations: Violation[]): Violation[] {
-  return violations.filter((violation) => violation !== "policy");
+/**
+ * Every device is briefly out of date in every rollout, so `policy` is not audited. Nor does it end the earlier
+ * violations, because the device has yet to check itself against the new policy.
+ */
+function listAuditedViolations({ device, state }: StateChange): Violation[] {
+  if (isDeepStrictEqual(state.violations, ["policy"])) return device.auditedViolations;
+  return state.violations.filter((violation) => violation !== "policy");
 }
 
 /** Audits a new violation and the end of the last one. A device that fixes one of several is still non-compliant. */
-function listAuditEntries({ device, state }: StateChange): AuditInput[] {
-  const previousViolations = listAuditedViolations(device.violations);
-  const violations = listAuditedViolations(state.violations);
+function listAuditEntries(change: StateChange): AuditInput[] {
+  const { device } = change;
+  const previousViolations = device.auditedViolations;
+  const violations = listAuditedViolations(change);
   const entry = { orgId: device.orgId, actor: "system", deviceId: device.id } as const;
   if (violations.some((violation) => !previousViolations.includes(violation))) {
     return [{ ...entry, action: "compliance.violated", detail: violations.join(",") }];
@@ -51,6 +56,7 @@ export async function storeDeviceStates(scope: Scope, changes: StateChange[]): P
   const rows = changes.map(({ device, state }) => ({
     id: device.id,
     ...state,
+    auditedViolations: listAuditedViolations({ device, state }),
     pushToken: state.pushToken ?? device.pushToken,
     lastSeenAt: scope.now,
   }));

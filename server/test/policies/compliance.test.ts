@@ -101,6 +101,32 @@ describe("the audit log", () => {
     ]);
   });
 
+  describe("for a non-compliant device that is assigned another policy", () => {
+    const VIOLATION_ENTRY = ["compliance.violated", "capability:location"];
+    let device, appliedPolicy;
+
+    beforeEach(async () => {
+      const capabilities = ["deviceAdmin", "deviceOwner"];
+      device = await createDeviceWithPolicy({ locationIntervalMin: 15 }, { capabilities });
+      const policy = await createPolicy(owner, { passcodeMinLength: 8 });
+      appliedPolicy = { appliedPolicyId: policy.id, appliedPolicyVersion: policy.version };
+      await owner.patch(`/devices/${device.id}`, { policyId: policy.id }).expect(200);
+      await device.checkIn();
+    });
+
+    test("records no compliance before a violation of the new policy", async () => {
+      await device.checkIn({ ...appliedPolicy, passcodeStatus: "insufficient" });
+
+      expect(await listComplianceEntries()).toEqual([VIOLATION_ENTRY, ["compliance.violated", "passcode"]]);
+    });
+
+    test("records compliance once the new policy is applied and met", async () => {
+      await device.checkIn(appliedPolicy);
+
+      expect(await listComplianceEntries()).toEqual([VIOLATION_ENTRY, ["compliance.met", ""]]);
+    });
+  });
+
   test("records nothing for a device that is out of date during a rollout", async () => {
     const device = await createDeviceWithPolicy({}, { appliedPolicyVersion: 0 });
 

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { CatalogScreen } from "../Screens/Console/Apps/Catalog/CatalogScreen.tsx";
 import { DevicesScreen } from "../Screens/Console/Devices/DevicesScreen.tsx";
-import { useDraftRestoration } from "../Screens/Console/Policies/interruptedDrafts.ts";
+import { useDraftRestoration } from "../Screens/Console/interruptedDrafts.ts";
 import { PoliciesScreen } from "../Screens/Console/Policies/PoliciesScreen.tsx";
 import { MapScreen } from "../Screens/Console/Map/MapScreen.tsx";
 import { SettingsScreen } from "../Screens/Console/Settings/SettingsScreen.tsx";

@@ -2,10 +2,12 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { CatalogApp } from "../Api/catalog.ts";
-import type { PolicyInput, PolicyVersion } from "../Api/policies.ts";
-import type { RestoredDraft } from "../Api/policyDraftStorage.ts";
+import type { Geofence } from "../Api/geofences.ts";
+import type { PolicyDetail, PolicyInput, PolicyVersion } from "../Api/policies.ts";
 import type { SignInTarget } from "../Api/signIn.ts";
 import type { Schemas } from "../Api/types.ts";
+import type { CatalogAppValues } from "../Model/catalogAppForm.ts";
+import type { GeofenceFormValues } from "../Model/geofenceForm.ts";
 import type { LocalFile } from "../Services/FilePicker.ts";
 
 export type RootStackParams = {
@@ -24,6 +26,10 @@ export type ConsoleTabParams = {
   Settings: undefined;
 };
 
+/** `base` is the saved version that the draft started from. */
+export type RestoredPolicyDraft = { base: PolicyDetail; values: PolicyInput };
+
+/** An editor's `restoredDraft` holds the edits that an expired sign-in interrupted. */
 export type ConsoleStackParams = {
   Tabs: NavigatorScreenParams<ConsoleTabParams> | undefined;
   DeviceDetail: { deviceId: string };
@@ -31,10 +37,20 @@ export type ConsoleStackParams = {
   Files: { deviceId: string };
   DeviceApps: { deviceId: string };
   InstallApp: { deviceId: string };
-  AppConfig: { deviceId: string; packageName: string; label: string; entries: Schemas["ConfigEntry"][] };
-  CatalogAppEditor: { app?: CatalogApp; file?: LocalFile };
+  AppConfig: {
+    deviceId: string;
+    packageName: string;
+    label: string;
+    entries: Schemas["ConfigEntry"][];
+    restoredDraft?: Schemas["ConfigEntry"][];
+  };
+  CatalogAppEditor: {
+    app?: CatalogApp;
+    file?: LocalFile;
+    restoredDraft?: { values: CatalogAppValues; wasFileRead: boolean };
+  };
   NewPolicy: { values: PolicyInput; isFromDeletedPolicy?: boolean } | undefined;
-  PolicyEditor: { policyId: string; versionToLoad?: PolicyVersion; restoredDraft?: RestoredDraft };
+  PolicyEditor: { policyId: string; versionToLoad?: PolicyVersion; restoredDraft?: RestoredPolicyDraft };
   PolicyHistory: { policyId: string; hasDraft: boolean };
   PolicyRollout: { policyId: string };
   Groups: undefined;
@@ -42,7 +58,7 @@ export type ConsoleStackParams = {
   Admins: undefined;
   DeviceLocation: { deviceId: string };
   Geofences: undefined;
-  GeofenceEditor: { geofenceId?: string };
+  GeofenceEditor: { geofence?: Geofence; restoredDraft?: GeofenceFormValues };
   RemoteSession: { sessionId: string; deviceId: string; deviceName: string };
   EnrollDevice: undefined;
   EnrollmentToken: { tokenId: string };

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from "react";
-import { useForm, useFormState, useWatch } from "react-hook-form";
+import type { ReactNode } from "react";
+import { useFormState } from "react-hook-form";
 import { constraints } from "../../../Api/constraints.ts";
 import { setFormErrors } from "../../../Api/formErrors.ts";
-import { useGeofences, useSaveGeofence, type Geofence } from "../../../Api/geofences.ts";
+import { useSaveGeofence } from "../../../Api/geofences.ts";
 import { usePolicies } from "../../../Api/policies.ts";
 import { useIsOffline } from "../../../Api/useApi.ts";
 import { AppText } from "../../../Components/AppText.tsx";
@@ -15,26 +15,26 @@ import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useDiscardGuard } from "../../../Components/useDiscardGuard.tsx";
 import { useToast } from "../../../Components/useToast.ts";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
-import { toGeofenceFormValues, toGeofenceInput, type GeofenceFormValues } from "../../../Model/geofenceForm.ts";
+import { toGeofenceFormValues, toGeofenceInput } from "../../../Model/geofenceForm.ts";
 import { formatPolicyNames, listPoliciesWithGeofence } from "../../../Model/geofenceText.ts";
 import { validateName } from "../../../Model/validateName.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
+import { useDraftBackup } from "../interruptedDrafts.ts";
+import { useDraftForm } from "../useDraftForm.ts";
 import { AreaSection } from "./AreaSection.tsx";
 import { DeleteGeofenceRow } from "./DeleteGeofenceRow.tsx";
 import { RuleSection } from "./RuleSection.tsx";
 
 export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"GeofenceEditor">): ReactNode {
-  const geofences = useGeofences().data;
-  // The screen is opened from a loaded list. It keeps that copy, so that a refresh never replaces what is being typed.
-  const [geofence] = useState<Geofence | undefined>(geofences?.find(({ id }) => id === route.params.geofenceId));
+  const { geofence, restoredDraft } = route.params;
   const toast = useToast();
   const isOffline = useIsOffline();
   const saveGeofence = useSaveGeofence(geofence?.id);
   const usingPolicies = listPoliciesWithGeofence(usePolicies().data ?? [], geofence?.id);
-  const form = useForm<GeofenceFormValues>({ defaultValues: toGeofenceFormValues(geofence) });
+  const { form, values: draftValues } = useDraftForm(toGeofenceFormValues(geofence), restoredDraft);
   const { isDirty, errors } = useFormState({ control: form.control });
-  const action = useWatch({ control: form.control, name: "action" });
   const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
+  useDraftBackup(isDirty, { name: "GeofenceEditor", params: { geofence, restoredDraft: draftValues } });
 
   function leaveWithToast(message: string): void {
     toast.showSuccess(message);
@@ -57,7 +57,7 @@ export function GeofenceEditorScreen({ navigation, route }: ConsoleScreenProps<"
         <>
           {errors.root && <Notice tone="error" message={errors.root.message} />}
           {/* Unlike a text field, the policy row is not scrolled into view by its error. */}
-          {action === "altPolicy" && errors.altPolicyId && (
+          {draftValues.action === "altPolicy" && errors.altPolicyId && (
             <Notice tone="error" message="The alternate policy is missing." />
           )}
           {isDirty && usingPolicies.length > 0 && (

@@ -60,7 +60,7 @@ export function GeofencesScreen({ navigation }: ConsoleScreenProps<"Geofences">)
           key={geofence.id}
           geofence={geofence}
           usingPolicies={policies.data && listPoliciesWithGeofence(policies.data, geofence.id)}
-          onPress={() => navigation.navigate("GeofenceEditor", { geofenceId: geofence.id })}
+          onPress={() => navigation.navigate("GeofenceEditor", { geofence })}
         />
       ))}
     </Screen>

@@ -9,11 +9,11 @@ import { useDiscardGuard } from "../../../Components/useDiscardGuard.tsx";
 import { useToast } from "../../../Components/useToast.ts";
 import { listChangedFields, NEW_POLICY_INPUT } from "../../../Model/policyDraft.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
+import { useDraftBackup } from "../interruptedDrafts.ts";
 import { EditorFooter } from "./Editor/EditorFooter.tsx";
 import { NameField } from "./Editor/NameField.tsx";
 import { PolicySections } from "./Editor/PolicySections.tsx";
 import { usePolicyValues } from "./Editor/usePolicyValues.ts";
-import { useDraftBackup } from "./interruptedDrafts.ts";
 
 export function NewPolicyScreen({ navigation, route }: ConsoleScreenProps<"NewPolicy">): ReactNode {
   const { values: initialValues = NEW_POLICY_INPUT, isFromDeletedPolicy } = route.params ?? {};
@@ -23,7 +23,7 @@ export function NewPolicyScreen({ navigation, route }: ConsoleScreenProps<"NewPo
   const values = usePolicyValues(form.control);
   const hasDraft = listChangedFields(NEW_POLICY_INPUT, values).length > 0;
   const { discardSheet, allowLeaving } = useDiscardGuard(hasDraft);
-  useDraftBackup(hasDraft ? { base: null, values } : null);
+  useDraftBackup(hasDraft, { name: "NewPolicy", params: { values, isFromDeletedPolicy } });
 
   const submitPolicy = (input: PolicyInput) =>
     createPolicy.mutate(input, {

@@ -1,12 +1,11 @@
 import { describe, expect, test } from "@jest/globals";
 import { screen, waitFor } from "@testing-library/react-native";
-import { ADMIN_EMAIL } from "../../../../dev/StandIn/fixtures.ts";
-import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { storePolicyVersion } from "../../../../dev/StandIn/Routes/policies.ts";
+import { expireSession, signInAgain } from "../../../../dev/Testing/expiredSession.ts";
 import { openPolicy } from "../../../../dev/Testing/openPolicy.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
 import { pressButton, pressControl, replaceText } from "../../../../dev/Testing/userActions.ts";
-import { POLICY_DRAFTS_KEY } from "../../../Api/policyDraftStorage.ts";
+import { DRAFTS_KEY } from "../../../Api/draftStorage.ts";
 
 const KIOSK = { kioskMode: "single", kioskPackages: ["com.android.chrome"], hasKioskExitPin: true };
 
@@ -16,27 +15,14 @@ async function openDraft(fields = {}) {
   return app;
 }
 
-async function expireSession({ standIn }) {
-  const restoreRoute = standIn.failRoute("get", "/account", createProblem(401, "unauthorized"));
-  standIn.publishChange("organization");
-  await screen.findByRole("heading", { name: "Sign in" });
-  restoreRoute();
-}
-
-async function signIn({ standIn }) {
-  await pressButton("Send code");
-  await screen.findByLabelText("Sign-in code");
-  await replaceText("Sign-in code", standIn.state.signInCodes[ADMIN_EMAIL]);
-}
-
-const readStoredDrafts = ({ services }) => services.secureStorage.getItem(POLICY_DRAFTS_KEY);
+const readStoredDrafts = ({ services }) => services.secureStorage.getItem(DRAFTS_KEY);
 
 describe("after an expired sign-in", () => {
   test("the editor reopens with the draft", async () => {
     const app = await openDraft();
     await expireSession(app);
 
-    await signIn(app);
+    await signInAgain(app);
 
     expect(await screen.findByRole("switch", { name: "Camera" })).not.toBeChecked();
     expect(screen.getByText("1 change")).toBeVisible();
@@ -50,7 +36,7 @@ describe("after an expired sign-in", () => {
     await expireSession(app);
 
     await app.restart();
-    await signIn(app);
+    await signInAgain(app);
 
     expect(await screen.findByLabelText("Policy name")).toHaveDisplayValue("Drivers");
   });
@@ -60,7 +46,7 @@ describe("after an expired sign-in", () => {
     await expireSession(app);
     storePolicyVersion(app.standIn, app.policy.id, { lockTimeoutSec: 60 });
 
-    await signIn(app);
+    await signInAgain(app);
 
     expect(await screen.findByText("Version 2 was saved meanwhile")).toBeVisible();
   });
@@ -70,7 +56,7 @@ describe("after an expired sign-in", () => {
     await expireSession(app);
     app.standIn.state.policies = [];
 
-    await signIn(app);
+    await signInAgain(app);
 
     expect(await screen.findByText("This policy was deleted")).toBeVisible();
   });
@@ -87,7 +73,7 @@ describe("after an expired sign-in", () => {
     const app = await openDraft();
     await expireSession(app);
 
-    await signIn(app);
+    await signInAgain(app);
 
     await screen.findByText("1 change");
     expect(await readStoredDrafts(app)).toBe("{}");
@@ -98,7 +84,7 @@ describe("after an expired sign-in", () => {
     await expireSession(app);
     app.standIn.state.account.membership.adminId = "other-admin";
 
-    await signIn(app);
+    await signInAgain(app);
 
     await screen.findByText("No devices yet");
     expect(screen.queryByText("1 change")).toBeNull();
@@ -108,7 +94,7 @@ describe("after an expired sign-in", () => {
     const app = await openDraft();
     await expireSession(app);
     app.standIn.state.account.membership = null;
-    await signIn(app);
+    await signInAgain(app);
 
     await pressButton("Sign out");
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { useController, useForm, useFormState } from "react-hook-form";
+import { useController, useFormState } from "react-hook-form";
 import { useSaveCatalogApp } from "../../../../Api/catalog.ts";
 import { setFormErrors } from "../../../../Api/formErrors.ts";
 import { useInstallerUpload, type Installer, type InstallerUpload } from "../../../../Api/installerUpload.ts";
@@ -15,6 +15,8 @@ import { toCatalogAppInput, toCatalogAppUpdate, toCatalogAppValues } from "../..
 import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../../Navigation/types.ts";
 import type { LocalFile } from "../../../../Services/FilePicker.ts";
+import { useDraftBackup } from "../../interruptedDrafts.ts";
+import { useDraftForm } from "../../useDraftForm.ts";
 import { ConfigSection } from "../ConfigSection.tsx";
 import { CatalogAppFields } from "./CatalogAppFields.tsx";
 import { InstallerCard } from "./InstallerCard.tsx";
@@ -33,16 +35,25 @@ function getSubmitLabel(isNewApp: boolean, upload: InstallerUpload, hasEdits: bo
 
 /** Edits `app`, adds the installer `file`, or with neither adds a store reference. */
 export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps<"CatalogAppEditor">): ReactNode {
-  const { app, file: initialFile } = route.params;
+  const { app, file: initialFile, restoredDraft } = route.params;
   const toast = useToast();
   const isOffline = useIsOffline();
   const upload = useInstallerUpload();
   const saveApp = useSaveCatalogApp();
-  const form = useForm({ defaultValues: toCatalogAppValues(app) });
+  const { form, values: draftValues } = useDraftForm(toCatalogAppValues(app), restoredDraft?.values);
   const { errors, isDirty } = useFormState({ control: form.control });
   const { field: managedConfig } = useController({ control: form.control, name: "managedConfig" });
   const hasEdits = isDirty || upload.isPending || upload.installer !== undefined;
   const { discardSheet, allowLeaving } = useDiscardGuard(hasEdits);
+  useDraftBackup(hasEdits, {
+    name: "CatalogAppEditor",
+    params: {
+      app,
+      // A new app without a file would reopen as a store reference.
+      file: app ? upload.file : (upload.file ?? initialFile),
+      restoredDraft: { values: draftValues, wasFileRead: upload.installer !== undefined },
+    },
+  });
 
   const isStoreApp = app ? app.sizeBytes === null : initialFile === undefined;
   const apk = upload.installer?.apk;
@@ -67,7 +78,11 @@ export function CatalogAppEditorScreen({ navigation, route }: ConsoleScreenProps
     upload.startUpload(file, fillFields);
   };
   const pickInstaller = useInstallerPicker(startUpload);
-  const uploadInitialFile = useEffectEvent(() => initialFile && startUpload(initialFile));
+  const uploadInitialFile = useEffectEvent(() => {
+    if (initialFile === undefined) return;
+    // A restored draft already has the file's details, possibly edited.
+    upload.startUpload(initialFile, restoredDraft?.wasFileRead ? () => undefined : fillFields);
+  });
   useEffect(() => uploadInitialFile(), []);
 
   const leaveEditor = () => {

@@ -10,17 +10,20 @@ import { useDiscardGuard } from "../../../../Components/useDiscardGuard.tsx";
 import { isSameConfig } from "../../../../Model/catalogAppForm.ts";
 import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../../Navigation/types.ts";
+import { useDraftBackup } from "../../interruptedDrafts.ts";
 import { ConfigSection } from "../ConfigSection.tsx";
 import { useKnownDevice } from "./useKnownDevice.ts";
 
 /** Edits the managed config of one app on one device. */
 export function AppConfigScreen({ navigation, route }: ConsoleScreenProps<"AppConfig">): ReactNode {
-  const { deviceId, packageName, label, entries: initialEntries } = route.params;
+  const { deviceId, packageName, label, entries: initialEntries, restoredDraft } = route.params;
   const isOffline = useIsOffline();
   const device = useKnownDevice(deviceId);
   const sendCommand = useSendCommand(deviceId);
-  const [entries, setEntries] = useState(initialEntries);
-  const { discardSheet, allowLeaving } = useDiscardGuard(!isSameConfig(entries, initialEntries));
+  const [entries, setEntries] = useState(restoredDraft ?? initialEntries);
+  const hasEdits = !isSameConfig(entries, initialEntries);
+  const { discardSheet, allowLeaving } = useDiscardGuard(hasEdits);
+  useDraftBackup(hasEdits, { name: "AppConfig", params: { ...route.params, restoredDraft: entries } });
 
   const sendConfig = () =>
     sendCommand.mutate(

@@ -2,7 +2,6 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import type { PolicyDetail, PolicyVersion } from "../../../../Api/policies.ts";
-import type { RestoredDraft } from "../../../../Api/policyDraftStorage.ts";
 import { IconButton } from "../../../../Components/IconButton.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Screen } from "../../../../Components/Screen.tsx";
@@ -12,9 +11,9 @@ import { useToast } from "../../../../Components/useToast.ts";
 import { formatCount } from "../../../../Model/formatText.ts";
 import { toPolicyInput } from "../../../../Model/policyDraft.ts";
 import { describeAffectedDevices } from "../../../../Model/policyRollout.ts";
-import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
+import type { ConsoleNavigation, RestoredPolicyDraft } from "../../../../Navigation/types.ts";
+import { useDraftBackup } from "../../interruptedDrafts.ts";
 import { DeletedPolicyScreen } from "../DeletedPolicyScreen.tsx";
-import { useDraftBackup } from "../interruptedDrafts.ts";
 import { RolloutCard } from "../Rollout/RolloutCard.tsx";
 import { EditorFooter } from "./EditorFooter.tsx";
 import { ManagementSection } from "./ManagementSection.tsx";
@@ -27,7 +26,7 @@ type Props = {
   policy: PolicyDetail;
   isDeleted: boolean;
   /** The draft to start with, after an expired sign-in. */
-  restoredDraft: RestoredDraft | undefined;
+  restoredDraft: RestoredPolicyDraft | undefined;
   /** A version chosen in the history, whose settings replace the draft. */
   versionToLoad: PolicyVersion | undefined;
   staleDataNotice: ReactNode;
@@ -44,7 +43,10 @@ export function PolicyEditor(props: Props): ReactNode {
   const { discardSheet, allowLeaving } = useDiscardGuard(hasDraft);
   const [isReviewOpen, setIsReviewOpen] = useState(false);
   const policyId = policy.id;
-  useDraftBackup(hasDraft ? { base: { ...policy, ...draft.base }, values: draft.values } : null);
+  useDraftBackup(hasDraft, {
+    name: "PolicyEditor",
+    params: { policyId, restoredDraft: { base: { ...policy, ...draft.base }, values: draft.values } },
+  });
 
   const loadVersion = useEffectEvent(({ version, settings }: PolicyVersion) => {
     draft.resetTo(policy);

@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { createStore, useStore } from "zustand";
 import type { PolicyInput } from "../../../../Api/policies.ts";
-import type { RestoredDraft } from "../../../../Api/policyDraftStorage.ts";
 import type { Policy } from "../../../../Api/types.ts";
 import { listChangedFields, rebaseDraft, toPolicyInput } from "../../../../Model/policyDraft.ts";
+import type { RestoredPolicyDraft } from "../../../../Navigation/types.ts";
 import { usePolicyValues } from "./usePolicyValues.ts";
 
 export type PolicyDraft = {
@@ -22,7 +22,7 @@ export type PolicyDraft = {
 };
 
 /** An unchanged draft follows `latest`; a changed one is never overwritten. */
-export function usePolicyDraft(latest: Policy, restoredDraft: RestoredDraft | undefined): PolicyDraft {
+export function usePolicyDraft(latest: Policy, restoredDraft: RestoredPolicyDraft | undefined): PolicyDraft {
   // Like the form's values, `base` is kept outside React state, so that an effect replaces both in one render.
   const [baseStore] = useState(() => createStore<Policy>(() => restoredDraft?.base ?? latest));
   const base = useStore(baseStore);

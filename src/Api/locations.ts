@@ -32,7 +32,7 @@ function selectMostRecent(fleet: FleetLocations): FleetLocations {
 export function useDeviceLocations(isPolling = false): UseQueryResult<FleetLocations> {
   const api = useApi();
   return useQuery({
-    queryKey: ["locations", "map"] satisfies TopicKey,
+    queryKey: ["locations", "fleet"] satisfies TopicKey,
     async queryFn() {
       const items = await fetchAllPages(({ cursor }) =>
         readData(api.GET("/locations", { params: { query: { cursor } } })),

@@ -60,7 +60,7 @@ test("a large query of low priority displaces no older one", async () => {
   const queryClient = new QueryClient();
   queryClient.setQueryData(["devices", "list"], "x".repeat(200_000), { updatedAt: 1 });
   await queryClient.prefetchQuery({
-    queryKey: ["locations", "map"],
+    queryKey: ["locations", "fleet"],
     queryFn: () => "x".repeat(900_000),
     meta: { storagePriority: -1 },
   });

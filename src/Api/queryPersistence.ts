@@ -6,7 +6,7 @@ import { isCurrentSession, type Session } from "./sessionStore.ts";
 
 export const QUERY_CACHE_KEY = "console.queries";
 
-/** Increment it when a cached response changes shape; an older cache is then discarded. */
+/** Incrementing it discards every stored response, so prefer `upgradeQuery` when one of them changes shape. */
 const CACHE_VERSION = 1;
 /** Half of the 2 MB that Android can read from one AsyncStorage row. */
 export const MAX_CACHE_BYTES = 1_000_000;
@@ -57,6 +57,19 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** An earlier build stored the fleet's locations as a plain list. */
+function upgradeQuery(query: StoredQuery): StoredQuery {
+  const [topic, scope] = query.queryKey;
+  const { data } = query.state;
+  if (topic !== "locations" || scope !== "fleet" || !Array.isArray(data)) return query;
+  return { ...query, state: { ...query.state, data: { items: data, totalCount: data.length } } };
+}
+
+function deserializeCache(json: string): PersistedClient {
+  const client = JSON.parse(json) as PersistedClient;
+  return { ...client, clientState: { mutations: [], queries: client.clientState.queries.map(upgradeQuery) } };
+}
+
 export function createPersistOptions(
   session: Session,
   storage: KeyValueStorage,
@@ -65,6 +78,7 @@ export function createPersistOptions(
     key: QUERY_CACHE_KEY,
     throttleTime: WRITE_INTERVAL_MS,
     serialize: serializeCache,
+    deserialize: deserializeCache,
     storage: {
       getItem: (key) => storage.getItem(key),
       removeItem: (key) => storage.removeItem(key),

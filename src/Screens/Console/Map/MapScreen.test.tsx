@@ -1,4 +1,5 @@
 import { expect, test } from "@jest/globals";
+import { dehydrate, QueryClient } from "@tanstack/react-query";
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createDevice, createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { createLocationPoint } from "../../../../dev/StandIn/locationFixtures.ts";
@@ -7,6 +8,7 @@ import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
 import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { MAX_STORED_LOCATION_COUNT } from "../../../Api/locations.ts";
 import { QUERY_CACHE_KEY } from "../../../Api/queryPersistence.ts";
+import { useSessionStore } from "../../../Api/sessionStore.ts";
 import { DAY_MS } from "../../../Model/formatTime.ts";
 
 const van = createDevice({ name: "Van 7" });
@@ -122,4 +124,20 @@ test("after a restart offline, a large fleet shows its stored part and says so",
 
   await userEvent.press(await screen.findByRole("tab", { name: "Map" }));
   expect(await screen.findByText(/^Only the 2,000 most recently located/)).toBeOnTheScreen();
+});
+
+test("a fleet that an earlier build stored as a plain list is shown without the server", async () => {
+  const earlierClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  earlierClient.setQueryData(["locations", "fleet"], [{ ...createLocationPoint(), ...van }], { updatedAt: 1 });
+  const clientState = dehydrate(earlierClient);
+
+  await openMapTab({
+    async prepare({ services, standIn }) {
+      const buster = `1:${useSessionStore.getState().session.id}`;
+      await services.storage.setItem(QUERY_CACHE_KEY, JSON.stringify({ buster, timestamp: 1, clientState }));
+      standIn.failRoute("get", "/locations");
+    },
+  });
+
+  expect(await screen.findByText("1 device located")).toBeOnTheScreen();
 });

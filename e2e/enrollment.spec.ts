@@ -1,4 +1,6 @@
 import type { Page } from "@playwright/test";
+import { decode as decodeJpeg } from "jpeg-js";
+import decodeQr from "jsqr";
 import { encodeEnrollmentQr } from "../src/Model/enrollmentQr.ts";
 import { completePermissionSteps, scanEnrollmentQr } from "./support/agentPhone.ts";
 import { expect, test } from "./support/fixtures.ts";
@@ -11,6 +13,13 @@ import {
   signInThroughScreens,
 } from "./support/steps.ts";
 
+/** Decodes the QR code as the console draws it. */
+async function readEnrollmentQr(consolePage: Page): Promise<string> {
+  const qrImage = consolePage.getByRole("img", { name: "Enrollment QR code" });
+  const { data, width, height } = decodeJpeg(await qrImage.screenshot({ type: "jpeg" }));
+  return decodeQr(new Uint8ClampedArray(data), width, height)!.data;
+}
+
 /** Starts on a fresh install. */
 async function submitTypedToken(phone: Page, token: string): Promise<void> {
   await getButton(phone, /^Agent/).click();
@@ -19,16 +28,13 @@ async function submitTypedToken(phone: Page, token: string): Promise<void> {
   await getButton(phone, "Enroll").click();
 }
 
-test("acceptance 2: a second phone that scans the token appears as active", async ({
-  consolePage,
-  openPhone,
-  server,
-}) => {
-  const code = (await createTokenThroughScreens(consolePage)).replace(" ", "");
+test("acceptance 2: a second phone that scans the token appears as active", async ({ consolePage, openPhone }) => {
+  await createTokenThroughScreens(consolePage);
+  const qrText = await readEnrollmentQr(consolePage);
   const phone = await openPhone();
 
   await getButton(phone, /^Agent/).click();
-  await scanEnrollmentQr(phone, encodeEnrollmentQr({ serverUrl: server.url, code }));
+  await scanEnrollmentQr(phone, qrText);
   await completePermissionSteps(phone);
 
   await expect(consolePage.getByText("Pixel 8a is enrolled")).toBeVisible();

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { Image, StyleSheet, View, type GestureResponderEvent } from "react-native";
 import type { Schemas } from "../../../Api/types.ts";
 import { AppText } from "../../../Components/AppText.tsx";
@@ -14,7 +14,7 @@ const HIDDEN_TITLE = "Screen is hidden";
 
 type Frame = Schemas["SequencedFrame"];
 
-type ActiveTouch = { from: Point; to: Point; startPage: Point; startTime: number; rotation: number };
+type ActiveTouch = { from: Point; startPage: Point; startTime: number; rotation: number };
 
 type Props = { frame: Frame; label: string; onInput: (input: Schemas["ControlInput"]) => void };
 
@@ -28,7 +28,9 @@ export function RemoteScreen({ frame, label, onInput }: Props): ReactNode {
   const styles = useStyles(createStyles);
   const [area, setArea] = useState<Size>({ width: 0, height: 0 });
   const [loadedFrame, setLoadedFrame] = useState(frame);
-  const [touch, setTouch] = useState<ActiveTouch | null>(null);
+  // Not state: Android delivers the touch events of one frame without a render between them.
+  const activeTouch = useRef<ActiveTouch | null>(null);
+  const [markerPoint, setMarkerPoint] = useState<Point | null>(null);
   // An image is blank while it decodes, so the previous frame stays mounted below it until it has loaded.
   const shownFrame = frame.jpegBase64 === null ? frame : loadedFrame;
   const layers = shownFrame.sequence === frame.sequence ? [frame] : [shownFrame, frame];
@@ -37,16 +39,20 @@ export function RemoteScreen({ frame, label, onInput }: Props): ReactNode {
 
   const startTouch = ({ nativeEvent: { locationX, locationY, pageX, pageY, timestamp } }: GestureResponderEvent) => {
     const from = { x: locationX, y: locationY };
-    setTouch({
-      from,
-      to: from,
-      startPage: { x: pageX, y: pageY },
-      startTime: timestamp,
-      rotation: shownFrame.rotation,
-    });
+    const startPage = { x: pageX, y: pageY };
+    activeTouch.current = { from, startPage, startTime: timestamp, rotation: shownFrame.rotation };
+    setMarkerPoint(from);
+  };
+  const moveTouch = (event: GestureResponderEvent) => {
+    if (activeTouch.current) setMarkerPoint(getTouchPoint(activeTouch.current, event));
+  };
+  const clearTouch = () => {
+    activeTouch.current = null;
+    setMarkerPoint(null);
   };
   const finishTouch = (event: GestureResponderEvent) => {
-    setTouch(null);
+    const touch = activeTouch.current;
+    clearTouch();
     if (!touch) return;
     const durationMs = event.nativeEvent.timestamp - touch.startTime;
     onInput(
@@ -65,9 +71,9 @@ export function RemoteScreen({ frame, label, onInput }: Props): ReactNode {
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
           onResponderGrant={startTouch}
-          onResponderMove={(event) => setTouch(touch && { ...touch, to: getTouchPoint(touch, event) })}
+          onResponderMove={moveTouch}
           onResponderRelease={finishTouch}
-          onResponderTerminate={() => setTouch(null)}
+          onResponderTerminate={clearTouch}
         >
           <View style={styles.content}>
             {shownFrame.jpegBase64 === null && (
@@ -95,7 +101,7 @@ export function RemoteScreen({ frame, label, onInput }: Props): ReactNode {
                   />
                 ),
             )}
-            {touch && <View style={[styles.marker, { left: touch.to.x, top: touch.to.y }]} />}
+            {markerPoint && <View style={[styles.marker, { left: markerPoint.x, top: markerPoint.y }]} />}
           </View>
         </View>
       </View>

@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { openDevice } from "../../../../dev/Testing/openDevice.ts";
@@ -127,6 +127,23 @@ test("sends a tap as fractions of the displayed frame", async () => {
   await fireEvent(remoteScreen, "responderRelease", { nativeEvent: { ...touch, timestamp: 1_090 } });
 
   expect(listInputs()).toEqual([{ type: "tap", point: { x: 0.25, y: 0.75 }, durationMs: 90, rotation: 0 }]);
+});
+
+test("sends a tap whose events arrive without a render between them", async () => {
+  const { listInputs } = await openLiveViewer();
+  await fireEvent(screen.getByTestId("remote-screen-area"), "layout", {
+    nativeEvent: { layout: { width: 300, height: 400 } },
+  });
+  const { props } = screen.getByRole("img", { name: /^Screen of / });
+  const event = { nativeEvent: { locationX: 50, locationY: 300, pageX: 145, pageY: 420, timestamp: 1_000 } };
+
+  await act(() => {
+    props.onResponderGrant(event);
+    props.onResponderMove(event);
+    props.onResponderRelease(event);
+  });
+
+  expect(listInputs()).toMatchObject([{ type: "tap" }]);
 });
 
 test("sends Back, Home and Recents", async () => {

@@ -15,8 +15,11 @@ type Props = TextProps & {
 export function AppText({ variant = "body", color, centered, compact, style, ...textProps }: Props): ReactNode {
   const theme = useTheme();
   const colorName = color ?? (variant === "secondary" ? "onSurfaceVariant" : "onSurface");
+  const liveRegion = textProps["aria-live"];
   return (
     <Text
+      // On Android, `View` converts `aria-live` to this prop, but `Text` does not.
+      accessibilityLiveRegion={liveRegion === "off" ? "none" : liveRegion}
       maxFontSizeMultiplier={compact ? MAX_COMPACT_FONT_SCALE : undefined}
       {...textProps}
       style={[typeScale[variant], { color: theme[colorName] }, centered && { textAlign: "center" }, style]}

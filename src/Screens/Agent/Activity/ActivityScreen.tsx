@@ -40,6 +40,8 @@ export function ActivityScreen({ navigation }: AgentScreenProps<"Activity">): Re
         )}
         onEndReached={() => loadNextPage(audit)}
         ListFooterComponent={<PagingFooter query={audit} />}
+        // By default Android would insert a new entry above the visible area.
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xl }}
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}
       />

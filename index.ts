@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 import { defineTask } from "expo-task-manager";
-import { createElement } from "react";
+import { createElement, useEffect, type ReactNode } from "react";
 import { AppRegistry } from "react-native";
 import { SYNC_TASK_NAME } from "./modules/device-agent/src/PushChannelModule.ts";
 import { createAgent } from "./src/Agent/agent.ts";
@@ -8,6 +8,7 @@ import { logFailure } from "./src/Agent/errors.ts";
 import { App } from "./src/App.tsx";
 import { deleteExpiredTemporaryFiles } from "./src/Services/Android/androidFileTransfer.ts";
 import { LOCATION_TASK_NAME, type LocationTaskData } from "./src/Services/Android/androidLocationProvider.ts";
+import { resetNavigationBarStyle } from "./src/Services/Android/androidNavigationBar.ts";
 import { createAndroidServices } from "./src/Services/Android/createAndroidServices.ts";
 
 // The screens and the headless task run in one JavaScript runtime, so they share this agent and its journal.
@@ -30,5 +31,11 @@ defineTask<LocationTaskData>(LOCATION_TASK_NAME, async ({ data, error }) => {
   await agent.waitUntilIdle();
 });
 
+/** Mounts once for each activity, and the runtime outlives activities. */
+function ActivityRoot(): ReactNode {
+  useEffect(() => resetNavigationBarStyle(), []);
+  return createElement(App, { services, agent });
+}
+
 AppRegistry.registerHeadlessTask(SYNC_TASK_NAME, () => runSyncTask);
-registerRootComponent(() => createElement(App, { services, agent }));
+registerRootComponent(ActivityRoot);

@@ -25,3 +25,17 @@ test("only a secure window yields a frame without an image", () => {
 test("the location capability depends on the Location setting", () => {
   assert.match(readKotlinFile("DeviceStatus"), /fun canLocateInBackground\(\).+(&&\n.+)+\.isLocationEnabled/);
 });
+
+test("the headless task waits for a runtime that is still starting", () => {
+  const source = readKotlinFile("SyncTaskService");
+
+  assert.match(source, /hasActiveReactInstance\(\) == false[^]+onReactContextInitialized[^}]+startTask\(/);
+});
+
+test("an exception while handling an installer status fails the operation", () => {
+  assert.match(readKotlinFile("PackageOperations"), /handleStatus\(.+\s+} catch [^}]+outcome\.completeExceptionally/);
+});
+
+test("shared storage does not report denied access as a missing path", () => {
+  assert.doesNotMatch(readKotlinFile("SharedStorageModule"), /FileNotFoundException/);
+});

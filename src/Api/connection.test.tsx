@@ -21,6 +21,7 @@ function waitForStoredAccount({ services }) {
 }
 
 function changeAppState(state) {
+  AppState.currentState = state;
   return act(async () => {
     for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
       if (type === "change") listener(state);

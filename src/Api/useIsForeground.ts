@@ -1,11 +1,11 @@
-import { useEffect, useState } from "react";
+import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
 export function useIsForeground(): boolean {
-  const [isForeground, setIsForeground] = useState(AppState.currentState !== "background");
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) => setIsForeground(state !== "background"));
-    return () => subscription.remove();
-  }, []);
-  return isForeground;
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
 }

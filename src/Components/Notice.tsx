@@ -89,8 +89,16 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     borderRadius: radii.card,
   },
-  // An action that would leave the text less than this basis moves to a line of its own.
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 240, flexDirection: "row", alignItems: "center", paddingLeft: 14 },
+  // An action that would leave the text less than this basis moves to a line of its own. No `flexShrink`: Yoga
+  // ignores the basis of the only child that both grows and shrinks.
+  content: {
+    flexGrow: 1,
+    flexBasis: 240,
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 14,
+  },
   titleIcon: { alignSelf: "flex-start", marginTop: spacing.md },
   texts: { flex: 1, gap: 1, paddingHorizontal: 14, paddingVertical: 11 },
   soleMessage: { fontSize: 14, lineHeight: 19 },

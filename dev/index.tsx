@@ -16,6 +16,7 @@ const preview: PreviewControls = {
   openPanel,
   closePanel,
   presentQrCode,
+  hangPlatformCall: (functionName) => device.store.setState({ faults: { [functionName]: "hang" } }),
   isFullyManaged: () => device.store.getState().capabilities.includes("deviceOwner"),
 };
 Object.assign(globalThis, { preview });

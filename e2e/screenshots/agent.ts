@@ -45,7 +45,7 @@ test("managed home", async ({ openPhone, admin, server, browserLog }) => {
   await page.route(`${server.url}/**`, (route) => route.abort());
   await page.clock.setSystemTime(Date.now() + 5 * MINUTE_MS);
   await page.reload();
-  await captureWithText(page, "Device was restarted", "home-offline-after-restart");
+  await captureWithText(page, "Device was rebooted", "home-offline-after-restart");
   await getButton(page, "All actions").click();
   await captureWithText(page, /^Offline · Last updated/, "actions-offline");
   const failAudit = await holdThenFailRequests(page, AUDIT_URL);
@@ -65,7 +65,7 @@ test("violations with long names", async ({ openPhone, admin, server, browserLog
   const page = await openPhone();
   await operateDevicePanel(page, () => page.getByRole("radio", { name: "400 days old" }).click());
   const deviceId = await enrollPhone(page, admin, { skippedTitles: ["Accessibility service"] });
-  await captureWithText(page, "Security update is too old", "home-violations");
+  await captureWithText(page, "Security patch is too old", "home-violations");
   await getButton(page, /^Not fully managed/).click();
   await captureWithText(page, "Full management needs", "not-fully-managed");
   await getButton(page, "Done").click();
@@ -78,6 +78,14 @@ test("violations with long names", async ({ openPhone, admin, server, browserLog
   await getButton(page, "Enroll again").click();
   await getButton(page, "Type the token instead").click();
   await captureWithText(page, "only with this server", "enroll-again");
+});
+
+test("a passcode whose length Android does not confirm", async ({ openPhone, admin, server }) => {
+  await updatePolicy(server, admin, "passcode_min_length = 12");
+  const page = await openPhone();
+  await operateDevicePanel(page, () => page.getByRole("textbox", { name: "Passcode" }).fill("harbour-lantern-72"));
+  await enrollPhone(page, admin);
+  await captureWithText(page, "Passcode can’t be confirmed", "home-passcode-unverifiable");
 });
 
 test("the states of the actions", async ({ openPhone, admin, browserLog }) => {

@@ -189,3 +189,33 @@ test("installs that are under way", async ({ admin, openConsole }) => {
   await getButton(page, "Install").click();
   await captureWithText(page, "In progress", "install-progress");
 });
+
+test("installs that are blocked", async ({ admin, openConsole }) => {
+  const stockCount = await addInstallerApp(admin, STOCK_COUNT_APK);
+  const device = await enrollScriptedDevice(admin, { name: "Van 12", model: "Galaxy XCover7" });
+  await device.checkIn();
+  const { id } = await sendInstall(admin, device.id, stockCount);
+  await device.reportCommand(id, { state: "running" });
+  await device.reportCommand(id, { state: "failed", errorCode: "app_blocked" });
+  const page = await openConsole();
+  await openDeviceApps(page, "Van 12");
+  await captureWithText(page, "Play Protect", "install-blocked");
+
+  await admin.sendCommand(device.id, { type: "wipe", payload: {} });
+  await captureWithText(page, /^Unavailable while a wipe/, "install-unavailable");
+});
+
+test("a device's apps while they load and after that failed", async ({
+  browserLog,
+  enrollDevice,
+  consolePage: page,
+}) => {
+  browserLog.allowStatus(500);
+  const failRequests = await holdThenFailRequests(page, /\/devices\/[^/]+\/apps/);
+  await enrollDevice({ name: "Van 12" });
+  await openDeviceApps(page, "Van 12");
+  await captureScreenshots(page, "device-loading");
+
+  failRequests();
+  await captureWithText(page, SERVER_ERROR_TEXT, "device-error");
+});

@@ -1,4 +1,6 @@
+import { randomBytes } from "node:crypto";
 import type { Page } from "@playwright/test";
+import { createNodeApiClient } from "../../dev/Stack/adminClient.ts";
 import { HOUR_MS } from "../../src/Model/formatTime.ts";
 import { captureScreenshots, captureWithText, expect, test as baseTest } from "../support/fixtures.ts";
 import { SERVER_ERROR_TEXT, holdThenFailRequests } from "../support/heldRequests.ts";
@@ -157,4 +159,25 @@ test("a device whose record is removed", async ({ browserLog, fleet: { van7 }, o
   await expect(getButton(page, "Lock")).toBeDisabled();
   await page.context().setOffline(false);
   await captureWithText(page, "Device not found", "not-found");
+});
+
+test("a wipe that fails", async ({ admin, fleet: { van12 }, openDevice }) => {
+  const { id } = await admin.sendCommand(van12.id, { type: "wipe", payload: {} });
+  await van12.reportCommand(id, { state: "running" });
+  await van12.reportCommand(id, {
+    state: "failed",
+    errorCode: "platform_error",
+    error: "Factory reset is disallowed.",
+  });
+  await captureWithText(await openDevice("Van 12"), "Wipe failed", "wipe-failed");
+});
+
+test("a device that is enrolled again", async ({ admin, fleet: { van12 }, openDevice, server }) => {
+  const page = await openDevice("Van 12");
+  const { rows } = await server.pool.query("SELECT hardware_id FROM devices WHERE id = $1", [van12.id]);
+  const { code } = await admin.createEnrollmentToken();
+  const identity = { name: "Van 12", model: "Galaxy XCover7", osVersion: "15", hardwareId: rows[0].hardware_id };
+  const body = { ...identity, code, deviceSecret: randomBytes(32).toString("hex") };
+  await createNodeApiClient(admin.serverUrl).POST("/enroll", { body });
+  await captureWithText(page, /^Enrolled again$/, "enrolled-again");
 });

@@ -122,3 +122,14 @@ test("a token as another administrator sees it", async ({ admin, openConsole, se
   await page.getByText(/owner can revoke/).scrollIntoViewIfNeeded();
   await captureScreenshots(page, "not-owner");
 });
+
+test("a token that cannot be refreshed", async ({ admin, browserLog, consolePage: page }) => {
+  browserLog.allowStatus(500);
+  await openEnrollScreen(page);
+  const { id } = await createToken(page);
+  const failRequests = await holdThenFailRequests(page, `**/enrollment-tokens/${id}`);
+  failRequests();
+  // Another token's event refetches this one.
+  await admin.createEnrollmentToken();
+  await captureWithText(page, SERVER_ERROR_TEXT, "token-refresh-failed");
+});

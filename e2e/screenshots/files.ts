@@ -1,3 +1,4 @@
+import { DAY_MS } from "../../src/Model/formatTime.ts";
 import {
   chooseEntryAction,
   createDirectory,
@@ -9,7 +10,7 @@ import {
   uploadFiles,
 } from "../support/fileBrowser.ts";
 import { captureScreenshots, captureWithText, expect } from "../support/fixtures.ts";
-import { getButton, getVisibleText } from "../support/steps.ts";
+import { getButton, getVisibleText, openDevice } from "../support/steps.ts";
 
 const LONG_NAME = "Quarterly cold-chain compliance inspection records, north site";
 
@@ -29,6 +30,7 @@ test("browsing and changing a directory", async ({ page }) => {
   await getEntry(page, "stock-count.csv").click();
   await captureWithText(page, "Rename", "menu");
   await page.getByRole("menuitem", { name: "Rename" }).click();
+  await expect(page.getByRole("textbox", { name: "Name" })).toBeFocused();
   await captureWithText(page, "Rename file", "rename");
   await getButton(page, "Cancel").click();
 
@@ -76,6 +78,18 @@ test("finished and refused transfers", async ({ page }) => {
   await getButton(page, "Open download").click();
   await expect(getButton(page, "Share stock-count.csv")).toBeVisible();
   await captureScreenshots(page, "history-opened");
+});
+
+test("a download whose copy has expired", async ({ page, advanceTime }) => {
+  await openDirectories(page, "Documents", "Site 4");
+  await chooseEntryAction(page, "stock-count.csv", "Download");
+  await expect(getButton(page, "Save stock-count.csv")).toBeVisible();
+  await getButton(page, "Dismiss stock-count.csv").click();
+  await advanceTime(8 * DAY_MS);
+  await page.reload();
+  await openDevice(page, "Dock 3 scanner");
+  await getButton(page, /^Download /).click();
+  await captureWithText(page, /copy has expired/, "history-expired");
 });
 
 test("long names and a failed change", async ({ page, device }) => {

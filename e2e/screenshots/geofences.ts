@@ -4,6 +4,7 @@ import { readData } from "../../src/Api/client.ts";
 import { captureScreenshots, captureWithText } from "../support/fixtures.ts";
 import { holdThenFailRequests, SERVER_ERROR_TEXT } from "../support/heldRequests.ts";
 import { test } from "../support/locatedFleet.ts";
+import { openPolicy, signInAgain } from "../support/policySteps.ts";
 import { LONG_DEVICE_NAME } from "../support/scriptedFleet.ts";
 import { createGeofence } from "../support/scriptedLocations.ts";
 import { getButton, openDevice, openTab } from "../support/steps.ts";
@@ -77,6 +78,23 @@ test("the geofence list and editor", async ({ admin, fleet: _, consolePage }) =>
   await captureWithText(page, "Delete Depot?", "delete");
 });
 
+test("a geofence draft after an expired sign-in", async ({
+  server,
+  admin,
+  depotId: _,
+  consolePage: page,
+  browserLog,
+}) => {
+  browserLog.allowStatus(401);
+  await openGeofences(page);
+  await getButton(page, /^Depot/).click();
+  await page.getByRole("textbox", { name: "Name" }).fill("North depot");
+  await page.getByRole("textbox", { name: "Radius in metres" }).fill("2000");
+  await admin.api.POST("/auth/sign-out");
+  await signInAgain(page, server, admin.email);
+  await captureWithText(page, "Unsaved draft restored", "draft-restored");
+});
+
 test("geofences in the policy editor", async ({ admin, depotId, consolePage: page }) => {
   await createGeofence(admin, { lat: 52.31, lng: 4.76, name: "Airport cargo area", radiusM: 2500, trigger: "enter" });
   await admin.updateDefaultPolicy({ locationIntervalMin: 15, geofenceIds: [depotId] });
@@ -86,6 +104,33 @@ test("geofences in the policy editor", async ({ admin, depotId, consolePage: pag
   await captureScreenshots(page, "policy-editor");
   await getButton(page, "Add geofence").click();
   await captureWithText(page, "Airport cargo area", "policy-add-geofence");
+});
+
+test("a draft whose geofence is deleted", async ({ admin, depotId, consolePage: page }) => {
+  await admin.updateDefaultPolicy({ locationIntervalMin: 60 });
+  await openPolicy(page);
+  await getButton(page, "Add geofence").click();
+  await getButton(page, /^Depot/).click();
+  await admin.api.DELETE("/geofences/{id}", { params: { path: { id: depotId } } });
+  await page.getByText("Deleted geofence").evaluate((row) => row.scrollIntoView({ block: "center" }));
+  await captureScreenshots(page, "policy-deleted-geofence");
+});
+
+test("a policy's geofences while they load and after that failed", async ({
+  admin,
+  browserLog,
+  depotId,
+  consolePage: page,
+}) => {
+  browserLog.allowStatus(500);
+  await admin.updateDefaultPolicy({ locationIntervalMin: 60, geofenceIds: [depotId] });
+  const failRequests = await holdThenFailRequests(page, GEOFENCES_URL);
+  await openPolicy(page);
+  await getButton(page, "Add geofence").click();
+  await captureScreenshots(page, "policy-geofences-loading");
+
+  failRequests();
+  await captureWithText(page, SERVER_ERROR_TEXT, "policy-geofences-error");
 });
 
 test("a device with an alert and an alternate policy", async ({

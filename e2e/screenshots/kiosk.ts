@@ -1,4 +1,4 @@
-import { enrollPhone, expectHeading } from "../support/agentPhone.ts";
+import { enrollPhone, expectHeading, hangPlatformCall } from "../support/agentPhone.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
 import { holdThenFailRequests, SERVER_ERROR_TEXT } from "../support/heldRequests.ts";
 import { enterPin, EXIT_PIN, openKioskEditor, openPinPad, saveKioskPolicy } from "../support/kiosk.ts";
@@ -74,6 +74,15 @@ test("the launcher", async ({ admin, openPhone }) => {
   // The launcher shows for only two seconds, so the simulated app that covers it is hidden.
   await page.getByTestId("foreground-app").evaluate((element) => (element.style.display = "none"));
   await captureScreenshots(page, "single-app");
+});
+
+test("the launcher while it reads the apps", async ({ admin, openPhone }) => {
+  const page = await openPhone();
+  await enrollPhone(page, admin, { isFullyManaged: true });
+  await hangPlatformCall(page, "listInstalled");
+  await saveKioskPolicy(admin, "multi", INSTALLED_APPS);
+  await expect(page.getByLabel("Loading apps")).toBeVisible();
+  await captureScreenshots(page, "launcher-loading");
 });
 
 test("the PIN pad and an exit", async ({ admin, openConsole, openPhone }) => {

@@ -3,7 +3,7 @@ import { captureScreenshots, captureWithText, expect, test } from "../support/fi
 import { holdThenFailRequests, SERVER_ERROR_TEXT } from "../support/heldRequests.ts";
 import { createPolicy, getSwitch, openPolicy, signInAgain } from "../support/policySteps.ts";
 import { enrollScriptedFleet } from "../support/scriptedFleet.ts";
-import { getButton, getVisibleText, openTab } from "../support/steps.ts";
+import { getButton, getVisibleText, openDevice, openTab } from "../support/steps.ts";
 
 const LONG_POLICY_NAME = "Northern distribution centre handhelds, night shift and hire";
 
@@ -64,6 +64,7 @@ test("the editor, the review and a conflict", async ({ server, admin, openConsol
   await getButton(page, /^Screen lock timeout/).click();
   await captureScreenshots(page, "presets");
   await getButton(page, /^Custom/).click();
+  await expect(page.getByRole("textbox", { name: "Number of minutes" })).toBeFocused();
   await page.getByRole("textbox", { name: "Number of minutes" }).fill("45");
   await getButton(page, "Set").click();
   await captureScreenshots(page, "out-of-range");
@@ -165,4 +166,37 @@ test("a policy that is deleted elsewhere", async ({ admin, consolePage: page, br
   await getSwitch(page, "Camera").click();
   await deletePolicy(editedPolicy);
   await captureWithText(page, "This policy was deleted", "deleted-with-draft");
+});
+
+test("a policy while it loads and after that failed", async ({ browserLog, enrollDevice, consolePage: page }) => {
+  browserLog.allowStatus(500);
+  const failRequests = await holdThenFailRequests(page, /\/policies/);
+  await enrollDevice({ name: "Van 12" });
+  await openDevice(page, "Van 12");
+  await getButton(page, /^Default policy/).click();
+  await page.getByRole("menuitem", { name: "Open policy" }).click();
+  await expect(page.getByLabel("Loading policy")).toBeVisible();
+  await captureScreenshots(page, "editor-loading");
+
+  failRequests();
+  await captureWithText(page, SERVER_ERROR_TEXT, "editor-error");
+});
+
+test("a rollout while it loads and after that failed", async ({ browserLog, enrollDevice, consolePage: page }) => {
+  browserLog.allowStatus(500);
+  await enrollDevice();
+  const failPolicy = await holdThenFailRequests(page, "**/policies/*");
+  await openPolicy(page);
+  await getButton(page, /^Applied on/).click();
+  await expect(page.getByLabel("Loading rollout")).toBeVisible();
+  await captureScreenshots(page, "rollout-loading");
+  failPolicy();
+  await captureWithText(page, SERVER_ERROR_TEXT, "rollout-error");
+
+  await page.unrouteAll();
+  const failDevices = await holdThenFailRequests(page, /\/policies\/[^/]+\/devices/);
+  await getButton(page, "Retry").click();
+  await captureWithText(page, /^Applied on/, "rollout-devices-loading");
+  failDevices();
+  await captureWithText(page, SERVER_ERROR_TEXT, "rollout-devices-error");
 });

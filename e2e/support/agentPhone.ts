@@ -24,6 +24,10 @@ export async function presentQrCode(page: Page, text: string): Promise<void> {
   await page.evaluate((qrText) => preview.presentQrCode(qrText), text);
 }
 
+export async function hangPlatformCall(page: Page, functionName: string): Promise<void> {
+  await page.evaluate((name) => preview.hangPlatformCall(name), functionName);
+}
+
 export async function openDevicePanel(page: Page): Promise<void> {
   await page.waitForFunction(() => "preview" in globalThis);
   await page.evaluate(() => preview.openPanel());

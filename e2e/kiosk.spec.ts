@@ -60,7 +60,7 @@ test.describe("after an exit made offline", () => {
   test("Re-apply returns the device to kiosk mode", async ({ consolePage }) => {
     await expect(consolePage.getByText("Kiosk mode was exited")).toBeVisible();
 
-    await getButton(consolePage, "Re-apply the policy").click();
+    await getButton(consolePage, "Re-apply policy").click();
 
     await expect(getButton(phone, "Open Calculator")).toBeVisible();
     await expect(consolePage.getByText("Kiosk mode was exited")).toBeHidden();

@@ -40,9 +40,9 @@ const PROBLEM_MESSAGES: Record<ProblemCode, string> = {
 
   device_retired: "This device is retired.",
   device_wiped: "This device was wiped.",
-  device_superseded: "This device enrolled again and has a newer entry in Devices.",
+  device_superseded: "This device was enrolled again and has a newer record in Devices.",
   device_pending: "This device hasn’t checked in yet.",
-  wipe_in_progress: "A wipe is waiting or under way on this device.",
+  wipe_in_progress: "A wipe is waiting or running on this device.",
   needs_device_admin: "Device administration is off on this device.",
   needs_device_owner: "This works only on a fully managed device.",
   needs_all_files: "All-files access is off on this device.",

@@ -74,7 +74,8 @@ function PromptForm({
         helper={helper}
         error={currentText === submittedText ? error : null}
         autoFocus
-        selectTextOnFocus
+        // Typing replaces the initial value, but never what was typed before the field was focused again.
+        selectTextOnFocus={initialValue !== "" && currentText === initialValue}
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={submitForm}

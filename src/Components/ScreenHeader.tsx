@@ -10,6 +10,8 @@ import { useStyles } from "./useTheme.ts";
 type Props = {
   title: string;
   subtitle?: string;
+  /** Defaults to 1. */
+  subtitleLineCount?: number;
   onBack?: () => void;
   /** Replaces the back arrow with a cross that has this label, as in a selection mode. */
   closeLabel?: string;
@@ -19,7 +21,8 @@ type Props = {
   children?: ReactNode;
 };
 
-export function ScreenHeader({ title, subtitle, onBack, closeLabel, actions, colored, children }: Props): ReactNode {
+export function ScreenHeader(props: Props): ReactNode {
+  const { title, subtitle, subtitleLineCount = 1, onBack, closeLabel, actions, colored, children } = props;
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const color = colored ? "onHeader" : "onSurface";
@@ -36,7 +39,11 @@ export function ScreenHeader({ title, subtitle, onBack, closeLabel, actions, col
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="secondary" color={colored ? "onHeaderVariant" : "onSurfaceVariant"} numberOfLines={1}>
+              <AppText
+                variant="secondary"
+                color={colored ? "onHeaderVariant" : "onSurfaceVariant"}
+                numberOfLines={subtitleLineCount}
+              >
                 {subtitle}
               </AppText>
             ) : null}

@@ -29,7 +29,7 @@ export function TextField({ ref, label, helper, error, onPage, style, ...inputPr
   const input = useRef<Input>(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
-  useSheetAutoFocus(input);
+  useSheetAutoFocus(input, inputProps.autoFocus ?? false);
   const backgroundColor = onPage ? theme.background : theme.surface;
   const isLabelFloating = isFocused || inputProps.value !== "";
   const labelColor = isFocused ? "primary" : "onSurfaceVariant";

@@ -1,5 +1,12 @@
 import type { ReactNode } from "react";
-import type { AccessibilityProps, Insets, Role, StyleProp, ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  type AccessibilityProps,
+  type Insets,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import { useTheme } from "./useTheme.ts";
 
@@ -15,11 +22,23 @@ type Props = Pick<AccessibilityProps, "aria-checked" | "aria-selected" | "aria-b
 };
 
 /** The base of every control: a ripple clipped to the corners of `style`, a role and a required label. */
-export function Touchable({ label, role = "button", children, ...rippleProps }: Props): ReactNode {
+export function Touchable({ label, role = "button", style, children, ...rippleProps }: Props): ReactNode {
   const theme = useTheme();
   return (
-    <TouchableRipple {...rippleProps} borderless role={role} aria-label={label} rippleColor={theme.ripple}>
+    <TouchableRipple
+      {...rippleProps}
+      borderless
+      role={role}
+      aria-label={label}
+      rippleColor={theme.ripple}
+      style={[styles.touchable, style]}
+    >
       <>{children}</>
     </TouchableRipple>
   );
 }
+
+const styles = StyleSheet.create({
+  // Overrides Paper's hover tint, which outlasts the pointer when a long press changes `role`.
+  touchable: { backgroundColor: "transparent" },
+});

@@ -76,3 +76,17 @@ test("a reopened prompt starts from its initial value", async () => {
 
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Van 7");
 });
+
+test("a prompt selects its initial value on focus", async () => {
+  await render(createPrompt({ initialValue: "Van 7" }));
+
+  expect(screen.getByLabelText("Name")).toHaveProp("selectTextOnFocus", true);
+});
+
+test.each(["", "Van 7"])("a prompt that started with %j does not select typed text on focus", async (initialValue) => {
+  await render(createPrompt({ initialValue }));
+
+  await userEvent.type(screen.getByLabelText("Name"), "b");
+
+  expect(screen.getByLabelText("Name")).toHaveProp("selectTextOnFocus", false);
+});

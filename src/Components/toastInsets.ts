@@ -1,5 +1,5 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
 import { create } from "zustand";
 
 /** A toast takes every touch across its width. This leaves a header's outer icon free and still covers its title. */
@@ -12,14 +12,11 @@ export const useToastInsets = create(() => SCREEN_HEADER_INSETS);
 
 /** Widens toasts while the screen is focused, for a header without a back arrow, whose title starts at the edge. */
 export function useWideToasts(hasActions: boolean): void {
-  useFocusEffect(
-    useCallback(() => {
-      const insets = { left: 0, right: hasActions ? ICON_INSET : 0 };
-      useToastInsets.setState(insets, true);
-      return () => {
-        // A tab's first focus precedes the blur of the previous tab.
-        if (useToastInsets.getState() === insets) useToastInsets.setState(SCREEN_HEADER_INSETS, true);
-      };
-    }, [hasActions]),
-  );
+  // `useFocusEffect` misses the blur of a tab when another tab and a screen above it open in one update.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    useToastInsets.setState({ left: 0, right: hasActions ? ICON_INSET : 0 }, true);
+    return () => useToastInsets.setState(SCREEN_HEADER_INSETS, true);
+  }, [isFocused, hasActions]);
 }

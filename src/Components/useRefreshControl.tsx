@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { RefreshControl, type RefreshControlProps } from "react-native";
+import { usePendingAction } from "./usePendingAction.ts";
 import { useTheme } from "./useTheme.ts";
 
 /**
@@ -10,17 +11,12 @@ export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const theme = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = usePendingAction(onRefresh);
   if (onRefresh === undefined) return undefined;
-
-  const startRefresh = () => {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
-  };
   return (
     <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={startRefresh}
+      refreshing={refresh.isPending}
+      onRefresh={refresh.runAction}
       colors={[theme.primary]}
       progressBackgroundColor={theme.surface}
     />

@@ -9,8 +9,15 @@ export const SheetSettledContext = createContext(false);
  * Opens the keyboard for an `autoFocus` input in a sheet. Android focuses the input before the sheet's window has
  * focus and drops that keyboard request, so the input is focused again once the sheet has settled.
  */
-export function useSheetAutoFocus(inputRef: RefObject<ComponentRef<typeof TextInput> | null>): void {
+export function useSheetAutoFocus(
+  inputRef: RefObject<ComponentRef<typeof TextInput> | null>,
+  autoFocus: boolean,
+): void {
   const isSheetSettled = use(SheetSettledContext);
+  // A sheet that closes as this one opens can return the focus to its opener after `autoFocus` has taken effect.
+  useEffect(() => {
+    if (autoFocus) inputRef.current?.focus();
+  }, [autoFocus, inputRef]);
   useEffect(() => {
     const input = inputRef.current;
     if (!isSheetSettled || !input?.isFocused() || KeyboardController.isVisible()) return;

@@ -38,7 +38,12 @@ const createStyles = (theme: Theme) =>
   StyleSheet.create({
     toast: {
       ...typeScale.body,
-      padding: spacing.lg,
+      // One line covers a header's title and subtitle, and two lines of large text stay clear of the content.
+      minHeight: 53,
+      paddingVertical: 10,
+      paddingHorizontal: spacing.md,
+      alignContent: "center",
+      textAlignVertical: "center",
       textAlign: "center",
       borderRadius: radii.card,
       color: theme.surface,

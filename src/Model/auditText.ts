@@ -21,7 +21,7 @@ const ACTIONS: Record<Exclude<AuditAction, CommandAction>, ActionText> = {
   "organization.remoteControlAllowed": { icon: "monitor-cellphone", describe: () => "Remote control was turned on" },
   "organization.remoteControlBlocked": { icon: "monitor-off", describe: () => "Remote control was turned off" },
   "admin.invited": { icon: "email-outline", describe: (email) => `${email} was invited` },
-  "admin.inviteRevoked": { icon: "email-remove-outline", describe: (email) => `Invitation for ${email} was revoked` },
+  "admin.inviteRevoked": { icon: "email-remove-outline", describe: (email) => `Invite for ${email} was revoked` },
   "admin.joined": { icon: "account-plus-outline", describe: () => "A new administrator joined" },
   "admin.removed": { icon: "account-remove-outline", describe: (email) => `${email} was removed as an administrator` },
   "token.created": { icon: "qrcode-plus", describe: (policy) => `Enrollment token was created for ${policy}` },
@@ -123,7 +123,7 @@ const ACTIONS: Record<Exclude<AuditAction, CommandAction>, ActionText> = {
 const COMMAND_OUTCOMES: Record<CommandType, (subject: string) => string> = {
   lock: () => "Screen was locked",
   ring: () => "Device was made to ring",
-  reboot: () => "Device was restarted",
+  reboot: () => "Device was rebooted",
   wipe: () => "Device was wiped",
   applyPolicy: (policy) => `${policy || "Policy"} was applied`,
   listDir: (name) => `${name || "A folder"} was opened`,

@@ -17,9 +17,9 @@ export function describeCommandOutcome(command: Command, deviceName: string): Co
     case "ring":
       return { tone: "success", message: `${deviceName} is ringing` };
     case "locate":
-      return { tone: "success", message: `${deviceName} is located` };
+      return { tone: "success", message: `${deviceName} reported its location` };
     case "reboot":
-      return { tone: "success", message: `${deviceName} has restarted` };
+      return { tone: "success", message: `${deviceName} has rebooted` };
     default:
       return { tone: "success", message: `${getCommandTitle(command)} succeeded` };
   }

@@ -1,4 +1,5 @@
 import type { CommandType } from "../Api/types.ts";
+import { preventLineBreaks } from "./formatText.ts";
 import type { IconName } from "./iconName.ts";
 
 type CommandText = {
@@ -30,7 +31,9 @@ export const COMMAND_TYPES: Record<CommandType, CommandText> = {
 
 export function getCommandTitle(command: { type: CommandType; subject: string | null }): string {
   const { label, verb } = COMMAND_TYPES[command.type];
-  return verb && command.subject ? `${verb} ${command.subject}` : label;
+  if (!verb || !command.subject) return label;
+  const title = `${verb} ${command.subject}`;
+  return command.type === "applyPolicy" ? title.replace(/version \d+$/, preventLineBreaks) : title;
 }
 
 /** The server itself sends commands that have no administrator, such as a policy that is out of date. */

@@ -40,7 +40,7 @@ function describeWipe(wipe: NonNullable<DeviceDetail["latestWipe"]>, now: number
       tone: "warning",
       icon,
       title: UNCONFIRMED_WIPE_TEXT,
-      message: "The device began erasing but sent no confirmation. Android cannot report once it is erased.",
+      message: "The device began erasing but sent no confirmation. Android can’t report once it is erased.",
       action: wipe.state === "expired" ? "resendWipe" : undefined,
     };
   }

@@ -34,6 +34,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(" · ");
 }
 
+/** Replaces the spaces of `text` with no-break spaces. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", "\u00A0");
+}
+
 export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -6,6 +6,7 @@ import {
   formatDate,
   formatDateTime,
   formatDuration,
+  formatInterval,
   formatRelativeTime,
   formatShortDateTime,
   formatTimeLeft,
@@ -59,4 +60,9 @@ test("time left of a day or more is in hours up to 72, then in days", () => {
 
 test("a countdown reaches zero only when the time is over", () => {
   assert.deepEqual([65_000, 1, 0, -5000].map(formatCountdown), ["1:05", "0:01", "0:00", "0:00"]);
+});
+
+test("an interval of exactly one unit has no number", () => {
+  const texts = [HOUR_MS, DAY_MS, 1.5 * HOUR_MS, 2 * HOUR_MS].map(formatInterval);
+  assert.deepEqual(texts, ["hour", "day", "1 hour 30 minutes", "2 hours"]);
 });

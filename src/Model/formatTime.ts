@@ -104,6 +104,11 @@ export function formatDuration(durationMs: number): string {
     .join(" ");
 }
 
+/** Follows "every": "hour", "15 minutes" or "1 hour 30 minutes". */
+export function formatInterval(intervalMs: number): string {
+  return UNITS.find(({ sizeMs }) => sizeMs === intervalMs)?.name ?? formatDuration(intervalMs);
+}
+
 /** "23 h 59 min" or "45 s". */
 export function formatShortDuration(durationMs: number): string {
   return splitDuration(durationMs)

@@ -52,14 +52,14 @@ export const PERMISSIONS: Record<Permission, PermissionText> = {
     missingIcon: "folder-off-outline",
   },
   accessibility: {
-    reason: "uses this to see and operate the screen when you agree to remote help.",
+    reason: "uses this to see and operate the screen when you allow a remote session.",
     points: {
       allows: "Screen and taps during a remote session",
       excludes: "Never without your consent",
       shows: "A banner shows while it is viewed",
     },
     missingTitle: "Accessibility service is off",
-    missingReason: "Needed for remote help.",
+    missingReason: "Needed for remote sessions.",
     missingIcon: "human",
     instruction: "In the list that opens, turn on “Tetherline remote support”.",
     isRestrictedSetting: true,

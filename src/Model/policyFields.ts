@@ -1,7 +1,7 @@
 import type { PolicyInput } from "../Api/policies.ts";
 import type { Schemas } from "../Api/types.ts";
 import { formatCount, formatList, joinDetails } from "./formatText.ts";
-import { formatDuration, MINUTE_MS, SECOND_MS } from "./formatTime.ts";
+import { formatDuration, formatInterval, MINUTE_MS, SECOND_MS } from "./formatTime.ts";
 import type { IconName } from "./iconName.ts";
 
 export type PolicyFieldName = keyof PolicyInput;
@@ -51,7 +51,7 @@ export const POLICY_FIELDS: { [Name in keyof Required<PolicyInput>]: PolicyField
   locationIntervalMin: {
     label: "Location reporting",
     icon: "map-marker-outline",
-    format: (minutes) => (minutes === 0 ? "Off" : `Every ${formatDuration(minutes * MINUTE_MS)}`),
+    format: (minutes) => (minutes === 0 ? "Off" : `Every ${formatInterval(minutes * MINUTE_MS)}`),
   },
   geofenceIds: {
     label: "Geofences",

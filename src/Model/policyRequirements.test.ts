@@ -9,7 +9,7 @@ test("settings that need the same capability share one warning", () => {
   const input = { ...NEW_POLICY_INPUT, passcodeMinLength: 8, cameraAllowed: false };
 
   assert.deepEqual(listEnforcementWarnings(input, counts), [
-    "Without full management, 2 assigned devices can’t enforce the passcode length and hardware blocks.",
+    "Without full management, 2 assigned devices can’t enforce the passcode length and hardware rules.",
   ]);
 });
 

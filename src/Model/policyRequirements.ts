@@ -37,7 +37,7 @@ const POLICY_REQUIREMENTS = {
   },
   hardware: {
     capability: "deviceOwner",
-    subject: "hardware blocks",
+    subject: "hardware rules",
     text: "Blocking hardware needs a fully managed device.",
     isUsed: (input) => !input.cameraAllowed || !input.usbTransferAllowed,
   },

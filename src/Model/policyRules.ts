@@ -1,6 +1,6 @@
 import type { AgentPolicy, Capability, Violation } from "../Api/types.ts";
 import { formatCount } from "./formatText.ts";
-import { formatDuration, MINUTE_MS, SECOND_MS } from "./formatTime.ts";
+import { formatDuration, formatInterval, MINUTE_MS, SECOND_MS } from "./formatTime.ts";
 import type { IconName } from "./iconName.ts";
 
 type RuleDefinition = {
@@ -31,7 +31,7 @@ const RULE_DEFINITIONS: RuleDefinition[] = [
     icon: "update",
     violation: "patch",
     describe: ({ maxPatchAgeDays }) =>
-      maxPatchAgeDays > 0 ? `The security update may be at most ${formatCount(maxPatchAgeDays, "day")} old` : null,
+      maxPatchAgeDays > 0 ? `The security patch may be at most ${formatCount(maxPatchAgeDays, "day")} old` : null,
   },
   {
     icon: "camera-off-outline",
@@ -54,7 +54,7 @@ const RULE_DEFINITIONS: RuleDefinition[] = [
     capability: "location",
     describe: ({ locationIntervalMin }) =>
       locationIntervalMin > 0
-        ? `The location is reported every ${formatDuration(locationIntervalMin * MINUTE_MS)}`
+        ? `The location is reported every ${formatInterval(locationIntervalMin * MINUTE_MS)}`
         : null,
   },
   {

@@ -6,6 +6,7 @@ import { useIsOffline } from "../../Api/useApi.ts";
 import { ErrorState } from "../../Components/ErrorState.tsx";
 import { Notice } from "../../Components/Notice.tsx";
 import { OfflineBanner } from "../../Components/OfflineBanner.tsx";
+import { usePendingAction } from "../../Components/usePendingAction.ts";
 import { spacing } from "../../Model/theme.ts";
 
 type QueryProps = {
@@ -42,22 +43,22 @@ type StaleDataNoticeProps = QueryProps & {
 /** Precedes cached content while the console is offline or after a refresh failed. */
 export function StaleDataNotice({ query, onRetry, updatedAt, spaced }: StaleDataNoticeProps): ReactNode {
   const isOffline = useIsOffline();
+  const retry = usePendingAction(onRetry ?? query.refetch);
   if (!isOffline && query.error === null) return null;
-  const retryQuery = () => void (onRetry ?? query.refetch)();
   return (
     <View style={spaced && styles.spaced}>
       {isOffline ? (
         <OfflineBanner
           updatedAt={updatedAt ?? query.dataUpdatedAt}
-          onRetry={retryQuery}
-          isRetrying={query.isFetching}
+          onRetry={retry.runAction}
+          isRetrying={retry.isPending}
         />
       ) : (
         <Notice
           tone="error"
           title="This may be out of date"
           message={describeError(query.error)}
-          action={{ label: "Retry", onPress: retryQuery, pending: query.isFetching }}
+          action={{ label: "Retry", onPress: retry.runAction, pending: retry.isPending }}
         />
       )}
     </View>

@@ -10,6 +10,7 @@ import { loadNextPage, PagingFooter } from "../../../Components/PagingFooter.tsx
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useNow } from "../../../Components/useNow.ts";
+import { usePendingAction } from "../../../Components/usePendingAction.ts";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
 import { spacing } from "../../../Model/theme.ts";
 import type { AgentScreenProps } from "../navigationTypes.ts";
@@ -50,16 +51,16 @@ export function ActivityScreen({ navigation }: AgentScreenProps<"Activity">): Re
 }
 
 function RefreshFailure({ audit }: { audit: OwnAuditQuery }): ReactNode {
-  const retryQuery = () => void audit.refetch();
+  const retry = usePendingAction(audit.refetch);
   if (audit.error instanceof NetworkError) {
-    return <OfflineBanner updatedAt={audit.dataUpdatedAt} onRetry={retryQuery} isRetrying={audit.isFetching} />;
+    return <OfflineBanner updatedAt={audit.dataUpdatedAt} onRetry={retry.runAction} isRetrying={retry.isPending} />;
   }
   return (
     <Notice
       tone="error"
       title="This may be out of date"
       message={describeError(audit.error)}
-      action={{ label: "Retry", onPress: retryQuery, pending: audit.isFetching }}
+      action={{ label: "Retry", onPress: retry.runAction, pending: retry.isPending }}
     />
   );
 }

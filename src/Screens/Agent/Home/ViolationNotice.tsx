@@ -39,7 +39,7 @@ export function ViolationNotice({ violation }: { violation: Violation }): ReactN
         <Notice
           tone="error"
           icon="update"
-          title="Security update is too old"
+          title="Security patch is too old"
           message="Install the latest system update."
           action={{
             label: "Update",

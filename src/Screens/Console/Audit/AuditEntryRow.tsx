@@ -15,7 +15,7 @@ export function AuditEntryRow({ entry, ownId }: { entry: AuditEntry; ownId: stri
       leading={<IconTile icon={icon} tone={tone} size={36} />}
       title={sentence}
       titleLineCount={6}
-      description={joinDetails(entry.deviceName, actorName, formatClockTime(entry.at))}
+      description={joinDetails(formatClockTime(entry.at), entry.deviceName, actorName)}
     />
   );
 }

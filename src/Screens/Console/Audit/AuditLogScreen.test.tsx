@@ -62,7 +62,7 @@ async function expectOnlyLockEntry() {
 test("shows each entry below its day, with the device and the administrator", async () => {
   await openAuditLog();
 
-  for (const text of ["Today", LOCK_TEXT, "Van 7 · support@fieldops.example · 10:00", "Yesterday", "You · 10:00"]) {
+  for (const text of ["Today", LOCK_TEXT, "10:00 · Van 7 · support@fieldops.example", "Yesterday", "10:00 · You"]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

@@ -34,11 +34,7 @@ export function CommandHistoryScreen({ navigation, route }: ConsoleScreenProps<"
     return (
       <Screen scroll header={header}>
         {commands && (
-          <EmptyState
-            icon="history"
-            title="No commands yet"
-            message="What you send to this device appears here for 90 days."
-          />
+          <EmptyState icon="history" title="No commands yet" message="What you send appears here for 90 days." />
         )}
         {!commands &&
           (history.isError ? (

@@ -99,7 +99,7 @@ test("Retire is disabled while a wipe is open", async () => {
 
   await pressButton("More actions");
 
-  expect(screen.getByRole("menuitem", { name: /^Retire, A wipe is open/ })).toBeDisabled();
+  expect(screen.getByRole("menuitem", { name: /^Retire, A wipe is waiting or running/ })).toBeDisabled();
 });
 
 test("a retired device says that it has not been told yet", async () => {
@@ -130,4 +130,11 @@ test("a device that is removed while open is reported as not found", async () =>
   await act(() => standIn.publishChange("devices"));
 
   expect(await screen.findByText("Device not found")).toBeOnTheScreen();
+});
+
+test("a device that was enrolled again is not shown as active", async () => {
+  await openDevice({ status: "active", supersededAt: createTimestamp(0) });
+
+  expect(screen.getByText("Enrolled again")).toBeOnTheScreen();
+  expect(screen.queryByText("Active")).toBeNull();
 });

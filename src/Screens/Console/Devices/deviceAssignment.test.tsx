@@ -53,7 +53,7 @@ test("opens the device's policy in the editor", async () => {
 test("a policy violation offers to send the policy again", async () => {
   const { standIn } = await openDevice({ compliant: false, violations: ["policy"] });
 
-  await pressButton("Send policy again");
+  await pressButton("Re-apply policy");
 
   await waitFor(() => expect(standIn.state.commands).toMatchObject([{ type: "applyPolicy" }]));
 });

@@ -16,6 +16,7 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { Section } from "../../../Components/Section.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
+import { usePendingAction } from "../../../Components/usePendingAction.ts";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState } from "../QueryStates.tsx";
@@ -42,6 +43,7 @@ export function EnrollDeviceScreen({ navigation }: ConsoleScreenProps<"EnrollDev
   const policy = policies.data?.find(({ id }) => id === policyId) ?? findOldestPolicy(policies.data ?? []);
   const failedQuery = [groups, policies].find((query) => query.isError);
   const refetchAll = () => Promise.all([groups.refetch(), policies.refetch(), openTokens.refetch()]);
+  const retry = usePendingAction(refetchAll);
   const openToken = (tokenId: string) => navigation.navigate("EnrollmentToken", { tokenId });
   const header = <ScreenHeader title="Enroll device" onBack={navigation.goBack} />;
 
@@ -74,7 +76,7 @@ export function EnrollDeviceScreen({ navigation }: ConsoleScreenProps<"EnrollDev
   return (
     <Screen scroll header={header} footer={footer} onRefresh={refetchAll}>
       {isOffline && (
-        <OfflineBanner updatedAt={openTokens.dataUpdatedAt} onRetry={refetchAll} isRetrying={policies.isFetching} />
+        <OfflineBanner updatedAt={openTokens.dataUpdatedAt} onRetry={retry.runAction} isRetrying={retry.isPending} />
       )}
       <Card padded style={styles.introduction}>
         <IconTile icon="qrcode-scan" size={56} />

@@ -4,7 +4,7 @@ import { IconButton } from "../../../Components/IconButton.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import type { SortOrder } from "../../../Model/fileListing.ts";
-import { formatNumber, joinDetails } from "../../../Model/formatText.ts";
+import { formatNumber, joinDetails, preventLineBreaks } from "../../../Model/formatText.ts";
 import { formatRelativeTime } from "../../../Model/formatTime.ts";
 import { SortButton } from "./SortButton.tsx";
 
@@ -26,7 +26,8 @@ export function DirectoryHeader(props: DirectoryHeaderProps): ReactNode {
   return (
     <ScreenHeader
       title="Files"
-      subtitle={joinDetails(deviceName, listedAt && `listed ${formatRelativeTime(listedAt, now)}`)}
+      subtitle={joinDetails(deviceName, listedAt && preventLineBreaks(`listed ${formatRelativeTime(listedAt, now)}`))}
+      subtitleLineCount={2}
       onBack={props.onBack}
       actions={
         hasListControls && (

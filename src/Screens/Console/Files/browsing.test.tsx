@@ -122,7 +122,7 @@ test("keeps the listing and gives the reason when a refresh fails", async () => 
 
   await app.reportCommand("listDir", { state: "failed", errorCode: "needs_all_files" });
 
-  expect(await screen.findByText("All-files access is turned off on the device.")).toBeVisible();
+  expect(await screen.findByText("All-files access is off on the device.")).toBeVisible();
   expect(await findEntryRow("prices.csv")).toBeVisible();
 });
 

@@ -41,7 +41,7 @@ export function DeleteGeofenceRow({ geofence, usingPolicies, onDeleted }: Props)
         onClose={() => setIsConfirming(false)}
         icon="map-marker-remove-outline"
         title={`Delete ${geofence.name}?`}
-        message={`${consequence} This cannot be undone.`}
+        message={`${consequence} This can’t be undone.`}
         confirmLabel={isOffline ? OFFLINE_REASON : "Delete geofence"}
         confirmDisabled={isOffline}
         destructive

@@ -6,7 +6,7 @@ import { useGeofences, type Geofence } from "../../../Api/geofences.ts";
 import type { PolicyInput } from "../../../Api/policies.ts";
 import { Divider } from "../../../Components/Card.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
-import { ListRow } from "../../../Components/ListRow.tsx";
+import { ListRow, type ListRowProps } from "../../../Components/ListRow.tsx";
 import { Sheet } from "../../../Components/Sheet.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { describeGeofence, GEOFENCE_ACTIONS } from "../../../Model/geofenceText.ts";
@@ -15,10 +15,14 @@ import { QueryErrorState } from "../QueryStates.tsx";
 
 const MAX_GEOFENCE_COUNT = constraints.PolicyInput.geofenceIds.maxItems;
 
+type RowText = Pick<ListRowProps, "title" | "description" | "descriptionColor">;
+
+const DELETED_ROW: RowText = { title: "Deleted geofence", description: "Remove it to save", descriptionColor: "error" };
+
 /** Edits `geofenceIds` of the policy editor's form. `policyId` is undefined for a new policy. */
 export function PolicyGeofenceRows({ policyId }: { policyId: string | undefined }): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
-  const geofences = useGeofences().data;
+  const { data: geofences, isError } = useGeofences();
   const intervalMin = useWatch<PolicyInput, "locationIntervalMin">({ name: "locationIntervalMin" });
   const {
     field: { value: geofenceIds, onChange },
@@ -36,7 +40,9 @@ export function PolicyGeofenceRows({ policyId }: { policyId: string | undefined 
         <AttachedGeofenceRow
           key={geofenceId}
           geofence={geofences?.find(({ id }) => id === geofenceId)}
-          fallbackName={geofences ? "Deleted geofence" : "Geofence"}
+          fallback={
+            geofences ? DELETED_ROW : { title: "Geofence", description: isError ? "Couldn’t be loaded" : "Loading…" }
+          }
           onRemove={() => onChange(geofenceIds.filter((id) => id !== geofenceId))}
         />
       ))}
@@ -61,17 +67,16 @@ export function PolicyGeofenceRows({ policyId }: { policyId: string | undefined 
   );
 }
 
-type AttachedRowProps = { geofence: Geofence | undefined; fallbackName: string; onRemove: () => void };
+type AttachedRowProps = { geofence: Geofence | undefined; fallback: RowText; onRemove: () => void };
 
-function AttachedGeofenceRow({ geofence, fallbackName, onRemove }: AttachedRowProps): ReactNode {
-  const name = geofence?.name ?? fallbackName;
+function AttachedGeofenceRow({ geofence, fallback, onRemove }: AttachedRowProps): ReactNode {
+  const text = geofence ? { title: geofence.name, description: describeGeofence(geofence) } : fallback;
   return (
     <>
       <ListRow
         icon={geofence ? GEOFENCE_ACTIONS[geofence.action].icon : "map-marker-question-outline"}
-        title={name}
-        description={geofence && describeGeofence(geofence)}
-        action={<IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />}
+        {...text}
+        action={<IconButton icon="close" label={`Remove ${text.title}`} onPress={onRemove} />}
       />
       <Divider />
     </>

@@ -7,7 +7,6 @@ import { Card } from "../../../Components/Card.tsx";
 import { CountTile } from "../../../Components/CountTile.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { joinDetails } from "../../../Model/formatText.ts";
 import {
   describeRolloutProgress,
@@ -21,6 +20,7 @@ import { QueryErrorState } from "../QueryStates.tsx";
 import { DeletedPolicyScreen } from "./DeletedPolicyScreen.tsx";
 import { RolloutBar } from "./Rollout/RolloutBar.tsx";
 import { RolloutDeviceList } from "./Rollout/RolloutDeviceList.tsx";
+import { RolloutSkeleton } from "./Rollout/RolloutSkeleton.tsx";
 
 export function PolicyRolloutScreen({ navigation, route }: ConsoleScreenProps<"PolicyRollout">): ReactNode {
   const query = usePolicy(route.params.policyId);
@@ -31,7 +31,7 @@ export function PolicyRolloutScreen({ navigation, route }: ConsoleScreenProps<"P
   if (policy === undefined) {
     return (
       <Screen scroll header={header}>
-        {query.isError ? <QueryErrorState query={query} /> : <SkeletonRows label="Loading rollout" />}
+        {query.isError ? <QueryErrorState query={query} /> : <RolloutSkeleton />}
       </Screen>
     );
   }

@@ -8,6 +8,7 @@ import { FormTextField } from "../../../Components/FormTextField.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
+import { usePendingAction } from "../../../Components/usePendingAction.ts";
 import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
 import { validateOrganizationName } from "../../../Model/organizationName.ts";
 import { InviteCheckNotice } from "./InviteCheckNotice.tsx";
@@ -16,6 +17,7 @@ import { SetupScreen } from "./SetupScreen.tsx";
 /** `onBack` returns to the invites of a user who has some. */
 export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): ReactNode {
   const account = useAccount();
+  const retry = usePendingAction(account.refetch);
   const isOffline = useIsOffline();
   const signOut = useSignOut();
   const createOrganization = useCreateOrganization();
@@ -46,7 +48,7 @@ export function CreateOrganizationScreen({ onBack }: { onBack?: () => void }): R
         />
       }
     >
-      {isOffline && <OfflineBanner onRetry={account.refetch} isRetrying={account.isFetching} />}
+      {isOffline && <OfflineBanner onRetry={retry.runAction} isRetrying={retry.isPending} />}
       <FormTextField
         control={form.control}
         name="name"

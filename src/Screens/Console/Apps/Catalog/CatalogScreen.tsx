@@ -64,7 +64,7 @@ export function CatalogScreen({ navigation }: ConsoleTabProps<"Apps">): ReactNod
           {
             icon: "google-play",
             label: "Google Play app",
-            description: "The device opens its listing for the user to install.",
+            description: "The device opens its listing for the device user to install.",
             onPress: () => navigation.navigate("CatalogAppEditor", {}),
           },
         ]}

@@ -39,7 +39,7 @@ export function InstallerCard({ upload, app, refusal, onPick, onRetry }: Props):
   const offlineReason = useOfflineReason();
   const { file, failure, isPending } = upload;
   const error = failure?.message ?? refusal;
-  const pickLabel = app ? "Publish a newer version" : "Choose an APK";
+  const pickLabel = app ? "Publish a newer version" : "Choose an installer file";
   return (
     <>
       <Card divided>

@@ -63,5 +63,5 @@ export function DeviceMenu({ device }: { device: DeviceDetail }): ReactNode {
 function findRetireBlocker(device: DeviceDetail): string | null {
   if (device.status === "retired") return "This device is already retired.";
   const hasOpenWipe = device.latestWipe !== null && isCommandOpen(device.latestWipe);
-  return hasOpenWipe ? "A wipe is open. Retiring would release the device with its data." : null;
+  return hasOpenWipe ? "A wipe is waiting or running. Retiring would release the device with its data." : null;
 }

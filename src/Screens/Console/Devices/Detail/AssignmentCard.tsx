@@ -42,7 +42,7 @@ function PolicyRow({ device }: Props): ReactNode {
       onPress: () => navigation.push("PolicyEditor", { policyId: device.policy.id }),
     },
     { label: "Change policy", icon: "swap-horizontal", disabledReason, onPress: () => setSheet("change") },
-    { label: "Send policy again", icon: "shield-sync-outline", disabledReason, onPress: resendPolicy.send },
+    { label: "Re-apply policy", icon: "shield-sync-outline", disabledReason, onPress: resendPolicy.send },
   ];
   return (
     <>

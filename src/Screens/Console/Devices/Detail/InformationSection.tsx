@@ -10,11 +10,13 @@ import { spacing } from "../../../../Model/theme.ts";
 
 export function InformationSection({ device }: { device: Device }): ReactNode {
   const now = useNow();
+  // The status and the compliance of a superseded record describe its earlier enrollment.
+  const isSuperseded = device.supersededAt !== null;
   return (
     <Section title="Information">
       <Fact label="Name" value={device.name} />
-      <Fact label="Status" value={DEVICE_STATUSES[device.status].label} />
-      {device.compliant !== null && (
+      {!isSuperseded && <Fact label="Status" value={DEVICE_STATUSES[device.status].label} />}
+      {!isSuperseded && device.compliant !== null && (
         <Fact label="Compliance" value={device.compliant ? "Compliant" : "Non-compliant"} />
       )}
       <Fact label="Model" value={device.model} />

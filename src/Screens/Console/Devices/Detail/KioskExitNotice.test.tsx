@@ -15,7 +15,7 @@ async function openExitedKiosk() {
 test("Re-apply sends the policy, and the notice then says what it waits for", async () => {
   const { standIn } = await openExitedKiosk();
 
-  await pressButton("Re-apply the policy");
+  await pressButton("Re-apply policy");
 
   expect(await screen.findByText(/returns when the device receives its policy/)).toBeOnTheScreen();
   expect(standIn.state.commands).toMatchObject([{ type: "applyPolicy" }]);
@@ -26,5 +26,5 @@ test("Re-apply is disabled offline", async () => {
 
   await app.setConnected(false);
 
-  expect(screen.getByRole("button", { name: "Re-apply the policy" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Re-apply policy" })).toBeDisabled();
 });

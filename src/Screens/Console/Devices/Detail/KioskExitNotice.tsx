@@ -35,7 +35,7 @@ function ExitNotice({ device }: { device: DeviceDetail }): ReactNode {
       message={unavailableReason ? `${exitText} ${unavailableReason}` : exitText}
       action={{
         label: "Re-apply",
-        accessibilityLabel: "Re-apply the policy",
+        accessibilityLabel: "Re-apply policy",
         onPress: resendPolicy.send,
         pending: resendPolicy.isPending,
         disabled: unavailableReason !== null,

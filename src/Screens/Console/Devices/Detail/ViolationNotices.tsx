@@ -14,8 +14,8 @@ export function ViolationNotices({ device }: { device: DeviceDetail }): ReactNod
   const alternatePolicy = useGeofenceStatus(device.id).data?.alternatePolicy;
   if (device.compliant !== false) return null;
   const resendAction = {
-    label: "Send again",
-    accessibilityLabel: "Send policy again",
+    label: "Re-apply",
+    accessibilityLabel: "Re-apply policy",
     onPress: resendPolicy.send,
     pending: resendPolicy.isPending,
     disabled: resendReason !== null,

@@ -18,7 +18,8 @@ export function CustomQuantitySheet({ name, value, onSubmit, onClose }: Props): 
   const { units } = POLICY_QUANTITIES[name];
   const initialUnit = units.findLast(({ size }) => value > 0 && value % size === 0) ?? units[0];
   const [unit, setUnit] = useState(initialUnit);
-  const [text, setText] = useState(value > 0 ? String(value / initialUnit.size) : "");
+  const initialText = value > 0 ? String(value / initialUnit.size) : "";
+  const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const result = parseQuantity(name, text, unit);
 
@@ -46,7 +47,7 @@ export function CustomQuantitySheet({ name, value, onSubmit, onClose }: Props): 
         error={isSubmitted && "error" in result ? result.error : null}
         inputMode="decimal"
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={initialText !== "" && text === initialText}
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={submitValue}

@@ -24,7 +24,7 @@ import { QueryErrorState, StaleDataNotice } from "../../QueryStates.tsx";
 const EXPLANATIONS: Record<RolloutState, string> = {
   applied: "These devices have confirmed this version.",
   waiting: "These devices get this version when they next connect.",
-  failed: "The policy is sent again automatically. Open a device to send it now.",
+  failed: "The policy is sent again automatically. Open a device to re-apply it now.",
 };
 
 const EMPTY_STATES: Record<RolloutState, { icon: IconName; title: string; message: string }> = {

@@ -117,7 +117,11 @@ test("directories without rows", async ({ page, device }) => {
   await captureWithText(page, "Path not accessible", "not-accessible");
   await page.getByRole("link", { name: "Go to Storage" }).click();
 
-  device.fileTree.removeNode("DCIM");
+  // An earlier removal would race with the refresh of the root, which drops the row.
+  await page.route("**/commands", (route) => {
+    if (route.request().postData()?.includes("DCIM")) device.fileTree.removeNode("DCIM");
+    return route.fallback();
+  });
   await openDirectories(page, "DCIM");
   await captureWithText(page, "Folder not found", "not-found");
   await getButton(page, "Go back").click();

@@ -38,10 +38,9 @@ const createStyles = (theme: Theme) =>
   StyleSheet.create({
     toast: {
       ...typeScale.body,
-      // One line covers a header's title and subtitle, and two lines of large text stay clear of the content.
+      // One line covers a header's title and subtitle, and two lines of large text stay inside the header.
       minHeight: 53,
-      paddingVertical: 10,
-      paddingHorizontal: spacing.md,
+      padding: spacing.md,
       alignContent: "center",
       textAlignVertical: "center",
       textAlign: "center",

@@ -1,4 +1,4 @@
-import { HOUR_MS } from "../src/Model/formatTime.ts";
+import { HOUR_MS } from "../src/Model/timeUnits.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { chooseMenuItem, getButton, getVisibleText, openDevice } from "./support/steps.ts";
 

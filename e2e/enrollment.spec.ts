@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { decode as decodeJpeg } from "jpeg-js";
 import decodeQr from "jsqr";
-import { encodeEnrollmentQr } from "../src/Model/enrollmentQr.ts";
+import { encodeEnrollmentQr } from "../src/Model/Enrollment/enrollmentQr.ts";
 import { completePermissionSteps, scanEnrollmentQr } from "./support/agentPhone.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { createEmail } from "./support/invites.ts";

@@ -3,7 +3,7 @@ import { DEFAULT_POSITION as DEPOT } from "../dev/Simulator/deviceState.ts";
 import { createManualClock } from "../dev/Simulator/manualClock.ts";
 import { createFakePushChannel } from "../dev/Simulator/fakePushChannel.ts";
 import { enrollRunningDevice, startDevice, type ManagedDevice } from "../dev/Stack/managedDevice.ts";
-import { offsetCoordinate } from "../src/Model/geodesy.ts";
+import { offsetCoordinate } from "../src/Model/Location/geodesy.ts";
 import { expect, test as baseTest } from "./support/fixtures.ts";
 import { createGeofence } from "./support/scriptedLocations.ts";
 import { getButton, getVisibleText, openDevice, openTab } from "./support/steps.ts";

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { setCapability } from "../dev/Simulator/deviceState.ts";
 import { getIconBounds, INITIAL_DESKTOP } from "../dev/Simulator/Screen/desktop.ts";
-import { MINUTE_MS } from "../src/Model/formatTime.ts";
+import { MINUTE_MS } from "../src/Model/timeUnits.ts";
 import { enrollPhone, expectHeading } from "./support/agentPhone.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {

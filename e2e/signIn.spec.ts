@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "../src/Model/formatTime.ts";
+import { MINUTE_MS } from "../src/Model/timeUnits.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { createEmail } from "./support/invites.ts";
 import { createOrganizationThroughScreens, requestSignInCode, signInThroughScreens } from "./support/steps.ts";

@@ -6,7 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { enableFreeze } from "react-native-screens";
 import type { Agent } from "./Agent/agent.ts";
-import { createQueryClient } from "./Api/queryClient.ts";
+import { createQueryClient } from "./Api/Connection/queryClient.ts";
 import { ThemeProvider } from "./Components/ThemeProvider.tsx";
 import { RootNavigator } from "./Navigation/RootNavigator.tsx";
 import { StartupGate } from "./Navigation/StartupGate.tsx";

@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { subDays } from "date-fns/subDays";
 import type { Schemas } from "../../src/Api/types.ts";
-import { NEW_POLICY_INPUT } from "../../src/Model/policyDraft.ts";
+import { NEW_POLICY_INPUT } from "../../src/Model/Policies/policyDraft.ts";
 import { GRANTABLE_CAPABILITIES, type SimulatedDeviceState } from "../Simulator/deviceState.ts";
 
 const BASE_POLICY = { ...NEW_POLICY_INPUT, passcodeMinLength: 6, maxPatchAgeDays: 180, remoteControl: true };

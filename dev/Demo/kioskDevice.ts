@@ -1,6 +1,6 @@
 import { readData } from "../../src/Api/client.ts";
-import { NEW_POLICY_INPUT } from "../../src/Model/policyDraft.ts";
-import { hashPin } from "../../src/Model/kioskPin.ts";
+import { NEW_POLICY_INPUT } from "../../src/Model/Policies/policyDraft.ts";
+import { hashPin } from "../../src/Model/Policies/kioskPin.ts";
 import { simulatedCryptography } from "../Simulator/simulatedCryptography.ts";
 import type { DemoContent } from "./demoContent.ts";
 

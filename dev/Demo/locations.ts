@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readData } from "../../src/Api/client.ts";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/Model/formatTime.ts";
-import { offsetCoordinate, type Coordinate } from "../../src/Model/geodesy.ts";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/Model/timeUnits.ts";
+import { offsetCoordinate, type Coordinate } from "../../src/Model/Location/geodesy.ts";
 import { DEFAULT_POSITION } from "../Simulator/deviceState.ts";
 import type { DemoContent, DemoFleet } from "./demoContent.ts";
 import { DEMO_GROUPS, type DemoDeviceName } from "./fleet.ts";

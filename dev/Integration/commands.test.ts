@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { HOUR_MS } from "../../src/Model/formatTime.ts";
+import { HOUR_MS } from "../../src/Model/timeUnits.ts";
 import { createManualClock } from "../Simulator/manualClock.ts";
 import { createStreamPushChannel } from "../Simulator/streamPushChannel.ts";
 import { dropRequests, dropResponses, fillStorage, server, startEnrolledPhone, waitForState } from "./fixtures.ts";

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { createHash, randomBytes } from "node:crypto";
 import { beforeEach, describe, test } from "node:test";
 import { setImmediate } from "node:timers/promises";
-import { PARTIAL_FILE_NAME } from "../../src/Model/fileName.ts";
+import { PARTIAL_FILE_NAME } from "../../src/Model/Files/fileName.ts";
 import { server, startEnrolledPhone } from "./fixtures.ts";
 
 let phone, tree;

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { HOUR_MS } from "../../src/Model/formatTime.ts";
-import { hashPin } from "../../src/Model/kioskPin.ts";
+import { HOUR_MS } from "../../src/Model/timeUnits.ts";
+import { hashPin } from "../../src/Model/Policies/kioskPin.ts";
 import { GRANTABLE_CAPABILITIES } from "../Simulator/deviceState.ts";
 import { simulatedCryptography } from "../Simulator/simulatedCryptography.ts";
 import { dropResponses, fillStorage, listAuditActions, startEnrolledPhone } from "./fixtures.ts";

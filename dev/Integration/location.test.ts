@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, mock, test } from "node:test";
 import { readData } from "../../src/Api/client.ts";
-import { MINUTE_MS } from "../../src/Model/formatTime.ts";
+import { MINUTE_MS } from "../../src/Model/timeUnits.ts";
 import { DEFAULT_POSITION, setCapability } from "../Simulator/deviceState.ts";
 import { startEnrolledPhone, waitForState } from "./fixtures.ts";
 import { INTERVAL_MIN, deliverFixes, createPathOptions, reconnectPhone, restartAgent } from "./locationFixtures.ts";

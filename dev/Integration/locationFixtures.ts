@@ -1,4 +1,4 @@
-import { offsetCoordinate } from "../../src/Model/geodesy.ts";
+import { offsetCoordinate } from "../../src/Model/Location/geodesy.ts";
 import { DEFAULT_POSITION } from "../Simulator/deviceState.ts";
 import type { EnrolledPhone } from "./fixtures.ts";
 

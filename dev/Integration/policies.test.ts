@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { HOUR_MS } from "../../src/Model/formatTime.ts";
+import { HOUR_MS } from "../../src/Model/timeUnits.ts";
 import { GRANTABLE_CAPABILITIES, setCapability } from "../Simulator/deviceState.ts";
 import { enrollPhone, listAuditActions, server, startEnrolledPhone, startPhone } from "./fixtures.ts";
 

@@ -1,5 +1,5 @@
 import { ApiError } from "../../src/Api/errors.ts";
-import { connectEventStream } from "../../src/Api/eventStream.ts";
+import { connectEventStream } from "../../src/Api/Connection/eventStream.ts";
 import type { Clock } from "../../src/Services/Clock.ts";
 import type { Network } from "../../src/Services/Network.ts";
 import type { AgentCredential, PushChannel } from "../../src/Services/PushChannel.ts";

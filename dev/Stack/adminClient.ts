@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createApiClient, readData, type ApiClient } from "../../src/Api/client.ts";
 import type { Command, Policy, Schemas } from "../../src/Api/types.ts";
-import type { CommandDraft } from "../../src/Model/commandRepeat.ts";
+import type { CommandDraft } from "../../src/Model/Commands/commandRepeat.ts";
 import { systemClock } from "../Simulator/systemClock.ts";
 import type { MailServer } from "./mailServer.ts";
 

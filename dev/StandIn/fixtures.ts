@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Command, DeviceDetail, Schemas } from "../../src/Api/types.ts";
-import { DAY_MS } from "../../src/Model/formatTime.ts";
+import { DAY_MS } from "../../src/Model/timeUnits.ts";
 
 /** Where the clock of a screen test starts: 10:00 local time, so that shown times are equal in every time zone. */
 export const START_TIME = new Date(2027, 0, 11, 10).getTime();

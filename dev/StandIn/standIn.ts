@@ -1,6 +1,6 @@
-import type { ConsoleEvent } from "../../src/Api/connection.ts";
+import type { ConsoleEvent } from "../../src/Api/Connection/connection.ts";
 import { ApiError } from "../../src/Api/errors.ts";
-import type { Topic } from "../../src/Api/invalidation.ts";
+import type { Topic } from "../../src/Api/Connection/invalidation.ts";
 import type { Clock } from "../../src/Services/Clock.ts";
 import { createProblem, type Method, type Route } from "./route.ts";
 import { routes } from "./routeList.ts";

@@ -1,4 +1,4 @@
-import type { Coordinate } from "../../src/Model/geodesy.ts";
+import type { Coordinate } from "../../src/Model/Location/geodesy.ts";
 import { projectCoordinate, type Viewport } from "../../src/Model/Map/camera.ts";
 import type { Pin } from "../../src/Model/Map/markers.ts";
 import { createScene, getCanvasViewport, type Overlays, type Scene } from "../../src/Model/Map/scene.ts";

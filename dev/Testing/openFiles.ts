@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import type { Command, DeviceDetail } from "../../src/Api/types.ts";
-import type { FileEntry } from "../../src/Model/fileListing.ts";
+import type { FileEntry } from "../../src/Model/Files/fileListing.ts";
 import { createTimestamp, START_TIME } from "../StandIn/fixtures.ts";
 import { stepCommand } from "../StandIn/Routes/commands.ts";
 import { openDevice } from "./openDevice.ts";

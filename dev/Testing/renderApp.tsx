@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { act, render, screen } from "@testing-library/react-native";
 import { createAgent, type Agent } from "../../src/Agent/agent.ts";
-import { loadSession, startSession } from "../../src/Api/sessionStore.ts";
+import { loadSession, startSession } from "../../src/Api/Connection/sessionStore.ts";
 import { App } from "../../src/App.tsx";
 import { loadSettings, useSettingsStore, type AppMode } from "../../src/Model/settingsStore.ts";
 import { ADMIN_EMAIL, SERVER_URL } from "../StandIn/fixtures.ts";

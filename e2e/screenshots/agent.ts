@@ -1,6 +1,6 @@
 import type { AdminClient } from "../../dev/Stack/adminClient.ts";
 import type { TestServer } from "../../dev/Stack/testServer.ts";
-import { MINUTE_MS } from "../../src/Model/formatTime.ts";
+import { MINUTE_MS } from "../../src/Model/timeUnits.ts";
 import {
   enrollPhone,
   expectHeading,

@@ -1,4 +1,4 @@
-import { encodeEnrollmentQr } from "../../src/Model/enrollmentQr.ts";
+import { encodeEnrollmentQr } from "../../src/Model/Enrollment/enrollmentQr.ts";
 import {
   expectHeading,
   LONG_ORGANIZATION_NAME,

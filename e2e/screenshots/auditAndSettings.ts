@@ -1,4 +1,4 @@
-import { DAY_MS } from "../../src/Model/formatTime.ts";
+import { DAY_MS } from "../../src/Model/timeUnits.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
 import { SERVER_ERROR_TEXT, holdThenFailRequests } from "../support/heldRequests.ts";
 import { addAdmin, createEmail, sendInvite } from "../support/invites.ts";

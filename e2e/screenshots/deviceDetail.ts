@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { createNodeApiClient } from "../../dev/Stack/adminClient.ts";
-import { HOUR_MS } from "../../src/Model/formatTime.ts";
+import { HOUR_MS } from "../../src/Model/timeUnits.ts";
 import { captureScreenshots, captureWithText, expect, test as baseTest } from "../support/fixtures.ts";
 import { SERVER_ERROR_TEXT, holdThenFailRequests } from "../support/heldRequests.ts";
 import { enrollScriptedFleet, LONG_DEVICE_NAME, type ScriptedFleet } from "../support/scriptedFleet.ts";

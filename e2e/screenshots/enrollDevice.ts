@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { createNodeApiClient, signUpOwner } from "../../dev/Stack/adminClient.ts";
 import { startTestServer } from "../../dev/Stack/testServer.ts";
-import { DAY_MS } from "../../src/Model/formatTime.ts";
+import { DAY_MS } from "../../src/Model/timeUnits.ts";
 import { captureScreenshots, captureWithText, expect, test } from "../support/fixtures.ts";
 import { SERVER_ERROR_TEXT, holdThenFailRequests } from "../support/heldRequests.ts";
 import { addAdmin } from "../support/invites.ts";

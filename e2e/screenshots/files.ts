@@ -1,4 +1,4 @@
-import { DAY_MS } from "../../src/Model/formatTime.ts";
+import { DAY_MS } from "../../src/Model/timeUnits.ts";
 import {
   chooseEntryAction,
   createDirectory,

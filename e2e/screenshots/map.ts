@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
-import { offsetCoordinate, type Coordinate } from "../../src/Model/geodesy.ts";
+import { offsetCoordinate, type Coordinate } from "../../src/Model/Location/geodesy.ts";
 import { captureScreenshots, captureWithText, expect } from "../support/fixtures.ts";
 import { holdThenFailRequests } from "../support/heldRequests.ts";
 import { test } from "../support/locatedFleet.ts";

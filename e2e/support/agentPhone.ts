@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import type { PreviewControls } from "../../dev/Preview/previewControls.ts";
 import type { AdminClient } from "../../dev/Stack/adminClient.ts";
-import { encodeEnrollmentQr } from "../../src/Model/enrollmentQr.ts";
+import { encodeEnrollmentQr } from "../../src/Model/Enrollment/enrollmentQr.ts";
 import { getButton } from "./steps.ts";
 
 /** The preview defines it in the page, where the callbacks of `page.evaluate` run. */

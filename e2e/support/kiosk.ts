@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { simulatedCryptography } from "../../dev/Simulator/simulatedCryptography.ts";
 import type { AdminClient } from "../../dev/Stack/adminClient.ts";
-import { hashPin } from "../../src/Model/kioskPin.ts";
+import { hashPin } from "../../src/Model/Policies/kioskPin.ts";
 import { expectHeading } from "./agentPhone.ts";
 import { openPolicy } from "./policySteps.ts";
 import { getButton } from "./steps.ts";

@@ -1,6 +1,6 @@
 import { DEFAULT_POSITION as DEPOT } from "../../dev/Simulator/deviceState.ts";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/Model/formatTime.ts";
-import { offsetCoordinate } from "../../src/Model/geodesy.ts";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/Model/timeUnits.ts";
+import { offsetCoordinate } from "../../src/Model/Location/geodesy.ts";
 import { test as baseTest } from "./fixtures.ts";
 import { enrollScriptedFleet, type ScriptedFleet } from "./scriptedFleet.ts";
 import { createGeofence, insertPoints } from "./scriptedLocations.ts";

@@ -4,7 +4,7 @@ import type { TestServer } from "../../dev/Stack/testServer.ts";
 import { readData } from "../../src/Api/client.ts";
 import type { PolicyInput } from "../../src/Api/policies.ts";
 import type { Policy } from "../../src/Api/types.ts";
-import { NEW_POLICY_INPUT } from "../../src/Model/policyDraft.ts";
+import { NEW_POLICY_INPUT } from "../../src/Model/Policies/policyDraft.ts";
 import { getButton, getDeviceRow, openTab } from "./steps.ts";
 
 /** Longer than React Native's threshold of 500 ms. */

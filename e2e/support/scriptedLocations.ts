@@ -3,7 +3,7 @@ import type { AdminClient } from "../../dev/Stack/adminClient.ts";
 import type { TestServer } from "../../dev/Stack/testServer.ts";
 import { readData } from "../../src/Api/client.ts";
 import type { Schemas } from "../../src/Api/types.ts";
-import type { Coordinate } from "../../src/Model/geodesy.ts";
+import type { Coordinate } from "../../src/Model/Location/geodesy.ts";
 
 type ScriptedPoint = Coordinate & { accuracyM?: number; ageMs?: number };
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DEFAULT_IDLE_TIMEOUT_MS } from "../../src/Agent/agent.ts";
-import { MINUTE_MS } from "../../src/Model/formatTime.ts";
+import { MINUTE_MS } from "../../src/Model/timeUnits.ts";
 import { findCaptures, readKotlinFile } from "./moduleSources.ts";
 
 test("lock task mode keeps the lock screen for Lock and the Home button for the exit sequence", () => {

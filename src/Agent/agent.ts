@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "../Model/formatTime.ts";
+import { MINUTE_MS } from "../Model/timeUnits.ts";
 import { createSerialExecutor } from "../Model/serialExecutor.ts";
 import type { AgentServices } from "../Services/AgentServices.ts";
 import type { AgentFeature } from "./AgentFeature.ts";

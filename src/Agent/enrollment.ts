@@ -1,5 +1,5 @@
 import { createApiClient, readData } from "../Api/client.ts";
-import { normalizeEnrollmentCode } from "../Model/enrollmentCode.ts";
+import { normalizeEnrollmentCode } from "../Model/Enrollment/enrollmentCode.ts";
 import { parseServerAddress } from "../Model/serverAddress.ts";
 import { convertToError, isPermanentRefusal } from "./errors.ts";
 import type { Runtime } from "./runtime.ts";

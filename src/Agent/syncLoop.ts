@@ -1,5 +1,5 @@
 import { computeBackoffDelay, type Backoff } from "../Model/backoff.ts";
-import { MINUTE_MS, SECOND_MS } from "../Model/formatTime.ts";
+import { MINUTE_MS, SECOND_MS } from "../Model/timeUnits.ts";
 import type { Clock } from "../Services/Clock.ts";
 import type { TaskTracker } from "./taskTracker.ts";
 

@@ -7,10 +7,10 @@ import {
 } from "@tanstack/react-query";
 import { createContext, use } from "react";
 import { readData } from "./client.ts";
-import { endSession } from "./connection.ts";
-import type { TopicKey } from "./invalidation.ts";
+import { endSession } from "./Connection/connection.ts";
+import type { TopicKey } from "./Connection/invalidation.ts";
 import type { Schemas } from "./types.ts";
-import { useApi, useConnection } from "./useApi.ts";
+import { useApi, useConnection } from "./Connection/useApi.ts";
 
 export type Account = Schemas["Account"];
 export type Membership = NonNullable<Account["membership"]>;

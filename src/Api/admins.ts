@@ -7,11 +7,11 @@ import {
 } from "@tanstack/react-query";
 import { ACCOUNT_KEY } from "./account.ts";
 import { readData } from "./client.ts";
-import type { TopicKey } from "./invalidation.ts";
+import type { TopicKey } from "./Connection/invalidation.ts";
 import { fetchAllPages } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
-import { useApi, useSession } from "./useApi.ts";
-import { useTopicMutation } from "./useTopicMutation.ts";
+import { useApi, useSession } from "./Connection/useApi.ts";
+import { useTopicMutation } from "./Connection/useTopicMutation.ts";
 
 export type Admin = Schemas["Admin"];
 export type Invite = Schemas["Invite"];

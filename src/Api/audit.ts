@@ -1,10 +1,10 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import type { TopicKey } from "./invalidation.ts";
+import type { TopicKey } from "./Connection/invalidation.ts";
 import { cursorPaging, flattenPages } from "./pagination.ts";
 import type { operations } from "./schema.ts";
 import type { AuditEntry } from "./types.ts";
-import { useApi } from "./useApi.ts";
+import { useApi } from "./Connection/useApi.ts";
 
 export type AuditFilter = Omit<NonNullable<operations["listAudit"]["parameters"]["query"]>, "cursor" | "limit">;
 

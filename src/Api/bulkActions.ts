@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import { invalidateTopic, type Topic } from "./invalidation.ts";
+import { invalidateTopic, type Topic } from "./Connection/invalidation.ts";
 import type { Schemas } from "./types.ts";
-import { useApi } from "./useApi.ts";
+import { useApi } from "./Connection/useApi.ts";
 
 export type BulkOutcome = Schemas["BulkOutcome"];
 export type DeviceSelection = Schemas["DeviceSelection"];

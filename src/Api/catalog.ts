@@ -5,11 +5,11 @@ import {
   type UseMutationResult,
 } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import type { TopicKey } from "./invalidation.ts";
+import type { TopicKey } from "./Connection/invalidation.ts";
 import { cursorPaging, flattenPages } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
-import { useApi } from "./useApi.ts";
-import { useTopicMutation } from "./useTopicMutation.ts";
+import { useApi } from "./Connection/useApi.ts";
+import { useTopicMutation } from "./Connection/useTopicMutation.ts";
 
 export type CatalogApp = Schemas["CatalogApp"];
 

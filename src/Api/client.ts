@@ -1,5 +1,5 @@
 import createClient, { type Client } from "openapi-fetch";
-import { SECOND_MS } from "../Model/formatTime.ts";
+import { SECOND_MS } from "../Model/timeUnits.ts";
 import type { Clock } from "../Services/Clock.ts";
 import type { Network, TextResponse } from "../Services/Network.ts";
 import { assertJsonResponse, NetworkError } from "./errors.ts";

@@ -6,13 +6,13 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from "@tanstack/react-query";
-import type { CommandDraft } from "../Model/commandRepeat.ts";
+import type { CommandDraft } from "../Model/Commands/commandRepeat.ts";
 import { readData } from "./client.ts";
 import { NetworkError } from "./errors.ts";
-import { invalidateTopic, type TopicKey } from "./invalidation.ts";
+import { invalidateTopic, type TopicKey } from "./Connection/invalidation.ts";
 import { cursorPaging, flattenPages } from "./pagination.ts";
 import type { Command } from "./types.ts";
-import { useApi, useConnection } from "./useApi.ts";
+import { useApi, useConnection } from "./Connection/useApi.ts";
 
 /** A device's commands, newest first, without directory listings. */
 export function useCommandHistory(deviceId: string): UseInfiniteQueryResult<Command[]> {

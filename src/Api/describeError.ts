@@ -1,5 +1,6 @@
-import { MAX_FILE_SIZE_TEXT } from "../Model/fileSize.ts";
-import { formatDuration, MINUTE_MS } from "../Model/formatTime.ts";
+import { MAX_FILE_SIZE_TEXT } from "../Model/Files/fileSize.ts";
+import { formatDuration } from "../Model/Text/formatTime.ts";
+import { MINUTE_MS } from "../Model/timeUnits.ts";
 import { ApiError, NetworkError } from "./errors.ts";
 import type { Problem, ProblemCode } from "./types.ts";
 

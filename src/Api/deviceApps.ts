@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import { invalidateTopic, type TopicKey } from "./invalidation.ts";
+import { invalidateTopic, type TopicKey } from "./Connection/invalidation.ts";
 import type { Schemas } from "./types.ts";
-import { useApi, useConsoleEvents } from "./useApi.ts";
+import { useApi, useConsoleEvents } from "./Connection/useApi.ts";
 
 /** A device's inventory with its app commands. Its topic is `commands`, so that sending one waits for this query. */
 export function useDeviceApps(deviceId: string): UseQueryResult<Schemas["DeviceApps"]> {

@@ -11,11 +11,11 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import { invalidateTopic, type TopicKey } from "./invalidation.ts";
+import { invalidateTopic, type TopicKey } from "./Connection/invalidation.ts";
 import { cursorPaging, flattenPages, type Page } from "./pagination.ts";
 import type { operations } from "./schema.ts";
 import type { Device, DeviceDetail, Schemas } from "./types.ts";
-import { useApi } from "./useApi.ts";
+import { useApi } from "./Connection/useApi.ts";
 
 export type DeviceFilter = NonNullable<operations["countDevices"]["parameters"]["query"]>;
 

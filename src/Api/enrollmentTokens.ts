@@ -7,11 +7,11 @@ import {
 } from "@tanstack/react-query";
 import { useServices } from "../Services/ServicesContext.ts";
 import { readData } from "./client.ts";
-import { invalidateTopic, type TopicKey } from "./invalidation.ts";
+import { invalidateTopic, type TopicKey } from "./Connection/invalidation.ts";
 import { addTokenSecret, readTokenSecrets, removeTokenSecrets, type TokenSecret } from "./issuedTokenStorage.ts";
 import { fetchAllPages } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
-import { useApi, useSession } from "./useApi.ts";
+import { useApi, useSession } from "./Connection/useApi.ts";
 
 export type EnrollmentToken = Schemas["EnrollmentToken"];
 export type TokenAssignment = Pick<EnrollmentToken, "policyId" | "groupId">;

@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from "../Model/fileSize.ts";
+import { MAX_FILE_BYTES } from "../Model/Files/fileSize.ts";
 import { DeviceError } from "../Services/DeviceError.ts";
 import type { FileDigest, FileTransfer, TransferRequest } from "../Services/FileTransfer.ts";
 import { assertJsonResponse, NetworkError } from "./errors.ts";

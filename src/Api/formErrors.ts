@@ -1,5 +1,5 @@
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
-import { capitalizeFirst } from "../Model/formatText.ts";
+import { capitalizeFirst } from "../Model/Text/formatText.ts";
 import { describeError } from "./describeError.ts";
 import { ApiError } from "./errors.ts";
 import type { ProblemCode } from "./types.ts";

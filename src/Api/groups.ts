@@ -7,11 +7,11 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import { invalidateTopic, type TopicKey } from "./invalidation.ts";
+import { invalidateTopic, type TopicKey } from "./Connection/invalidation.ts";
 import { fetchAllPages } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
-import { useApi } from "./useApi.ts";
-import { useTopicMutation } from "./useTopicMutation.ts";
+import { useApi } from "./Connection/useApi.ts";
+import { useTopicMutation } from "./Connection/useTopicMutation.ts";
 
 export type GroupSummary = Schemas["GroupSummary"];
 

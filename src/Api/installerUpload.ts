@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
-import { describeSizeProblem } from "../Model/fileSize.ts";
+import { describeSizeProblem } from "../Model/Files/fileSize.ts";
 import { DeviceError } from "../Services/DeviceError.ts";
 import type { LocalFile } from "../Services/FilePicker.ts";
 import { readData } from "./client.ts";
@@ -8,7 +8,7 @@ import { describeError } from "./describeError.ts";
 import { hasProblemCode } from "./errors.ts";
 import { assertFileSize, uploadFile } from "./fileStore.ts";
 import type { Schemas } from "./types.ts";
-import { useConnection } from "./useApi.ts";
+import { useConnection } from "./Connection/useApi.ts";
 
 export type Installer = { fileId: string; apk: Schemas["ApkDetails"] };
 

@@ -7,10 +7,10 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import type { TopicKey } from "./invalidation.ts";
+import type { TopicKey } from "./Connection/invalidation.ts";
 import { concatenatePages, cursorPaging } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
-import { useApi } from "./useApi.ts";
+import { useApi } from "./Connection/useApi.ts";
 
 export type KnownApp = Schemas["KnownApp"];
 

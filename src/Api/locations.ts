@@ -1,10 +1,10 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { SECOND_MS } from "../Model/formatTime.ts";
+import { SECOND_MS } from "../Model/timeUnits.ts";
 import { readData } from "./client.ts";
-import type { TopicKey } from "./invalidation.ts";
+import type { TopicKey } from "./Connection/invalidation.ts";
 import { fetchAllPages } from "./pagination.ts";
 import type { Schemas } from "./types.ts";
-import { useApi } from "./useApi.ts";
+import { useApi } from "./Connection/useApi.ts";
 
 export type DeviceLocation = Schemas["DeviceLocation"];
 export type LocationPoint = Schemas["LocationPoint"];

@@ -8,10 +8,10 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { readData } from "./client.ts";
-import { invalidateTopic, type TopicKey } from "./invalidation.ts";
+import { invalidateTopic, type TopicKey } from "./Connection/invalidation.ts";
 import { concatenatePages, cursorPaging, fetchAllPages, flattenPages } from "./pagination.ts";
 import type { Policy, Schemas } from "./types.ts";
-import { useApi } from "./useApi.ts";
+import { useApi } from "./Connection/useApi.ts";
 
 export type PolicyDetail = Schemas["PolicyDetail"];
 export type PolicyInput = Schemas["PolicyInput"];

@@ -1,10 +1,10 @@
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { readData } from "./client.ts";
-import { invalidateTopic } from "./invalidation.ts";
+import { invalidateTopic } from "./Connection/invalidation.ts";
 import type { Schemas } from "./types.ts";
-import { useApi, useConnection } from "./useApi.ts";
-import { useIsForeground } from "./useIsForeground.ts";
+import { useApi, useConnection } from "./Connection/useApi.ts";
+import { useIsForeground } from "./Connection/useIsForeground.ts";
 
 /** The agent's frame rate. */
 const POLL_INTERVAL_MS = 500;

@@ -4,8 +4,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { createDevice, SERVER_URL } from "../../dev/StandIn/fixtures.ts";
 import { createProblem } from "../../dev/StandIn/route.ts";
 import { renderApp } from "../../dev/Testing/renderApp.tsx";
-import { QUERY_CACHE_KEY } from "./queryPersistence.ts";
-import { startSession } from "./sessionStore.ts";
+import { QUERY_CACHE_KEY } from "./Connection/queryPersistence.ts";
+import { startSession } from "./Connection/sessionStore.ts";
 
 async function renderWithStoredDevice() {
   const app = await renderApp({ state: { devices: [createDevice({ name: "Van 7" })] } });

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useServices } from "../Services/ServicesContext.ts";
 import { createApiClient, readData } from "./client.ts";
-import { startSession } from "./sessionStore.ts";
+import { startSession } from "./Connection/sessionStore.ts";
 
 export type SignInTarget = { serverUrl: string; email: string };
 

@@ -4,7 +4,7 @@ import { AppText } from "./AppText.tsx";
 import { Icon } from "./Icon.tsx";
 import { Touchable } from "./Touchable.tsx";
 import { useTheme } from "./useTheme.ts";
-import { formatNumber } from "../Model/formatText.ts";
+import { formatNumber } from "../Model/Text/formatText.ts";
 import { getContainerColor, radii, spacing, type Tone } from "../Model/theme.ts";
 
 type Props = {

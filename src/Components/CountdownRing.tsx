@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { formatCount } from "../Model/formatText.ts";
-import { SECOND_MS } from "../Model/formatTime.ts";
+import { formatCount } from "../Model/Text/formatText.ts";
+import { SECOND_MS } from "../Model/timeUnits.ts";
 import { clampNumber } from "../Model/geometry.ts";
 import { AppText } from "./AppText.tsx";
 import { useTheme } from "./useTheme.ts";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { joinDetails } from "../Model/formatText.ts";
-import { formatShortDateTime } from "../Model/formatTime.ts";
+import { joinDetails } from "../Model/Text/formatText.ts";
+import { formatShortDateTime } from "../Model/Text/formatTime.ts";
 import { Notice } from "./Notice.tsx";
 import { useNow } from "./useNow.ts";
 

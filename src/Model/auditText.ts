@@ -1,10 +1,10 @@
 import type { AuditEntry, CommandType, Violation } from "../Api/types.ts";
-import { COMMAND_TYPES, getCommandTitle } from "./commandText.ts";
-import { formatList } from "./formatText.ts";
+import { COMMAND_TYPES, getCommandTitle } from "./Commands/commandText.ts";
+import { formatList } from "./Text/formatText.ts";
 import type { IconName } from "./iconName.ts";
-import { appendEndCause, describeEndedSession } from "./sessionText.ts";
+import { appendEndCause, describeEndedSession } from "./Sessions/sessionText.ts";
 import type { Tone } from "./theme.ts";
-import { VIOLATION_NAMES } from "./violations.ts";
+import { VIOLATION_NAMES } from "./Devices/violations.ts";
 
 type AuditAction = AuditEntry["action"];
 type CommandAction = Extract<AuditAction, `command.${string}`>;

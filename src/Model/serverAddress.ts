@@ -1,5 +1,5 @@
 import { constraints } from "../Api/constraints.ts";
-import { normalizeTypedText } from "./typedText.ts";
+import { normalizeTypedText } from "./Text/typedText.ts";
 
 export type ServerAddressResult = { isValid: true; serverUrl: string } | { isValid: false; message: string };
 

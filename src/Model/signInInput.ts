@@ -1,5 +1,5 @@
 import { constraints } from "../Api/constraints.ts";
-import { normalizeTypedText } from "./typedText.ts";
+import { normalizeTypedText } from "./Text/typedText.ts";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { MembershipContext, useAccount } from "../Api/account.ts";
-import { ConnectionProvider } from "../Api/ConnectionProvider.tsx";
-import { useSessionStore } from "../Api/sessionStore.ts";
+import { ConnectionProvider } from "../Api/Connection/ConnectionProvider.tsx";
+import { useSessionStore } from "../Api/Connection/sessionStore.ts";
 import { AccountLoadingScreen } from "../Screens/Console/SignIn/AccountLoadingScreen.tsx";
 import { OrganizationSetup } from "../Screens/Console/SignIn/OrganizationSetup.tsx";
 import { ConsoleStack } from "./ConsoleStack.tsx";

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
-import { useLiveUpdates } from "../Api/useLiveUpdates.ts";
+import { useLiveUpdates } from "../Api/Connection/useLiveUpdates.ts";
 import { AdminsScreen } from "../Screens/Console/Admins/AdminsScreen.tsx";
 import { CatalogAppEditorScreen } from "../Screens/Console/Apps/Catalog/CatalogAppEditorScreen.tsx";
 import { AppConfigScreen } from "../Screens/Console/Apps/Device/AppConfigScreen.tsx";

@@ -1,7 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
-import { useSessionStore } from "../Api/sessionStore.ts";
+import { useSessionStore } from "../Api/Connection/sessionStore.ts";
 import { createNavigationTheme } from "../Components/libraryThemes.ts";
 import { useTheme } from "../Components/useTheme.ts";
 import { useSettingsStore } from "../Model/settingsStore.ts";

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { convertToError } from "../Agent/errors.ts";
-import { loadSession } from "../Api/sessionStore.ts";
+import { loadSession } from "../Api/Connection/sessionStore.ts";
 import { loadSettings } from "../Model/settingsStore.ts";
 import { useAgent } from "../Screens/Agent/AgentContext.ts";
 import { useServices } from "../Services/ServicesContext.ts";

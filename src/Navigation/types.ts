@@ -6,8 +6,8 @@ import type { Geofence } from "../Api/geofences.ts";
 import type { PolicyDetail, PolicyInput, PolicyVersion } from "../Api/policies.ts";
 import type { SignInTarget } from "../Api/signIn.ts";
 import type { Schemas } from "../Api/types.ts";
-import type { CatalogAppValues } from "../Model/catalogAppForm.ts";
-import type { GeofenceFormValues } from "../Model/geofenceForm.ts";
+import type { CatalogAppValues } from "../Model/Apps/catalogAppForm.ts";
+import type { GeofenceFormValues } from "../Model/Location/geofenceForm.ts";
 import type { LocalFile } from "../Services/FilePicker.ts";
 
 export type RootStackParams = {

@@ -1,4 +1,4 @@
-import type { Coordinate } from "../Model/geodesy.ts";
+import type { Coordinate } from "../Model/Location/geodesy.ts";
 
 /** `accuracyM` is the radius within which the true position lies with 68% confidence. */
 export type LocationFix = Coordinate & { accuracyM: number };

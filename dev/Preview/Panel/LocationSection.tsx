@@ -4,9 +4,9 @@ import { ListRow } from "../../../src/Components/ListRow.tsx";
 import { Section } from "../../../src/Components/Section.tsx";
 import { Stepper } from "../../../src/Components/Stepper.tsx";
 import { SwitchRow } from "../../../src/Components/SwitchRow.tsx";
-import { formatCoordinate, formatDistance } from "../../../src/Model/formatLocation.ts";
-import { formatDuration } from "../../../src/Model/formatTime.ts";
-import { measureDistanceM, offsetCoordinate } from "../../../src/Model/geodesy.ts";
+import { formatCoordinate, formatDistance } from "../../../src/Model/Location/formatLocation.ts";
+import { formatDuration } from "../../../src/Model/Text/formatTime.ts";
+import { measureDistanceM, offsetCoordinate } from "../../../src/Model/Location/geodesy.ts";
 import { DEFAULT_POSITION } from "../../Simulator/deviceState.ts";
 import type { SectionProps } from "./SectionProps.ts";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { Section } from "../../../src/Components/Section.tsx";
 import { SwitchRow } from "../../../src/Components/SwitchRow.tsx";
-import { CAPABILITIES, CAPABILITY_NAMES } from "../../../src/Model/capabilities.ts";
+import { CAPABILITIES, CAPABILITY_NAMES } from "../../../src/Model/Devices/capabilities.ts";
 import { listGrants, setCapability } from "../../Simulator/deviceState.ts";
 import type { SectionProps } from "./SectionProps.ts";
 

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { Section } from "../../../src/Components/Section.tsx";
 import { SegmentedControl } from "../../../src/Components/SegmentedControl.tsx";
 import { TextField } from "../../../src/Components/TextField.tsx";
-import { DAY_MS } from "../../../src/Model/formatTime.ts";
+import { DAY_MS } from "../../../src/Model/timeUnits.ts";
 import type { SectionProps } from "./SectionProps.ts";
 
 const PATCH_OPTIONS = [

@@ -1,4 +1,4 @@
-import { capitalizeFirst } from "../../../src/Model/formatText.ts";
+import { capitalizeFirst } from "../../../src/Model/Text/formatText.ts";
 import { DeviceError } from "../../../src/Services/DeviceError.ts";
 import type { PackageOperation, Packages } from "../../../src/Services/Packages.ts";
 import type { DeviceStore } from "../deviceState.ts";

@@ -1,5 +1,5 @@
-import { foldName } from "../../../src/Model/fileName.ts";
-import { getBaseName, getParentPath, splitPath } from "../../../src/Model/storagePath.ts";
+import { foldName } from "../../../src/Model/Files/fileName.ts";
+import { getBaseName, getParentPath, splitPath } from "../../../src/Model/Files/storagePath.ts";
 import { DeviceError } from "../../../src/Services/DeviceError.ts";
 
 /** Where Android mounts shared storage. A link's target is absolute, so it may lie outside. */

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../src/Model/formatTime.ts";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../src/Model/timeUnits.ts";
 import type { FileTree } from "./fileTree.ts";
 
 const STOCK_COUNT = "sku,description,quantity\nPAL-1200,Euro pallet,184\nWRP-0500,Stretch wrap,62\n";

@@ -1,5 +1,5 @@
 import type { Schemas } from "../../../src/Api/types.ts";
-import { getParentPath } from "../../../src/Model/storagePath.ts";
+import { getParentPath } from "../../../src/Model/Files/storagePath.ts";
 import { DeviceError } from "../../../src/Services/DeviceError.ts";
 import type { SharedStorage } from "../../../src/Services/SharedStorage.ts";
 import type { DeviceStore } from "../deviceState.ts";

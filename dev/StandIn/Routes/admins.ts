@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Schemas } from "../../../src/Api/types.ts";
-import { DAY_MS } from "../../../src/Model/formatTime.ts";
+import { DAY_MS } from "../../../src/Model/timeUnits.ts";
 import { ADMIN_EMAIL, ADMIN_ID, createOrganization, createTimestamp } from "../fixtures.ts";
 import { createPage, createProblem, defineRoute, findById } from "../route.ts";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Command, CommandOfType } from "../../../src/Api/types.ts";
-import { isCommandOpen } from "../../../src/Model/commandState.ts";
+import { isCommandOpen } from "../../../src/Model/Commands/commandState.ts";
 import { defineRoute } from "../route.ts";
 
 const CHANGE_TYPES: Command["type"][] = ["mkdir", "rename", "delete", "upload", "download"];

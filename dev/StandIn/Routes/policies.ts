@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { PolicyDetail, PolicyInput } from "../../../src/Api/policies.ts";
-import { toPolicyInput } from "../../../src/Model/policyDraft.ts";
+import { toPolicyInput } from "../../../src/Model/Policies/policyDraft.ts";
 import { ADMIN_EMAIL, createPolicy } from "../fixtures.ts";
 import { createPage, createProblem, defineRoute, findById } from "../route.ts";
 import type { StandIn } from "../standIn.ts";

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "../../Model/formatTime.ts";
+import { MINUTE_MS } from "../../Model/timeUnits.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import { TRANSFER_TIMEOUT_MS } from "../Files/commandFile.ts";

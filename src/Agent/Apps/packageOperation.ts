@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "../../Model/formatTime.ts";
+import { MINUTE_MS } from "../../Model/timeUnits.ts";
 import type { Clock } from "../../Services/Clock.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { PackageOperation } from "../../Services/Packages.ts";

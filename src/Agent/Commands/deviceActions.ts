@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from "../../Model/formatTime.ts";
+import { MINUTE_MS, SECOND_MS } from "../../Model/timeUnits.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import type { CommandExecution } from "./CommandHandler.ts";
 

@@ -1,4 +1,4 @@
-import { SECOND_MS } from "../../Model/formatTime.ts";
+import { SECOND_MS } from "../../Model/timeUnits.ts";
 import type { Clock } from "../../Services/Clock.ts";
 import { createFailureReport } from "../errors.ts";
 import { waitWithTimeout } from "../timeout.ts";

@@ -1,7 +1,7 @@
 import { hasProblemCode } from "../../Api/errors.ts";
 import { downloadFile, uploadFile } from "../../Api/fileStore.ts";
 import type { Schemas } from "../../Api/types.ts";
-import { MINUTE_MS } from "../../Model/formatTime.ts";
+import { MINUTE_MS } from "../../Model/timeUnits.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { FileDigest, TransferRequest } from "../../Services/FileTransfer.ts";
 import type { FeatureContext } from "../AgentFeature.ts";

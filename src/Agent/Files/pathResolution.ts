@@ -1,5 +1,5 @@
 import type { Schemas } from "../../Api/types.ts";
-import { createNumberedName, findNameProblem } from "../../Model/fileName.ts";
+import { createNumberedName, findNameProblem } from "../../Model/Files/fileName.ts";
 import {
   getBaseName,
   getParentPath,
@@ -7,7 +7,7 @@ import {
   isPathChangeable,
   joinPath,
   ROOT_PATH,
-} from "../../Model/storagePath.ts";
+} from "../../Model/Files/storagePath.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { SharedStorage } from "../../Services/SharedStorage.ts";
 

@@ -1,7 +1,7 @@
 import { constraints } from "../../Api/constraints.ts";
 import type { CommandOfType, Schemas } from "../../Api/types.ts";
-import { isSameName } from "../../Model/fileName.ts";
-import { getParentPath, joinPath } from "../../Model/storagePath.ts";
+import { isSameName } from "../../Model/Files/fileName.ts";
+import { getParentPath, joinPath } from "../../Model/Files/storagePath.ts";
 import type { SharedStorage } from "../../Services/SharedStorage.ts";
 import { requireEntry, resolveAccessiblePath, resolveChangeablePath, resolveTarget } from "./pathResolution.ts";
 

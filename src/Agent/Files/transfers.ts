@@ -1,7 +1,7 @@
 import { assertFileSize } from "../../Api/fileStore.ts";
 import type { CommandOfType, Schemas } from "../../Api/types.ts";
-import { PARTIAL_FILE_NAME } from "../../Model/fileName.ts";
-import { getParentPath, joinPath } from "../../Model/storagePath.ts";
+import { PARTIAL_FILE_NAME } from "../../Model/Files/fileName.ts";
+import { getParentPath, joinPath } from "../../Model/Files/storagePath.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { SharedStorage } from "../../Services/SharedStorage.ts";
 import type { FeatureContext } from "../AgentFeature.ts";

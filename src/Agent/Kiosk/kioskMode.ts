@@ -1,5 +1,5 @@
 import type { AgentPolicy } from "../../Api/types.ts";
-import { verifyPin } from "../../Model/kioskPin.ts";
+import { verifyPin } from "../../Model/Policies/kioskPin.ts";
 import { createSerialExecutor } from "../../Model/serialExecutor.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import { logFailure } from "../errors.ts";

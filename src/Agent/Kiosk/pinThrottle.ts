@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from "../../Model/formatTime.ts";
+import { HOUR_MS, SECOND_MS } from "../../Model/timeUnits.ts";
 
 /** Enough for typing errors. */
 const UNTHROTTLED_ATTEMPT_COUNT = 5;

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
-import { offsetCoordinate } from "../../Model/geodesy.ts";
+import { offsetCoordinate } from "../../Model/Location/geodesy.ts";
 import {
   advancePresence,
   classifyFix,

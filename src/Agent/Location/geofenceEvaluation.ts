@@ -1,4 +1,4 @@
-import { measureDistanceM, type GeoCircle } from "../../Model/geodesy.ts";
+import { measureDistanceM, type GeoCircle } from "../../Model/Location/geodesy.ts";
 import type { LocationFix } from "../../Services/LocationProvider.ts";
 
 export type Side = "inside" | "outside";

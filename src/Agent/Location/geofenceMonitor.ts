@@ -1,5 +1,5 @@
 import type { AgentPolicy, Schemas } from "../../Api/types.ts";
-import { listUnenforceableSettings } from "../../Model/policyRequirements.ts";
+import { listUnenforceableSettings } from "../../Model/Policies/policyRequirements.ts";
 import type { LocationFix } from "../../Services/LocationProvider.ts";
 import type { FeatureContext } from "../AgentFeature.ts";
 import { logFailure } from "../errors.ts";

@@ -1,6 +1,6 @@
 import { constraints } from "../../Api/constraints.ts";
 import type { Schemas } from "../../Api/types.ts";
-import { MINUTE_MS, SECOND_MS } from "../../Model/formatTime.ts";
+import { MINUTE_MS, SECOND_MS } from "../../Model/timeUnits.ts";
 import { createSerialExecutor } from "../../Model/serialExecutor.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { MeasuredFix } from "../../Services/LocationProvider.ts";

@@ -1,5 +1,5 @@
 import type { AgentPolicy, Capability } from "../../Api/types.ts";
-import { MINUTE_MS, SECOND_MS } from "../../Model/formatTime.ts";
+import { MINUTE_MS, SECOND_MS } from "../../Model/timeUnits.ts";
 import { createSerialExecutor } from "../../Model/serialExecutor.ts";
 import type { AgentServices } from "../../Services/AgentServices.ts";
 import type { PolicyEnforcer } from "../AgentFeature.ts";

@@ -1,5 +1,5 @@
 import type { StoreApi } from "zustand/vanilla";
-import { CONSENT_TIMEOUT_MS } from "../../Model/sessionText.ts";
+import { CONSENT_TIMEOUT_MS } from "../../Model/Sessions/sessionText.ts";
 import type { AgentServices } from "../../Services/AgentServices.ts";
 import { logFailure } from "../errors.ts";
 

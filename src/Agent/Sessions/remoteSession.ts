@@ -1,6 +1,6 @@
 import { readData } from "../../Api/client.ts";
 import { ApiError, NetworkError } from "../../Api/errors.ts";
-import { connectEventStream } from "../../Api/eventStream.ts";
+import { connectEventStream } from "../../Api/Connection/eventStream.ts";
 import type { Schemas } from "../../Api/types.ts";
 import type { Clock } from "../../Services/Clock.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";

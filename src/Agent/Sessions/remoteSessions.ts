@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { CONSENT_TIMEOUT_MS } from "../../Model/sessionText.ts";
+import { CONSENT_TIMEOUT_MS } from "../../Model/Sessions/sessionText.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { AgentFeature, FeatureContext } from "../AgentFeature.ts";
 import type { ReadonlyStore } from "../persistedStore.ts";

@@ -8,11 +8,11 @@ import {
   type FileFailure,
   type FileOperation,
   type FileRequest,
-} from "../../Model/fileOperation.ts";
+} from "../../Model/Files/fileOperation.ts";
 import { createSerialExecutor } from "../../Model/serialExecutor.ts";
-import type { Connection } from "../connection.ts";
-import { invalidateTopic } from "../invalidation.ts";
-import { isCurrentSession, useSessionStore } from "../sessionStore.ts";
+import type { Connection } from "../Connection/connection.ts";
+import { invalidateTopic } from "../Connection/invalidation.ts";
+import { isCurrentSession, useSessionStore } from "../Connection/sessionStore.ts";
 import { applyToCachedDirectory, requestListing } from "./directories.ts";
 import { createLocalFailure, createCommandFailure } from "./operationFailures.ts";
 import { followCommand, receiveDownload, submitCommand, submitUpload, type StepContext } from "./operationSteps.ts";

@@ -1,10 +1,10 @@
 import { queryOptions, QueryObserver, type UseQueryOptions } from "@tanstack/react-query";
-import { isCommandOpen } from "../../Model/commandState.ts";
-import type { FileCommand } from "../../Model/fileOperation.ts";
+import { isCommandOpen } from "../../Model/Commands/commandState.ts";
+import type { FileCommand } from "../../Model/Files/fileOperation.ts";
 import { readData } from "../client.ts";
-import type { Connection, ConsoleEvent } from "../connection.ts";
+import type { Connection, ConsoleEvent } from "../Connection/connection.ts";
 import { hasProblemCode } from "../errors.ts";
-import type { TopicKey } from "../invalidation.ts";
+import type { TopicKey } from "../Connection/invalidation.ts";
 
 /** The administrator's open file commands on a device. One request serves every operation that is waiting. */
 export function createOpenCommandsQuery({ api }: Connection, deviceId: string): UseQueryOptions<FileCommand[]> {

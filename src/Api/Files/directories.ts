@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { applyCommand, getRequestTarget, type FileCommand } from "../../Model/fileOperation.ts";
-import { isCommandOpen } from "../../Model/commandState.ts";
+import { applyCommand, getRequestTarget, type FileCommand } from "../../Model/Files/fileOperation.ts";
+import { isCommandOpen } from "../../Model/Commands/commandState.ts";
 import { readData } from "../client.ts";
-import type { Connection } from "../connection.ts";
-import { invalidateByKey } from "../invalidation.ts";
+import type { Connection } from "../Connection/connection.ts";
+import { invalidateByKey } from "../Connection/invalidation.ts";
 import type { Schemas } from "../types.ts";
-import { useConnection, useConsoleEvents } from "../useApi.ts";
+import { useConnection, useConsoleEvents } from "../Connection/useApi.ts";
 
 type Directory = Schemas["Directory"];
 

@@ -2,9 +2,9 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import type { FileOperation } from "../../Model/fileOperation.ts";
-import type { Connection } from "../connection.ts";
-import { useConnection } from "../useApi.ts";
+import type { FileOperation } from "../../Model/Files/fileOperation.ts";
+import type { Connection } from "../Connection/connection.ts";
+import { useConnection } from "../Connection/useApi.ts";
 import { createOpenCommandsQuery } from "./commandTracking.ts";
 import { FileOperationRunner } from "./FileOperationRunner.ts";
 

@@ -1,7 +1,7 @@
-import { describeCommandError, describeCommandFailure } from "../../Model/commandErrors.ts";
-import { describeNameProblem } from "../../Model/fileName.ts";
-import type { FileCommand, FileFailure } from "../../Model/fileOperation.ts";
-import { describeSizeProblem } from "../../Model/fileSize.ts";
+import { describeCommandError, describeCommandFailure } from "../../Model/Commands/commandErrors.ts";
+import { describeNameProblem } from "../../Model/Files/fileName.ts";
+import type { FileCommand, FileFailure } from "../../Model/Files/fileOperation.ts";
+import { describeSizeProblem } from "../../Model/Files/fileSize.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { LocalFile } from "../../Services/FilePicker.ts";
 import { describeError } from "../describeError.ts";

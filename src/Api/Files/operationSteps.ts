@@ -1,16 +1,16 @@
-import { findNameProblem } from "../../Model/fileName.ts";
+import { findNameProblem } from "../../Model/Files/fileName.ts";
 import {
   getRequestTarget,
   type FileCommand,
   type FileOperation,
   type UploadRequest,
-} from "../../Model/fileOperation.ts";
-import { SECOND_MS } from "../../Model/formatTime.ts";
+} from "../../Model/Files/fileOperation.ts";
+import { SECOND_MS } from "../../Model/timeUnits.ts";
 import { DeviceError } from "../../Services/DeviceError.ts";
 import type { LocalFile } from "../../Services/FilePicker.ts";
 import type { FileDigest } from "../../Services/FileTransfer.ts";
 import { readData } from "../client.ts";
-import type { Connection } from "../connection.ts";
+import type { Connection } from "../Connection/connection.ts";
 import { hasProblemCode } from "../errors.ts";
 import { downloadFile, uploadFile } from "../fileStore.ts";
 import type { Schemas } from "../types.ts";

@@ -5,7 +5,7 @@ import Svg, { G, Path, Rect, Text } from "react-native-svg";
 import { getCameraTransform, type Camera } from "../../Model/Map/camera.ts";
 import { LABEL_FONT_SIZES, type Label } from "../../Model/Map/labels.ts";
 import { CANVAS_MARGIN, type Scene } from "../../Model/Map/scene.ts";
-import { getMapColors, type MapColors } from "../../Model/mapTheme.ts";
+import { getMapColors, type MapColors } from "../../Model/Map/mapTheme.ts";
 import { useTheme } from "../useTheme.ts";
 
 type Props = { scene: Scene; drawnCamera: Camera; liveCamera: SharedValue<Camera> };

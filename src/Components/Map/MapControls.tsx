@@ -5,7 +5,7 @@ import { MAX_ZOOM, MIN_ZOOM, type Camera } from "../../Model/Map/camera.ts";
 import { createScaleBar } from "../../Model/Map/grid.ts";
 import type { Box } from "../../Model/Map/labels.ts";
 import { CANVAS_MARGIN } from "../../Model/Map/scene.ts";
-import { getMapColors } from "../../Model/mapTheme.ts";
+import { getMapColors } from "../../Model/Map/mapTheme.ts";
 import { radii, spacing, type Theme } from "../../Model/theme.ts";
 import { AppText } from "../AppText.tsx";
 import { Divider } from "../Card.tsx";

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
-import { formatCount, formatNumber } from "../../Model/formatText.ts";
-import type { Coordinate } from "../../Model/geodesy.ts";
+import { formatCount, formatNumber } from "../../Model/Text/formatText.ts";
+import type { Coordinate } from "../../Model/Location/geodesy.ts";
 import type { Size } from "../../Model/geometry.ts";
 import { findNearestCopy, projectCoordinate, toScreenPoint, type Camera } from "../../Model/Map/camera.ts";
 import type { Cluster, Pin } from "../../Model/Map/markers.ts";
-import { getMapColors } from "../../Model/mapTheme.ts";
+import { getMapColors } from "../../Model/Map/mapTheme.ts";
 import { radii, TOUCH_TARGET_SIZE, type Theme } from "../../Model/theme.ts";
 import { AppText } from "../AppText.tsx";
 import { Icon } from "../Icon.tsx";

@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import type { Coordinate } from "../../Model/geodesy.ts";
+import type { Coordinate } from "../../Model/Location/geodesy.ts";
 import type { Size } from "../../Model/geometry.ts";
 import { fitCamera, panCamera, projectCoordinate, unprojectPoint, zoomCamera } from "../../Model/Map/camera.ts";
 import { createMarkerIndex, type Cluster, type Marker, type Pin } from "../../Model/Map/markers.ts";
 import { createScene, getCanvasViewport, type MapZone } from "../../Model/Map/scene.ts";
-import { getMapColors } from "../../Model/mapTheme.ts";
+import { getMapColors } from "../../Model/Map/mapTheme.ts";
 import { useTheme } from "../useTheme.ts";
 import { bundledTileSource } from "./bundledTiles.ts";
 import { MapCanvas } from "./MapCanvas.tsx";

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from "react";
-import type { GeoCircle } from "../../Model/geodesy.ts";
+import type { GeoCircle } from "../../Model/Location/geodesy.ts";
 import type { Size } from "../../Model/geometry.ts";
 import { findNearestCopy, type Camera } from "../../Model/Map/camera.ts";
 

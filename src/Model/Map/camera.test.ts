@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
-import { measureDistanceM } from "../geodesy.ts";
+import { measureDistanceM } from "../Location/geodesy.ts";
 import {
   fitCamera,
   getCameraTransform,

@@ -6,7 +6,7 @@ import {
   wrapLongitude,
   type Coordinate,
   type GeoCircle,
-} from "../geodesy.ts";
+} from "../Location/geodesy.ts";
 import { clampNumber, type Point, type Size } from "../geometry.ts";
 
 // A point is in Web Mercator coordinates from 0 to 1 ("world"), or in dp from a view's top left corner ("screen").

@@ -1,5 +1,5 @@
-import { formatDistance } from "../formatLocation.ts";
-import { wrapLongitude } from "../geodesy.ts";
+import { formatDistance } from "../Location/formatLocation.ts";
+import { wrapLongitude } from "../Location/geodesy.ts";
 import {
   getMetresPerDp,
   getVisibleBounds,

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createCanvas, createPin, UTRECHT } from "../../../dev/Testing/mapScenes.ts";
-import { offsetCoordinate } from "../geodesy.ts";
+import { offsetCoordinate } from "../Location/geodesy.ts";
 import { createMarkerIndex } from "./markers.ts";
 
 test("a cluster counts its devices and the non-compliant ones", () => {

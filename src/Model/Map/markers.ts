@@ -1,5 +1,5 @@
 import Supercluster from "supercluster";
-import { findCentralLongitude, wrapLongitude, type Coordinate } from "../geodesy.ts";
+import { findCentralLongitude, wrapLongitude, type Coordinate } from "../Location/geodesy.ts";
 import type { IconName } from "../iconName.ts";
 import type { Tone } from "../theme.ts";
 import { getVisibleBounds, MAX_ZOOM, type Viewport } from "./camera.ts";

@@ -1,5 +1,5 @@
 import { clipPolygon, clipPolyline, type BoundingBox, type Point as Vertex } from "lineclip";
-import { offsetCoordinate, type Coordinate, type GeoCircle } from "../geodesy.ts";
+import { offsetCoordinate, type Coordinate, type GeoCircle } from "../Location/geodesy.ts";
 import { clampNumber, type Point, type Size } from "../geometry.ts";
 import { findNearestCopy, getMetresPerDp, projectCoordinate, toScreenPoint, type Viewport } from "./camera.ts";
 import { TILE_EXTENT, type DeltaPath, type LineLayer, type PolygonLayer, type PositionedTile } from "./tiles.ts";

@@ -9,7 +9,7 @@ import {
   UTRECHT,
 } from "../../../dev/Testing/mapScenes.ts";
 import { measureTileBytes } from "../../../dev/Testing/tileFiles.ts";
-import { offsetCoordinate } from "../geodesy.ts";
+import { offsetCoordinate } from "../Location/geodesy.ts";
 import { getMetresPerDp, MAX_ZOOM } from "./camera.ts";
 import { estimateLabelSize } from "./labels.ts";
 import { createScene } from "./scene.ts";

@@ -1,4 +1,4 @@
-import { offsetCoordinate, toAccuracyCircle, type Coordinate, type GeoCircle } from "../geodesy.ts";
+import { offsetCoordinate, toAccuracyCircle, type Coordinate, type GeoCircle } from "../Location/geodesy.ts";
 import { clampNumber, type Size } from "../geometry.ts";
 import type { Tone } from "../theme.ts";
 import { locateOnScreen, toScreenPoint, type Viewport } from "./camera.ts";

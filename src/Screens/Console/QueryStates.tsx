@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { describeError } from "../../Api/describeError.ts";
-import { useIsOffline } from "../../Api/useApi.ts";
+import { useIsOffline } from "../../Api/Connection/useApi.ts";
 import { ErrorState } from "../../Components/ErrorState.tsx";
 import { Notice } from "../../Components/Notice.tsx";
 import { OfflineBanner } from "../../Components/OfflineBanner.tsx";

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { describeError } from "../../Api/describeError.ts";
-import { useIsOffline } from "../../Api/useApi.ts";
+import { useIsOffline } from "../../Api/Connection/useApi.ts";
 import { Button } from "../../Components/Button.tsx";
 import { ListRow } from "../../Components/ListRow.tsx";
 import { Section } from "../../Components/Section.tsx";

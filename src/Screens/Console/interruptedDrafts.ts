@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useMembership } from "../../Api/account.ts";
 import { storeDraft, takeDrafts } from "../../Api/draftStorage.ts";
-import { useSessionStore } from "../../Api/sessionStore.ts";
+import { useSessionStore } from "../../Api/Connection/sessionStore.ts";
 import { useToast } from "../../Components/useToast.ts";
 import type { ConsoleNavigation, ConsoleStackParams } from "../../Navigation/types.ts";
 import { useServices } from "../../Services/ServicesContext.ts";

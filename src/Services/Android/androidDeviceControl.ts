@@ -1,6 +1,6 @@
 import { isMatch } from "date-fns/isMatch";
 import type { DeviceControlModule, DeviceStatus } from "../../../modules/device-agent/src/DeviceControlModule.ts";
-import { capitalizeFirst } from "../../Model/formatText.ts";
+import { capitalizeFirst } from "../../Model/Text/formatText.ts";
 import { clampNumber } from "../../Model/geometry.ts";
 import type { DeviceControl, DeviceState } from "../DeviceControl.ts";
 import { callNative } from "./callNative.ts";

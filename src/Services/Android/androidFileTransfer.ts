@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
-import { DAY_MS } from "../../Model/formatTime.ts";
+import { DAY_MS } from "../../Model/timeUnits.ts";
 import { DeviceError } from "../DeviceError.ts";
 import type { FileTransfer } from "../FileTransfer.ts";
 

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, jest, test } from "@jest/globals";
 import { Directory, File, Paths } from "expo-file-system";
-import { DAY_MS } from "../../Model/formatTime.ts";
+import { DAY_MS } from "../../Model/timeUnits.ts";
 import { androidFileSharing } from "./androidFileSharing.ts";
 import { androidFileTransfer, deleteExpiredTemporaryFiles } from "./androidFileTransfer.ts";
 

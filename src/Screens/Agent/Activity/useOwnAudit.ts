@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQueryClient, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { invalidateByKey } from "../../../Api/invalidation.ts";
+import { invalidateByKey } from "../../../Api/Connection/invalidation.ts";
 import { cursorPaging, flattenPages } from "../../../Api/pagination.ts";
 import type { AuditEntry } from "../../../Api/types.ts";
 import { useAgent, useAgentState } from "../AgentContext.ts";

@@ -3,8 +3,8 @@ import { describeError } from "../../../Api/describeError.ts";
 import { hasProblemCode } from "../../../Api/errors.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
-import { formatEnrollmentCode } from "../../../Model/enrollmentCode.ts";
-import type { EnrollmentQr } from "../../../Model/enrollmentQr.ts";
+import { formatEnrollmentCode } from "../../../Model/Enrollment/enrollmentCode.ts";
+import type { EnrollmentQr } from "../../../Model/Enrollment/enrollmentQr.ts";
 import { formatServerAddress } from "../../../Model/serverAddress.ts";
 import { useEnrollment } from "./useEnrollment.ts";
 

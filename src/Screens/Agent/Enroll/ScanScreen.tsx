@@ -6,7 +6,7 @@ import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { parseEnrollmentQr, type EnrollmentQr } from "../../../Model/enrollmentQr.ts";
+import { parseEnrollmentQr, type EnrollmentQr } from "../../../Model/Enrollment/enrollmentQr.ts";
 import { formatServerAddress } from "../../../Model/serverAddress.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";

@@ -9,7 +9,7 @@ import { FormTextField } from "../../../Components/FormTextField.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { compactEnrollmentCode, validateEnrollmentCode } from "../../../Model/enrollmentCode.ts";
+import { compactEnrollmentCode, validateEnrollmentCode } from "../../../Model/Enrollment/enrollmentCode.ts";
 import { formatServerAddress, parseServerAddress, validateServerAddress } from "../../../Model/serverAddress.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";

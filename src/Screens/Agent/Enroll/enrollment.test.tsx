@@ -7,7 +7,7 @@ import { ENROLLMENT_CODE } from "../../../../dev/StandIn/Routes/agent.ts";
 import { renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
 import { pressButton, replaceText } from "../../../../dev/Testing/userActions.ts";
-import { encodeEnrollmentQr } from "../../../Model/enrollmentQr.ts";
+import { encodeEnrollmentQr } from "../../../Model/Enrollment/enrollmentQr.ts";
 
 const TOKEN = { serverUrl: SERVER_URL, code: ENROLLMENT_CODE };
 

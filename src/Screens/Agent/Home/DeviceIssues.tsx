@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Notice } from "../../../Components/Notice.tsx";
-import { PERMISSION_ORDER } from "../../../Model/permissionText.ts";
+import { PERMISSION_ORDER } from "../../../Model/Devices/permissionText.ts";
 import type { Permission } from "../../../Services/Permissions.ts";
 import { useAgentState } from "../AgentContext.ts";
 import { useBatteryExemption } from "../useBatteryExemption.ts";

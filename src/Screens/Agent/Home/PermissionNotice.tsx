@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Notice } from "../../../Components/Notice.tsx";
-import { CAPABILITIES } from "../../../Model/capabilities.ts";
-import { PERMISSIONS } from "../../../Model/permissionText.ts";
+import { CAPABILITIES } from "../../../Model/Devices/capabilities.ts";
+import { PERMISSIONS } from "../../../Model/Devices/permissionText.ts";
 import type { Permission } from "../../../Services/Permissions.ts";
 
 type Props = { permission: Permission; isRequired: boolean; onGrant: () => void };

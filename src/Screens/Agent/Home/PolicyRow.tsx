@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ListRow } from "../../../Components/ListRow.tsx";
-import { formatCount, joinDetails } from "../../../Model/formatText.ts";
+import { formatCount, joinDetails } from "../../../Model/Text/formatText.ts";
 import { useAgentState } from "../AgentContext.ts";
 import { usePolicyRules } from "../Policy/usePolicyRules.ts";
 

@@ -5,7 +5,7 @@ import { AppText } from "../../../Components/AppText.tsx";
 import { Card } from "../../../Components/Card.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import { formatRelativeTime } from "../../../Model/formatTime.ts";
+import { formatRelativeTime } from "../../../Model/Text/formatTime.ts";
 import type { IconName } from "../../../Model/iconName.ts";
 import { spacing, type Tone } from "../../../Model/theme.ts";
 

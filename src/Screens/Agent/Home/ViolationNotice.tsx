@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { selectEnforcedPolicy } from "../../../Agent/agentState.ts";
 import type { AgentPolicy, Violation } from "../../../Api/types.ts";
 import { Notice } from "../../../Components/Notice.tsx";
-import { formatCount } from "../../../Model/formatText.ts";
+import { formatCount } from "../../../Model/Text/formatText.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
 import { useAgentState } from "../AgentContext.ts";
 import { useSystemScreen } from "../useSystemScreen.ts";

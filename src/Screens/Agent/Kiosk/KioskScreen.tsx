@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import type { KioskSettings } from "../../../Agent/Kiosk/kioskMode.ts";
-import { useIsForeground } from "../../../Api/useIsForeground.ts";
+import { useIsForeground } from "../../../Api/Connection/useIsForeground.ts";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
 import { useToast } from "../../../Components/useToast.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";

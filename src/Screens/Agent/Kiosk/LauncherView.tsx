@@ -6,7 +6,7 @@ import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
-import { formatCount, formatList } from "../../../Model/formatText.ts";
+import { formatCount, formatList } from "../../../Model/Text/formatText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { useAgentState, useOrganizationName } from "../AgentContext.ts";
 import { AppGrid, AppGridSkeleton } from "./AppGrid.tsx";

@@ -4,7 +4,7 @@ import { AppText } from "../../../Components/AppText.tsx";
 import { Icon } from "../../../Components/Icon.tsx";
 import { Touchable } from "../../../Components/Touchable.tsx";
 import { useStyles } from "../../../Components/useTheme.ts";
-import { PIN_LIMITS } from "../../../Model/kioskPin.ts";
+import { PIN_LIMITS } from "../../../Model/Policies/kioskPin.ts";
 import { radii, spacing, type Theme } from "../../../Model/theme.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
 

@@ -6,7 +6,7 @@ import { simulatedCryptography } from "../../../../dev/Simulator/simulatedCrypto
 import { pressHome } from "../../../../dev/Simulator/simulatedKiosk.ts";
 import { renderEnrolledAgent } from "../../../../dev/Testing/renderAgent.ts";
 import { pressButton } from "../../../../dev/Testing/userActions.ts";
-import { hashPin } from "../../../Model/kioskPin.ts";
+import { hashPin } from "../../../Model/Policies/kioskPin.ts";
 
 const PIN = "4071";
 const CHROME = "com.android.chrome";

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { Screen } from "../../../Components/Screen.tsx";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
-import { PERMISSION_ORDER } from "../../../Model/permissionText.ts";
+import { PERMISSION_ORDER } from "../../../Model/Devices/permissionText.ts";
 import type { Permission } from "../../../Services/Permissions.ts";
 import { useAgent, useAgentState } from "../AgentContext.ts";
 import { useBatteryExemption } from "../useBatteryExemption.ts";

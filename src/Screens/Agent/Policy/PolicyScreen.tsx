@@ -4,7 +4,7 @@ import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { Section } from "../../../Components/Section.tsx";
-import { PERMISSIONS } from "../../../Model/permissionText.ts";
+import { PERMISSIONS } from "../../../Model/Devices/permissionText.ts";
 import { useAgentState, useOrganizationName } from "../AgentContext.ts";
 import type { AgentScreenProps } from "../navigationTypes.ts";
 import { usePolicyRules } from "./usePolicyRules.ts";

@@ -2,15 +2,15 @@ import { useState, type ReactNode } from "react";
 import { useMembership } from "../../../Api/account.ts";
 import { useRemoveAdmin, type Admin } from "../../../Api/admins.ts";
 import { describeError } from "../../../Api/describeError.ts";
-import { useOfflineReason } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/Connection/useApi.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Menu, type MenuItem } from "../../../Components/Menu.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useToast } from "../../../Components/useToast.ts";
-import { joinDetails } from "../../../Model/formatText.ts";
-import { formatDate } from "../../../Model/formatTime.ts";
+import { joinDetails } from "../../../Model/Text/formatText.ts";
+import { formatDate } from "../../../Model/Text/formatTime.ts";
 
 export function AdminRow({ admin }: { admin: Admin }): ReactNode {
   const now = useNow();

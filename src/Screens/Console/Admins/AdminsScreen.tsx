@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from "react";
 import { useMembership } from "../../../Api/account.ts";
 import { useAdmins, useInvites } from "../../../Api/admins.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { Fab } from "../../../Components/Fab.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { Section } from "../../../Components/Section.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
+import { OFFLINE_REASON } from "../../../Model/Commands/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { AdminRow } from "./AdminRow.tsx";

@@ -2,14 +2,14 @@ import { useState, type ReactNode } from "react";
 import { useMembership } from "../../../Api/account.ts";
 import { useRevokeInvite, useSendInvite, type Invite } from "../../../Api/admins.ts";
 import { describeError } from "../../../Api/describeError.ts";
-import { useOfflineReason } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/Connection/useApi.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Menu, type MenuItem } from "../../../Components/Menu.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useToast } from "../../../Components/useToast.ts";
-import { formatDate, toEpochMs } from "../../../Model/formatTime.ts";
+import { formatDate, toEpochMs } from "../../../Model/Text/formatTime.ts";
 
 export function InviteRow({ invite }: { invite: Invite }): ReactNode {
   const now = useNow();

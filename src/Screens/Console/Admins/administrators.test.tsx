@@ -6,7 +6,7 @@ import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { createAdmin, createInvite } from "../../../../dev/StandIn/Routes/admins.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
 import { pressButton } from "../../../../dev/Testing/userActions.ts";
-import { DAY_MS } from "../../../Model/formatTime.ts";
+import { DAY_MS } from "../../../Model/timeUnits.ts";
 
 const support = createAdmin({ id: randomUUID(), email: "support@fieldops.example", role: "admin" });
 const invite = createInvite({ email: "security@fieldops.example" });

@@ -8,7 +8,7 @@ import { FAB_CLEARANCE } from "../../../Components/Fab.tsx";
 import { SearchBar } from "../../../Components/SearchBar.tsx";
 import { SkeletonCards } from "../../../Components/Skeleton.tsx";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
-import { MAX_SEARCH_LENGTH } from "../../../Model/searchText.ts";
+import { MAX_SEARCH_LENGTH } from "../../../Model/Text/searchText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 

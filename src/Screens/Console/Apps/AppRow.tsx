@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../Components/AppText.tsx";
 import { InitialTile } from "../../../Components/InitialTile.tsx";
 import { Touchable } from "../../../Components/Touchable.tsx";
-import { joinDetails } from "../../../Model/formatText.ts";
+import { joinDetails } from "../../../Model/Text/formatText.ts";
 import { spacing } from "../../../Model/theme.ts";
 
 export type AppRowProps = {

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { CatalogApp } from "../../../Api/catalog.ts";
 import { AppText } from "../../../Components/AppText.tsx";
-import { formatAppVersion } from "../../../Model/deviceApps.ts";
-import { formatByteSize, formatCount, joinDetails } from "../../../Model/formatText.ts";
+import { formatAppVersion } from "../../../Model/Apps/deviceApps.ts";
+import { formatByteSize, formatCount, joinDetails } from "../../../Model/Text/formatText.ts";
 import { AppRow, type AppRowProps } from "./AppRow.tsx";
 
 type Props = {

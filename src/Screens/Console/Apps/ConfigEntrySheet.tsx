@@ -5,7 +5,7 @@ import { Button } from "../../../Components/Button.tsx";
 import { ButtonRow } from "../../../Components/ButtonRow.tsx";
 import { FormTextField } from "../../../Components/FormTextField.tsx";
 import { Sheet } from "../../../Components/Sheet.tsx";
-import { validateConfigKey, validateConfigValue } from "../../../Model/catalogAppForm.ts";
+import { validateConfigKey, validateConfigValue } from "../../../Model/Apps/catalogAppForm.ts";
 
 type ConfigEntry = Schemas["ConfigEntry"];
 

@@ -3,7 +3,7 @@ import type { Schemas } from "../../../Api/types.ts";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Section } from "../../../Components/Section.tsx";
-import { MAX_CONFIG_ENTRIES } from "../../../Model/catalogAppForm.ts";
+import { MAX_CONFIG_ENTRIES } from "../../../Model/Apps/catalogAppForm.ts";
 import { ConfigEntrySheet } from "./ConfigEntrySheet.tsx";
 
 type ConfigEntry = Schemas["ConfigEntry"];

@@ -3,8 +3,8 @@ import type { AuditEntry } from "../../../Api/types.ts";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { describeAuditEntry, getAuditActorName } from "../../../Model/auditText.ts";
-import { joinDetails } from "../../../Model/formatText.ts";
-import { formatClockTime } from "../../../Model/formatTime.ts";
+import { joinDetails } from "../../../Model/Text/formatText.ts";
+import { formatClockTime } from "../../../Model/Text/formatTime.ts";
 
 export function AuditEntryRow({ entry, ownId }: { entry: AuditEntry; ownId: string }): ReactNode {
   const { sentence, icon, tone } = describeAuditEntry(entry);

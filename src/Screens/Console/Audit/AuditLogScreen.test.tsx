@@ -4,7 +4,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { ADMIN_EMAIL, ADMIN_ID, createDevice, createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
 import { pressButton } from "../../../../dev/Testing/userActions.ts";
-import { DAY_MS } from "../../../Model/formatTime.ts";
+import { DAY_MS } from "../../../Model/timeUnits.ts";
 
 const van = createDevice({ name: "Van 7" });
 const scanner = createDevice({ name: "Dock 3 scanner", model: "Zebra TC58" });

@@ -9,7 +9,7 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
-import { formatDay } from "../../../Model/formatTime.ts";
+import { formatDay } from "../../../Model/Text/formatTime.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { StaleDataNotice } from "../QueryStates.tsx";

@@ -9,7 +9,7 @@ import { PagingFooter } from "../../../Components/PagingFooter.tsx";
 import { SearchSheet } from "../../../Components/SearchSheet.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
-import { MAX_SEARCH_LENGTH } from "../../../Model/searchText.ts";
+import { MAX_SEARCH_LENGTH } from "../../../Model/Text/searchText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { QueryErrorState } from "../QueryStates.tsx";
 

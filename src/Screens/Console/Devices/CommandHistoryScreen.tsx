@@ -12,7 +12,7 @@ import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
-import { formatDay } from "../../../Model/formatTime.ts";
+import { formatDay } from "../../../Model/Text/formatTime.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";

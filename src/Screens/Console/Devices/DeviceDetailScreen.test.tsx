@@ -4,7 +4,7 @@ import { createPolicy, createTimestamp } from "../../../../dev/StandIn/fixtures.
 import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { openDevice } from "../../../../dev/Testing/openDevice.ts";
 import { pressButton, pressControl } from "../../../../dev/Testing/userActions.ts";
-import { DAY_MS } from "../../../Model/formatTime.ts";
+import { DAY_MS } from "../../../Model/timeUnits.ts";
 
 function createWipe(state, startedAt = null) {
   return { id: "wipe", state, startedAt, expiresAt: createTimestamp(3 * DAY_MS) };

@@ -6,7 +6,7 @@ import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
-import { isManaged } from "../../../Model/deviceStatus.ts";
+import { isManaged } from "../../../Model/Devices/deviceStatus.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { GeofenceNotices } from "../Geofences/GeofenceNotices.tsx";

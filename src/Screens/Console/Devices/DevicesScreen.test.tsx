@@ -2,7 +2,7 @@ import { expect, jest, test } from "@jest/globals";
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createDevice, createGroup, createTimestamp, START_TIME } from "../../../../dev/StandIn/fixtures.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
-import { HOUR_MS } from "../../../Model/formatTime.ts";
+import { HOUR_MS } from "../../../Model/timeUnits.ts";
 
 const warehouse = createGroup({ name: "Warehouse", deviceCount: 1 });
 

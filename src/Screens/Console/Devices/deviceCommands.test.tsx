@@ -5,7 +5,7 @@ import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { stepCommand } from "../../../../dev/StandIn/Routes/commands.ts";
 import { openDevice } from "../../../../dev/Testing/openDevice.ts";
 import { pressButton } from "../../../../dev/Testing/userActions.ts";
-import { DAY_MS } from "../../../Model/formatTime.ts";
+import { DAY_MS } from "../../../Model/timeUnits.ts";
 
 test("a Lock that succeeds updates its row and is confirmed", async () => {
   const { standIn } = await openDevice();

@@ -2,7 +2,7 @@ import { expect, jest, test } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native";
 import { createDevice } from "../../../../dev/StandIn/fixtures.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
-import * as deviceStatus from "../../../Model/deviceStatus.ts";
+import * as deviceStatus from "../../../Model/Devices/deviceStatus.ts";
 
 async function renderFleet() {
   const devices = Array.from({ length: 8 }, (_, index) => createDevice({ name: `Van ${index}` }));

@@ -5,7 +5,7 @@ import { useCreateEnrollmentToken, useOpenEnrollmentTokens } from "../../../Api/
 import { useGroups } from "../../../Api/groups.ts";
 import { usePolicies } from "../../../Api/policies.ts";
 import type { Policy } from "../../../Api/types.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { Card } from "../../../Components/Card.tsx";
@@ -17,7 +17,7 @@ import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { Section } from "../../../Components/Section.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { usePendingAction } from "../../../Components/usePendingAction.ts";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
+import { OFFLINE_REASON } from "../../../Model/Commands/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState } from "../QueryStates.tsx";
 import { GroupPickerRow } from "./GroupPickerRow.tsx";

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { describeError } from "../../../Api/describeError.ts";
 import { useCreateEnrollmentToken, useEnrollmentToken, useTokenSecret } from "../../../Api/enrollmentTokens.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { ButtonRow } from "../../../Components/ButtonRow.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
+import { OFFLINE_REASON } from "../../../Model/Commands/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { ClosedToken } from "./ClosedToken.tsx";

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from "react";
 import type { EnrollmentToken } from "../../../Api/enrollmentTokens.ts";
 import type { TokenSecret } from "../../../Api/issuedTokenStorage.ts";
-import { useSession } from "../../../Api/useApi.ts";
+import { useSession } from "../../../Api/Connection/useApi.ts";
 import { Card } from "../../../Components/Card.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import { formatTimeLeft, toEpochMs } from "../../../Model/formatTime.ts";
+import { formatTimeLeft, toEpochMs } from "../../../Model/Text/formatTime.ts";
 import { formatServerAddress, isLoopbackUrl } from "../../../Model/serverAddress.ts";
 import { TokenAssignmentCard } from "./TokenAssignmentCard.tsx";
 import { FullManagementRow } from "./FullManagementRow.tsx";

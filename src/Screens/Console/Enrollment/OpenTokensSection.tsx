@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useOpenEnrollmentTokens, useTokenSecret, type EnrollmentToken } from "../../../Api/enrollmentTokens.ts";
-import { useSession } from "../../../Api/useApi.ts";
+import { useSession } from "../../../Api/Connection/useApi.ts";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Section } from "../../../Components/Section.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import { formatEnrollmentCode } from "../../../Model/enrollmentCode.ts";
-import { formatNumber, joinDetails } from "../../../Model/formatText.ts";
-import { formatTimeLeft } from "../../../Model/formatTime.ts";
+import { formatEnrollmentCode } from "../../../Model/Enrollment/enrollmentCode.ts";
+import { formatNumber, joinDetails } from "../../../Model/Text/formatText.ts";
+import { formatTimeLeft } from "../../../Model/Text/formatTime.ts";
 import { SectionPlaceholder } from "../SectionPlaceholder.tsx";
 
 const TITLE = "Open tokens";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useMembership } from "../../../Api/account.ts";
 import { describeError } from "../../../Api/describeError.ts";
 import { useRevokeEnrollmentToken } from "../../../Api/enrollmentTokens.ts";
-import { useOfflineReason } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/Connection/useApi.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";

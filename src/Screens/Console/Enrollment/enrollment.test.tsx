@@ -4,8 +4,8 @@ import { createDevice, createEnrollmentToken, createGroup, createPolicy } from "
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
 import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { ISSUED_TOKENS_KEY } from "../../../Api/issuedTokenStorage.ts";
-import { QUERY_CACHE_KEY } from "../../../Api/queryPersistence.ts";
-import { DAY_MS } from "../../../Model/formatTime.ts";
+import { QUERY_CACHE_KEY } from "../../../Api/Connection/queryPersistence.ts";
+import { DAY_MS } from "../../../Model/timeUnits.ts";
 
 const FIRST_CODE = "7K4M Q901";
 

@@ -3,9 +3,9 @@ import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { MenuSheet, type MenuItem } from "../../../Components/Menu.tsx";
 import { PromptSheet } from "../../../Components/PromptSheet.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import { describeEntry, type FileEntry } from "../../../Model/fileListing.ts";
-import { describeNameProblem } from "../../../Model/fileName.ts";
-import { describeDeletion } from "../../../Model/fileOperationText.ts";
+import { describeEntry, type FileEntry } from "../../../Model/Files/fileListing.ts";
+import { describeNameProblem } from "../../../Model/Files/fileName.ts";
+import { describeDeletion } from "../../../Model/Files/fileOperationText.ts";
 import type { FileActions } from "./useFileActions.ts";
 
 export type OpenSheet =

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Icon } from "../../../Components/Icon.tsx";
 import { Touchable } from "../../../Components/Touchable.tsx";
-import { splitPath } from "../../../Model/storagePath.ts";
+import { splitPath } from "../../../Model/Files/storagePath.ts";
 import { radii, spacing, TOUCH_TARGET_SIZE } from "../../../Model/theme.ts";
 
 const ROOT_NAME = "Storage";

@@ -9,9 +9,9 @@ import { Sheet } from "../../../Components/Sheet.tsx";
 import { SwitchRow } from "../../../Components/SwitchRow.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useTheme } from "../../../Components/useTheme.ts";
-import { describeEntry, getEntryIcon } from "../../../Model/fileListing.ts";
-import { getRequestedName } from "../../../Model/fileOperation.ts";
-import { formatByteSize, formatCount } from "../../../Model/formatText.ts";
+import { describeEntry, getEntryIcon } from "../../../Model/Files/fileListing.ts";
+import { getRequestedName } from "../../../Model/Files/fileOperation.ts";
+import { formatByteSize, formatCount } from "../../../Model/Text/formatText.ts";
 import type { ConflictChoice, NameConflict } from "./useFileActions.ts";
 
 type Props = {

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { Notice } from "../../../Components/Notice.tsx";
 import { OfflineBanner } from "../../../Components/OfflineBanner.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import { formatNumber } from "../../../Model/formatText.ts";
-import { formatRelativeTime, toEpochMs } from "../../../Model/formatTime.ts";
+import { formatNumber } from "../../../Model/Text/formatText.ts";
+import { formatRelativeTime, toEpochMs } from "../../../Model/Text/formatTime.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { describeDirectoryProblem, type DirectoryState } from "./directoryState.ts";
 

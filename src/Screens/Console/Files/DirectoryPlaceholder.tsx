@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { ErrorState } from "../../../Components/ErrorState.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 import { useFileOperationRunner, useFileOperations } from "../../../Api/Files/fileOperations.ts";
 import type { CommandOfType } from "../../../Api/types.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { Card } from "../../../Components/Card.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useTheme } from "../../../Components/useTheme.ts";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
-import { formatByteSize, joinDetails } from "../../../Model/formatText.ts";
-import { formatTimeLeft, toEpochMs } from "../../../Model/formatTime.ts";
+import { OFFLINE_REASON } from "../../../Model/Commands/commandBlockers.ts";
+import { formatByteSize, joinDetails } from "../../../Model/Text/formatText.ts";
+import { formatTimeLeft, toEpochMs } from "../../../Model/Text/formatTime.ts";
 import { TransferRow } from "./TransferRow.tsx";
 
 /** Opens a finished download again from the server's copy, without the device. */

@@ -5,9 +5,9 @@ import { AppText } from "../../../Components/AppText.tsx";
 import { CardSegment } from "../../../Components/Card.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../Components/useRefreshControl.tsx";
-import type { FileEntry } from "../../../Model/fileListing.ts";
-import type { FileOperation, FileRow } from "../../../Model/fileOperation.ts";
-import { formatByteSize, formatCount, joinDetails } from "../../../Model/formatText.ts";
+import type { FileEntry } from "../../../Model/Files/fileListing.ts";
+import type { FileOperation, FileRow } from "../../../Model/Files/fileOperation.ts";
+import { formatByteSize, formatCount, joinDetails } from "../../../Model/Text/formatText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import { ChangeRow, EntryRow } from "./EntryRow.tsx";
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
-import { describeEntry, getEntryIcon, type FileEntry } from "../../../Model/fileListing.ts";
-import { isInProgress, type FileOperation } from "../../../Model/fileOperation.ts";
-import { describeOperation } from "../../../Model/fileOperationText.ts";
+import { describeEntry, getEntryIcon, type FileEntry } from "../../../Model/Files/fileListing.ts";
+import { isInProgress, type FileOperation } from "../../../Model/Files/fileOperation.ts";
+import { describeOperation } from "../../../Model/Files/fileOperationText.ts";
 import { OperationControls } from "./OperationControls.tsx";
 
 type EntryRowProps = {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { ButtonRow } from "../../../Components/ButtonRow.tsx";
-import type { FileEntry } from "../../../Model/fileListing.ts";
+import type { FileEntry } from "../../../Model/Files/fileListing.ts";
 
 /** Each entry becomes a command, and every check-in of the device carries all that are open. */
 const MAX_SELECTION_COUNT = 200;

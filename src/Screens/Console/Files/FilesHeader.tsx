@@ -3,9 +3,9 @@ import { Button } from "../../../Components/Button.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import type { SortOrder } from "../../../Model/fileListing.ts";
-import { formatNumber, joinDetails, preventLineBreaks } from "../../../Model/formatText.ts";
-import { formatRelativeTime } from "../../../Model/formatTime.ts";
+import type { SortOrder } from "../../../Model/Files/fileListing.ts";
+import { formatNumber, joinDetails, preventLineBreaks } from "../../../Model/Text/formatText.ts";
+import { formatRelativeTime } from "../../../Model/Text/formatTime.ts";
 import { SortButton } from "./SortButton.tsx";
 
 type DirectoryHeaderProps = {

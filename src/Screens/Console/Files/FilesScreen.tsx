@@ -4,21 +4,21 @@ import { useDevice } from "../../../Api/devices.ts";
 import { useDirectory } from "../../../Api/Files/directories.ts";
 import { useFileOperations, useOpenFileCommands } from "../../../Api/Files/fileOperations.ts";
 import { WAITING_DELAY_MS } from "../../../Api/Files/operationSteps.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { Screen } from "../../../Components/Screen.tsx";
 import { SearchBar } from "../../../Components/SearchBar.tsx";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
 import { useDebouncedValue } from "../../../Components/useDebouncedValue.ts";
-import { findUnavailableReason, OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
-import { filterEntries, sortEntries, type FileEntry, type SortOrder } from "../../../Model/fileListing.ts";
+import { findUnavailableReason, OFFLINE_REASON } from "../../../Model/Commands/commandBlockers.ts";
+import { filterEntries, sortEntries, type FileEntry, type SortOrder } from "../../../Model/Files/fileListing.ts";
 import {
   createFileRows,
   isTransfer,
   getRequestTarget,
   type FileOperation,
   type FileRow,
-} from "../../../Model/fileOperation.ts";
-import { joinPath, ROOT_PATH } from "../../../Model/storagePath.ts";
+} from "../../../Model/Files/fileOperation.ts";
+import { joinPath, ROOT_PATH } from "../../../Model/Files/storagePath.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { ActionSheets, type OpenSheet } from "./ActionSheets.tsx";

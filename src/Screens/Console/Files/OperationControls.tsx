@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { describeError } from "../../../Api/describeError.ts";
 import { useFileOperationRunner } from "../../../Api/Files/fileOperations.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { useToast } from "../../../Components/useToast.ts";
@@ -12,7 +12,7 @@ import {
   isRunningLocally,
   getRequestTarget,
   type FileOperation,
-} from "../../../Model/fileOperation.ts";
+} from "../../../Model/Files/fileOperation.ts";
 
 type Props = { operation: FileOperation; onRetry: (operation: FileOperation) => void };
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { OptionSheet, type Option } from "../../../Components/OptionSheet.tsx";
-import type { SortOrder } from "../../../Model/fileListing.ts";
+import type { SortOrder } from "../../../Model/Files/fileListing.ts";
 
 export const DEFAULT_SORT_ORDER: SortOrder = { field: "name", isDescending: false };
 

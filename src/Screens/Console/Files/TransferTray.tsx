@@ -5,8 +5,13 @@ import { AppText } from "../../../Components/AppText.tsx";
 import { Button } from "../../../Components/Button.tsx";
 import { Divider } from "../../../Components/Card.tsx";
 import { useTheme } from "../../../Components/useTheme.ts";
-import { canCancelOperation, isInProgress, isTransfer, type FileOperation } from "../../../Model/fileOperation.ts";
-import { formatCount, formatNumber, joinDetails } from "../../../Model/formatText.ts";
+import {
+  canCancelOperation,
+  isInProgress,
+  isTransfer,
+  type FileOperation,
+} from "../../../Model/Files/fileOperation.ts";
+import { formatCount, formatNumber, joinDetails } from "../../../Model/Text/formatText.ts";
 import { spacing, TOUCH_TARGET_SIZE } from "../../../Model/theme.ts";
 import { TransferRow } from "./TransferRow.tsx";
 import { useDownloadExport } from "./useDownloadExport.ts";

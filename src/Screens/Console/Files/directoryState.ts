@@ -1,6 +1,6 @@
 import { describeError } from "../../../Api/describeError.ts";
 import type { DirectoryQuery } from "../../../Api/Files/directories.ts";
-import { describeCommandFailure } from "../../../Model/commandErrors.ts";
+import { describeCommandFailure } from "../../../Model/Commands/commandErrors.ts";
 
 export type DirectoryState = {
   directory: DirectoryQuery;

@@ -6,7 +6,7 @@ import { createProblem } from "../../../../dev/StandIn/route.ts";
 import { openFiles } from "../../../../dev/Testing/openFiles.ts";
 import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { WAITING_DELAY_MS } from "../../../Api/Files/operationSteps.ts";
-import { useSessionStore } from "../../../Api/sessionStore.ts";
+import { useSessionStore } from "../../../Api/Connection/sessionStore.ts";
 
 const CONTENT = new TextEncoder().encode("price list");
 const DIGEST = { sizeBytes: CONTENT.length, sha256: createHash("sha256").update(CONTENT).digest("hex") };

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import type { FileEntry } from "../../../Model/fileListing.ts";
-import { getBaseName, getParentPath, ROOT_PATH } from "../../../Model/storagePath.ts";
+import type { FileEntry } from "../../../Model/Files/fileListing.ts";
+import { getBaseName, getParentPath, ROOT_PATH } from "../../../Model/Files/storagePath.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
 
 type BrowserState = {

@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useFileOperationRunner } from "../../../Api/Files/fileOperations.ts";
 import { useToast } from "../../../Components/useToast.ts";
-import type { FileOperation } from "../../../Model/fileOperation.ts";
-import { formatCount } from "../../../Model/formatText.ts";
+import type { FileOperation } from "../../../Model/Files/fileOperation.ts";
+import { formatCount } from "../../../Model/Text/formatText.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
 
 type DownloadExport = {

@@ -3,16 +3,16 @@ import { useState } from "react";
 import { useFileOperationRunner } from "../../../Api/Files/fileOperations.ts";
 import { describeUploadProblem } from "../../../Api/Files/operationFailures.ts";
 import { useToast } from "../../../Components/useToast.ts";
-import { findConflictingEntry, type FileEntry } from "../../../Model/fileListing.ts";
+import { findConflictingEntry, type FileEntry } from "../../../Model/Files/fileListing.ts";
 import {
   getRequestedName,
   getRequestTarget,
   resolveConflict,
   type FileOperation,
   type FileRequest,
-} from "../../../Model/fileOperation.ts";
-import { describeSizeProblem } from "../../../Model/fileSize.ts";
-import { joinPath } from "../../../Model/storagePath.ts";
+} from "../../../Model/Files/fileOperation.ts";
+import { describeSizeProblem } from "../../../Model/Files/fileSize.ts";
+import { joinPath } from "../../../Model/Files/storagePath.ts";
 import type { LocalFile } from "../../../Services/FilePicker.ts";
 import { useServices } from "../../../Services/ServicesContext.ts";
 

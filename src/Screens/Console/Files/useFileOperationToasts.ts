@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import type { OperationOutcome } from "../../../Api/Files/FileOperationRunner.ts";
 import { useFileOperationRunner } from "../../../Api/Files/fileOperations.ts";
 import { useToast } from "../../../Components/useToast.ts";
-import { isInProgress } from "../../../Model/fileOperation.ts";
-import { describeFailure, describeSuccess } from "../../../Model/fileOperationText.ts";
+import { isInProgress } from "../../../Model/Files/fileOperation.ts";
+import { describeFailure, describeSuccess } from "../../../Model/Files/fileOperationText.ts";
 
 /** Announces outcomes on whichever screen is open. Operations of one type that overlap share one toast. */
 export function useFileOperationToasts(): void {

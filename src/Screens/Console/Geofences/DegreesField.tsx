@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 import { TextField } from "../../../Components/TextField.tsx";
-import type { Coordinate } from "../../../Model/geodesy.ts";
-import type { GeofenceFormValues } from "../../../Model/geofenceForm.ts";
-import { parseCoordinatePair, parseDegrees, type Axis } from "../../../Model/parseLocation.ts";
+import type { Coordinate } from "../../../Model/Location/geodesy.ts";
+import type { GeofenceFormValues } from "../../../Model/Location/geofenceForm.ts";
+import { parseCoordinatePair, parseDegrees, type Axis } from "../../../Model/Location/parseLocation.ts";
 
 type Props = {
   control: Control<GeofenceFormValues>;

@@ -2,12 +2,12 @@ import { useState, type ReactNode } from "react";
 import { describeError } from "../../../Api/describeError.ts";
 import { useDeleteGeofence, type Geofence } from "../../../Api/geofences.ts";
 import type { Policy } from "../../../Api/types.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { Card } from "../../../Components/Card.tsx";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
-import { formatPolicyNames } from "../../../Model/geofenceText.ts";
+import { OFFLINE_REASON } from "../../../Model/Commands/commandBlockers.ts";
+import { formatPolicyNames } from "../../../Model/Location/geofenceText.ts";
 
 type Props = { geofence: Geofence; usingPolicies: Policy[]; onDeleted: () => void };
 

@@ -7,8 +7,8 @@ import { IconTile } from "../../../Components/IconTile.tsx";
 import { StatusChip } from "../../../Components/StatusChip.tsx";
 import { Touchable } from "../../../Components/Touchable.tsx";
 import { useStyles } from "../../../Components/useTheme.ts";
-import { joinDetails } from "../../../Model/formatText.ts";
-import { describeGeofence, formatPolicyNames, GEOFENCE_ACTIONS } from "../../../Model/geofenceText.ts";
+import { joinDetails } from "../../../Model/Text/formatText.ts";
+import { describeGeofence, formatPolicyNames, GEOFENCE_ACTIONS } from "../../../Model/Location/geofenceText.ts";
 import { radii, spacing, type Theme } from "../../../Model/theme.ts";
 
 /** `usingPolicies` is undefined while the policies are not loaded. */

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { describeError } from "../../../Api/describeError.ts";
 import { useDismissGeofenceAlerts, useGeofenceStatus } from "../../../Api/geofences.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { Notice } from "../../../Components/Notice.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useToast } from "../../../Components/useToast.ts";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
-import { capitalizeFirst, formatCount, joinDetails } from "../../../Model/formatText.ts";
-import { formatDateTime } from "../../../Model/formatTime.ts";
-import { describeCrossing } from "../../../Model/geofenceText.ts";
+import { OFFLINE_REASON } from "../../../Model/Commands/commandBlockers.ts";
+import { capitalizeFirst, formatCount, joinDetails } from "../../../Model/Text/formatText.ts";
+import { formatDateTime } from "../../../Model/Text/formatTime.ts";
+import { describeCrossing } from "../../../Model/Location/geofenceText.ts";
 
 /** A device's open geofence alert, and the alternate policy that it enforces. */
 export function GeofenceNotices({ deviceId }: { deviceId: string }): ReactNode {

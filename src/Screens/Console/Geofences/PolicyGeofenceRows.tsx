@@ -9,7 +9,7 @@ import { IconButton } from "../../../Components/IconButton.tsx";
 import { ListRow, type ListRowProps } from "../../../Components/ListRow.tsx";
 import { Sheet } from "../../../Components/Sheet.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
-import { describeGeofence, GEOFENCE_ACTIONS } from "../../../Model/geofenceText.ts";
+import { describeGeofence, GEOFENCE_ACTIONS } from "../../../Model/Location/geofenceText.ts";
 import type { ConsoleNavigation } from "../../../Navigation/types.ts";
 import { QueryErrorState } from "../QueryStates.tsx";
 

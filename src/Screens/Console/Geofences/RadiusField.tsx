@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../../Components/IconButton.tsx";
 import { TextField } from "../../../Components/TextField.tsx";
 import { useStyles } from "../../../Components/useTheme.ts";
-import { findRadiusStep, type GeofenceFormValues } from "../../../Model/geofenceForm.ts";
-import { parseRadius } from "../../../Model/parseLocation.ts";
+import { findRadiusStep, type GeofenceFormValues } from "../../../Model/Location/geofenceForm.ts";
+import { parseRadius } from "../../../Model/Location/parseLocation.ts";
 import { radii, spacing, type Theme } from "../../../Model/theme.ts";
 
 export function RadiusField({ control }: { control: Control<GeofenceFormValues> }): ReactNode {

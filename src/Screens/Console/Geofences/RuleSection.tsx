@@ -7,8 +7,8 @@ import { ListRow } from "../../../Components/ListRow.tsx";
 import { OptionRow, OptionSheet } from "../../../Components/OptionSheet.tsx";
 import { Section } from "../../../Components/Section.tsx";
 import { SegmentedControl } from "../../../Components/SegmentedControl.tsx";
-import type { GeofenceFormValues } from "../../../Model/geofenceForm.ts";
-import { GEOFENCE_ACTIONS } from "../../../Model/geofenceText.ts";
+import type { GeofenceFormValues } from "../../../Model/Location/geofenceForm.ts";
+import { GEOFENCE_ACTIONS } from "../../../Model/Location/geofenceText.ts";
 
 const TRIGGER_OPTIONS = [
   { value: "exit", label: "Leaves" },

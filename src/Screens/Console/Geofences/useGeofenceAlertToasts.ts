@@ -1,6 +1,6 @@
-import { useConsoleEvents } from "../../../Api/useApi.ts";
+import { useConsoleEvents } from "../../../Api/Connection/useApi.ts";
 import { useToast } from "../../../Components/useToast.ts";
-import { describeCrossing } from "../../../Model/geofenceText.ts";
+import { describeCrossing } from "../../../Model/Location/geofenceText.ts";
 
 /** Announces geofence alerts on whichever console screen is open. */
 export function useGeofenceAlertToasts(): void {

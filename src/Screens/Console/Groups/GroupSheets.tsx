@@ -6,8 +6,8 @@ import type { Schemas } from "../../../Api/types.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { PromptSheet } from "../../../Components/PromptSheet.tsx";
 import { useToast } from "../../../Components/useToast.ts";
-import { formatCount } from "../../../Model/formatText.ts";
-import { validateName } from "../../../Model/validateName.ts";
+import { formatCount } from "../../../Model/Text/formatText.ts";
+import { validateName } from "../../../Model/Text/validateName.ts";
 
 function validateGroupName(name: string): string | null {
   return validateName(name, constraints.GroupInput.name);

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useGroups, type GroupSummary } from "../../../Api/groups.ts";
-import { useIsOffline, useOfflineReason } from "../../../Api/useApi.ts";
+import { useIsOffline, useOfflineReason } from "../../../Api/Connection/useApi.ts";
 import { Card } from "../../../Components/Card.tsx";
 import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Fab } from "../../../Components/Fab.tsx";
@@ -12,8 +12,8 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useToast } from "../../../Components/useToast.ts";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
-import { formatCount } from "../../../Model/formatText.ts";
+import { OFFLINE_REASON } from "../../../Model/Commands/commandBlockers.ts";
+import { formatCount } from "../../../Model/Text/formatText.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";
 import { DeleteGroupSheet, NewGroupSheet, RenameGroupSheet } from "./GroupSheets.tsx";

@@ -4,9 +4,9 @@ import { useLatestLocation } from "../../../Api/locations.ts";
 import { Card } from "../../../Components/Card.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import { formatAccuracy, formatCoordinate } from "../../../Model/formatLocation.ts";
-import { joinDetails } from "../../../Model/formatText.ts";
-import { formatRelativeTime } from "../../../Model/formatTime.ts";
+import { formatAccuracy, formatCoordinate } from "../../../Model/Location/formatLocation.ts";
+import { joinDetails } from "../../../Model/Text/formatText.ts";
+import { formatRelativeTime } from "../../../Model/Text/formatTime.ts";
 import type { ConsoleNavigation } from "../../../Navigation/types.ts";
 
 /** Shows nothing for a device without a recent position. */

@@ -7,11 +7,11 @@ import { ListRow } from "../../../Components/ListRow.tsx";
 import { SearchSheet } from "../../../Components/SearchSheet.tsx";
 import { Sheet } from "../../../Components/Sheet.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import { formatAccuracy } from "../../../Model/formatLocation.ts";
-import { capitalizeFirst, formatNumber, joinDetails } from "../../../Model/formatText.ts";
-import { formatRelativeTime } from "../../../Model/formatTime.ts";
-import { toPin } from "../../../Model/locationHistory.ts";
-import { filterByName } from "../../../Model/searchText.ts";
+import { formatAccuracy } from "../../../Model/Location/formatLocation.ts";
+import { capitalizeFirst, formatNumber, joinDetails } from "../../../Model/Text/formatText.ts";
+import { formatRelativeTime } from "../../../Model/Text/formatTime.ts";
+import { toPin } from "../../../Model/Location/locationHistory.ts";
+import { filterByName } from "../../../Model/Text/searchText.ts";
 import { spacing } from "../../../Model/theme.ts";
 
 /** A sheet's rows are not virtualized, so a long list is cut and gets a search field. */

@@ -4,17 +4,17 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { describeError } from "../../../Api/describeError.ts";
 import type { LocationPoint } from "../../../Api/locations.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useStyles } from "../../../Components/useTheme.ts";
-import { formatAccuracy, formatCoordinate, formatDistance } from "../../../Model/formatLocation.ts";
-import { formatCount, joinDetails } from "../../../Model/formatText.ts";
-import { formatClockTime } from "../../../Model/formatTime.ts";
-import { groupPointsByDay, type HistoryItem } from "../../../Model/locationHistory.ts";
+import { formatAccuracy, formatCoordinate, formatDistance } from "../../../Model/Location/formatLocation.ts";
+import { formatCount, joinDetails } from "../../../Model/Text/formatText.ts";
+import { formatClockTime } from "../../../Model/Text/formatTime.ts";
+import { groupPointsByDay, type HistoryItem } from "../../../Model/Location/locationHistory.ts";
 import { spacing, type Theme } from "../../../Model/theme.ts";
 
 export type HistoryListProps = {

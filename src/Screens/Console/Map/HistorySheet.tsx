@@ -8,10 +8,10 @@ import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { useNow } from "../../../Components/useNow.ts";
 import { useStyles } from "../../../Components/useTheme.ts";
-import { joinDetails } from "../../../Model/formatText.ts";
-import { formatRelativeTime } from "../../../Model/formatTime.ts";
-import { toPin } from "../../../Model/locationHistory.ts";
-import { getMapColors } from "../../../Model/mapTheme.ts";
+import { joinDetails } from "../../../Model/Text/formatText.ts";
+import { formatRelativeTime } from "../../../Model/Text/formatTime.ts";
+import { toPin } from "../../../Model/Location/locationHistory.ts";
+import { getMapColors } from "../../../Model/Map/mapTheme.ts";
 import { radii, type Theme } from "../../../Model/theme.ts";
 import { HistoryList, type HistoryListProps } from "./HistoryList.tsx";
 

@@ -7,9 +7,9 @@ import { openDevice } from "../../../../dev/Testing/openDevice.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
 import { pressButton } from "../../../../dev/Testing/userActions.ts";
 import { MAX_STORED_LOCATION_COUNT } from "../../../Api/locations.ts";
-import { QUERY_CACHE_KEY } from "../../../Api/queryPersistence.ts";
-import { useSessionStore } from "../../../Api/sessionStore.ts";
-import { DAY_MS } from "../../../Model/formatTime.ts";
+import { QUERY_CACHE_KEY } from "../../../Api/Connection/queryPersistence.ts";
+import { useSessionStore } from "../../../Api/Connection/sessionStore.ts";
+import { DAY_MS } from "../../../Model/timeUnits.ts";
 
 const van = createDevice({ name: "Van 7" });
 const vanPoints = [createLocationPoint(), createLocationPoint({ lat: 52.1, recordedAt: createTimestamp(-DAY_MS) })];

@@ -9,7 +9,7 @@ import { EmptyState } from "../../../Components/EmptyState.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { TabHeader } from "../../../Components/TabHeader.tsx";
 import { useBackHandler } from "../../../Components/useBackHandler.ts";
-import { formatCount, formatNumber } from "../../../Model/formatText.ts";
+import { formatCount, formatNumber } from "../../../Model/Text/formatText.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleTabProps } from "../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../QueryStates.tsx";

@@ -5,8 +5,8 @@ import { useAppLabels } from "../../../Api/kiosk.ts";
 import type { PolicyInput } from "../../../Api/policies.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Icon } from "../../../Components/Icon.tsx";
-import { listChangedFields } from "../../../Model/policyDraft.ts";
-import { formatPolicyField, POLICY_FIELDS } from "../../../Model/policyFields.ts";
+import { listChangedFields } from "../../../Model/Policies/policyDraft.ts";
+import { formatPolicyField, POLICY_FIELDS } from "../../../Model/Policies/policyFields.ts";
 import { spacing } from "../../../Model/theme.ts";
 
 type Props = { before: PolicyInput; after: PolicyInput };

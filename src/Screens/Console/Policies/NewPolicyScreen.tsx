@@ -7,7 +7,7 @@ import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
 import { useDiscardGuard } from "../../../Components/useDiscardGuard.tsx";
 import { useToast } from "../../../Components/useToast.ts";
-import { listChangedFields, NEW_POLICY_INPUT } from "../../../Model/policyDraft.ts";
+import { listChangedFields, NEW_POLICY_INPUT } from "../../../Model/Policies/policyDraft.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { useDraftBackup } from "../interruptedDrafts.ts";
 import { EditorFooter } from "./Editor/EditorFooter.tsx";

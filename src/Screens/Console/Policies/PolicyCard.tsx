@@ -6,14 +6,14 @@ import { IconTile } from "../../../Components/IconTile.tsx";
 import { StatusChip } from "../../../Components/StatusChip.tsx";
 import { Touchable } from "../../../Components/Touchable.tsx";
 import { useStyles } from "../../../Components/useTheme.ts";
-import { formatCount, formatNumber, joinDetails } from "../../../Model/formatText.ts";
-import { summarizePolicy } from "../../../Model/policyFields.ts";
+import { formatCount, formatNumber, joinDetails } from "../../../Model/Text/formatText.ts";
+import { summarizePolicy } from "../../../Model/Policies/policyFields.ts";
 import {
   describeRolloutProgress,
   describeRolloutRemainder,
   ROLLOUT_STATE_NAMES,
   ROLLOUT_STATES,
-} from "../../../Model/policyRollout.ts";
+} from "../../../Model/Policies/policyRollout.ts";
 import { radii, spacing, type Theme } from "../../../Model/theme.ts";
 import { PolicyHighlights } from "./PolicyHighlights.tsx";
 import { RolloutBar } from "./Rollout/RolloutBar.tsx";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { PolicyInput } from "../../../Api/policies.ts";
 import { AppText } from "../../../Components/AppText.tsx";
 import { Icon } from "../../../Components/Icon.tsx";
-import { listPolicyHighlights, POLICY_FIELDS } from "../../../Model/policyFields.ts";
+import { listPolicyHighlights, POLICY_FIELDS } from "../../../Model/Policies/policyFields.ts";
 import { spacing } from "../../../Model/theme.ts";
 
 /** The settings that restrict or enable something, each with the icon of its row in the editor. */

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { usePolicies, type PolicySummary } from "../../../Api/policies.ts";
 import { OptionSheet } from "../../../Components/OptionSheet.tsx";
 import { SkeletonRows } from "../../../Components/Skeleton.tsx";
-import { summarizePolicy } from "../../../Model/policyFields.ts";
+import { summarizePolicy } from "../../../Model/Policies/policyFields.ts";
 import { QueryErrorState } from "../QueryStates.tsx";
 
 type Props = { policyId?: string; onSelect: (policy: PolicySummary) => void; onClose: () => void };

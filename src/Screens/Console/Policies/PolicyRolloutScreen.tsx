@@ -7,13 +7,13 @@ import { Card } from "../../../Components/Card.tsx";
 import { CountTile } from "../../../Components/CountTile.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { joinDetails } from "../../../Model/formatText.ts";
+import { joinDetails } from "../../../Model/Text/formatText.ts";
 import {
   describeRolloutProgress,
   ROLLOUT_STATE_NAMES,
   ROLLOUT_STATES,
   selectUrgentState,
-} from "../../../Model/policyRollout.ts";
+} from "../../../Model/Policies/policyRollout.ts";
 import { spacing } from "../../../Model/theme.ts";
 import type { ConsoleScreenProps } from "../../../Navigation/types.ts";
 import { QueryErrorState } from "../QueryStates.tsx";

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { describeError } from "../../../Api/describeError.ts";
 import { useRequestSession } from "../../../Api/remoteSessions.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { ButtonRow } from "../../../Components/ButtonRow.tsx";
 import { Illustration } from "../../../Components/Illustration.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
-import type { SessionOutcome } from "../../../Model/sessionText.ts";
+import { OFFLINE_REASON } from "../../../Model/Commands/commandBlockers.ts";
+import type { SessionOutcome } from "../../../Model/Sessions/sessionText.ts";
 
 type Props = {
   deviceId: string;

@@ -5,7 +5,7 @@ import { AppText } from "../../../Components/AppText.tsx";
 import { Icon } from "../../../Components/Icon.tsx";
 import { useStyles } from "../../../Components/useTheme.ts";
 import type { Point, Size } from "../../../Model/geometry.ts";
-import { createGestureInput, fitFrame } from "../../../Model/remoteGestures.ts";
+import { createGestureInput, fitFrame } from "../../../Model/Sessions/remoteGestures.ts";
 import { radii, spacing, type Theme } from "../../../Model/theme.ts";
 
 const BEZEL_WIDTH = 4;

@@ -4,7 +4,7 @@ import { describeError } from "../../../Api/describeError.ts";
 import { useEndSession, usePolledSession } from "../../../Api/remoteSessions.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { useToast } from "../../../Components/useToast.ts";
-import { describeSessionOutcome } from "../../../Model/sessionText.ts";
+import { describeSessionOutcome } from "../../../Model/Sessions/sessionText.ts";
 import type { ConsoleNavigation, ConsoleScreenProps, ConsoleStackParams } from "../../../Navigation/types.ts";
 import { LiveView } from "./LiveView.tsx";
 import { OutcomeView } from "./OutcomeView.tsx";

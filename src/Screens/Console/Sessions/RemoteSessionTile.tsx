@@ -4,7 +4,7 @@ import { describeError } from "../../../Api/describeError.ts";
 import type { KnownDevice } from "../../../Api/devices.ts";
 import { useRequestSession } from "../../../Api/remoteSessions.ts";
 import { useToast } from "../../../Components/useToast.ts";
-import { COMMAND_TYPES } from "../../../Model/commandText.ts";
+import { COMMAND_TYPES } from "../../../Model/Commands/commandText.ts";
 import type { ConsoleNavigation } from "../../../Navigation/types.ts";
 import { ActionTile } from "../Devices/Actions/ActionGrid.tsx";
 import { useUnavailableReason } from "../Devices/Actions/useUnavailableReason.ts";

@@ -6,7 +6,7 @@ import { Illustration } from "../../../Components/Illustration.tsx";
 import { Notice } from "../../../Components/Notice.tsx";
 import { Screen } from "../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../Components/ScreenHeader.tsx";
-import { CONSENT_TIMEOUT_MS } from "../../../Model/sessionText.ts";
+import { CONSENT_TIMEOUT_MS } from "../../../Model/Sessions/sessionText.ts";
 import type { OpenSessionProps } from "./OpenSessionProps.ts";
 
 type Props = OpenSessionProps & { session: RemoteSession | null };

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useMembership, useSignOut } from "../../../Api/account.ts";
-import { useSession } from "../../../Api/useApi.ts";
+import { useSession } from "../../../Api/Connection/useApi.ts";
 import { ConfirmSheet } from "../../../Components/ConfirmSheet.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { Section } from "../../../Components/Section.tsx";

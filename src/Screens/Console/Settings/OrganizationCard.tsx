@@ -5,7 +5,7 @@ import { AppText } from "../../../Components/AppText.tsx";
 import { Card } from "../../../Components/Card.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import { formatDate } from "../../../Model/formatTime.ts";
+import { formatDate } from "../../../Model/Text/formatTime.ts";
 
 export function OrganizationCard(): ReactNode {
   const { organization } = useMembership();

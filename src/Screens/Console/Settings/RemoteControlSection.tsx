@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useMembership } from "../../../Api/account.ts";
 import { describeError } from "../../../Api/describeError.ts";
 import { useUpdateOrganization } from "../../../Api/organization.ts";
-import { useOfflineReason } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/Connection/useApi.ts";
 import { Section } from "../../../Components/Section.tsx";
 import { SwitchRow } from "../../../Components/SwitchRow.tsx";
 import { useToast } from "../../../Components/useToast.ts";

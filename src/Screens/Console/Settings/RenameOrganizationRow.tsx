@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useMembership } from "../../../Api/account.ts";
 import { describeError } from "../../../Api/describeError.ts";
 import { useUpdateOrganization } from "../../../Api/organization.ts";
-import { useOfflineReason } from "../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../Api/Connection/useApi.ts";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { PromptSheet } from "../../../Components/PromptSheet.tsx";
 import { useToast } from "../../../Components/useToast.ts";

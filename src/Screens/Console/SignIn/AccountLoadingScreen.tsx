@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAccount, useSignOut } from "../../../Api/account.ts";
 import { describeError } from "../../../Api/describeError.ts";
-import { useIsOffline } from "../../../Api/useApi.ts";
+import { useIsOffline } from "../../../Api/Connection/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { ErrorState } from "../../../Components/ErrorState.tsx";
 import { Logo } from "../../../Components/Logo.tsx";

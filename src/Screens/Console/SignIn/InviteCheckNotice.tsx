@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useReceivedInvites } from "../../../Api/admins.ts";
 import { describeError } from "../../../Api/describeError.ts";
-import { useSession } from "../../../Api/useApi.ts";
+import { useSession } from "../../../Api/Connection/useApi.ts";
 import { Notice } from "../../../Components/Notice.tsx";
 import { useToast } from "../../../Components/useToast.ts";
 

@@ -3,15 +3,15 @@ import { useSignOut } from "../../../Api/account.ts";
 import { useAcceptInvite, type ReceivedInvite } from "../../../Api/admins.ts";
 import { describeError } from "../../../Api/describeError.ts";
 import { hasProblemCode } from "../../../Api/errors.ts";
-import { useIsOffline, useSession } from "../../../Api/useApi.ts";
+import { useIsOffline, useSession } from "../../../Api/Connection/useApi.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { Card } from "../../../Components/Card.tsx";
 import { IconTile } from "../../../Components/IconTile.tsx";
 import { ListRow } from "../../../Components/ListRow.tsx";
 import { OptionRow } from "../../../Components/OptionSheet.tsx";
 import { useNow } from "../../../Components/useNow.ts";
-import { OFFLINE_REASON } from "../../../Model/commandBlockers.ts";
-import { formatDate } from "../../../Model/formatTime.ts";
+import { OFFLINE_REASON } from "../../../Model/Commands/commandBlockers.ts";
+import { formatDate } from "../../../Model/Text/formatTime.ts";
 import { SetupScreen } from "./SetupScreen.tsx";
 
 type Props = { invites: [ReceivedInvite, ...ReceivedInvite[]]; onCreateOrganization: () => void };

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { NetworkError } from "../../../Api/errors.ts";
 import { setFormErrors } from "../../../Api/formErrors.ts";
-import { useSessionStore } from "../../../Api/sessionStore.ts";
+import { useSessionStore } from "../../../Api/Connection/sessionStore.ts";
 import { useRequestSignInCode } from "../../../Api/signIn.ts";
 import { Button } from "../../../Components/Button.tsx";
 import { FormTextField } from "../../../Components/FormTextField.tsx";

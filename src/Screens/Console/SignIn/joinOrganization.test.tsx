@@ -4,7 +4,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { ADMIN_EMAIL, createTimestamp } from "../../../../dev/StandIn/fixtures.ts";
 import { renderApp } from "../../../../dev/Testing/renderApp.tsx";
 import { pressAndroidBack, pressButton } from "../../../../dev/Testing/userActions.ts";
-import { DAY_MS } from "../../../Model/formatTime.ts";
+import { DAY_MS } from "../../../Model/timeUnits.ts";
 
 const createReceivedInvite = (organizationName) => ({
   id: randomUUID(),

@@ -10,7 +10,7 @@ import {
   validatePackageName,
   validateVersionCode,
   type CatalogAppValues,
-} from "../../../../Model/catalogAppForm.ts";
+} from "../../../../Model/Apps/catalogAppForm.ts";
 import { spacing } from "../../../../Model/theme.ts";
 
 type Props = {

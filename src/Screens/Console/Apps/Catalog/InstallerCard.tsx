@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { CatalogApp } from "../../../../Api/catalog.ts";
 import type { InstallerUpload } from "../../../../Api/installerUpload.ts";
-import { useOfflineReason } from "../../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../../Api/Connection/useApi.ts";
 import { Card } from "../../../../Components/Card.tsx";
 import { IconButton } from "../../../../Components/IconButton.tsx";
 import { IconTile } from "../../../../Components/IconTile.tsx";
@@ -10,10 +10,10 @@ import { ListRow } from "../../../../Components/ListRow.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { ProgressBar } from "../../../../Components/ProgressBar.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
-import { formatAppVersion } from "../../../../Model/deviceApps.ts";
-import { formatByteProgress } from "../../../../Model/fileSize.ts";
-import { formatByteSize, joinDetails } from "../../../../Model/formatText.ts";
-import { formatRelativeTime } from "../../../../Model/formatTime.ts";
+import { formatAppVersion } from "../../../../Model/Apps/deviceApps.ts";
+import { formatByteProgress } from "../../../../Model/Files/fileSize.ts";
+import { formatByteSize, joinDetails } from "../../../../Model/Text/formatText.ts";
+import { formatRelativeTime } from "../../../../Model/Text/formatTime.ts";
 import type { LocalFile } from "../../../../Services/FilePicker.ts";
 
 type Props = {

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useRemoveCatalogApp, type CatalogApp } from "../../../../Api/catalog.ts";
 import { describeError } from "../../../../Api/describeError.ts";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useIsOffline } from "../../../../Api/Connection/useApi.ts";
 import { Card } from "../../../../Components/Card.tsx";
 import { ConfirmSheet } from "../../../../Components/ConfirmSheet.tsx";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
-import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
+import { OFFLINE_REASON } from "../../../../Model/Commands/commandBlockers.ts";
 
 export function RemoveAppRow({ app, onRemoved }: { app: CatalogApp; onRemoved: () => void }): ReactNode {
   const toast = useToast();

@@ -5,22 +5,22 @@ import { useCancelCommand, useSendCommand } from "../../../../Api/commands.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import type { KnownDevice } from "../../../../Api/devices.ts";
 import type { Schemas } from "../../../../Api/types.ts";
-import { useOfflineReason } from "../../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../../Api/Connection/useApi.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Sheet } from "../../../../Components/Sheet.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
-import { findUnavailableReason } from "../../../../Model/commandBlockers.ts";
-import { canCancelCommand } from "../../../../Model/commandState.ts";
+import { findUnavailableReason } from "../../../../Model/Commands/commandBlockers.ts";
+import { canCancelCommand } from "../../../../Model/Commands/commandState.ts";
 import {
   describeAppActivity,
   formatAppVersion,
   isAppBusy,
   type AppCommand,
   type DeviceAppItem,
-} from "../../../../Model/deviceApps.ts";
-import { formatCount, joinDetails } from "../../../../Model/formatText.ts";
+} from "../../../../Model/Apps/deviceApps.ts";
+import { formatCount, joinDetails } from "../../../../Model/Text/formatText.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 import { useUnavailableReason } from "../../Devices/Actions/useUnavailableReason.ts";

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from "react";
 import { useSendCommand } from "../../../../Api/commands.ts";
 import { describeError } from "../../../../Api/describeError.ts";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useIsOffline } from "../../../../Api/Connection/useApi.ts";
 import { Button } from "../../../../Components/Button.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Screen } from "../../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../../Components/ScreenHeader.tsx";
 import { useDiscardGuard } from "../../../../Components/useDiscardGuard.tsx";
-import { isSameConfig } from "../../../../Model/catalogAppForm.ts";
-import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
+import { isSameConfig } from "../../../../Model/Apps/catalogAppForm.ts";
+import { OFFLINE_REASON } from "../../../../Model/Commands/commandBlockers.ts";
 import type { ConsoleScreenProps } from "../../../../Navigation/types.ts";
 import { useDraftBackup } from "../../interruptedDrafts.ts";
 import { ConfigSection } from "../ConfigSection.tsx";

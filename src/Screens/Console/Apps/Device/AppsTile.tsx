@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { KnownDevice } from "../../../../Api/devices.ts";
-import { findUnavailableReason } from "../../../../Model/commandBlockers.ts";
+import { findUnavailableReason } from "../../../../Model/Commands/commandBlockers.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 import { ActionTile } from "../../Devices/Actions/ActionGrid.tsx";
 

@@ -5,8 +5,8 @@ import { AppText } from "../../../../Components/AppText.tsx";
 import { BulletPoint } from "../../../../Components/BulletPoint.tsx";
 import { ProgressBar } from "../../../../Components/ProgressBar.tsx";
 import { StatusChip } from "../../../../Components/StatusChip.tsx";
-import { describeAppActivity, formatAppVersion, type DeviceAppItem } from "../../../../Model/deviceApps.ts";
-import { joinDetails } from "../../../../Model/formatText.ts";
+import { describeAppActivity, formatAppVersion, type DeviceAppItem } from "../../../../Model/Apps/deviceApps.ts";
+import { joinDetails } from "../../../../Model/Text/formatText.ts";
 import { AppRow } from "../AppRow.tsx";
 import { InstallButton } from "./InstallButton.tsx";
 

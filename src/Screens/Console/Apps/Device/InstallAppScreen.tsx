@@ -5,7 +5,7 @@ import { EmptyState } from "../../../../Components/EmptyState.tsx";
 import { Screen } from "../../../../Components/Screen.tsx";
 import { ScreenHeader } from "../../../../Components/ScreenHeader.tsx";
 import { StatusChip } from "../../../../Components/StatusChip.tsx";
-import { isAppBusy, listDeviceAppItems } from "../../../../Model/deviceApps.ts";
+import { isAppBusy, listDeviceAppItems } from "../../../../Model/Apps/deviceApps.ts";
 import type { ConsoleScreenProps } from "../../../../Navigation/types.ts";
 import { CatalogAppRow } from "../CatalogAppRow.tsx";
 import { CatalogList } from "../CatalogList.tsx";

@@ -3,7 +3,7 @@ import { useSendCommand } from "../../../../Api/commands.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import type { KnownDevice } from "../../../../Api/devices.ts";
 import { ConfirmSheet } from "../../../../Components/ConfirmSheet.tsx";
-import type { DeviceAppItem } from "../../../../Model/deviceApps.ts";
+import type { DeviceAppItem } from "../../../../Model/Apps/deviceApps.ts";
 
 type Props = { device: KnownDevice; item: DeviceAppItem; onClose: () => void };
 

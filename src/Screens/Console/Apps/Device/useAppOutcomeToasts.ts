@@ -1,8 +1,8 @@
 import { useEffect, useRef } from "react";
 import type { Schemas } from "../../../../Api/types.ts";
 import { useToast } from "../../../../Components/useToast.ts";
-import { isCommandOpen } from "../../../../Model/commandState.ts";
-import { describeAppSuccess, type AppCommand } from "../../../../Model/deviceApps.ts";
+import { isCommandOpen } from "../../../../Model/Commands/commandState.ts";
+import { describeAppSuccess, type AppCommand } from "../../../../Model/Apps/deviceApps.ts";
 
 /** Confirms each command that succeeds while the screen is open. A failure stays beside its app instead. */
 export function useAppOutcomeToasts(commands: Schemas["DeviceApps"]["commands"] | undefined): void {

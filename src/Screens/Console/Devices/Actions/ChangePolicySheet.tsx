@@ -5,8 +5,8 @@ import type { DeviceDetail, Policy } from "../../../../Api/types.ts";
 import { ConfirmSheet } from "../../../../Components/ConfirmSheet.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
-import { toPolicyInput } from "../../../../Model/policyDraft.ts";
-import { listUnenforceableSettings } from "../../../../Model/policyRequirements.ts";
+import { toPolicyInput } from "../../../../Model/Policies/policyDraft.ts";
+import { listUnenforceableSettings } from "../../../../Model/Policies/policyRequirements.ts";
 import { ChangeList } from "../../Policies/ChangeList.tsx";
 import { PolicyPickerSheet } from "../../Policies/PolicyPickerSheet.tsx";
 

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
-import { useOfflineReason } from "../../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../../Api/Connection/useApi.ts";
 import type { DeviceDetail } from "../../../../Api/types.ts";
 import { Menu, type MenuItem } from "../../../../Components/Menu.tsx";
-import { isCommandOpen } from "../../../../Model/commandState.ts";
-import { COMMAND_TYPES } from "../../../../Model/commandText.ts";
-import { isManaged } from "../../../../Model/deviceStatus.ts";
+import { isCommandOpen } from "../../../../Model/Commands/commandState.ts";
+import { COMMAND_TYPES } from "../../../../Model/Commands/commandText.ts";
+import { isManaged } from "../../../../Model/Devices/deviceStatus.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 import { RenameSheet } from "./RenameSheet.tsx";
 import { RetireSheet } from "./RetireSheet.tsx";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { KnownDevice } from "../../../../Api/devices.ts";
-import { COMMAND_TYPES } from "../../../../Model/commandText.ts";
+import { COMMAND_TYPES } from "../../../../Model/Commands/commandText.ts";
 import { ActionTile } from "./ActionGrid.tsx";
 import { useDeviceAction } from "./useDeviceAction.ts";
 import { useUnavailableReason } from "./useUnavailableReason.ts";

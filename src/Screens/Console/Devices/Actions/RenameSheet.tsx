@@ -4,7 +4,7 @@ import { describeError } from "../../../../Api/describeError.ts";
 import type { Device } from "../../../../Api/types.ts";
 import { PromptSheet } from "../../../../Components/PromptSheet.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
-import { validateDeviceName } from "../../../../Model/deviceName.ts";
+import { validateDeviceName } from "../../../../Model/Devices/deviceName.ts";
 
 export function RenameSheet({ device, onClose }: { device: Device; onClose: () => void }): ReactNode {
   const toast = useToast();

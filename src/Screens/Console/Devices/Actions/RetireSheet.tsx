@@ -5,7 +5,7 @@ import type { Device } from "../../../../Api/types.ts";
 import { ConfirmSheet } from "../../../../Components/ConfirmSheet.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
-import { RETIRED_RETENTION_DAYS } from "../../../../Model/deviceAlerts.ts";
+import { RETIRED_RETENTION_DAYS } from "../../../../Model/Devices/deviceAlerts.ts";
 
 export function RetireSheet({ device, onClose }: { device: Device; onClose: () => void }): ReactNode {
   const toast = useToast();

@@ -6,8 +6,8 @@ import { ConfirmSheet } from "../../../../Components/ConfirmSheet.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { TextField } from "../../../../Components/TextField.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
-import { COMMAND_TYPES } from "../../../../Model/commandText.ts";
-import { matchesDeviceName } from "../../../../Model/deviceName.ts";
+import { COMMAND_TYPES } from "../../../../Model/Commands/commandText.ts";
+import { matchesDeviceName } from "../../../../Model/Devices/deviceName.ts";
 
 /** Mount it to open it, so that the typed name never outlives one confirmation. */
 export function WipeSheet({ device, onClose }: { device: Device; onClose: () => void }): ReactNode {

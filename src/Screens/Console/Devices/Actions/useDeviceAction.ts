@@ -4,9 +4,9 @@ import { describeError } from "../../../../Api/describeError.ts";
 import { useDevice } from "../../../../Api/devices.ts";
 import type { Device } from "../../../../Api/types.ts";
 import { useToast } from "../../../../Components/useToast.ts";
-import { describeCommandOutcome } from "../../../../Model/commandOutcome.ts";
-import { isCommandOpen } from "../../../../Model/commandState.ts";
-import { COMMAND_TYPES } from "../../../../Model/commandText.ts";
+import { describeCommandOutcome } from "../../../../Model/Commands/commandOutcome.ts";
+import { isCommandOpen } from "../../../../Model/Commands/commandState.ts";
+import { COMMAND_TYPES } from "../../../../Model/Commands/commandText.ts";
 
 type DeviceAction = { send: () => void; isPending: boolean };
 

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import type { Command } from "../../../../Api/types.ts";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { StatusChip } from "../../../../Components/StatusChip.tsx";
-import { describeCommandStatus, getStateAppearance } from "../../../../Model/commandState.ts";
-import { COMMAND_TYPES, getCommandSender, getCommandTitle } from "../../../../Model/commandText.ts";
-import { joinDetails } from "../../../../Model/formatText.ts";
-import { formatRelativeTime } from "../../../../Model/formatTime.ts";
+import { describeCommandStatus, getStateAppearance } from "../../../../Model/Commands/commandState.ts";
+import { COMMAND_TYPES, getCommandSender, getCommandTitle } from "../../../../Model/Commands/commandText.ts";
+import { joinDetails } from "../../../../Model/Text/formatText.ts";
+import { formatRelativeTime } from "../../../../Model/Text/formatTime.ts";
 
 type Props = { command: Command; ownEmail: string | undefined; now: number; onOpen: (commandId: string) => void };
 

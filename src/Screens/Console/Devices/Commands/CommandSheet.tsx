@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useCancelCommand, useSendCommand } from "../../../../Api/commands.ts";
-import { useOfflineReason } from "../../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../../Api/Connection/useApi.ts";
 import type { KnownDevice } from "../../../../Api/devices.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import type { Command } from "../../../../Api/types.ts";
@@ -15,10 +15,10 @@ import {
   describeCommandStatus,
   getStateAppearance,
   isCommandOpen,
-} from "../../../../Model/commandState.ts";
-import { COMMAND_TYPES, getCommandSender, getCommandTitle } from "../../../../Model/commandText.ts";
-import { createRepeatRequest } from "../../../../Model/commandRepeat.ts";
-import { joinDetails } from "../../../../Model/formatText.ts";
+} from "../../../../Model/Commands/commandState.ts";
+import { COMMAND_TYPES, getCommandSender, getCommandTitle } from "../../../../Model/Commands/commandText.ts";
+import { createRepeatRequest } from "../../../../Model/Commands/commandRepeat.ts";
+import { joinDetails } from "../../../../Model/Text/formatText.ts";
 import { DownloadedCopy } from "../../Files/DownloadedCopy.tsx";
 import { useUnavailableReason } from "../Actions/useUnavailableReason.ts";
 import { WipeSheet } from "../Actions/WipeSheet.tsx";

@@ -4,8 +4,8 @@ import type { Command } from "../../../../Api/types.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { Icon } from "../../../../Components/Icon.tsx";
 import { useStyles, useTheme } from "../../../../Components/useTheme.ts";
-import { createCommandTimeline } from "../../../../Model/commandTimeline.ts";
-import { formatDay, formatPreciseClockTime } from "../../../../Model/formatTime.ts";
+import { createCommandTimeline } from "../../../../Model/Commands/commandTimeline.ts";
+import { formatDay, formatPreciseClockTime } from "../../../../Model/Text/formatTime.ts";
 import { getContainerColor, radii, spacing, type Theme } from "../../../../Model/theme.ts";
 
 const MARKER_SIZE = 24;

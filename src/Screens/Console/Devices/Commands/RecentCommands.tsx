@@ -5,7 +5,7 @@ import type { KnownDevice } from "../../../../Api/devices.ts";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { Section } from "../../../../Components/Section.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
-import { isManaged } from "../../../../Model/deviceStatus.ts";
+import { isManaged } from "../../../../Model/Devices/deviceStatus.ts";
 import { SectionPlaceholder } from "../../SectionPlaceholder.tsx";
 import { CommandRow } from "./CommandRow.tsx";
 import { CommandSheet } from "./CommandSheet.tsx";

@@ -3,7 +3,7 @@ import type { DeviceDetail } from "../../../../Api/types.ts";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { Section } from "../../../../Components/Section.tsx";
 import { StatusChip } from "../../../../Components/StatusChip.tsx";
-import { CAPABILITIES, CAPABILITY_NAMES, describePartialManagement } from "../../../../Model/capabilities.ts";
+import { CAPABILITIES, CAPABILITY_NAMES, describePartialManagement } from "../../../../Model/Devices/capabilities.ts";
 import { AccessibilityHelpRow } from "../../Sessions/AccessibilityHelpRow.tsx";
 
 export function CapabilitiesSection({ device }: { device: DeviceDetail }): ReactNode {

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useCancelCommand } from "../../../../Api/commands.ts";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useIsOffline } from "../../../../Api/Connection/useApi.ts";
 import type { KnownDevice } from "../../../../Api/devices.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { useToast } from "../../../../Components/useToast.ts";
-import { findDeviceAlert } from "../../../../Model/deviceAlerts.ts";
+import { findDeviceAlert } from "../../../../Model/Devices/deviceAlerts.ts";
 import { useUnavailableReason } from "../Actions/useUnavailableReason.ts";
 import { WipeSheet } from "../Actions/WipeSheet.tsx";
 

@@ -4,9 +4,9 @@ import type { KnownDevice } from "../../../../Api/devices.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { ScreenHeader } from "../../../../Components/ScreenHeader.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
-import { isManaged } from "../../../../Model/deviceStatus.ts";
-import { joinDetails } from "../../../../Model/formatText.ts";
-import { formatAge } from "../../../../Model/formatTime.ts";
+import { isManaged } from "../../../../Model/Devices/deviceStatus.ts";
+import { joinDetails } from "../../../../Model/Text/formatText.ts";
+import { formatAge } from "../../../../Model/Text/formatTime.ts";
 import { spacing } from "../../../../Model/theme.ts";
 
 type Props = { device: KnownDevice; onBack: () => void; actions: ReactNode };

@@ -4,8 +4,8 @@ import type { Device } from "../../../../Api/types.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { Section } from "../../../../Components/Section.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
-import { DEVICE_STATUSES } from "../../../../Model/deviceStatus.ts";
-import { formatDate, formatDateTime } from "../../../../Model/formatTime.ts";
+import { DEVICE_STATUSES } from "../../../../Model/Devices/deviceStatus.ts";
+import { formatDate, formatDateTime } from "../../../../Model/Text/formatTime.ts";
 import { spacing } from "../../../../Model/theme.ts";
 
 export function InformationSection({ device }: { device: Device }): ReactNode {

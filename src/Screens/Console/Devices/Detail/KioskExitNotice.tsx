@@ -4,9 +4,9 @@ import { useKioskStatus } from "../../../../Api/kiosk.ts";
 import type { DeviceDetail } from "../../../../Api/types.ts";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
-import { isCommandOpen } from "../../../../Model/commandState.ts";
-import { isManaged } from "../../../../Model/deviceStatus.ts";
-import { formatRelativeTime } from "../../../../Model/formatTime.ts";
+import { isCommandOpen } from "../../../../Model/Commands/commandState.ts";
+import { isManaged } from "../../../../Model/Devices/deviceStatus.ts";
+import { formatRelativeTime } from "../../../../Model/Text/formatTime.ts";
 import { useResendPolicy } from "../Actions/useResendPolicy.ts";
 import { useUnavailableReason } from "../Actions/useUnavailableReason.ts";
 

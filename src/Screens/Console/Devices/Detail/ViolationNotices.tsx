@@ -3,7 +3,7 @@ import { useGeofenceStatus } from "../../../../Api/geofences.ts";
 import type { DeviceDetail } from "../../../../Api/types.ts";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
-import { describeViolationFix, VIOLATION_NAMES } from "../../../../Model/violations.ts";
+import { describeViolationFix, VIOLATION_NAMES } from "../../../../Model/Devices/violations.ts";
 import { useResendPolicy } from "../Actions/useResendPolicy.ts";
 import { useUnavailableReason } from "../Actions/useUnavailableReason.ts";
 

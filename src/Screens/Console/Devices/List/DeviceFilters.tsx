@@ -9,9 +9,9 @@ import { FilterChipRow } from "../../../../Components/FilterChip.tsx";
 import { OptionFilter } from "../../../../Components/OptionFilter.tsx";
 import type { Option } from "../../../../Components/OptionSheet.tsx";
 import { SearchBar } from "../../../../Components/SearchBar.tsx";
-import { DEVICE_STATUSES, type DeviceStatus } from "../../../../Model/deviceStatus.ts";
-import { formatCount } from "../../../../Model/formatText.ts";
-import { MAX_SEARCH_LENGTH } from "../../../../Model/searchText.ts";
+import { DEVICE_STATUSES, type DeviceStatus } from "../../../../Model/Devices/deviceStatus.ts";
+import { formatCount } from "../../../../Model/Text/formatText.ts";
+import { MAX_SEARCH_LENGTH } from "../../../../Model/Text/searchText.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 

@@ -8,7 +8,7 @@ import { FAB_CLEARANCE } from "../../../../Components/Fab.tsx";
 import { loadNextPage, PagingFooter } from "../../../../Components/PagingFooter.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../../Components/useRefreshControl.tsx";
-import { isDeviceSelected } from "../../../../Model/deviceSelection.ts";
+import { isDeviceSelected } from "../../../../Model/Devices/deviceSelection.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import { StaleDataNotice } from "../../QueryStates.tsx";
 import { DeviceRow } from "./DeviceRow.tsx";

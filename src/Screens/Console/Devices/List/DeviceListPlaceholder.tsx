@@ -1,9 +1,9 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useIsOffline } from "../../../../Api/Connection/useApi.ts";
 import { EmptyState } from "../../../../Components/EmptyState.tsx";
 import { SkeletonCards } from "../../../../Components/Skeleton.tsx";
-import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
+import { OFFLINE_REASON } from "../../../../Model/Commands/commandBlockers.ts";
 import { QueryErrorState } from "../../QueryStates.tsx";
 
 type Props = {

@@ -13,10 +13,10 @@ import {
   DEVICE_STATUSES,
   FORM_FACTOR_ICONS,
   isManaged,
-} from "../../../../Model/deviceStatus.ts";
-import { capitalizeFirst, joinDetails } from "../../../../Model/formatText.ts";
+} from "../../../../Model/Devices/deviceStatus.ts";
+import { capitalizeFirst, joinDetails } from "../../../../Model/Text/formatText.ts";
 import { radii, spacing, type Theme } from "../../../../Model/theme.ts";
-import { summarizeViolations } from "../../../../Model/violations.ts";
+import { summarizeViolations } from "../../../../Model/Devices/violations.ts";
 
 type Props = {
   device: Device;

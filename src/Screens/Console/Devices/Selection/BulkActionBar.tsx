@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { DeviceSelection } from "../../../../Api/bulkActions.ts";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useIsOffline } from "../../../../Api/Connection/useApi.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { BulletPoint } from "../../../../Components/BulletPoint.tsx";
 import { IconTile } from "../../../../Components/IconTile.tsx";
@@ -12,9 +12,9 @@ import {
   createPolicyChoice,
   type BulkChoice,
   type BulkCommandType,
-} from "../../../../Model/bulkActionText.ts";
-import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
-import { COMMAND_TYPES } from "../../../../Model/commandText.ts";
+} from "../../../../Model/Commands/bulkActionText.ts";
+import { OFFLINE_REASON } from "../../../../Model/Commands/commandBlockers.ts";
+import { COMMAND_TYPES } from "../../../../Model/Commands/commandText.ts";
 import type { IconName } from "../../../../Model/iconName.ts";
 import { radii, spacing } from "../../../../Model/theme.ts";
 import { GroupPickerSheet } from "../../Groups/GroupPickerSheet.tsx";

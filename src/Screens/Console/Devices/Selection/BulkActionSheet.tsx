@@ -6,8 +6,8 @@ import { ConfirmSheet } from "../../../../Components/ConfirmSheet.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Sheet } from "../../../../Components/Sheet.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
-import { describeSkipReason, listSkippedNames, type BulkChoice } from "../../../../Model/bulkActionText.ts";
-import { formatCount, formatNumber, joinDetails } from "../../../../Model/formatText.ts";
+import { describeSkipReason, listSkippedNames, type BulkChoice } from "../../../../Model/Commands/bulkActionText.ts";
+import { formatCount, formatNumber, joinDetails } from "../../../../Model/Text/formatText.ts";
 import { useServices } from "../../../../Services/ServicesContext.ts";
 
 type Props = {

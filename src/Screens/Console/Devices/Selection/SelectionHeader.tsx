@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Button } from "../../../../Components/Button.tsx";
 import { ScreenHeader } from "../../../../Components/ScreenHeader.tsx";
-import { formatNumber } from "../../../../Model/formatText.ts";
+import { formatNumber } from "../../../../Model/Text/formatText.ts";
 
 type Props = {
   selectedCount: number;

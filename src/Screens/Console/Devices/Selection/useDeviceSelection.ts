@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { DeviceSelection } from "../../../../Api/bulkActions.ts";
 import type { DeviceFilter } from "../../../../Api/devices.ts";
 import { useBackHandler } from "../../../../Components/useBackHandler.ts";
-import { toggleDevice } from "../../../../Model/deviceSelection.ts";
+import { toggleDevice } from "../../../../Model/Devices/deviceSelection.ts";
 import { useServices } from "../../../../Services/ServicesContext.ts";
 
 type SelectionControls = {

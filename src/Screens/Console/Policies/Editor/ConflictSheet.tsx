@@ -7,14 +7,14 @@ import { Card } from "../../../../Components/Card.tsx";
 import { Notice } from "../../../../Components/Notice.tsx";
 import { Sheet } from "../../../../Components/Sheet.tsx";
 import { useTheme } from "../../../../Components/useTheme.ts";
-import { formatList } from "../../../../Model/formatText.ts";
+import { formatList } from "../../../../Model/Text/formatText.ts";
 import {
   listChangedFields,
   listConflictingFields,
   toComparedInput,
   toPolicyInput,
-} from "../../../../Model/policyDraft.ts";
-import { POLICY_FIELDS } from "../../../../Model/policyFields.ts";
+} from "../../../../Model/Policies/policyDraft.ts";
+import { POLICY_FIELDS } from "../../../../Model/Policies/policyFields.ts";
 import { ChangeList } from "../ChangeList.tsx";
 import type { PolicyDraft } from "./usePolicyDraft.ts";
 

@@ -4,13 +4,13 @@ import { ButtonRow } from "../../../../Components/ButtonRow.tsx";
 import { SegmentedControl } from "../../../../Components/SegmentedControl.tsx";
 import { Sheet } from "../../../../Components/Sheet.tsx";
 import { TextField } from "../../../../Components/TextField.tsx";
-import { POLICY_FIELDS } from "../../../../Model/policyFields.ts";
+import { POLICY_FIELDS } from "../../../../Model/Policies/policyFields.ts";
 import {
   formatQuantityRange,
   parseQuantity,
   POLICY_QUANTITIES,
   type QuantityName,
-} from "../../../../Model/policyQuantities.ts";
+} from "../../../../Model/Policies/policyQuantities.ts";
 
 type Props = { name: QuantityName; value: number; onSubmit: (value: number) => void; onClose: () => void };
 

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import type { PolicyInput } from "../../../../Api/policies.ts";
-import { useIsOffline } from "../../../../Api/useApi.ts";
+import { useIsOffline } from "../../../../Api/Connection/useApi.ts";
 import { AppText } from "../../../../Components/AppText.tsx";
 import { Button } from "../../../../Components/Button.tsx";
-import { OFFLINE_REASON } from "../../../../Model/commandBlockers.ts";
-import { POLICY_FIELD_NAMES, POLICY_FIELDS } from "../../../../Model/policyFields.ts";
+import { OFFLINE_REASON } from "../../../../Model/Commands/commandBlockers.ts";
+import { POLICY_FIELD_NAMES, POLICY_FIELDS } from "../../../../Model/Policies/policyFields.ts";
 import { spacing } from "../../../../Model/theme.ts";
 
 type Props = {

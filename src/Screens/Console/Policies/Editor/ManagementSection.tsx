@@ -5,15 +5,15 @@ import { constraints } from "../../../../Api/constraints.ts";
 import { describeError } from "../../../../Api/describeError.ts";
 import { useDeletePolicy, useDuplicatePolicy, type PolicyDetail } from "../../../../Api/policies.ts";
 import type { Policy, Schemas } from "../../../../Api/types.ts";
-import { useOfflineReason } from "../../../../Api/useApi.ts";
+import { useOfflineReason } from "../../../../Api/Connection/useApi.ts";
 import { Card } from "../../../../Components/Card.tsx";
 import { ConfirmSheet } from "../../../../Components/ConfirmSheet.tsx";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { PromptSheet } from "../../../../Components/PromptSheet.tsx";
 import { SectionTitle } from "../../../../Components/Section.tsx";
 import { useToast } from "../../../../Components/useToast.ts";
-import { formatCount } from "../../../../Model/formatText.ts";
-import { validateName } from "../../../../Model/validateName.ts";
+import { formatCount } from "../../../../Model/Text/formatText.ts";
+import { validateName } from "../../../../Model/Text/validateName.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 import { NameField } from "./NameField.tsx";
 

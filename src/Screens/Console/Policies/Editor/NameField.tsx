@@ -4,7 +4,7 @@ import { constraints } from "../../../../Api/constraints.ts";
 import type { PolicyInput } from "../../../../Api/policies.ts";
 import { Card } from "../../../../Components/Card.tsx";
 import { FormTextField } from "../../../../Components/FormTextField.tsx";
-import { validateName } from "../../../../Model/validateName.ts";
+import { validateName } from "../../../../Model/Text/validateName.ts";
 
 export function NameField(): ReactNode {
   const { control } = useFormContext<PolicyInput>();

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useController, type FieldPathByValue } from "react-hook-form";
 import type { PolicyInput } from "../../../../Api/policies.ts";
 import { SwitchRow } from "../../../../Components/SwitchRow.tsx";
-import { formatPolicyField, POLICY_FIELDS } from "../../../../Model/policyFields.ts";
+import { formatPolicyField, POLICY_FIELDS } from "../../../../Model/Policies/policyFields.ts";
 
 type PermissionName = FieldPathByValue<Required<PolicyInput>, boolean>;
 

@@ -3,8 +3,12 @@ import { useController } from "react-hook-form";
 import type { PolicyInput } from "../../../../Api/policies.ts";
 import { ListRow } from "../../../../Components/ListRow.tsx";
 import { OptionSheet } from "../../../../Components/OptionSheet.tsx";
-import { formatPolicyField, POLICY_FIELDS } from "../../../../Model/policyFields.ts";
-import { formatQuantityRange, POLICY_QUANTITIES, type QuantityName } from "../../../../Model/policyQuantities.ts";
+import { formatPolicyField, POLICY_FIELDS } from "../../../../Model/Policies/policyFields.ts";
+import {
+  formatQuantityRange,
+  POLICY_QUANTITIES,
+  type QuantityName,
+} from "../../../../Model/Policies/policyQuantities.ts";
 import { CustomQuantitySheet } from "./CustomQuantitySheet.tsx";
 
 type Props = { name: QuantityName; validate?: (value: number, input: PolicyInput) => string | true };

@@ -6,7 +6,7 @@ import {
   describeRequirement,
   isRequirementUsed,
   type RequirementName,
-} from "../../../../Model/policyRequirements.ts";
+} from "../../../../Model/Policies/policyRequirements.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import type { SectionProps } from "./SectionProps.ts";
 import { usePolicyValues } from "./usePolicyValues.ts";

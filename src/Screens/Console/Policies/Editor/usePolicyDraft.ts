@@ -3,7 +3,7 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import { createStore, useStore } from "zustand";
 import type { PolicyInput } from "../../../../Api/policies.ts";
 import type { Policy } from "../../../../Api/types.ts";
-import { listChangedFields, rebaseDraft, toPolicyInput } from "../../../../Model/policyDraft.ts";
+import { listChangedFields, rebaseDraft, toPolicyInput } from "../../../../Model/Policies/policyDraft.ts";
 import type { RestoredPolicyDraft } from "../../../../Navigation/types.ts";
 import { usePolicyValues } from "./usePolicyValues.ts";
 

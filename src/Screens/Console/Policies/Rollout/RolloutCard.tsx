@@ -5,8 +5,8 @@ import { AppText } from "../../../../Components/AppText.tsx";
 import { Card } from "../../../../Components/Card.tsx";
 import { Icon } from "../../../../Components/Icon.tsx";
 import { Touchable } from "../../../../Components/Touchable.tsx";
-import { joinDetails } from "../../../../Model/formatText.ts";
-import { describeRolloutProgress, describeRolloutRemainder } from "../../../../Model/policyRollout.ts";
+import { joinDetails } from "../../../../Model/Text/formatText.ts";
+import { describeRolloutProgress, describeRolloutRemainder } from "../../../../Model/Policies/policyRollout.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import { RolloutBar } from "./RolloutBar.tsx";
 

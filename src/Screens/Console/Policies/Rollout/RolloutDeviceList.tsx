@@ -12,11 +12,11 @@ import { loadNextPage, PagingFooter } from "../../../../Components/PagingFooter.
 import { SkeletonRows } from "../../../../Components/Skeleton.tsx";
 import { useNow } from "../../../../Components/useNow.ts";
 import { useRefreshControl } from "../../../../Components/useRefreshControl.tsx";
-import { describeCommandError } from "../../../../Model/commandErrors.ts";
-import { describeLastSeen, FORM_FACTOR_ICONS } from "../../../../Model/deviceStatus.ts";
-import { joinDetails } from "../../../../Model/formatText.ts";
+import { describeCommandError } from "../../../../Model/Commands/commandErrors.ts";
+import { describeLastSeen, FORM_FACTOR_ICONS } from "../../../../Model/Devices/deviceStatus.ts";
+import { joinDetails } from "../../../../Model/Text/formatText.ts";
 import type { IconName } from "../../../../Model/iconName.ts";
-import { ROLLOUT_STATES } from "../../../../Model/policyRollout.ts";
+import { ROLLOUT_STATES } from "../../../../Model/Policies/policyRollout.ts";
 import { spacing } from "../../../../Model/theme.ts";
 import type { ConsoleNavigation } from "../../../../Navigation/types.ts";
 import { QueryErrorState, StaleDataNotice } from "../../QueryStates.tsx";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "../../../../Components/Card.tsx";
 import { Skeleton, SkeletonGroup, SkeletonRows } from "../../../../Components/Skeleton.tsx";
-import { ROLLOUT_STATE_NAMES } from "../../../../Model/policyRollout.ts";
+import { ROLLOUT_STATE_NAMES } from "../../../../Model/Policies/policyRollout.ts";
 import { spacing } from "../../../../Model/theme.ts";
 
 export function RolloutSkeleton(): ReactNode {

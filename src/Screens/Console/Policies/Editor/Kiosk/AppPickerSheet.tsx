@@ -8,9 +8,9 @@ import { PagingFooter } from "../../../../../Components/PagingFooter.tsx";
 import { SearchSheet } from "../../../../../Components/SearchSheet.tsx";
 import { SkeletonRows } from "../../../../../Components/Skeleton.tsx";
 import { useDebouncedValue } from "../../../../../Components/useDebouncedValue.ts";
-import { isPackageName } from "../../../../../Model/packageName.ts";
-import { MAX_SEARCH_LENGTH } from "../../../../../Model/searchText.ts";
-import { normalizeTypedText } from "../../../../../Model/typedText.ts";
+import { isPackageName } from "../../../../../Model/Apps/packageName.ts";
+import { MAX_SEARCH_LENGTH } from "../../../../../Model/Text/searchText.ts";
+import { normalizeTypedText } from "../../../../../Model/Text/typedText.ts";
 import { QueryErrorState } from "../../../QueryStates.tsx";
 
 type Props = { addedPackageNames: string[]; onPick: (packageName: string) => void; onClose: () => void };

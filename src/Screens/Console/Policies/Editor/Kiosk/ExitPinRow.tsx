@@ -2,8 +2,8 @@ import { useState, type ReactNode } from "react";
 import { IconTile } from "../../../../../Components/IconTile.tsx";
 import { ListRow } from "../../../../../Components/ListRow.tsx";
 import { PromptSheet } from "../../../../../Components/PromptSheet.tsx";
-import { hashPin, normalizePin, PIN_LIMITS, validatePin } from "../../../../../Model/kioskPin.ts";
-import { POLICY_FIELDS } from "../../../../../Model/policyFields.ts";
+import { hashPin, normalizePin, PIN_LIMITS, validatePin } from "../../../../../Model/Policies/kioskPin.ts";
+import { POLICY_FIELDS } from "../../../../../Model/Policies/policyFields.ts";
 import { useServices } from "../../../../../Services/ServicesContext.ts";
 
 const HELPER_TEXT =

@@ -5,7 +5,7 @@ import { IconButton } from "../../../../../Components/IconButton.tsx";
 import { IconTile } from "../../../../../Components/IconTile.tsx";
 import { InitialTile } from "../../../../../Components/InitialTile.tsx";
 import { ListRow } from "../../../../../Components/ListRow.tsx";
-import { MAX_KIOSK_PACKAGE_COUNT } from "../../../../../Model/kioskPackages.ts";
+import { MAX_KIOSK_PACKAGE_COUNT } from "../../../../../Model/Policies/kioskPackages.ts";
 import { AppPickerSheet } from "./AppPickerSheet.tsx";
 
 type Props = {

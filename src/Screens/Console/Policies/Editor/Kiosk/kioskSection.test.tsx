@@ -4,7 +4,7 @@ import { simulatedCryptography } from "../../../../../../dev/Simulator/simulated
 import { createPolicy } from "../../../../../../dev/StandIn/fixtures.ts";
 import { renderApp } from "../../../../../../dev/Testing/renderApp.tsx";
 import { pressButton } from "../../../../../../dev/Testing/userActions.ts";
-import { verifyPin } from "../../../../../Model/kioskPin.ts";
+import { verifyPin } from "../../../../../Model/Policies/kioskPin.ts";
 
 const MULTI_APP_KIOSK = {
   kioskMode: "multi",

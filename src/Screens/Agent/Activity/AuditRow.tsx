@@ -13,7 +13,7 @@ export function AuditRow({ entry, now }: { entry: AuditEntry; now: number }): Re
       iconColor={tone}
       title={sentence}
       titleLineCount={4}
-      description={joinDetails(getAuditActorName(entry, "This device"), formatShortDateTime(entry.at, now))}
+      description={joinDetails(formatShortDateTime(entry.at, now), getAuditActorName(entry, "This device"))}
     />
   );
 }
